@@ -1,0 +1,146 @@
+import * as z from 'zod/mini';
+
+import type { Visibility } from './access';
+import { optionalText, requiredText } from './fields';
+import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from './limits';
+import type { Photo } from './photo';
+import type { RefusalCode } from './refusals';
+import type { Emoji } from './thread';
+import { HOUR, type LocalDate } from './time';
+
+/** A completion. The server keeps a copy on its commitment, so a feed card costs one read. */
+export type Completion = {
+  id: string;
+  caption: string;
+  context: string;
+  photo: Photo | null;
+  focusSessionId: string | null;
+  focusMinutes: number | null;
+  completedAt: number;
+  /** The day that it counts for. */
+  date: LocalDate;
+  /** Made in time, but received after the deadline. */
+  syncedLate: boolean;
+};
+
+export type Commitment = {
+  id: string;
+  ownerId: string;
+  title: string;
+  note: string;
+  deadline: number;
+  visibility: Visibility;
+  requiresProof: boolean;
+  state: 'open' | 'done' | 'failed';
+  createdAt: number;
+  /** The moment of completion, or the deadline that was missed. */
+  resolvedAt: number | null;
+  /** When the minute job next looks at its deadline warning. */
+  warnAt: number | null;
+
+  groupId: string | null;
+  recurringId: string | null;
+  /** For an occurrence: the end of its owner's day. */
+  dayEndsAt: number | null;
+  /** For a session-based occurrence: the shortest focus session that completes it. */
+  focusMinutes: number | null;
+
+  completion: Completion | null;
+  reactions: Record<string, Emoji>;
+  commentCount: number;
+  nudgerIds: string[];
+};
+
+export const titleField = requiredText('title', TEXT_LIMITS.title);
+
+export const commitmentTermsSchema = z.object({
+  title: titleField,
+  note: optionalText('note', TEXT_LIMITS.note),
+  deadline: z.int(),
+  visibility: z.enum(['peers', 'private']),
+  requiresProof: z.boolean(),
+});
+
+/** What the owner chooses in the editor. */
+export type CommitmentTerms = z.infer<typeof commitmentTermsSchema>;
+
+/** The longest lead that a member can choose. */
+export const earliestWarning = (deadline: number) => deadline - 3 * HOUR;
+
+export function openCommitment(
+  fields: Pick<Commitment, 'id' | 'ownerId' | 'createdAt' | keyof CommitmentTerms>,
+): Commitment {
+  const { id, ownerId, createdAt, title, note, deadline, visibility, requiresProof } = fields;
+  return {
+    id,
+    ownerId,
+    createdAt,
+    title,
+    note,
+    deadline,
+    visibility,
+    requiresProof,
+    state: 'open',
+    resolvedAt: null,
+    warnAt: earliestWarning(deadline),
+    groupId: null,
+    recurringId: null,
+    dayEndsAt: null,
+    focusMinutes: null,
+    completion: null,
+    reactions: {},
+    commentCount: 0,
+    nudgerIds: [],
+  };
+}
+
+export const editedFields = (changes: Partial<CommitmentTerms>) =>
+  changes.deadline === undefined ? changes : { ...changes, warnAt: earliestWarning(changes.deadline) };
+
+export const failedFields = ({ deadline }: Pick<Commitment, 'deadline'>) =>
+  ({ state: 'failed', resolvedAt: deadline, warnAt: null }) as const;
+
+export const doneFields = (completion: Completion) =>
+  ({ state: 'done', resolvedAt: completion.completedAt, warnAt: null, completion }) as const;
+
+/** From its deadline on a commitment is failed, whether or not the minute job has said so yet. */
+export const asOf = (commitment: Commitment, now: number): Commitment =>
+  commitment.state === 'open' && now >= commitment.deadline
+    ? { ...commitment, ...failedFields(commitment) }
+    : commitment;
+
+export function deadlineRefusal(deadline: number, now: number): RefusalCode | null {
+  if (deadline - now <= MIN_DEADLINE_LEAD) return 'deadline-too-soon';
+  return deadline - now > MAX_DEADLINE_LEAD ? 'deadline-too-far' : null;
+}
+
+/** Why the commitment can be neither edited nor deleted. */
+export function changeRefusal(commitment: Commitment, now: number): RefusalCode | null {
+  const { state, recurringId } = asOf(commitment, now);
+  if (state !== 'open') return state === 'done' ? 'already-done' : 'deadline-passed';
+  return recurringId ? 'occurrence-fixed' : null;
+}
+
+export const inEditWindow = ({ createdAt }: Commitment, now: number) => now - createdAt <= EDIT_WINDOW;
+
+/** Those of the terms that differ from the commitment's. */
+export const changedTerms = (
+  commitment: Commitment,
+  terms: Partial<CommitmentTerms>,
+): Partial<CommitmentTerms> =>
+  Object.fromEntries(
+    Object.entries(terms).filter(([name, value]) => commitment[name as keyof CommitmentTerms] !== value),
+  );
+
+export function editRefusal(
+  commitment: Commitment,
+  changes: Partial<CommitmentTerms>,
+  now: number,
+): RefusalCode | null {
+  const refusal = changeRefusal(commitment, now);
+  if (refusal) return refusal;
+  if (!inEditWindow(commitment, now) && Object.keys(changes).some((name) => name !== 'note')) {
+    return 'edit-window-closed';
+  }
+  return changes.deadline === undefined ? null : deadlineRefusal(changes.deadline, now);
+}

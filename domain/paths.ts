@@ -1,0 +1,55 @@
+import type { Access } from './access';
+import type { Account, Preferences } from './account';
+import type { Commitment, Completion } from './commitment';
+import type { StoredFocusSession } from './focus';
+import type { Group, GroupMember } from './groups';
+import type { Standing } from './leaderboard';
+import type { LedgerYear } from './ledger';
+import type { Notice } from './notices';
+import type { PeerLink, Profile } from './people';
+import type { PhotoRecord } from './photo';
+import type { RecurringRule } from './recurring';
+import type { SharedStreak } from './streak';
+import type { Comment, Reaction } from './thread';
+import type { LocalDate } from './time';
+
+/** Every stored document repeats its own id. */
+export type Doc = { id: string };
+
+/** A document's path, typed by what is stored there. */
+export type DocPath<T> = string & { readonly holds?: T };
+
+export type Collection<T> = { path: string; doc(id: string): DocPath<T> };
+
+export const collectionAt = <T extends Doc>(path: string): Collection<T> => ({
+  path,
+  doc: (id) => `${path}/${id}`,
+});
+
+export type StreakDay = { id: string; userId: string; date: LocalDate; completions: number };
+
+/** The collections that the app and the server share. docs/architecture.md says who reads and writes each. */
+export const paths = {
+  profiles: collectionAt<Profile>('profiles'),
+  access: collectionAt<Access>('access'),
+  accounts: collectionAt<Account>('accounts'),
+  settings: collectionAt<Preferences & Doc>('settings'),
+  streaks: collectionAt<SharedStreak>('streaks'),
+  streakDays: collectionAt<StreakDay>('streakDays'),
+  inbox: (userId: string) => collectionAt<Notice>(`accounts/${userId}/inbox`),
+  ledger: (userId: string) => collectionAt<LedgerYear>(`accounts/${userId}/ledger`),
+  /** Ids of deleted commitments, which keep a create that is sent again from bringing one back. */
+  tombstones: (userId: string) => collectionAt<Doc>(`accounts/${userId}/tombstones`),
+  peerLinks: collectionAt<PeerLink>('peerLinks'),
+  commitments: collectionAt<Commitment>('commitments'),
+  completions: (commitmentId: string) => collectionAt<Completion>(`commitments/${commitmentId}/completions`),
+  comments: (commitmentId: string) => collectionAt<Comment>(`commitments/${commitmentId}/comments`),
+  reactions: (commitmentId: string) => collectionAt<Reaction>(`commitments/${commitmentId}/reactions`),
+  focusSessions: collectionAt<StoredFocusSession>('focusSessions'),
+  photos: collectionAt<PhotoRecord>('photos'),
+  groups: collectionAt<Group>('groups'),
+  members: (groupId: string) => collectionAt<GroupMember>(`groups/${groupId}/members`),
+  standings: (groupId: string) => collectionAt<Standing>(`groups/${groupId}/standings`),
+  recurring: ({ holderId, groupId }: Pick<RecurringRule, 'holderId' | 'groupId'>) =>
+    collectionAt<RecurringRule>(`${groupId ? 'groups' : 'accounts'}/${holderId}/recurring`),
+};

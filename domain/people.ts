@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+
+import { cleanedField, requiredText, zoneField } from './fields';
+import { TEXT_LIMITS } from './limits';
+import { cleanIdentifier } from './text';
+
+/** What any member may know of a person whose id they hold. */
+export type Profile = { id: string; handle: string; displayName: string; avatarKey: string | null };
+
+export type PeerLink = {
+  id: string;
+  requesterId: string;
+  addresseeId: string;
+  /** Both ids, so that one query finds a member's links. */
+  memberIds: string[];
+  status: 'pending' | 'accepted' | 'declined';
+  createdAt: number;
+  answeredAt: number | null;
+};
+
+/** The same for both directions, so a pair has one link at most. */
+export const peerLinkId = (one: string, other: string) => [one, other].sort().join('_');
+
+export const cleanHandle = (typed: string) => cleanIdentifier(typed).replace(/^@\s*/, '');
+
+export const handleField = cleanedField(
+  cleanHandle,
+  z.regex(/^[a-z0-9_]*$/, 'Use only a–z, 0–9 and _.'),
+  z.minLength(3, 'A handle has at least 3 characters.'),
+  z.maxLength(20, 'A handle has at most 20 characters.'),
+);
+
+export const displayNameField = requiredText('name', TEXT_LIMITS.displayName);
+
+export const newMemberSchema = z.object({
+  handle: handleField,
+  displayName: displayNameField,
+  timezone: zoneField,
+});

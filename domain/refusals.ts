@@ -1,0 +1,77 @@
+import {
+  MAX_BLOCKED,
+  MAX_GROUP_RULES,
+  MAX_GROUPS,
+  MAX_PEERS,
+  MAX_PENDING_REQUESTS,
+  MAX_ROUTINES,
+} from './limits';
+
+const MESSAGES = {
+  'invalid-input': "That doesn't look right. Check it and try again.",
+  'not-allowed': "You can't do that any more.",
+  'no-account': 'This account is no longer active.',
+  'too-frequent': "That's a lot at once. Wait a little and try again.",
+
+  'code-invalid': 'Code invalid or expired.',
+  'code-locked': 'Too many wrong codes. Try again in 15 minutes.',
+  'too-many-codes': 'That address has had five codes this hour. Try again later.',
+  'mail-failed': "We couldn't send mail to that address. Check it and try again.",
+  'sign-in-failed': "That sign-in didn't go through. Try again.",
+  'handle-taken': 'That handle is taken.',
+  'handle-mismatch': "That isn't your handle.",
+
+  'commitment-gone': 'That commitment is no longer available.',
+  'deadline-passed': 'Deadline passed — outcome is final.',
+  'deadline-too-soon': 'Pick a deadline more than 10 minutes from now.',
+  'deadline-too-far': 'Pick a deadline within 365 days.',
+  'edit-window-closed': 'After the first hour only the note can change.',
+  'already-done': 'That commitment was already completed on another device.',
+  'occurrence-fixed': "A repeating commitment's occurrence can't be edited or deleted.",
+  'proof-missing': 'This commitment needs a photo or a finished focus session.',
+  'session-missing': 'This commitment needs a finished focus session of the full length.',
+  'session-unfit': "That focus session can't prove this commitment.",
+  'photo-missing': "The photo didn't reach the server.",
+  'photo-invalid': 'Photos must be JPEGs of at most 1600 pixels and 2 MB.',
+
+  'person-gone': "We couldn't find that person.",
+  'own-handle': "That's you.",
+  'request-gone': 'That request is no longer open.',
+  'request-too-soon': 'You can ask this person again a week after your last request was answered.',
+  'too-many-peers': `You can have up to ${MAX_PEERS} peers.`,
+  'their-peers-full': `That person already has ${MAX_PEERS} peers.`,
+  'too-many-requests': `You can have up to ${MAX_PENDING_REQUESTS} requests waiting.`,
+  'their-requests-full': 'That person has too many requests waiting.',
+  'too-many-blocked': `You can block up to ${MAX_BLOCKED} people.`,
+  'nudges-off': 'That person has turned nudges off.',
+  'nudge-too-late': 'That commitment is no longer open.',
+
+  'group-gone': 'That group is no longer available.',
+  'group-full': 'Group is full.',
+  'creator-only': "Only the group's creator can do that.",
+  'peers-only': 'You can invite only your peers.',
+  'invite-gone': 'That invitation is no longer open.',
+  'too-many-groups': `You can be in up to ${MAX_GROUPS} groups.`,
+  'their-groups-full': `That person already has ${MAX_GROUPS} groups and invitations.`,
+  'too-many-rules': `A group can have up to ${MAX_GROUP_RULES} recurring commitments.`,
+  'too-many-routines': `You can have up to ${MAX_ROUTINES} routines.`,
+  'rule-gone': 'That repeating commitment has ended.',
+} as const;
+
+export type RefusalCode = keyof typeof MESSAGES;
+
+export const isRefusalCode = (code: unknown): code is RefusalCode =>
+  typeof code === 'string' && Object.hasOwn(MESSAGES, code);
+
+export const refusalMessage = (code: RefusalCode): string => MESSAGES[code];
+
+/** A final "no", worded for the member. Every other error is a fault, and is worth another try. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+
+  constructor(code: RefusalCode, message = refusalMessage(code)) {
+    super(message);
+    this.name = 'Refusal';
+    this.code = code;
+  }
+}

@@ -1,0 +1,38 @@
+import type { CommandName } from '@/domain/commands';
+import { collectionAt } from '@/domain/paths';
+import { Refusal } from '@/domain/refusals';
+import { HOUR, MINUTE } from '@/domain/time';
+
+import type { ServerContext } from '../context';
+import { transact } from '../store/transact';
+
+export type Rate = { calls: number; per: number };
+
+const counters = (uid: string) =>
+  collectionAt<{ id: string; calls: number; resetsAt: number }>(`accounts/${uid}/rates`);
+
+export function limitRate({ db, now }: ServerContext, uid: string, id: string, { calls, per }: Rate) {
+  return transact(db, async (tx) => {
+    const stored = await tx.get(counters(uid).doc(id));
+    const counter = stored && now < stored.resetsAt ? stored : { id, calls: 0, resetsAt: now + per };
+    if (counter.calls >= calls) throw new Refusal('too-frequent');
+    tx.set(counters(uid).doc(id), { ...counter, calls: counter.calls + 1 });
+  });
+}
+
+const USUAL_RATE: Rate = { calls: 120, per: MINUTE };
+
+/** Tighter where a command reaches other people or grows a document. */
+const RATES: Partial<Record<CommandName, Rate>> = {
+  requestPeer: { calls: 100, per: HOUR },
+  inviteToGroup: { calls: 100, per: HOUR },
+  createGroup: { calls: 40, per: HOUR },
+  report: { calls: 20, per: HOUR },
+  setTimezone: { calls: 10, per: HOUR },
+  // A long-offline queue and a long history arrive in bursts.
+  complete: { calls: 600, per: MINUTE },
+  exportPage: { calls: 600, per: MINUTE },
+};
+
+export const limitCommandRate = (ctx: ServerContext, uid: string, name: CommandName) =>
+  limitRate(ctx, uid, name, RATES[name] ?? USUAL_RATE);

@@ -1,0 +1,37 @@
+import type { Notice } from '@/domain/notices';
+import type { SignInProvider } from '@/domain/signIn';
+
+export type Mail = { to: string; subject: string; text: string };
+
+export type Mailer = { send(mail: Mail): Promise<void> };
+
+/** Where photo bytes are kept. The media function decides who may reach them. */
+export type MediaStore = {
+  put(key: string, bytes: Buffer): Promise<void>;
+  get(key: string): Promise<Buffer | null>;
+  remove(key: string): Promise<void>;
+};
+
+/** The server's half of the push service. Sending a notice with the same id again changes nothing. */
+export type PushService = { send(userId: string, notice: Notice): Promise<void> };
+
+export type OpenIdClient = {
+  clientId: string;
+  clientSecret(): string;
+  authorizationUrl: string;
+  tokenUrl: string;
+  revocationUrl?: string;
+};
+
+export type ServerServices = {
+  mailer: Mailer;
+  media: MediaStore;
+  push: PushService;
+  openId: Partial<Record<SignInProvider, OpenIdClient>>;
+  /** Keys the hashes of sign-in codes and addresses. */
+  hashKey: string;
+  /** Receives members' reports. */
+  operatorEmail: string;
+  webUrl: string;
+  functionsUrl: string;
+};

@@ -1,0 +1,25 @@
+import type { Access } from '@/domain/access';
+import type { CommandInput, CommandName, CommandResult } from '@/domain/commands';
+
+import type { ServerContext } from './context';
+
+/** The commands that are open to someone who has signed in but has no profile yet. */
+export const NEWCOMER_COMMANDS = ['checkHandle', 'onboard'] as const;
+
+export type NewcomerContext = ServerContext & { uid: string };
+
+/** `access` is as the request found it. A transaction that depends on it reads it again. */
+export type MemberContext = NewcomerContext & { access: Access };
+
+export type Handler<Name extends CommandName> = (
+  ctx: Name extends (typeof NEWCOMER_COMMANDS)[number] ? NewcomerContext : MemberContext,
+  input: CommandInput<Name>,
+) => Promise<CommandResult<Name>>;
+
+export type Handlers = { [Name in CommandName]: Handler<Name> };
+
+/** A step asks only for what is due, and is safe to run late, twice, at once with itself, or half-way. */
+export type JobStep = (ctx: ServerContext) => Promise<void>;
+
+/** What one folder of the server adds to the command function and the minute job. */
+export type Subject = { commands: Partial<Handlers>; steps: Record<string, JobStep> };

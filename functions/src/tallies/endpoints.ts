@@ -1,0 +1,3 @@
+import type { Deployment } from '../context';
+
+export const tallyEndpoints = (_: Deployment) => ({});
