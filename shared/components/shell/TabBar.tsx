@@ -1,0 +1,57 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+
+import { CountDot, labelWithCount } from '../ui/CountDot';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { useKeyboardOpen } from '../ui/useKeyboardOpen';
+
+const TABS = [
+  { name: 'index', label: 'Home', icon: 'home' },
+  { name: 'feed', label: 'Feed', icon: 'albums' },
+  { name: 'peers', label: 'Peers', icon: 'people' },
+  { name: 'groups', label: 'Groups', icon: 'trophy' },
+] as const;
+
+export type TabCounts = Partial<Record<(typeof TABS)[number]['name'], number>>;
+
+export function TabBar({ state, navigation, insets, badges }: BottomTabBarProps & { badges?: TabCounts }) {
+  if (useKeyboardOpen()) return null;
+
+  return (
+    <View role="navigation" className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="page-column flex-row px-2">
+        {TABS.map(({ name, label, icon }) => {
+          const route = state.routes.find((candidate) => candidate.name === name);
+          if (!route) return null;
+          const active = route === state.routes[state.index];
+          const tone = active ? 'flame' : 'quiet';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={active}
+              aria-label={labelWithCount(label, badges?.[name])}
+              className="ring-inside flex-1 items-center gap-0.5 rounded-2xl pb-1.5 pt-2"
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                if (!active) navigation.navigate(name);
+              }}
+            >
+              <View
+                className={`h-8 w-14 items-center justify-center rounded-2xl ${active ? 'bg-flame-tint' : 'bg-card'}`}
+              >
+                <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
+                <CountDot count={badges?.[name]} className="absolute -top-1 left-8" />
+              </View>
+              <Text variant="fine" tone={tone} maxFontSizeMultiplier={1.3}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+
+import { usePalette } from '@/shared/theme/palette';
+import type { ColorToken } from '@/shared/theme/tokens';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; tone?: ColorToken; color?: string };
+
+/** Decoration only: the control or text beside it carries the label. Holds its place while the font loads. */
+export function Icon({ name, size = 22, tone = 'ink', color }: Props) {
+  const palette = usePalette();
+  return (
+    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
+      <Ionicons name={name} size={size} color={color ?? palette[tone]} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TINT_CLASS, type Tone } from '@/shared/theme/tones';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void; busy?: boolean };
+  /** Further buttons, beside the action. */
+  children?: ReactNode;
+  className?: string;
+};
+
+export function Notice({
+  message,
+  title,
+  tone = 'calm',
+  icon = tone === 'failed' ? 'alert-circle-outline' : 'information-circle-outline',
+  action,
+  children,
+  className = '',
+}: Props) {
+  return (
+    <View
+      role={tone === 'failed' ? 'alert' : undefined}
+      className={`flex-row gap-2.5 rounded-2xl p-3.5 ${TINT_CLASS[tone]} ${className}`}
+    >
+      <Icon name={icon} size={20} tone={tone} />
+      <View className="flex-1 gap-0.5">
+        {Boolean(title) && <Text variant="label">{title}</Text>}
+        <Text variant="caption">{message}</Text>
+        {Boolean(action || children) && (
+          <View className="mt-2 flex-row flex-wrap gap-2">
+            {action && <Button compact variant="neutral" {...action} />}
+            {children}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { RowSummary, type RowSummaryProps } from './RowSummary';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+type Props = RowSummaryProps & {
+  value?: string;
+  /** Sits beside the pressable part and not inside it, so it may hold buttons. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  chevron?: boolean;
+  accessibilityLabel?: string;
+};
+
+export function Row({
+  value,
+  trailing,
+  onPress,
+  chevron = Boolean(onPress) && !trailing,
+  accessibilityLabel,
+  ...summary
+}: Props) {
+  const layout = `row-box flex-1 ${trailing ? 'pr-2' : ''}`;
+  const content = (
+    <>
+      <RowSummary {...summary} />
+      {Boolean(value) && (
+        <Text tone="quiet" className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      )}
+      {chevron && <Icon name="chevron-forward" size={18} tone="edge" />}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Tappable aria-label={accessibilityLabel} onPress={onPress} className={`ring-inside ${layout}`}>
+          {content}
+        </Tappable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {Boolean(trailing) && <View className="flex-row items-center gap-2 py-2 pr-4">{trailing}</View>}
+    </View>
+  );
+}

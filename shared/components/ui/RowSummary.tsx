@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/shared/theme/tones';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export type RowSummaryProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** The icon's colour. 'failed' also colours the title, for a destructive row. */
+  tone?: Tone;
+  /** In place of an icon, such as an avatar. Never a control. */
+  leading?: ReactNode;
+  /** Ends the title and the subtitle with an ellipsis after this many lines. */
+  lines?: number;
+};
+
+/** The picture and words that every kind of row starts with. */
+export function RowSummary({ title, subtitle, icon, tone, leading, lines }: RowSummaryProps) {
+  return (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View className="flex-1">
+        <Text variant="strong" tone={tone === 'failed' ? 'failed' : 'ink'} numberOfLines={lines}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" tone="quiet" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { View } from 'react-native';
+
+/** Drawn, because the web's Switch is an input, which can't sit inside the row that is the control. */
+export function SwitchKnob({ on }: { on: boolean }) {
+  return (
+    <View className={`w-[50px] rounded-full p-[3px] transition-colors ${on ? 'bg-flame' : 'bg-edge'}`}>
+      <View
+        className={`h-6 w-6 rounded-full bg-white motion-safe:transition-transform ${on ? 'translate-x-5' : ''}`}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { TINT_CLASS, type Tone } from '@/shared/theme/tones';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = { label: string; tone?: Tone; icon?: IconName; className?: string };
+
+export function Tag({ label, tone = 'quiet', icon, className = '' }: Props) {
+  return (
+    // The outer row keeps the pill at its own size, whichever way its parent stretches it.
+    <View className={`max-w-full flex-row items-center ${className}`}>
+      <View className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${TINT_CLASS[tone]}`}>
+        {icon && <Icon name={icon} size={13} tone={tone} />}
+        <Text variant="fine" tone={tone} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}

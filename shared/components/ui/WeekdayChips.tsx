@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { weekdayName, weekOrder } from '@/shared/format/weekdays';
+
+import { Field, type FieldProps } from './Field';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+type Props = FieldProps & {
+  /** 1 (Monday) to 7. */
+  value: readonly number[];
+  onChange: (weekdays: number[]) => void;
+};
+
+export function WeekdayChips({ value, onChange, ...field }: Props) {
+  const toggle = (weekday: number) =>
+    onChange(value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday].sort());
+
+  return (
+    <Field {...field}>
+      <View role="group" aria-label={field.label} className="-mx-0.5 max-w-[364px] flex-row">
+        {weekOrder().map((weekday) => {
+          const chosen = value.includes(weekday);
+          return (
+            <Tappable
+              key={weekday}
+              role="checkbox"
+              aria-checked={chosen}
+              aria-label={weekdayName(weekday)}
+              onPress={() => toggle(weekday)}
+              className="min-h-11 flex-1 justify-center rounded-full p-0.5"
+            >
+              <View
+                className={`aspect-square w-full items-center justify-center rounded-full border-[1.5px] ${chosen ? 'border-flame bg-flame' : 'border-line bg-card'}`}
+              >
+                <Text variant="label" tone={chosen ? 'on-flame' : 'ink'} maxFontSizeMultiplier={1.3}>
+                  {weekdayName(weekday).slice(0, 2)}
+                </Text>
+              </View>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Icon, type IconName } from '@/shared/components/ui/Icon';
+import { SlideIn } from '@/shared/components/ui/SlideIn';
+import { Text } from '@/shared/components/ui/Text';
+import { FLOATING_SHADOW } from '@/shared/theme/shadows';
+
+import { dismissToast, type Toast, type ToastTone } from './toast';
+
+const LOOKS: Record<ToastTone, { icon: IconName; fill: string; visibleMs: number }> = {
+  info: { icon: 'information-circle', fill: 'bg-ink', visibleMs: 5000 },
+  success: { icon: 'checkmark-circle', fill: 'bg-done', visibleMs: 3500 },
+  error: { icon: 'alert-circle', fill: 'bg-failed', visibleMs: 7000 },
+};
+
+export function ToastCard({ toast }: { toast: Toast }) {
+  const { icon, fill, visibleMs } = LOOKS[toast.tone];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => dismissToast(toast.message), visibleMs);
+    return () => clearTimeout(timer);
+  }, [toast, visibleMs]);
+
+  return (
+    <SlideIn from={-16}>
+      <View
+        role="alert"
+        className={`max-w-full flex-row items-center gap-2 self-center rounded-2xl py-3 pl-3 pr-4 ${fill}`}
+        style={FLOATING_SHADOW}
+      >
+        <Icon name={icon} size={20} tone="card" />
+        <Text variant="label" className="shrink text-card">
+          {toast.message}
+        </Text>
+      </View>
+    </SlideIn>
+  );
+}

@@ -1,0 +1,2 @@
+/** Only the web has a document to name. */
+export function useDocumentTitle(_title: string) {}

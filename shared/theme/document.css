@@ -1,0 +1,33 @@
+html {
+  color-scheme: light dark;
+  background: rgb(var(--page));
+  -webkit-font-smoothing: antialiased;
+}
+
+body :focus-visible {
+  outline: 2px solid rgb(var(--calm));
+  outline-offset: 2px;
+}
+
+/* Controls that reach the edge of a clipping parent draw the ring inside themselves. */
+body .ring-inside:focus-visible {
+  outline-offset: -3px;
+}
+
+/* A field shows focus on its whole box. What takes focus only from code needs no ring. */
+body :is(input, textarea, [tabindex='-1']):focus-visible {
+  outline: none;
+}
+
+body .field-box:has(input:focus, textarea:focus) {
+  outline: 2px solid rgb(var(--flame));
+  outline-offset: -1px;
+}
+
+body .field-box:has([aria-invalid='true']:focus) {
+  outline-color: rgb(var(--failed));
+}
+
+textarea {
+  field-sizing: content;
+}
