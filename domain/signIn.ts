@@ -1,3 +1,46 @@
+import * as z from 'zod/mini';
+
+import { cleanedField } from './fields';
+import { cleanIdentifier } from './text';
+
 export const SIGN_IN_PROVIDERS = ['apple', 'google'] as const;
 
 export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
+
+export const CODE_LENGTH = 6;
+
+const WORD = "[\\w!#$%&'*+/=?^`{|}~-]+";
+const LABEL = '[a-z\\d](?:[a-z\\d-]{0,61}[a-z\\d])?';
+const ADDRESS = new RegExp(`^${WORD}(?:\\.${WORD})*@(?:${LABEL}\\.)+[a-z][a-z\\d-]*[a-z\\d]$`);
+
+export const emailField = cleanedField(
+  // Chinese and Japanese keyboards have a full stop of their own.
+  (typed) => cleanIdentifier(typed).replace(/。/g, '.'),
+  z.minLength(1, 'Enter your e-mail address.'),
+  z.maxLength(254, 'An e-mail address has at most 254 characters.'),
+  z.regex(/^\S*$/, 'An e-mail address has no spaces.'),
+  z.regex(/^[!-~]*$/, 'Use an address in the letters a–z, without accents.'),
+  z.regex(ADDRESS, 'Enter an address like name@example.com.'),
+);
+
+const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+/** Unicode lists each script's digits in a row, from zero to nine. */
+function westernDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let before = 0;
+  while (isDigit(codePoint - before - 1)) before += 1;
+  return String(before % 10);
+}
+
+export const codeField = cleanedField(
+  (typed) =>
+    cleanIdentifier(typed)
+      .replace(/[\s\p{Pd}−ー]/gu, '')
+      .replace(/\p{Nd}/gu, westernDigit),
+  z.regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the e-mail.`),
+);
+
+export const codeRequestSchema = z.object({ email: emailField });
+
+export const codeCheckSchema = z.extend(codeRequestSchema, { code: codeField });

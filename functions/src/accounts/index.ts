@@ -1,3 +1,8 @@
 import type { Subject } from '../subject';
+import { checkHandle, onboard } from './onboarding';
+import { checkIn, setReminders } from './reminderChoices';
 
-export const accountsSubject = { commands: {}, steps: {} } satisfies Subject;
+export const accountsSubject = {
+  commands: { checkHandle, onboard, checkIn, setReminders },
+  steps: {},
+} satisfies Subject;

@@ -1,3 +1,8 @@
 import type { Subject } from '../subject';
+import { answerRequest, removePeer, requestPeer } from './requests';
+import { searchPeople } from './searchPeople';
 
-export const peersSubject = { commands: {}, steps: {} } satisfies Subject;
+export const peersSubject = {
+  commands: { searchPeople, requestPeer, answerRequest, removePeer },
+  steps: {},
+} satisfies Subject;

@@ -1,3 +1,15 @@
-import type { Subject } from '../subject';
+import { forEachDue } from '../job/forEachDue';
+import { transact } from '../store/transact';
+import type { JobStep, Subject } from '../subject';
+import { codeRecords } from './codeRecords';
+import { staleCodeRecords } from './queries';
 
-export const signInSubject = { commands: {}, steps: {} } satisfies Subject;
+const clearStaleCodes: JobStep = (ctx) =>
+  forEachDue(ctx, staleCodeRecords(ctx.now), ({ id }) =>
+    transact(ctx.db, async (tx) => {
+      const record = await tx.get(codeRecords.doc(id));
+      if (record && record.staleAt <= ctx.now) tx.remove(codeRecords.doc(id));
+    }),
+  );
+
+export const signInSubject = { commands: {}, steps: { clearStaleCodes } } satisfies Subject;
