@@ -1,3 +1,9 @@
 import type { Subject } from '../subject';
+import { attachSessionPhoto } from './attachSessionPhoto';
+import { clearAbandonedPhotos, clearExpiredUploads } from './clearPhotos';
+import { setAvatar } from './setAvatar';
 
-export const photosSubject = { commands: {}, steps: {} } satisfies Subject;
+export const photosSubject = {
+  commands: { setAvatar, attachSessionPhoto },
+  steps: { clearExpiredUploads, clearAbandonedPhotos },
+} satisfies Subject;
