@@ -1,0 +1,9 @@
+import type { ExpoConfig } from 'expo/config';
+
+export default {
+  name: 'Upheld',
+  slug: 'upheld',
+  scheme: 'upheld',
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android', 'web'],
+} satisfies ExpoConfig;

@@ -1,0 +1,45 @@
+import type { LocalNotification, PushPermission, PushService } from '@/shared/services/types';
+
+export type PushRecord = {
+  permission: PushPermission;
+  /** What the member says when asked for permission. */
+  answer: PushPermission;
+  calls: ('register' | 'schedule' | 'announce' | 'clear')[];
+  scheduled: LocalNotification[];
+  announced: LocalNotification[];
+};
+
+export type PushSetup = Partial<Pick<PushRecord, 'permission' | 'answer'>>;
+
+export function createRecordingPush({ permission = 'undetermined', answer = 'granted' }: PushSetup = {}) {
+  const record: PushRecord = { permission, answer, calls: [], scheduled: [], announced: [] };
+  const listeners = new Set<(path: string) => void>();
+
+  const service: PushService = {
+    permission: async () => record.permission,
+    async register() {
+      record.calls.push('register');
+      if (record.permission === 'undetermined') record.permission = record.answer;
+      return record.permission;
+    },
+    async schedule(notifications) {
+      record.calls.push('schedule');
+      record.scheduled = notifications;
+    },
+    async announce(notification) {
+      record.calls.push('announce');
+      record.announced.push(notification);
+    },
+    async clear() {
+      record.calls.push('clear');
+      record.scheduled = [];
+      record.announced = [];
+    },
+    onOpen(open) {
+      listeners.add(open);
+      return () => void listeners.delete(open);
+    },
+  };
+
+  return { service, record, tap: (path: string) => listeners.forEach((open) => open(path)) };
+}

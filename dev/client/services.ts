@@ -1,0 +1,36 @@
+import { connectAuthEmulator } from 'firebase/auth';
+
+import { createMediaStore } from '@/shared/media/createMediaStore';
+import type { Services } from '@/shared/services/types';
+import { signInWithToken } from '@/shared/session/signIn';
+
+import { PROJECT_ID } from '../addresses';
+import { CRASH_REPORT_LABEL } from './bridge';
+import { createRecordingPush } from './recordingPush';
+import { addresses } from './stack';
+
+const push = createRecordingPush(globalThis.upheldSetup?.push);
+const crashes: string[] = [];
+
+globalThis.upheldDev = { signIn: signInWithToken, push: push.record, tapNotification: push.tap, crashes };
+
+export const devServices: Services = {
+  backend: {
+    options: { projectId: PROJECT_ID, apiKey: 'demo-key' },
+    functionsUrl: addresses.functionsUrl,
+    firestoreSettings: { host: addresses.firestoreHost, ssl: false },
+    prepareAuth: (auth) => connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true }),
+  },
+  media: createMediaStore(),
+  push: push.service,
+  crashes: {
+    start() {},
+    report(error) {
+      crashes.push(String(error));
+      console.warn(CRASH_REPORT_LABEL, error);
+    },
+  },
+  signInProviders: [],
+  webUrl: addresses.webUrl,
+  supportEmail: 'support@upheld.test',
+};

@@ -1,0 +1,13 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = withNativeWind(config, {
+  input: '../global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

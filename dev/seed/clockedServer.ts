@@ -1,0 +1,37 @@
+import { runCommand } from '@/functions/src/commands/runCommand';
+import type { ServerContext } from '@/functions/src/context';
+import { runMinuteJob } from '@/functions/src/job/runMinuteJob';
+
+import { actionsOn } from './actions';
+
+/** Milliseconds since the epoch, or an ISO 8601 string. */
+type Instant = number | string;
+
+/** The server's own handlers and minute job, run in this process on a clock that stands still until it is set. */
+export function clockedServer(parts: Omit<ServerContext, 'now'>, start: number) {
+  let now = start;
+  const context = (): ServerContext => ({ ...parts, now });
+
+  function setTime(instant: Instant) {
+    now = new Date(instant).getTime();
+  }
+
+  return {
+    ...actionsOn({
+      db: parts.db,
+      auth: parts.auth,
+      now: () => now,
+      command: (caller, name, input) => runCommand(context(), caller.id, name, input),
+    }),
+    services: parts.services,
+    context,
+    setTime,
+    advance: (duration: number) => setTime(now + duration),
+    runJob(instant: Instant = now) {
+      setTime(instant);
+      return runMinuteJob(context());
+    },
+  };
+}
+
+export type ClockedServer = ReturnType<typeof clockedServer>;

@@ -1,0 +1,21 @@
+import { onCall } from 'firebase-functions/https';
+
+import { buildServer } from '@/functions/src/buildServer';
+
+import type { Addresses } from '../addresses';
+import { productionServices, standInServices } from './services';
+
+/** Written into the bundle by dev/stack/serverBundle.ts. */
+declare const STACK_ADDRESSES: Addresses;
+
+const CALLED_BY_THE_APP = ['requestCode', 'verifyCode', 'command', 'media', 'signInReturn'];
+
+const { minuteJob, ...functions } = buildServer((db) => standInServices(db, STACK_ADDRESSES));
+const onProductionServices = Object.entries(buildServer((db) => productionServices(db, STACK_ADDRESSES)));
+
+module.exports = {
+  ...functions,
+  // The emulator never fires a schedule, so the dev runner and the tests call this.
+  runMinuteJob: onCall(() => minuteJob.run({ scheduleTime: new Date().toISOString() })),
+  production: Object.fromEntries(onProductionServices.filter(([name]) => CALLED_BY_THE_APP.includes(name))),
+};

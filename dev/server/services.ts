@@ -1,0 +1,62 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
+import { createInboxPush } from '@/functions/src/push/inboxPush';
+import type { MediaStore, ServerServices } from '@/functions/src/services';
+
+import { type Addresses, LOOPBACK } from '../addresses';
+import { connectStandIns } from '../standIns/api';
+import { recordPush } from '../standIns/recordingPush';
+
+function localSmtpMailer({ ports }: Addresses) {
+  // The local mailbox speaks TLS with a self-signed certificate.
+  const transport = {
+    host: LOOPBACK,
+    port: ports.smtp,
+    requireTLS: true,
+    tls: { rejectUnauthorized: false },
+  };
+  return createSmtpMailer(transport, 'Upheld <hello@upheld.test>');
+}
+
+const standInsAt = ({ ports }: Addresses) => connectStandIns(`http://${LOOPBACK}:${ports.standIns}`);
+
+/** Each emulated function is a process of its own, so the files are kept in the stand-ins' process. */
+function sharedMemoryMediaStore(addresses: Addresses): MediaStore {
+  const standIns = standInsAt(addresses);
+  return {
+    put: (key, bytes) => standIns('putMedia', { key, base64: bytes.toString('base64') }),
+    async get(key) {
+      const base64 = await standIns('getMedia', { key });
+      return base64 === null ? null : Buffer.from(base64, 'base64');
+    },
+    remove: (key) => standIns('removeMedia', { key }),
+  };
+}
+
+/** The services that production runs, pointed at servers on this computer. */
+export function productionServices(
+  db: Firestore,
+  addresses: Addresses,
+  mailer = localSmtpMailer(addresses),
+): ServerServices {
+  return {
+    mailer,
+    media: sharedMemoryMediaStore(addresses),
+    push: createInboxPush({ db, mailer, webUrl: addresses.webUrl }),
+    openId: {},
+    hashKey: 'a-key-for-development-only',
+    operatorEmail: 'operator@upheld.test',
+    webUrl: addresses.webUrl,
+    functionsUrl: addresses.functionsUrl,
+  };
+}
+
+export function standInServices(db: Firestore, addresses: Addresses): ServerServices {
+  const production = productionServices(db, addresses);
+  return {
+    ...production,
+    media: sharedMemoryMediaStore(addresses),
+    push: recordPush(production.push, (sent) => standInsAt(addresses)('recordNotice', sent)),
+  };
+}

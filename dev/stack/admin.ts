@@ -1,0 +1,29 @@
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { type Addresses, LOOPBACK, PROJECT_ID } from '../addresses';
+
+/** Keeps Google's client libraries from looking for a cloud metadata server. */
+export const withoutCloudMetadata = ({ ports }: Addresses) => ({
+  METADATA_SERVER_DETECTION: 'none',
+  GCE_METADATA_HOST: `${LOOPBACK}:${ports.standIns}`,
+});
+
+/** The Admin SDK on the emulators. Each project id has documents and accounts of its own. */
+export function connectAdmin(addresses: Addresses, projectId = PROJECT_ID) {
+  Object.assign(process.env, withoutCloudMetadata(addresses), {
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.auth}`,
+  });
+  const app = initializeApp({ projectId }, projectId);
+  const db = getFirestore(app);
+  return {
+    db,
+    auth: getAuth(app),
+    async disconnect() {
+      await db.terminate();
+      await deleteApp(app);
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import type { MediaStore } from '@/functions/src/services';
+
+export function createMemoryMediaStore(files = new Map<string, Buffer>()): MediaStore {
+  return {
+    put: async (key, bytes) => void files.set(key, bytes),
+    get: async (key) => files.get(key) ?? null,
+    remove: async (key) => void files.delete(key),
+  };
+}

@@ -1,0 +1,13 @@
+import type { PushService } from '@/functions/src/services';
+
+import type { SentNotice } from './api';
+
+/** Records each call and passes it on, so that the notice still shows in the app. */
+export function recordPush(push: PushService, record: (sent: SentNotice) => unknown): PushService {
+  return {
+    async send(userId, notice) {
+      await record({ userId, notice });
+      await push.send(userId, notice);
+    },
+  };
+}
