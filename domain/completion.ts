@@ -18,13 +18,18 @@ export function completionMoment({ createdAt }: Commitment, deviceTime: number, 
   return Math.min(Math.max(claimed, createdAt), arrival);
 }
 
+export const sessionEnd = ({
+  startedAt,
+  plannedMinutes,
+}: Pick<FocusSession, 'startedAt' | 'plannedMinutes'>) => startedAt + plannedMinutes * MINUTE;
+
 /** The server also checks that it overlaps no other session used as proof. */
 export const sessionProves = (session: FocusSession, commitment: Commitment, completedAt: number) =>
   session.state === 'finished' &&
   session.ownerId === commitment.ownerId &&
   session.commitmentId === commitment.id &&
   session.startedAt >= commitment.createdAt &&
-  session.startedAt + session.plannedMinutes * MINUTE <= completedAt;
+  sessionEnd(session) <= completedAt;
 
 export function proofRefusal(
   { requiresProof, focusMinutes }: Commitment,

@@ -48,6 +48,17 @@ export function compactStanding({ id, outcomes, carried }: Standing, now: number
   };
 }
 
+/** A member's standing with these occurrences recorded. One that is not done is a miss. */
+export function withOutcomes(
+  id: string,
+  standing: Standing | undefined,
+  occurrences: Commitment[],
+  now: number,
+) {
+  const added = Object.fromEntries(occurrences.map((occurrence) => [occurrence.id, outcomeOf(occurrence)]));
+  return compactStanding({ ...standing, id, outcomes: { ...standing?.outcomes, ...added } }, now);
+}
+
 /** Never 100 with a miss, nor 0 with a completion. */
 export function keptPercent(done: number, failed: number): number | null {
   if (done + failed === 0) return null;

@@ -1,9 +1,19 @@
 import type { Access } from './access';
-import type { ZoneHistory } from './account';
+import { zoneAt, type ZoneHistory } from './account';
 import { type Commitment, openCommitment } from './commitment';
 import { MIN_DEADLINE_LEAD } from './limits';
 import { type RecurringRule, termsAt } from './recurring';
-import { dayEnd, dayStart, isLocalDate, type LocalDate, weekdayOf, zonedInstant } from './time';
+import {
+  addDays,
+  dayEnd,
+  daysBetween,
+  dayStart,
+  isLocalDate,
+  type LocalDate,
+  localDate,
+  weekdayOf,
+  zonedInstant,
+} from './time';
 
 export type Participant = ZoneHistory & Pick<Access, 'id' | 'joinedAt'>;
 
@@ -23,27 +33,49 @@ function staysOf({ timezone, formerZones }: ZoneHistory): Stay[] {
   return zones.map((stay, index) => ({ ...stay, from: zones[index - 1]?.until ?? 0 }));
 }
 
-function occurrenceDuring(stay: Stay, rule: RecurringRule, member: Participant, date: LocalDate) {
-  const joinedAt = rule.groupId === null ? 0 : member.joinedAt[rule.groupId];
-  if (joinedAt === undefined) return null;
+/** The member's date at an instant, in the zone that held then. */
+export const dateAt = (member: ZoneHistory, instant: number) => localDate(instant, zoneAt(member, instant));
 
-  const appearsAt = Math.max(dayStart(date, stay.zone), stay.from, rule.createdAt, joinedAt);
-  const terms = termsAt(rule, appearsAt);
-  const deadline = zonedInstant(date, terms.dueTime, stay.zone);
-  const applies =
-    terms.active &&
-    (terms.cadence === 'daily' || terms.weekdays.includes(weekdayOf(date))) &&
-    appearsAt < Math.min(stay.until, rule.endedAt ?? Infinity) &&
-    deadline - appearsAt > MIN_DEADLINE_LEAD;
-  if (!applies) return null;
+/** The parts of a date that the member spent under the rule, one for each zone that they met it in. */
+function staysUnder(rule: RecurringRule, member: Participant, date: LocalDate): Stay[] {
+  const ownRoutineSince = rule.holderId === member.id ? 0 : undefined;
+  const joinedAt = (rule.groupId === null ? ownRoutineSince : member.joinedAt[rule.groupId]) ?? Infinity;
+  return staysOf(member)
+    .map(({ zone, from, until }) => ({
+      zone,
+      from: Math.max(from, dayStart(date, zone), rule.createdAt, joinedAt),
+      until: Math.min(until, dayEnd(date, zone), rule.endedAt ?? Infinity),
+    }))
+    .filter(({ from, until }) => from < until);
+}
+
+/**
+ * The member's occurrence of a rule on a date, if it has appeared by `now`. The server and an offline
+ * phone both work it out here. It has the terms that held when the member first met that date, and is
+ * due in the first zone that left them time for it.
+ */
+export function occurrenceOn(
+  date: LocalDate,
+  rule: RecurringRule,
+  member: Participant,
+  now: number,
+): Commitment | null {
+  const stays = staysUnder(rule, member, date);
+  if (!stays[0]) return null;
+  const terms = termsAt(rule, stays[0].from);
+  if (!terms.active || (terms.cadence === 'weekly' && !terms.weekdays.includes(weekdayOf(date)))) return null;
+
+  const deadlineIn = (zone: string) => zonedInstant(date, terms.dueTime, zone);
+  const stay = stays.find(({ zone, from }) => deadlineIn(zone) - from > MIN_DEADLINE_LEAD);
+  if (!stay || stay.from > now) return null;
 
   return {
     ...openCommitment({
       ...terms,
       id: occurrenceId(rule.id, member.id, date),
       ownerId: member.id,
-      createdAt: appearsAt,
-      deadline,
+      createdAt: stay.from,
+      deadline: deadlineIn(stay.zone),
       visibility: rule.groupId === null ? terms.visibility : 'group',
     }),
     groupId: rule.groupId,
@@ -53,19 +85,16 @@ function occurrenceDuring(stay: Stay, rule: RecurringRule, member: Participant, 
   };
 }
 
-/**
- * The member's occurrence of a rule on a date, if it has appeared by `now`. The server and an offline
- * phone both work it out here. The first zone in which the member met that date sets the deadline.
- */
-export function occurrenceOn(
-  date: LocalDate,
-  rule: RecurringRule,
-  member: Participant,
-  now: number,
-): Commitment | null {
-  for (const stay of staysOf(member)) {
-    const occurrence = occurrenceDuring(stay, rule, member, date);
-    if (occurrence) return occurrence.createdAt <= now ? occurrence : null;
-  }
-  return null;
+/** The member's occurrences on each date that they have met from `since` to `now`. */
+export function occurrencesBetween(rules: RecurringRule[], member: Participant, since: number, now: number) {
+  const dates = staysOf(member)
+    .filter(({ from, until }) => from <= now && until >= since)
+    .flatMap(({ zone, from, until }) => {
+      const first = localDate(Math.max(from, since), zone);
+      const days = daysBetween(first, localDate(Math.min(until, now), zone)) + 1;
+      return Array.from({ length: days }, (_, index) => addDays(first, index));
+    });
+  return [...new Set(dates)].flatMap((date) =>
+    rules.flatMap((rule) => occurrenceOn(date, rule, member, now) ?? []),
+  );
 }

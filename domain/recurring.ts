@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 import { commitmentTermsSchema } from './commitment';
 import { timeField } from './fields';
 import { focusMinutesField } from './focus';
+import { MAX_GROUP_RULES, MAX_ROUTINES, SYNC_WINDOW } from './limits';
+import { Refusal } from './refusals';
 import { DAY } from './time';
 
 export const ruleTermsSchema = z
@@ -45,11 +47,30 @@ export type RecurringRule = {
 /** How far back occurrences can still be worked out: rules and zones are remembered for this long. */
 export const RECURRENCE_MEMORY = 7 * DAY;
 
+/** For one holder, counting the ended rules that are still remembered. */
+export const MAX_STORED_RULES = 50;
+
+const MAX_VERSIONS = 20;
+
 export const latestTerms = ({ versions }: RecurringRule) => versions.reduce((_, version) => version);
 
 /** The terms at an instant. Before the rule existed, they are its first. */
 export const termsAt = ({ versions }: RecurringRule, instant: number) =>
   versions.reduce((held, version) => (version.savedAt <= instant ? version : held));
+
+/** Why a holder with these rules can't have another. */
+export function roomForRuleRefusal(held: RecurringRule[], groupId: string | null): Refusal | null {
+  if (held.filter(({ endedAt }) => endedAt === null).length >= (groupId ? MAX_GROUP_RULES : MAX_ROUTINES)) {
+    return new Refusal(groupId ? 'too-many-rules' : 'too-many-routines');
+  }
+  return held.length >= MAX_STORED_RULES
+    ? new Refusal('too-frequent', 'Many repeating commitments were ended this week. Try again in a few days.')
+    : null;
+}
+
+/** A routine that was made offline begins when it was made, if that time can be believed. */
+export const routineStart = (deviceTime: number, arrival: number) =>
+  deviceTime <= arrival && arrival - deviceTime <= SYNC_WINDOW ? deviceTime : arrival;
 
 export function newRule(
   holder: Pick<RecurringRule, 'id' | 'holderId' | 'groupId'>,
@@ -58,9 +79,19 @@ export function newRule(
   return { ...holder, createdAt: version.savedAt, versions: [version], endedAt: null };
 }
 
+/** Leaves out the version that held for the shortest time, and so is the least likely to have met a midnight. */
+function withoutBriefest(versions: RuleVersion[]) {
+  const heldFor = versions.map(({ savedAt }, index) =>
+    index === 0 ? Infinity : (versions[index + 1]?.savedAt ?? Infinity) - savedAt,
+  );
+  const briefest = heldFor.indexOf(Math.min(...heldFor));
+  return versions.filter((_, index) => index !== briefest);
+}
+
 /** Saving the same version twice changes nothing. */
 export function withVersion(rule: RecurringRule, version: RuleVersion): RecurringRule {
   if (rule.versions.some(({ id }) => id === version.id)) return rule;
   const oldestNeeded = rule.versions.indexOf(termsAt(rule, version.savedAt - RECURRENCE_MEMORY));
-  return { ...rule, versions: [...rule.versions.slice(oldestNeeded), version] };
+  const versions = [...rule.versions.slice(oldestNeeded), version];
+  return { ...rule, versions: versions.length > MAX_VERSIONS ? withoutBriefest(versions) : versions };
 }

@@ -1,3 +1,24 @@
-import type { Subject } from '../subject';
+import { paths } from '@/domain/paths';
 
-export const groupsSubject = { commands: {}, steps: {} } satisfies Subject;
+import { transact } from '../store/transact';
+import type { Subject } from '../subject';
+import { createGroup } from './createGroup';
+import { creatorsGroup } from './creatorsGroup';
+import { answerInvite, inviteToGroup } from './invitations';
+import { unseat } from './leaving';
+
+export const groupsSubject = {
+  commands: {
+    createGroup,
+    renameGroup: ({ db, uid }, { groupId, name }) =>
+      transact(db, async (tx) => {
+        await creatorsGroup(tx, uid, groupId);
+        tx.update(paths.groups.doc(groupId), { name });
+      }),
+    inviteToGroup,
+    answerInvite,
+    removeFromGroup: (ctx, { groupId, personId }) => unseat(ctx, groupId, personId, ctx.uid),
+    leaveGroup: (ctx, { groupId }) => unseat(ctx, groupId, ctx.uid),
+  },
+  steps: {},
+} satisfies Subject;

@@ -1,3 +1,19 @@
-import type { Subject } from '../subject';
+import { paths } from '@/domain/paths';
+import { RECURRENCE_MEMORY } from '@/domain/recurring';
 
-export const recurringSubject = { commands: {}, steps: {} } satisfies Subject;
+import { forEachDue } from '../job/forEachDue';
+import type { Subject } from '../subject';
+import { openDays } from './openDays';
+import { accountsWithDayDue, rulesEndedBy } from './queries';
+import { endRule, saveRule } from './ruleCommands';
+
+export const recurringSubject = {
+  commands: { saveRule, endRule },
+  steps: {
+    occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
+    endedRules: (ctx) =>
+      forEachDue(ctx, rulesEndedBy(ctx.now - RECURRENCE_MEMORY), (rule) =>
+        ctx.db.doc(paths.recurring(rule).doc(rule.id)).delete(),
+      ),
+  },
+} satisfies Subject;

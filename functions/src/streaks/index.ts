@@ -1,3 +1,21 @@
-import type { Subject } from '../subject';
+import { paths } from '@/domain/paths';
 
-export const streaksSubject = { commands: {}, steps: {} } satisfies Subject;
+import type { ServerContext } from '../context';
+import { forEachDue } from '../job/forEachDue';
+import { transact } from '../store/transact';
+import type { Subject } from '../subject';
+import { lapsedStreaks } from './queries';
+
+/** Looks again first: a completion or a zone switch may just have saved the streak. */
+const resetStreak = ({ db, now }: ServerContext, uid: string) =>
+  transact(db, async (tx) => {
+    const [access, streak] = await tx.getAll(paths.access.doc(uid), paths.streaks.doc(uid));
+    if (access?.active && (streak?.lapsesAt ?? Infinity) <= now) {
+      tx.update(paths.streaks.doc(uid), { current: 0, lapsesAt: null });
+    }
+  });
+
+export const streaksSubject = {
+  commands: {},
+  steps: { midnight: (ctx) => forEachDue(ctx, lapsedStreaks(ctx.now), ({ id }) => resetStreak(ctx, id)) },
+} satisfies Subject;

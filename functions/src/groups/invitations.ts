@@ -1,0 +1,39 @@
+import { GROUP_SEATS } from '@/domain/limits';
+import { paths } from '@/domain/paths';
+import { Refusal } from '@/domain/refusals';
+
+import { activeCaller } from '../recurring/members';
+import { rulesHeldBy } from '../recurring/queries';
+import { transact } from '../store/transact';
+import type { Handler } from '../subject';
+import { creatorsGroup } from './creatorsGroup';
+import { vacateSeat } from './leaving';
+import { announceInvite, holdSeat, requireInvitable, takeSeat } from './seats';
+
+export const inviteToGroup: Handler<'inviteToGroup'> = async (ctx, { groupId, personId }) => {
+  await transact(ctx.db, async (tx) => {
+    const { seatIds } = await creatorsGroup(tx, ctx.uid, groupId);
+    if (seatIds.includes(personId)) return;
+    if (seatIds.length >= GROUP_SEATS) throw new Refusal('group-full');
+    await requireInvitable(tx, await activeCaller(tx, ctx.uid), personId);
+    tx.update(paths.groups.doc(groupId), { seatIds: [...seatIds, personId] });
+    holdSeat(tx, groupId, personId);
+  });
+  await announceInvite(ctx, groupId, personId);
+};
+
+export const answerInvite: Handler<'answerInvite'> = ({ db, uid, now }, { groupId, accept }) =>
+  transact(db, async (tx) => {
+    const group = await tx.get(paths.groups.doc(groupId));
+    const isMember = group?.memberIds.includes(uid) ?? false;
+    if (isMember || !group?.seatIds.includes(uid)) {
+      const answeredAlike = accept === isMember;
+      if (answeredAlike) return;
+      throw new Refusal('invite-gone');
+    }
+    if (!accept) return vacateSeat(tx, group, uid);
+
+    const [member, rules] = await Promise.all([activeCaller(tx, uid), tx.list(rulesHeldBy([groupId]))]);
+    await takeSeat(tx, member, { groupId, role: 'member', rules }, now);
+    tx.update(paths.groups.doc(groupId), { memberIds: [...group.memberIds, uid] });
+  });

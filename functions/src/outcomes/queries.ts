@@ -1,0 +1,52 @@
+import type { Commitment } from '@/domain/commitment';
+import type { StoredFocusSession } from '@/domain/focus';
+import type { Notice } from '@/domain/notices';
+import { paths } from '@/domain/paths';
+import type { QuerySpec } from '@/domain/query';
+import type { Comment, Reaction } from '@/domain/thread';
+
+import { type ThreadSweep, threadSweeps } from './sweeps';
+
+export const overdueCommitments = (now: number): QuerySpec<Commitment> => ({
+  from: paths.commitments,
+  where: [
+    ['state', '==', 'open'],
+    ['deadline', '<=', now],
+  ],
+  orderBy: ['deadline', 'asc'],
+  limit: 500,
+});
+
+export const lastProofSessionBefore = (ownerId: string, instant: number): QuerySpec<StoredFocusSession> => ({
+  from: paths.focusSessions,
+  where: [
+    ['ownerId', '==', ownerId],
+    ['usedAsProof', '==', true],
+    ['startedAt', '<', instant],
+  ],
+  orderBy: ['startedAt', 'desc'],
+  limit: 1,
+});
+
+export const dueThreadSweeps = (now: number): QuerySpec<ThreadSweep> => ({
+  from: threadSweeps,
+  where: [['dueAt', '<=', now]],
+  orderBy: ['dueAt', 'asc'],
+  limit: 50,
+});
+
+export const commentsToSweep = (commitmentId: string): QuerySpec<Comment> => ({
+  from: paths.comments(commitmentId),
+  limit: 150,
+});
+
+export const reactionsToSweep = (commitmentId: string): QuerySpec<Reaction> => ({
+  from: paths.reactions(commitmentId),
+  limit: 150,
+});
+
+export const noticesToSweep = (ownerId: string, commitmentId: string): QuerySpec<Notice> => ({
+  from: paths.inbox(ownerId),
+  where: [['commitmentId', '==', commitmentId]],
+  limit: 150,
+});
