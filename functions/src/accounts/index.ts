@@ -1,8 +1,9 @@
 import type { Subject } from '../subject';
 import { checkHandle, onboard } from './onboarding';
 import { checkIn, setReminders } from './reminderChoices';
+import { setTimezone } from './setTimezone';
 
 export const accountsSubject = {
-  commands: { checkHandle, onboard, checkIn, setReminders },
+  commands: { checkHandle, onboard, checkIn, setReminders, setTimezone },
   steps: {},
 } satisfies Subject;

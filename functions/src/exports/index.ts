@@ -1,3 +1,4 @@
 import type { Subject } from '../subject';
+import { exportPage } from './exportPage';
 
-export const exportsSubject = { commands: {}, steps: {} } satisfies Subject;
+export const exportsSubject = { commands: { exportPage }, steps: {} } satisfies Subject;

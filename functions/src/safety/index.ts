@@ -1,3 +1,9 @@
 import type { Subject } from '../subject';
+import { block, unblock } from './blocking';
+import { mailWaitingReports } from './mailReport';
+import { report } from './report';
 
-export const safetySubject = { commands: {}, steps: {} } satisfies Subject;
+export const safetySubject = {
+  commands: { block, unblock, report },
+  steps: { mailWaitingReports },
+} satisfies Subject;

@@ -1,0 +1,45 @@
+import { paths } from '@/domain/paths';
+import { HOUR, MINUTE } from '@/domain/time';
+
+import type { ServerContext } from '../context';
+import { leaveEveryGroup } from '../groups/leaveEveryGroup';
+import { forEachDue } from '../job/forEachDue';
+import { removeAuthUser } from '../signIn/authUsers';
+import { transact } from '../store/transact';
+import type { JobStep } from '../subject';
+import { deletions } from './deletions';
+import { dueDeletions } from './queries';
+import { clearTraces } from './traces';
+
+/**
+ * A token lasts an hour. Until then the inactive access document turns it away and tells the member's
+ * other devices, and a last pass then clears whatever a call in flight wrote.
+ */
+const LAST_PASS_AFTER = HOUR + 10 * MINUTE;
+
+const DOCUMENTS_PER_RUN = 2000;
+
+/** Stops after about `budget` documents, and leaves the deletion due. */
+export async function purge(ctx: ServerContext, uid: string, budget: number) {
+  await leaveEveryGroup(ctx, uid);
+  let cleared = 0;
+  for await (const count of clearTraces(ctx, uid)) {
+    cleared += count;
+    if (cleared >= budget) return;
+  }
+
+  await transact(ctx.db, async (tx) => {
+    const deletion = await tx.get(deletions.doc(uid));
+    if (!deletion) return;
+    const lastPassAt = deletion.deletedAt + LAST_PASS_AFTER;
+    if (ctx.now < lastPassAt) return tx.update(deletions.doc(uid), { dueAt: lastPassAt });
+    tx.remove(paths.access.doc(uid));
+    tx.remove(deletions.doc(uid));
+  });
+}
+
+export const resumePurges: JobStep = (ctx) =>
+  forEachDue(ctx, dueDeletions(ctx.now), async ({ id }) => {
+    await removeAuthUser(ctx.auth, id);
+    await purge(ctx, id, DOCUMENTS_PER_RUN);
+  });
