@@ -1,0 +1,34 @@
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { fromRoot } from '@/dev/stack/paths';
+import type { Doc } from '@/domain/paths';
+import type { QuerySpec } from '@/domain/query';
+
+export type AnyQuery = QuerySpec<Doc & Record<string, unknown>>;
+
+const SOURCE_FOLDERS = ['features', 'shared', 'functions/src'];
+
+/** A builder only places its arguments in its query, and this passes for an id, a number and a list. */
+const DUMMY = [1];
+
+const queryFiles = () =>
+  SOURCE_FOLDERS.flatMap((folder) =>
+    readdirSync(fromRoot(folder), { recursive: true, encoding: 'utf8' })
+      .filter((file) => basename(file) === 'queries.ts')
+      .map((file) => join(folder, file)),
+  );
+
+/** Every query of the app and the server, by the file and function that build it. */
+export async function declaredQueries() {
+  const queries: Record<string, AnyQuery> = {};
+  for (const file of queryFiles()) {
+    for (const [name, build] of Object.entries(await import(fromRoot(file)))) {
+      if (typeof build !== 'function') continue;
+      const query = build(...Array(build.length).fill(DUMMY));
+      if (!query?.from?.path) throw new Error(`${name} in ${file} must return one query.`);
+      queries[`${name} in ${file}`] = query;
+    }
+  }
+  return queries;
+}

@@ -1,0 +1,19 @@
+/** Bytes, long text, and maps and lists that grow. Indexing them would cost every write, and serve no query. */
+export const EXEMPT_FIELDS: Record<string, string[]> = {
+  access: ['blockedIds', 'groupIds', 'joinedAt', 'peerIds'],
+  accounts: ['formerZones', 'streak'],
+  comments: ['body'],
+  commitments: ['completion', 'note', 'nudgerIds', 'reactions', 'title'],
+  completions: ['caption', 'context', 'photo'],
+  focusSessions: ['photo'],
+  inbox: ['body', 'subject', 'title'],
+  ledger: ['days'],
+  mediaChunks: ['bytes'],
+  recurring: ['versions'],
+  reports: ['content', 'details'],
+  standings: ['outcomes'],
+};
+
+/** A map's exemption covers all that is inside it. */
+export const isExempt = (collection: string, fieldPath: string) =>
+  (EXEMPT_FIELDS[collection] ?? []).some((exempt) => `${fieldPath}.`.startsWith(`${exempt}.`));
