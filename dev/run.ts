@@ -1,8 +1,11 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
+import { MINUTE } from '@/domain/time';
+
 import { type Addresses, addressesFrom, LOOPBACK } from './addresses';
 import { TEST_ACCOUNTS } from './seed/accounts';
+import { clockedServer } from './seed/clockedServer';
 import { seedCircle } from './seed/seedCircle';
 import { standInServices } from './server/services';
 import { callFunction } from './stack/callFunction';
@@ -12,7 +15,6 @@ import { isOpenToLan, lanAddress } from './stack/network';
 import { requireEmulatorTools, requireFreePorts } from './stack/prerequisites';
 import { startStack } from './stack/startStack';
 
-const MINUTE_MS = 60_000;
 const USAGE = 'Usage: npm run dev -- [--lan] [--port 7100]';
 
 function readOptions() {
@@ -51,7 +53,7 @@ async function runJobEachMinute({ ports }: Addresses) {
   const url = `${addressesFrom(ports.web).functionsUrl}/runMinuteJob`;
   for (;;) {
     await callFunction(url, null).catch((error) => console.error(`The minute job failed: ${error}`));
-    await delay(MINUTE_MS - (Date.now() % MINUTE_MS));
+    await delay(MINUTE - (Date.now() % MINUTE));
   }
 }
 
@@ -64,7 +66,7 @@ runWithLifetime(async (lifetime) => {
   async function startBackend() {
     const { db, auth, serverBundler } = await startStack(lifetime, addresses);
     console.log('Making the test accounts…');
-    await seedCircle({ db, auth, services: standInServices(db, addresses) });
+    await seedCircle(clockedServer({ db, auth, services: standInServices(db, addresses) }));
     await serverBundler.watch();
   }
 

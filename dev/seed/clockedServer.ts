@@ -8,8 +8,8 @@ import { actionsOn } from './actions';
 type Instant = number | string;
 
 /** The server's own handlers and minute job, run in this process on a clock that stands still until it is set. */
-export function clockedServer(parts: Omit<ServerContext, 'now'>, start: number) {
-  let now = start;
+export function clockedServer(parts: Omit<ServerContext, 'now'>) {
+  let now = Date.now();
   const context = (): ServerContext => ({ ...parts, now });
 
   function setTime(instant: Instant) {

@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
+import { createFirestoreMediaStore } from '@/functions/src/media/firestoreMediaStore';
 import { createInboxPush } from '@/functions/src/push/inboxPush';
 import type { MediaStore, ServerServices } from '@/functions/src/services';
 
@@ -42,7 +43,7 @@ export function productionServices(
 ): ServerServices {
   return {
     mailer,
-    media: sharedMemoryMediaStore(addresses),
+    media: createFirestoreMediaStore(db),
     push: createInboxPush({ db, mailer, webUrl: addresses.webUrl }),
     openId: {},
     hashKey: 'a-key-for-development-only',

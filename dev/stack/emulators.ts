@@ -11,7 +11,7 @@ import { keepRunning } from './processes';
 import { serverFolderOf } from './serverBundle';
 
 /** What the functions log, and the emulator's own reports of a function that broke. */
-const WORTH_SHOWING = /^>|^⬢ +(functions|firestore)|Error|ERROR|^\s+at /;
+const WORTH_SHOWING = /^>(?!.*"severity":"DEBUG")|^⬢ +(functions|firestore)|Error|ERROR|^\s+at /;
 
 function emulatorConfig(addresses: Addresses) {
   const { ports } = addresses;

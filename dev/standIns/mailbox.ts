@@ -13,6 +13,7 @@ export async function startMailbox(port: number) {
   const newestFirst: ReceivedMail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    logger: false,
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {

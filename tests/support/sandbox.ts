@@ -31,7 +31,7 @@ export function openSandbox() {
     await fetch(`http://${addresses.firestoreHost}/emulator/v1/${documents}`, { method: 'DELETE' });
   }
 
-  return { ...clockedServer({ db, auth, services }, Date.now()), projectId, mails, notices, files, close };
+  return { ...clockedServer({ db, auth, services }), projectId, mails, notices, files, close };
 }
 
 export type Sandbox = ReturnType<typeof openSandbox>;

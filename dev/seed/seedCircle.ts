@@ -1,0 +1,15 @@
+import type { ClockedServer } from './clockedServer';
+import { tellOpenCommitments } from './openCommitments';
+import { tellOutcomes } from './outcomes';
+import { tellPeople } from './people';
+import { createStory } from './story';
+
+const SUBJECTS = [tellPeople, tellOutcomes, tellOpenCommitments];
+
+/** Makes the test accounts and their last two weeks, up to the time on the server's clock. */
+export async function seedCircle(server: ClockedServer) {
+  const story = createStory(server);
+  for (const tell of SUBJECTS) tell(story);
+  await story.play();
+  return story.members;
+}
