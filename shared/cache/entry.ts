@@ -1,0 +1,26 @@
+import { type Access, type Audience, canSee } from '@/domain/access';
+import type { Doc } from '@/domain/paths';
+
+export type Retention = {
+  /**
+   * 'always' is for the few entries that the tabs need offline, and 'recent' for those that may make
+   * room for newer ones. Anything else is forgotten when the screen closes. Other people's open
+   * commitments must be of that last kind, as they can be deleted or made private while nobody listens.
+   */
+  keep?: 'always' | 'recent';
+  /** The entry is dropped once the member is no longer of this audience. */
+  audience?: Audience;
+};
+
+/** The last that the server said of one document or list. */
+export type Entry<T extends Doc = Doc> = Retention & { docs: T[]; hasMore: boolean };
+
+const hasAudience = (doc: Doc): doc is Doc & Audience => 'visibility' in doc;
+
+/** What the member may still see of an entry: the entry itself if that is all of it. */
+export function visiblePart(entry: Entry, access: Access | undefined): Entry | undefined {
+  if (!access) return entry;
+  if (entry.audience && !canSee(access, entry.audience)) return undefined;
+  const docs = entry.docs.filter((doc) => !hasAudience(doc) || canSee(access, doc));
+  return docs.length === entry.docs.length ? entry : { ...entry, docs };
+}

@@ -1,0 +1,53 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ListenerPool } from './listenerPool';
+import type { Cache } from './openCache';
+import { type Source, watchEntry, type WatchState } from './watchEntry';
+
+type Watch = ReturnType<typeof watchEntry> & { key: string; users: number };
+
+/** Shares one watch, and its paging, among all the screens that ask for the same source. */
+export function watchRegistry(parts: { cache: Cache; pool: ListenerPool }) {
+  const watches = new Map<string, Watch>();
+  const states = createStore<Record<string, WatchState>>(() => ({}));
+  const under = (key: string) => [...watches.values()].filter((watch) => watch.key === key);
+
+  function setState(key: string, state: WatchState) {
+    if (states.getState()[key] !== state) states.setState({ [key]: state });
+  }
+
+  function release(key: string) {
+    if (under(key).length > 0) return;
+    const rest = { ...states.getState() };
+    delete rest[key];
+    states.setState(rest, true);
+    parts.cache.release(key);
+  }
+
+  return {
+    states,
+    watch(source: Source) {
+      const { key } = source;
+      const id = JSON.stringify(source);
+      const watch = watches.get(id) ?? {
+        key,
+        users: 0,
+        ...watchEntry(source, parts, (state) => setState(key, state)),
+      };
+      watches.set(id, watch);
+      if (++watch.users === 1) watch.follow();
+      return () => {
+        if (--watch.users > 0) return;
+        watch.stop();
+        watches.delete(id);
+        release(key);
+      };
+    },
+    loadMore: (key: string) => under(key).forEach((watch) => watch.loadMore()),
+    retry(key: string) {
+      setState(key, 'waiting');
+      under(key).forEach((watch) => watch.follow());
+    },
+    close: () => watches.forEach((watch) => watch.stop()),
+  };
+}

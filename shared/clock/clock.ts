@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { SECOND } from '@/domain/time';
+import { shelf } from '@/shared/device/shelf';
+
+import { createClock } from './createClock';
+
+const SAVE_EVERY = 10 * SECOND;
+
+/** The app reads the time here, and never from `Date`. */
+export const clock = createClock(shelf(AsyncStorage, 'clock'));
+
+const useTick = create(() => clock.now());
+
+/** A value that follows the time. The caller redraws only when it changes, so select a string, number or boolean. */
+export const useClock = <Value extends string | number | boolean | null>(select: (now: number) => Value) =>
+  useTick(select);
+
+export async function startClock() {
+  await clock.restore();
+  let savedAt = 0;
+
+  function tick(saveEvery: number) {
+    const now = clock.now();
+    useTick.setState(now);
+    if (Math.abs(now - savedAt) < saveEvery) return;
+    savedAt = now;
+    // The queue and the cache tell the member when storage is full.
+    clock.save().catch(() => undefined);
+  }
+
+  tick(0);
+  setInterval(() => tick(SAVE_EVERY), SECOND);
+  AppState.addEventListener('change', () => tick(0));
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import { overlayRules } from '@/domain/overlay';
+import { dayEnd } from '@/domain/time';
+import { usePendingActions } from '@/shared/queue/useQueue';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { rulesHeldBy } from './queries';
+import { useLiveList } from './useLive';
+
+/** The member's routines and their groups' recurring commitments, lately ended ones included. */
+export function useRules() {
+  const { id, access, today, zone } = useMember();
+  const actions = usePendingActions();
+  const list = useLiveList('rules', [rulesHeldBy(id, access.groupIds)], { keep: 'always' });
+  const docs = useMemo(
+    () => overlayRules(list.docs, actions, id, dayEnd(today, zone)),
+    [list.docs, actions, id, today, zone],
+  );
+  return { ...list, docs };
+}

@@ -1,0 +1,50 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+
+export type DeviceStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'setItem' | 'multiRemove'>;
+
+/** Stored with every value. Raising it takes a migration here, as members' queues are in the old format. */
+const FORMAT_VERSION = 1;
+
+/** A value that is damaged, or from a later release, stays where it is and hides no other. */
+function unpack<T>(stored: string | null): T | undefined {
+  try {
+    const { version, value } = JSON.parse(stored ?? '{}') as { version?: number; value: T };
+    return version === FORMAT_VERSION ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Versioned values under one prefix. Each has its own key, so two browser tabs overwrite nothing of each other's. */
+export function shelf<T>(storage: DeviceStorage, name: string) {
+  const prefix = `upheld/${name}/`;
+
+  const keys = async () =>
+    (await storage.getAllKeys())
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
+
+  async function read(wanted: string[]) {
+    const found = new Map<string, T>();
+    for (const [key, stored] of await storage.multiGet(wanted.map((key) => prefix + key))) {
+      const value = unpack<T>(stored);
+      if (value !== undefined) found.set(key.slice(prefix.length), value);
+    }
+    return found;
+  }
+
+  return {
+    keys,
+    all: async () => read(await keys()),
+    get: async (key: string) => (await read([key])).get(key),
+    put: (key: string, value: T) =>
+      storage.setItem(prefix + key, JSON.stringify({ version: FORMAT_VERSION, value })),
+    remove: (...unwanted: string[]) => storage.multiRemove(unwanted.map((key) => prefix + key)),
+  };
+}
+
+export type Shelf<T> = ReturnType<typeof shelf<T>>;
+
+/** Sign-out clears all of an account's shelves but the queue. */
+export const accountShelf = <T>(storage: DeviceStorage, memberId: string, name?: string) =>
+  shelf<T>(storage, name ? `accounts/${memberId}/${name}` : `accounts/${memberId}`);

@@ -1,0 +1,19 @@
+import { photoOwner } from '@/domain/photo';
+
+import { photoFolder, readBytes } from './photoFolder';
+
+const folder = photoFolder('queued-photos', { lasting: true });
+
+/** The photos of pending actions. A photo is kept here before its action is queued. */
+export const queuedPhotos = {
+  keep: async (localUri: string, key: string) => folder.put(key, await readBytes(localUri)),
+  find: folder.uriOf,
+  async uriOf(key: string) {
+    const uri = await folder.uriOf(key);
+    if (!uri) throw new Error('The photo is no longer on this device.');
+    return uri;
+  },
+  release: (key: string) => folder.remove([key]),
+  releaseAllOf: async (memberId: string) =>
+    folder.remove((await folder.keys()).filter((key) => photoOwner(key) === memberId)),
+};

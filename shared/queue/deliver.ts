@@ -1,0 +1,102 @@
+import { type Action, photoOf } from '@/domain/actions';
+import { changedTerms, editedFields, editRefusal } from '@/domain/commitment';
+import { paths } from '@/domain/paths';
+import { Refusal } from '@/domain/refusals';
+import type { Remote } from '@/shared/sync/remote';
+
+type Sender = { memberId: string; remote: Remote; now(): number; uploadPhoto(key: string): Promise<unknown> };
+
+const ifMissing =
+  <T>(doc: T) =>
+  (stored: unknown) =>
+    stored ? null : { set: doc };
+
+function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Promise<void> {
+  switch (kind) {
+    case 'create':
+      return remote.write(paths.commitments.doc(payload.commitment.id), ifMissing(payload.commitment));
+    case 'edit':
+      return remote.write(paths.commitments.doc(payload.commitment.id), (stored) => {
+        if (!stored) throw new Refusal('commitment-gone');
+        const changes = changedTerms(stored, payload.changes);
+        if (Object.keys(changes).length === 0) return null;
+        // The rules would refuse it too, but could not say why.
+        const refusal = editRefusal(stored, changes, now());
+        if (refusal) throw new Refusal(refusal);
+        return { update: editedFields(changes) };
+      });
+    case 'delete':
+      return remote.command('deleteCommitment', { commitmentId: payload.commitment.id });
+    case 'complete': {
+      const { id, caption, context, completedAt, photo, focusSessionId } = payload.completion;
+      return remote.command('complete', {
+        commitmentId: payload.commitment.id,
+        completionId: id,
+        photoKey: photo?.key ?? null,
+        caption,
+        context,
+        completedAt,
+        focusSessionId,
+      });
+    }
+    case 'react':
+      return remote.write(
+        paths.reactions(payload.commitmentId).doc(memberId),
+        payload.emoji ? { set: { id: memberId, userId: memberId, emoji: payload.emoji } } : 'delete',
+      );
+    case 'comment':
+      return remote.write(
+        paths.comments(payload.commitmentId).doc(payload.comment.id),
+        ifMissing(payload.comment),
+      );
+    case 'uncomment':
+      return remote.write(paths.comments(payload.commitmentId).doc(payload.commentId), (stored) =>
+        stored ? 'delete' : null,
+      );
+    case 'focus': {
+      const { id, state, endedAt } = payload.session;
+      return remote.write(paths.focusSessions.doc(id), (stored) => {
+        if (!stored) return { set: payload.session };
+        return stored.state === 'running' && state !== 'running' ? { update: { state, endedAt } } : null;
+      });
+    }
+    case 'sessionPhoto':
+      return remote.command('attachSessionPhoto', {
+        sessionId: payload.sessionId,
+        photoKey: payload.photo.key,
+      });
+    case 'saveRoutine': {
+      const { id, savedAt, ...terms } = payload.version;
+      return remote.command('saveRule', {
+        ruleId: payload.ruleId,
+        groupId: null,
+        versionId: id,
+        savedAt,
+        terms,
+      });
+    }
+    case 'endRoutine':
+      return remote.command('endRule', { ruleId: payload.ruleId, groupId: null });
+    case 'rename':
+      return remote.write(paths.profiles.doc(memberId), { update: payload });
+    case 'prefer':
+      return remote.write(paths.settings.doc(memberId), { update: payload.changes });
+  }
+}
+
+/** Takes one action to the server, its photo first. */
+export function deliverer(sender: Sender) {
+  let uploadedKey: string | undefined;
+
+  return async (action: Action) => {
+    const photo = photoOf(action);
+    if (photo && photo.key !== uploadedKey) {
+      // A refused photo must not undo its completion, which may still be sent without it.
+      await sender
+        .uploadPhoto(photo.key)
+        .catch((cause: unknown) => Promise.reject(new Error('The photo was not uploaded.', { cause })));
+      uploadedKey = photo.key;
+    }
+    await send(action, sender);
+  };
+}

@@ -1,0 +1,51 @@
+import type { Access } from '@/domain/access';
+import { paths } from '@/domain/paths';
+import type { Sync } from '@/shared/sync/openSync';
+
+import type { Session } from './sessionStore';
+
+type Followers = {
+  onSession(session: Session): void;
+  /** A peer or a group is gone. */
+  onSightLost(): void;
+  onDeleted(): void;
+};
+
+const sightOf = (access: Access | undefined) => (access ? [...access.peerIds, ...access.groupIds] : []);
+
+/** Works out the session's stage from the member's own documents, cached ones first. */
+export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: Followers) {
+  const { memberId, cache, watches } = sync;
+  const accessPath = paths.access.doc(memberId);
+  const own = {
+    account: paths.accounts.doc(memberId),
+    profile: paths.profiles.doc(memberId),
+    preferences: paths.settings.doc(memberId),
+  };
+  let lastAccess: Access | undefined;
+
+  function update() {
+    const [before, access] = [lastAccess, cache.getDoc(accessPath)];
+    lastAccess = access;
+    if (access ? !access.active : before) return onDeleted();
+    if (!access) return onSession({ stage: cache.get(accessPath) ? 'onboarding' : 'loading', sync });
+
+    // The rules deny these until onboarding has written the access document.
+    if (!before) for (const key of Object.values(own)) watches.watch({ key, keep: 'always' });
+    const sight = new Set(sightOf(access));
+    if (sightOf(before).some((id) => !sight.has(id))) onSightLost();
+
+    const account = cache.getDoc(own.account);
+    const profile = cache.getDoc(own.profile);
+    const preferences = cache.getDoc(own.preferences);
+    onSession(
+      account && profile && preferences
+        ? { stage: 'ready', sync, docs: { access, account, profile, preferences } }
+        : { stage: 'loading', sync },
+    );
+  }
+
+  const followed = new Set<unknown>([accessPath, ...Object.values(own)]);
+  cache.onChange((key) => followed.has(key) && update());
+  update();
+}

@@ -1,0 +1,21 @@
+import type { UserCredential } from 'firebase/auth';
+
+import { loadClient } from '@/shared/firebase/callServer';
+import type { Client } from '@/shared/firebase/createClient';
+import { withTimeLimit } from '@/shared/firebase/timeLimit';
+
+import { beginSession, endSession } from './lifecycle';
+import { useSession } from './sessionStore';
+
+export async function signOut() {
+  const { sync } = useSession.getState();
+  if (sync) await endSession(sync.memberId, 'signedOut');
+}
+
+export async function signInBy(method: (client: Client) => Promise<UserCredential>) {
+  await signOut();
+  const { user } = await withTimeLimit(loadClient().then(method));
+  await beginSession(user.uid);
+}
+
+export const signInWithToken = (token: string) => signInBy((client) => client.signInWithToken(token));
