@@ -14,8 +14,8 @@ function planFor(query: Partial<AnyQuery>) {
   };
 }
 
-test('firestore.indexes.json holds exactly the indexes that the queries need', async () => {
-  expect(deployed, 'Run `npm run indexes`.').toEqual(planIndexes(await declaredQueries()));
+test('firestore.indexes.json holds exactly the indexes that the queries need', () => {
+  expect(deployed, 'Run `npm run indexes`.').toEqual(planIndexes(declaredQueries()));
 });
 
 test('a query on one field of one collection needs no entry', () => {

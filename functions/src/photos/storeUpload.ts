@@ -8,11 +8,13 @@ import { DAY, HOUR } from '@/domain/time';
 
 import { parseInput } from '../commands/parseInput';
 import { limitRate, type Rate } from '../commands/rateLimits';
+import type { ServerContext } from '../context';
 import { transact } from '../store/transact';
-import type { MemberContext } from '../subject';
 import { jpegSize, type PixelSize } from './jpegSize';
 import { loosePhotos, noteLoose, withdrawPhoto } from './loosePhotos';
 import { removePhoto } from './removePhoto';
+
+type UploadContext = ServerContext & { uid: string };
 
 /** More than a photo for each of a day's occurrences at every limit, all sent on one reconnect. */
 export const UPLOAD_RATE: Rate = { calls: 300, per: HOUR };
@@ -30,7 +32,7 @@ function measure(bytes: Buffer): PixelSize {
 }
 
 /** Holds the key for these bytes, so that two uploads at once can't store different ones. */
-function reserve({ db, now }: MemberContext, key: string, bytes: Buffer) {
+function reserve({ db, now }: UploadContext, key: string, bytes: Buffer) {
   const digest = createHash('sha256').update(bytes).digest('hex');
   return transact(db, async (tx) => {
     const [record, loose] = await tx.getAll(paths.photos.doc(key), loosePhotos.doc(key));
@@ -46,7 +48,7 @@ function reserve({ db, now }: MemberContext, key: string, bytes: Buffer) {
   });
 }
 
-function register({ db, now, uid }: MemberContext, key: string, size: PixelSize) {
+function register({ db, now, uid }: UploadContext, key: string, size: PixelSize) {
   return transact(db, async (tx) => {
     const path = paths.photos.doc(key);
     const [access, record, loose] = await tx.getAll(paths.access.doc(uid), path, loosePhotos.doc(key));
@@ -63,7 +65,7 @@ function register({ db, now, uid }: MemberContext, key: string, size: PixelSize)
 }
 
 /** A key names one photo for good. Sending that photo again only gives it longer to be attached. */
-export async function storeUpload(ctx: MemberContext, key: string, bytes: Buffer): Promise<Photo> {
+export async function storeUpload(ctx: UploadContext, key: string, bytes: Buffer): Promise<Photo> {
   const { media } = ctx.services;
   if (photoOwner(parseInput(photoKeyField, key)) !== ctx.uid) throw new Refusal('not-allowed');
   const size = measure(bytes);

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 
 import { fromRoot } from '@/dev/stack/paths';
@@ -12,6 +13,9 @@ const SOURCE_FOLDERS = ['features', 'shared', 'functions/src'];
 /** A builder only places its arguments in its query, and this passes for an id, a number and a list. */
 const DUMMY = [1];
 
+/** Playwright compiles the TypeScript that is required, and not what is imported on demand. */
+const load = createRequire(__filename);
+
 const queryFiles = () =>
   SOURCE_FOLDERS.flatMap((folder) =>
     readdirSync(fromRoot(folder), { recursive: true, encoding: 'utf8' })
@@ -20,10 +24,10 @@ const queryFiles = () =>
   );
 
 /** Every query of the app and the server, by the file and function that build it. */
-export async function declaredQueries() {
+export function declaredQueries() {
   const queries: Record<string, AnyQuery> = {};
   for (const file of queryFiles()) {
-    for (const [name, build] of Object.entries(await import(fromRoot(file)))) {
+    for (const [name, build] of Object.entries(load(fromRoot(file)))) {
       if (typeof build !== 'function') continue;
       const query = build(...Array(build.length).fill(DUMMY));
       if (!query?.from?.path) throw new Error(`${name} in ${file} must return one query.`);

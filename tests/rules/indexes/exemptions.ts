@@ -1,6 +1,6 @@
 /** Bytes, long text, and maps and lists that grow. Indexing them would cost every write, and serve no query. */
 export const EXEMPT_FIELDS: Record<string, string[]> = {
-  access: ['blockedIds', 'groupIds', 'joinedAt', 'peerIds'],
+  access: ['groupIds', 'joinedAt', 'peerIds'],
   accounts: ['formerZones', 'streak'],
   comments: ['body'],
   commitments: ['completion', 'note', 'nudgerIds', 'reactions', 'title'],

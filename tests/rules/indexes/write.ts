@@ -9,7 +9,7 @@ import { planIndexes } from './planIndexes';
 
 async function writeIndexes() {
   const filepath = fromRoot('firestore.indexes.json');
-  const json = JSON.stringify(planIndexes(await declaredQueries()));
+  const json = JSON.stringify(planIndexes(declaredQueries()));
   await writeFile(filepath, await format(json, { ...(await resolveConfig(filepath)), filepath }));
 }
 

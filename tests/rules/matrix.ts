@@ -1,0 +1,170 @@
+import { DEFAULT_PREFERENCES } from '@/domain/account';
+import { type Doc, paths } from '@/domain/paths';
+
+import { ACCESS, type Filter, GROUP_ID, type Role } from './cast';
+import { sampleComment, sampleCommitment, sampleSession } from './samples';
+
+export type Operation = 'get' | 'list' | 'create' | 'update' | 'delete';
+
+export type Row = {
+  in: { path: string };
+  /** One of the owner's documents. `create` tries to write exactly this. */
+  doc: Doc & Record<string, unknown>;
+  /** The filters that `list` tries. */
+  where?: Filter[];
+  /** The fields that `update` tries. */
+  change?: object;
+  /** An operation that is left out is open to nobody. */
+  open: Partial<Record<Operation, Role[]>>;
+};
+
+const OWNER: Role[] = ['owner'];
+const PEERS: Role[] = ['owner', 'peer'];
+const MEMBERS: Role[] = ['owner', 'creator', 'groupMate'];
+const ACTIVE = Object.values(ACCESS).flatMap(({ id, active }) => (active ? [id as Role] : []));
+
+const readBy = (roles: Role[]) => ({ get: roles, list: roles });
+
+const forPeers = sampleCommitment();
+const serverOnly = (path: string): Row => ({
+  in: { path },
+  doc: { id: 'owner', ownerId: 'owner' },
+  open: {},
+});
+
+/** Every collection in `paths` must have a row. */
+export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
+  access: { in: paths.access, doc: ACCESS.owner, change: { peerIds: ['stranger'] }, open: { get: OWNER } },
+  accounts: { in: paths.accounts, doc: { id: 'owner' }, change: { timezone: 'UTC' }, open: { get: OWNER } },
+  inbox: { in: paths.inbox('owner'), doc: { id: 'notice' }, open: readBy(OWNER) },
+  ledger: { in: paths.ledger('owner'), doc: { id: '2027', days: {} }, open: readBy(OWNER) },
+  settings: {
+    in: paths.settings,
+    doc: { id: 'owner', ...DEFAULT_PREFERENCES },
+    change: { haptics: false },
+    open: { get: OWNER, update: OWNER },
+  },
+  profiles: {
+    in: paths.profiles,
+    doc: { id: 'owner', handle: 'owner', displayName: 'Olive', avatarKey: null },
+    where: [['id', 'in', ['owner']]],
+    change: { displayName: 'Liv' },
+    open: { get: ACTIVE, list: PEERS, update: OWNER },
+  },
+  streaks: {
+    in: paths.streaks,
+    doc: { id: 'owner', current: 1 },
+    change: { current: 99 },
+    open: { get: PEERS },
+  },
+  streakDays: {
+    in: paths.streakDays,
+    doc: { id: 'owner_2027-01-01', userId: 'owner', date: '2027-01-01', completions: 1 },
+    where: [['userId', '==', 'owner']],
+    open: readBy(OWNER),
+  },
+  peerLinks: {
+    in: paths.peerLinks,
+    doc: { id: 'owner_pendingPeer', memberIds: ['owner', 'pendingPeer'], status: 'pending' },
+    where: [['memberIds', 'array-contains', 'owner']],
+    change: { status: 'accepted' },
+    open: { get: ['owner', 'pendingPeer'], list: OWNER },
+  },
+  focusSessions: {
+    in: paths.focusSessions,
+    doc: sampleSession(),
+    where: [['ownerId', '==', 'owner']],
+    change: { state: 'abandoned', endedAt: Date.now() },
+    open: { ...readBy(OWNER), create: OWNER, update: OWNER },
+  },
+
+  commitments: {
+    in: paths.commitments,
+    doc: forPeers,
+    where: [
+      ['ownerId', '==', 'owner'],
+      ['visibility', '==', 'peers'],
+    ],
+    change: { note: 'Before bed' },
+    open: { ...readBy(PEERS), create: OWNER, update: OWNER },
+  },
+  'private commitments': {
+    in: paths.commitments,
+    doc: sampleCommitment({ visibility: 'private' }),
+    where: [['ownerId', '==', 'owner']],
+    change: { note: 'Before bed' },
+    open: { ...readBy(OWNER), create: OWNER, update: OWNER },
+  },
+  'group occurrences': {
+    in: paths.commitments,
+    doc: { ...sampleCommitment({ visibility: 'group' }), groupId: GROUP_ID, recurringId: 'rule' },
+    where: [
+      ['groupId', '==', GROUP_ID],
+      ['visibility', '==', 'group'],
+    ],
+    change: { note: 'Before bed' },
+    open: readBy(MEMBERS),
+  },
+  completions: { in: paths.completions(forPeers.id), doc: { id: 'completion' }, open: readBy(PEERS) },
+  comments: {
+    in: paths.comments(forPeers.id),
+    doc: sampleComment(forPeers.id, { userId: 'peer' }),
+    change: { body: 'Reworded' },
+    open: { ...readBy(PEERS), create: ['peer'], delete: ['peer'] },
+  },
+  "a removed peer's comments": {
+    in: paths.comments(forPeers.id),
+    doc: sampleComment(forPeers.id, { userId: 'removedPeer' }),
+    open: { get: [...PEERS, 'removedPeer'], list: PEERS, delete: ['removedPeer'] },
+  },
+  reactions: {
+    in: paths.reactions(forPeers.id),
+    doc: { id: 'peer', userId: 'peer', emoji: '🔥' },
+    change: { emoji: '👏' },
+    open: { ...readBy(PEERS), create: ['peer'], update: ['peer'], delete: ['peer'] },
+  },
+  "a removed peer's reactions": {
+    in: paths.reactions(forPeers.id),
+    doc: { id: 'removedPeer', userId: 'removedPeer', emoji: '🔥' },
+    change: { emoji: '👏' },
+    open: { get: [...PEERS, 'removedPeer'], list: PEERS, delete: ['removedPeer'] },
+  },
+
+  groups: {
+    in: paths.groups,
+    doc: {
+      id: GROUP_ID,
+      creatorId: 'creator',
+      memberIds: MEMBERS,
+      seatIds: [...MEMBERS, 'invited', 'deleted'],
+    },
+    where: [['seatIds', 'array-contains', 'invited']],
+    change: { creatorId: 'owner' },
+    open: { get: [...MEMBERS, 'invited'], list: ['invited'] },
+  },
+  members: {
+    in: paths.members(GROUP_ID),
+    doc: { id: 'invited', role: 'member', status: 'invited', joinedAt: null },
+    change: { role: 'creator', status: 'active' },
+    open: readBy(MEMBERS),
+  },
+  standings: { in: paths.standings(GROUP_ID), doc: { id: 'removedMember' }, open: readBy(MEMBERS) },
+  recurring: {
+    in: paths.recurring({ holderId: GROUP_ID, groupId: GROUP_ID }),
+    doc: { id: 'rule', holderId: GROUP_ID },
+    open: readBy(MEMBERS),
+  },
+  routines: {
+    in: paths.recurring({ holderId: 'owner', groupId: null }),
+    doc: { id: 'routine', holderId: 'owner' },
+    open: readBy(OWNER),
+  },
+
+  tombstones: serverOnly(paths.tombstones('owner').path),
+  photos: serverOnly(paths.photos.path),
+  ...Object.fromEntries(
+    ['mediaChunks', 'loosePhotos', 'codes', 'handles', 'reports', 'accounts/owner/rates', 'anythingElse'].map(
+      (path) => [path, serverOnly(path)],
+    ),
+  ),
+};

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { paths } from '@/domain/paths';
+import { EMOJI } from '@/domain/thread';
+import { DAY, HOUR } from '@/domain/time';
+
+import { ACCESS, allowedAmong, expect, misshapen, test } from './cast';
+import { sampleComment } from './samples';
+
+test("a reaction is one of the five, under its author's id", async ({ sandbox, as: { peer } }) => {
+  const reactions = paths.reactions((await sandbox.addCommitment(ACCESS.owner, { state: 'failed' })).id);
+  const reaction = { id: 'peer', userId: 'peer', emoji: '🔥' };
+  const write = (data: object) => peer.set(reactions.doc('peer'), data);
+  const forged = { id: 'owner', userId: 'owner', emoji: '👎' };
+
+  expect(await allowedAmong(forged, (value, field) => write({ ...reaction, [field]: value }))).toEqual([]);
+  expect(await allowedAmong(misshapen(reaction), write)).toEqual([]);
+  expect(await peer.set(reactions.doc('second'), { ...reaction, id: 'second' })).toBe(false);
+  for (const emoji of EMOJI) expect(await write({ ...reaction, emoji }), emoji).toBe(true);
+});
+
+test('a comment is refused with any field forged, missing or added', async ({ sandbox, as: { peer } }) => {
+  const { id } = await sandbox.addCommitment(ACCESS.owner, { state: 'done' });
+  const comment = sampleComment(id, { userId: 'peer', createdAt: Date.now() - DAY });
+  const write = (data: object) => peer.set(paths.comments(id).doc(comment.id), data);
+  const forged = {
+    id: randomUUID(),
+    commitmentId: randomUUID(),
+    userId: 'owner',
+    body: ['Well done'],
+    createdAt: Date.now() + HOUR,
+  };
+
+  expect(await allowedAmong(forged, (value, field) => write({ ...comment, [field]: value }))).toEqual([]);
+  expect(await allowedAmong(misshapen(comment), write)).toEqual([]);
+  expect(await peer.set(paths.comments(id).doc('first'), { ...comment, id: 'first' })).toBe(false);
+  expect(await write(comment)).toBe(true);
+});
+
+test('adding or taking back a comment, and clearing a reaction, can be sent twice', async ({
+  sandbox,
+  as: { peer },
+}) => {
+  const { id } = await sandbox.addCommitment(ACCESS.owner);
+  const comment = sampleComment(id, { userId: 'peer' });
+  const twice = async (send: () => Promise<boolean>) => (await send()) && send();
+
+  expect(await twice(() => peer.createIfMissing(paths.comments(id).doc(comment.id), comment))).toBe(true);
+  expect(await sandbox.all(paths.comments(id))).toEqual([comment]);
+  expect(await twice(() => peer.delete(paths.comments(id).doc(comment.id)))).toBe(true);
+  expect(await twice(() => peer.delete(paths.reactions(id).doc('peer')))).toBe(true);
+});
+
+test('nothing can be added beneath a commitment that is gone', async ({ as: { owner } }) => {
+  const id = randomUUID();
+  const comment = sampleComment(id);
+
+  expect(await owner.set(paths.comments(id).doc(comment.id), comment)).toBe(false);
+  expect(
+    await owner.set(paths.reactions(id).doc('owner'), { id: 'owner', userId: 'owner', emoji: '🔥' }),
+  ).toBe(false);
+  expect(await owner.list(paths.comments(id).path)).toBe(false);
+});

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
+import { canSee } from '@/domain/access';
+import { MAX_GROUPS, MAX_PEERS } from '@/domain/limits';
+import { paths } from '@/domain/paths';
+import { collectionName, inChunks } from '@/domain/query';
+
+import { ACCESS, allowedAmong, type Attempts, attemptsOn, expect, type Filter, GROUP_ID, test } from './cast';
+import { MATRIX } from './matrix';
+import { sampleComment } from './samples';
+
+const FOR_PEERS: Filter = ['visibility', '==', 'peers'];
+const FOR_GROUP: Filter = ['visibility', '==', 'group'];
+
+for (const visibility of ['peers', 'group', 'private'] as const) {
+  test(`a ${visibility} commitment and its thread are open to those whom canSee names`, async ({
+    sandbox,
+    as,
+  }) => {
+    // The group's id alone must not open it to the group.
+    const commitment = await sandbox.addCommitment(ACCESS.owner, { visibility, groupId: GROUP_ID });
+    const { id } = commitment;
+    const audience = Object.values(ACCESS).filter((access) => canSee(access, commitment));
+
+    const uses: Record<string, (device: Attempts, userId: string) => Promise<boolean>> = {
+      get: (device) => device.get(paths.commitments.doc(id)),
+      completions: (device) => device.list(paths.completions(id).path),
+      comments: (device) => device.list(paths.comments(id).path),
+      reactions: (device) => device.list(paths.reactions(id).path),
+      react: (device, userId) =>
+        device.set(paths.reactions(id).doc(userId), { id: userId, userId, emoji: '💪' }),
+      comment(device, userId) {
+        const comment = sampleComment(id, { userId });
+        return device.createIfMissing(paths.comments(id).doc(comment.id), comment);
+      },
+    };
+    for (const [name, use] of Object.entries(uses)) {
+      expect.soft(await allowedAmong(as, use), name).toEqual(audience.map((access) => access.id));
+    }
+  });
+}
+
+test('a member at every limit can query all their peers and groups, and nobody else', async ({
+  sandbox,
+  as: { owner },
+}) => {
+  const peerIds = Array.from({ length: MAX_PEERS }, (_, index) => `peer${index}`);
+  const groupIds = Array.from({ length: MAX_GROUPS }, () => randomUUID());
+  await sandbox.update(paths.access.doc('owner'), { peerIds, groupIds });
+
+  for (const ids of inChunks(['owner', ...peerIds])) {
+    expect(await owner.list('commitments', FOR_PEERS, ['ownerId', 'in', ids])).toBe(true);
+    expect(await owner.list('profiles', ['id', 'in', ids])).toBe(true);
+  }
+  expect(await owner.list('commitments', FOR_GROUP, ['groupId', 'in', groupIds])).toBe(true);
+  expect(await owner.listEverywhere('recurring', ['holderId', 'in', ['owner', ...groupIds]])).toBe(true);
+
+  expect(await owner.list('commitments', FOR_PEERS, ['ownerId', 'in', ['peer0', 'stranger']])).toBe(false);
+  expect(await owner.list('commitments', FOR_GROUP, ['groupId', 'in', [...groupIds, GROUP_ID]])).toBe(false);
+  expect(await owner.list('commitments', FOR_GROUP, ['ownerId', '==', 'peer0'])).toBe(false);
+  expect(await owner.list('commitments', ['groupId', 'in', groupIds])).toBe(false);
+  expect(await owner.list('commitments', FOR_PEERS)).toBe(false);
+  expect(await owner.list('profiles', ['id', 'in', ['peer0', 'stranger']])).toBe(false);
+  expect(await owner.list('profiles', ['handle', '==', 'peer0'])).toBe(false);
+  expect(await owner.listEverywhere('recurring', ['holderId', 'in', ['owner', 'peer0']])).toBe(false);
+});
+
+test('only a holder finds recurring commitments across collections', async ({ as }) => {
+  const whoFinds = (holderId: string) =>
+    allowedAmong(as, (device) => device.listEverywhere('recurring', ['holderId', 'in', [holderId]]));
+
+  expect(await whoFinds('owner')).toEqual(['owner']);
+  expect(await whoFinds(GROUP_ID)).toEqual(['owner', 'creator', 'groupMate']);
+  expect(await whoFinds('deleted')).toEqual([]);
+});
+
+test('no collection can be listed whole', async ({ as: { owner } }) => {
+  const names = Object.fromEntries(Object.values(MATRIX).map((row) => [row.in.path, collectionName(row.in)]));
+
+  expect(await allowedAmong(names, (name) => owner.list(name))).toEqual([]);
+  expect(await allowedAmong(names, (name) => owner.listEverywhere(name))).toEqual([]);
+});
+
+test('removing a peer closes both sides at once', async ({ sandbox, deviceOf }) => {
+  const [ann, ben] = await Promise.all([sandbox.addMember(), sandbox.addMember()]);
+  const sight = () =>
+    Promise.all([
+      attemptsOn(deviceOf(ann)).list('commitments', FOR_PEERS, ['ownerId', '==', ben.id]),
+      attemptsOn(deviceOf(ben)).list('commitments', FOR_PEERS, ['ownerId', '==', ann.id]),
+    ]);
+
+  await sandbox.command(ann, 'requestPeer', { personId: ben.id });
+  expect(await sight()).toEqual([false, false]);
+  await sandbox.command(ben, 'answerRequest', { personId: ann.id, accept: true });
+  expect(await sight()).toEqual([true, true]);
+  await sandbox.command(ann, 'removePeer', { personId: ben.id });
+  expect(await sight()).toEqual([false, false]);
+});
