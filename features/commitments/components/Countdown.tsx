@@ -1,0 +1,21 @@
+import { HOUR } from '@/domain/time';
+import { useClock } from '@/shared/clock/clock';
+import { Text } from '@/shared/components/ui/Text';
+import { formatCountdown } from '@/shared/format/durations';
+
+/** The time left, in the accent for its last hour. Nothing around it redraws as it runs. */
+export function Countdown({ deadline, large = false }: { deadline: number; large?: boolean }) {
+  const left = useClock((now) => formatCountdown(deadline, now));
+  const urgent = useClock((now) => deadline - now < HOUR);
+  const restingTone = large ? 'ink' : 'quiet';
+
+  return (
+    <Text
+      variant={large ? 'figure' : 'caption'}
+      tone={urgent ? 'flame' : restingTone}
+      className={large ? '' : 'font-semibold'}
+    >
+      {left}
+    </Text>
+  );
+}
