@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import type { actionsOn, Identified } from '@/dev/seed/actions';
+import { occurrenceId } from '@/domain/occurrences';
+import type { RuleTerms } from '@/domain/recurring';
+import type { LocalDate } from '@/domain/time';
+
+import { sampleTerms } from './domainSamples';
+
+type Server = ReturnType<typeof actionsOn>;
+
+/** A group with no rules yet. The others become the creator's peers, and join in this order. */
+export async function addGroup(
+  server: Server,
+  creator: Identified,
+  others: Identified[] = [],
+  name = 'Book club',
+) {
+  const groupId = randomUUID();
+  await server.makePeers(creator, ...others);
+  await server.command(creator, 'createGroup', {
+    groupId,
+    name,
+    inviteeIds: others.map(({ id }) => id),
+    rules: [],
+  });
+  for (const other of others) await server.command(other, 'answerInvite', { groupId, accept: true });
+  return groupId;
+}
+
+export const ruleVersion = (terms?: Partial<RuleTerms>, ruleId: string = randomUUID()) => ({
+  ruleId,
+  versionId: randomUUID(),
+  terms: sampleTerms(terms),
+});
+
+/** A group's rule or, with no group, the author's routine. It is daily and due at 18:00 unless the terms differ. */
+export async function addRule(
+  server: Server,
+  author: Identified,
+  groupId: string | null,
+  terms?: Partial<RuleTerms>,
+) {
+  const id = randomUUID();
+  const save = (changes?: Partial<RuleTerms>) =>
+    server.command(author, 'saveRule', {
+      ...ruleVersion({ ...terms, ...changes }, id),
+      groupId,
+      savedAt: server.now(),
+    });
+  await save();
+  return {
+    id,
+    save,
+    end: () => server.command(author, 'endRule', { ruleId: id, groupId }),
+    /** Names an occurrence, whether or not it exists. */
+    on: (date: LocalDate, member = author) => ({ id: occurrenceId(id, member.id, date), ownerId: member.id }),
+  };
+}
