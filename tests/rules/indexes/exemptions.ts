@@ -3,7 +3,7 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   access: ['groupIds', 'joinedAt', 'peerIds'],
   accounts: ['formerZones', 'streak'],
   comments: ['body'],
-  commitments: ['completion', 'note', 'nudgerIds', 'reactions', 'title'],
+  commitments: ['completion', 'note', 'reactions', 'title'],
   completions: ['caption', 'context', 'photo'],
   focusSessions: ['photo'],
   inbox: ['body', 'subject', 'title'],
