@@ -1,17 +1,25 @@
-const transform = { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] };
+const plainBabel = ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }];
+
+/** The starts of the names of packages that ship code Node cannot run as it is. */
+const UNCOMPILED = ['@?react-native', '@?expo', '@?firebase', '@sentry', '@shopify', 'standard-navigation'];
 
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/.cache/'],
 };
 
-const logic = { ...common, testEnvironment: 'node', transform };
+const logic = { ...common, testEnvironment: 'node', transform: { '\\.[jt]sx?$': plainBabel } };
 
 const components = (platform) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
+  transform: { '\\.mjs$': plainBabel },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/.*/(plugin|babel-preset)/',
+  ],
   setupFiles: ['<rootDir>/tests/support/jest/nativeModules.ts'],
 });
 

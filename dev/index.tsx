@@ -1,16 +1,18 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { useEffect } from 'react';
 
 import { Root } from '@/shared/providers/Root';
 
 import { DevFrame } from './client/DevFrame';
-import { devServices } from './client/services';
+import { devServices, openBridge } from './client/services';
 
 // expo-router's own context would look for the routes under dev/.
 const routes = require.context('../app', true, /^\.\/(?!\+html\.).*\.tsx?$/);
 
 function DevApp() {
+  useEffect(() => openBridge(), []);
   const app = <Root services={devServices} routes={routes} />;
   return globalThis.upheldSetup?.hidePanel ? app : <DevFrame>{app}</DevFrame>;
 }

@@ -10,7 +10,6 @@ type DevBridge = {
   signIn(token: string): Promise<unknown>;
   push: PushRecord;
   tapNotification(path: string): void;
-  crashes: string[];
 };
 
 declare global {

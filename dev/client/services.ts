@@ -10,9 +10,10 @@ import { createRecordingPush } from './recordingPush';
 import { addresses } from './stack';
 
 const push = createRecordingPush(globalThis.upheldSetup?.push);
-const crashes: string[] = [];
 
-globalThis.upheldDev = { signIn: signInWithToken, push: push.record, tapNotification: push.tap, crashes };
+export function openBridge() {
+  globalThis.upheldDev = { signIn: signInWithToken, push: push.record, tapNotification: push.tap };
+}
 
 export const devServices: Services = {
   backend: {
@@ -23,13 +24,7 @@ export const devServices: Services = {
   },
   media: createMediaStore(),
   push: push.service,
-  crashes: {
-    start() {},
-    report(error) {
-      crashes.push(String(error));
-      console.warn(CRASH_REPORT_LABEL, error);
-    },
-  },
+  crashes: { start() {}, report: (error) => console.warn(CRASH_REPORT_LABEL, error) },
   signInProviders: [],
   webUrl: addresses.webUrl,
   supportEmail: 'support@upheld.test',

@@ -85,7 +85,9 @@ export const test = base.extend<Fixtures, { appExport: void }>({
       const page = await context.newPage();
       await prepare?.(page);
       if (as) {
-        await page.goto('/');
+        // No screen is at this address, so none sees the member before the test's own does.
+        await page.goto('/nowhere/yet');
+        await page.waitForFunction(() => 'upheldDev' in globalThis);
         await page.evaluate((token) => upheldDev.signIn(token), await live.auth.createCustomToken(as.id));
       }
       await page.goto(path);
