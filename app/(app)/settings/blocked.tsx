@@ -1,0 +1,1 @@
+export { BlockedPeopleScreen as default } from '@/features/safety/components/BlockedPeopleScreen';

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Commitment } from '@/domain/commitment';
+import { CompletionPost } from '@/features/commitments/components/CompletionPost';
+import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
+import { Byline } from '@/features/thread/components/Byline';
+import { ReactionPills } from '@/features/thread/components/ReactionPills';
+import { Card } from '@/shared/components/ui/Card';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Tappable } from '@/shared/components/ui/Tappable';
+import { Text } from '@/shared/components/ui/Text';
+import { useGroups } from '@/shared/data/useGroups';
+import { plural } from '@/shared/format/plural';
+import { useMember } from '@/shared/session/MemberProvider';
+
+/** A commitment that was kept or missed, as a post in a feed. */
+export const OutcomeCard = memo(function OutcomeCard({ commitment }: { commitment: Commitment }) {
+  const { id, ownerId, groupId, title, state, deadline, resolvedAt, reactions, commentCount } = commitment;
+  const own = useMember().id === ownerId;
+  const group = useGroups().docs.find((known) => known.id === groupId);
+  const open = () => router.push(`/commitments/${id}`);
+
+  return (
+    <Card role="article" aria-label={title} className="px-4 pb-2 pt-3">
+      <View className="-mr-2 flex-row items-center justify-between">
+        <Byline personId={ownerId} at={resolvedAt ?? deadline} note={group?.name} />
+        <SafetyMenu personId={ownerId} target={{ kind: 'post', commitmentId: id }} />
+      </View>
+
+      <Tappable
+        role="link"
+        onPress={open}
+        className="min-h-11 flex-row items-start gap-3 rounded-xl pb-2 pt-3"
+      >
+        <Text variant="strong" className="flex-1 text-[18px] leading-[24px]">
+          {title}
+        </Text>
+        {state === 'done' ? (
+          <Tag tone="done" icon="checkmark" label="Done" />
+        ) : (
+          <Tag tone="failed" icon="close" label="Failed" />
+        )}
+      </Tappable>
+
+      {/* A wider target for the title's link. The post may hold a control, so this must not be one. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={open}>
+        {state === 'done' ? (
+          <CompletionPost commitment={commitment} />
+        ) : (
+          <Text tone="quiet">
+            {`The deadline passed. ${own ? 'The next one is a fresh start.' : 'A kind word helps.'}`}
+          </Text>
+        )}
+      </Pressable>
+
+      <View className="-mr-2 pt-2">
+        <ReactionPills commitmentId={id} reactions={reactions}>
+          <Tappable
+            aria-label={commentCount > 0 ? plural(commentCount, 'comment') : 'Add a comment'}
+            onPress={open}
+            className="ml-auto min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-2"
+          >
+            <Icon name="chatbubble-outline" tone="quiet" />
+            {commentCount > 0 && (
+              <Text variant="label" tone="quiet">
+                {commentCount}
+              </Text>
+            )}
+          </Tappable>
+        </ReactionPills>
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import type { CommandInput } from '@/domain/commands';
+import { ActionMenu } from '@/shared/components/ui/ActionMenu';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { nameOf, usePerson } from '@/shared/people/usePeople';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { useBlocking } from '../hooks/useBlocking';
+import { ReportSheet } from './ReportSheet';
+
+type Subject = { personId: string; target: CommandInput<'report'>['target'] };
+
+type Step = 'menu' | 'report' | 'closed';
+
+function SafetySheets({ personId, target, step, goTo }: Subject & { step: Step; goTo(step: Step): void }) {
+  const name = nameOf(usePerson(personId));
+  const { blocked, verb, toggle } = useBlocking(personId, name);
+  const close = () => goTo('closed');
+
+  return (
+    <>
+      <ActionMenu
+        visible={step === 'menu'}
+        title={name}
+        onClose={close}
+        actions={[
+          { label: `Report this ${target.kind}`, icon: 'flag-outline', onPress: () => goTo('report') },
+          { label: verb, icon: 'ban-outline', destructive: !blocked, onPress: toggle },
+        ]}
+      />
+      {step === 'report' && <ReportSheet target={target} name={name} onClose={close} />}
+    </>
+  );
+}
+
+/** Report and Block, for someone else's post, comment or profile. In a page's header, use the 'card' variant. */
+export function SafetyMenu({ variant = 'plain', ...subject }: Subject & { variant?: 'plain' | 'card' }) {
+  // The subject is held from the tap on, since a list may recycle this row for another while a sheet is open.
+  const [opened, setOpened] = useState<Subject & { step: Step }>();
+  if (useMember().id === subject.personId) return null;
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for this ${subject.target.kind}`}
+        variant={variant}
+        tone={variant === 'plain' ? 'quiet' : 'ink'}
+        onPress={() => setOpened({ ...subject, step: 'menu' })}
+      />
+      {opened && <SafetySheets {...opened} goTo={(step) => setOpened({ ...opened, step })} />}
+    </>
+  );
+}

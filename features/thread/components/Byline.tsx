@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useClock } from '@/shared/clock/clock';
+import type { DiscSize } from '@/shared/components/ui/InitialsDisc';
+import { Tappable } from '@/shared/components/ui/Tappable';
+import { Text } from '@/shared/components/ui/Text';
+import { formatAgo } from '@/shared/format/dates';
+import { PersonAvatar } from '@/shared/people/PersonAvatar';
+import { nameOf, usePerson } from '@/shared/people/usePeople';
+import { useMember } from '@/shared/session/MemberProvider';
+
+type Props = {
+  personId: string;
+  at: number;
+  /** Follows the time. */
+  note?: string;
+  size?: Extract<DiscSize, 'sm' | 'md'>;
+};
+
+/** Who and when, above a post or a comment. It opens the person. */
+export function Byline({ personId, at, note, size = 'md' }: Props) {
+  const { id, zone } = useMember();
+  const person = usePerson(personId);
+  const ago = useClock((now) => formatAgo(at, now, zone));
+  const own = personId === id;
+
+  return (
+    <Tappable
+      role="link"
+      onPress={() => router.push(own ? '/profile' : `/people/${personId}`)}
+      className="min-h-11 shrink flex-row items-center gap-3 rounded-xl"
+    >
+      <PersonAvatar person={person} size={size} />
+      <View className="shrink">
+        <Text variant={size === 'md' ? 'strong' : 'label'} numberOfLines={1}>
+          {own ? 'You' : nameOf(person)}
+        </Text>
+        <Text variant="caption" tone="quiet" numberOfLines={1}>
+          {note ? `${ago} · ${note}` : ago}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}

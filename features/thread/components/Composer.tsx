@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { TEXT_LIMITS } from '@/domain/limits';
+import { commentField } from '@/domain/thread';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { TextField } from '@/shared/components/ui/TextField';
+import { newId } from '@/shared/device/newId';
+import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
+
+type Props = {
+  /** Resolves to whether the comment was stored. If it was not, the text stays. */
+  onSend(id: string, body: string): Promise<boolean>;
+};
+
+export function Composer({ onSend }: Props) {
+  // A draft has one id, so a double tap makes one comment.
+  const [draftId, setDraftId] = useState(newId);
+  const [text, setText] = useState('');
+  const written = text.trim() !== '';
+  const { data: body, error } = commentField.safeParse(text);
+  useDiscardGuard(written);
+
+  async function send() {
+    if (body === undefined || !(await onSend(draftId, body))) return;
+    setDraftId(newId());
+    // Whatever was typed while it was being stored starts the next comment.
+    setText((latest) => latest.replace(text, ''));
+  }
+
+  return (
+    <TextField
+      label="Comment"
+      hideLabel
+      placeholder="Add a comment"
+      multiline
+      minLines={1}
+      limit={TEXT_LIMITS.comment}
+      value={text}
+      onChangeText={setText}
+      error={written ? error?.issues[0]?.message : undefined}
+      suffix={
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label="Send comment"
+          disabled={body === undefined}
+          onPress={send}
+          className="-mr-3 mb-[3px] self-end"
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Commitment } from '@/domain/commitment';
+import { EMOJI, type Emoji } from '@/domain/thread';
+import { Tappable } from '@/shared/components/ui/Tappable';
+import { Text } from '@/shared/components/ui/Text';
+import { useHaptics } from '@/shared/device/useHaptics';
+import { useEnqueue } from '@/shared/queue/useQueue';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { EMOJI_NAMES, reactorsSeenBy } from '../reactions';
+
+type Props = {
+  commitmentId: string;
+  reactions: Commitment['reactions'];
+  /** Ends the row. */
+  children?: ReactNode;
+};
+
+/** The five reactions with their counts. A tap sets the member's own, and a tap on their own clears it. */
+export function ReactionPills({ commitmentId, reactions, children }: Props) {
+  const { id, access } = useMember();
+  const enqueue = useEnqueue();
+  const haptics = useHaptics();
+  const reactors = reactorsSeenBy(access, reactions);
+
+  function choose(emoji: Emoji | null) {
+    haptics.tap();
+    void enqueue({ kind: 'react', payload: { commitmentId, emoji } });
+  }
+
+  return (
+    <View className="-mx-0.5 flex-row flex-wrap items-center">
+      {EMOJI.map((emoji) => {
+        const count = reactors.filter((reactor) => reactor.emoji === emoji).length;
+        const own = reactions[id] === emoji;
+        const othersLook = count > 0 ? 'border-quiet-tint bg-quiet-tint' : 'border-line bg-card';
+        return (
+          <Tappable
+            key={emoji}
+            role="checkbox"
+            aria-checked={own}
+            aria-label={count > 0 ? `${EMOJI_NAMES[emoji]}, ${count}` : EMOJI_NAMES[emoji]}
+            onPress={() => choose(own ? null : emoji)}
+            className="min-h-11 min-w-11 max-w-[96px] grow justify-center rounded-full px-0.5"
+          >
+            <View
+              className={`min-h-9 flex-row items-center justify-center gap-0.5 rounded-full border-[1.5px] px-0.5 ${own ? 'border-flame bg-flame-tint' : othersLook}`}
+            >
+              <Text maxFontSizeMultiplier={1.5}>{emoji}</Text>
+              {count > 0 && (
+                <Text variant="label" tone={own ? 'flame' : 'ink'} maxFontSizeMultiplier={1.5}>
+                  {count}
+                </Text>
+              )}
+            </View>
+          </Tappable>
+        );
+      })}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import type { Commitment } from '@/domain/commitment';
+import { Button } from '@/shared/components/ui/Button';
+import { Page } from '@/shared/components/ui/Page';
+import { PageList } from '@/shared/components/ui/PageList';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { Text } from '@/shared/components/ui/Text';
+import { NotReadyView } from '@/shared/data/NotReadyView';
+import { usePeople } from '@/shared/people/usePeople';
+
+import { type ShownComment, useComments } from '../hooks/useComments';
+import { CommentCard } from './CommentCard';
+import { Composer } from './Composer';
+import { ReactionsCard } from './ReactionsCard';
+
+type Props = {
+  commitment: Commitment;
+  onServer: boolean;
+  title: string;
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+/** A page of `children`, then the commitment's reactions and comments, with the composer in the footer. */
+export function ThreadPage({ commitment, onServer, title, actions, children }: Props) {
+  const { comments, status, retry, hasMore, loadingMore, loadMore, add, remove } = useComments(
+    commitment,
+    onServer,
+  );
+  usePeople(comments.map(({ userId }) => userId));
+
+  const list = useRef<FlashListRef<ShownComment>>(null);
+  const justSentId = useRef<string>(null);
+  useEffect(() => {
+    if (!comments.some(({ id }) => id === justSentId.current)) return;
+    justSentId.current = null;
+    list.current?.scrollToEnd();
+  }, [comments]);
+
+  function send(id: string, body: string) {
+    justSentId.current = id;
+    return add(id, body);
+  }
+
+  return (
+    <Page title={title} actions={actions} scroll={false} footer={<Composer onSend={send} />}>
+      <PageList
+        ref={list}
+        data={comments}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <CommentCard comment={item} onDelete={remove} />}
+        ListHeaderComponent={
+          <View className="gap-4">
+            {children}
+            <ReactionsCard commitment={commitment} onServer={onServer} />
+            <SectionHeading title="Comments" />
+            {status !== 'ready' && <NotReadyView status={status} retry={retry} />}
+            {hasMore && (
+              <Button
+                compact
+                variant="neutral"
+                label="Show earlier comments"
+                busy={loadingMore}
+                onPress={loadMore}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          status === 'ready' && !hasMore ? (
+            <Text tone="quiet">No comments yet. Yours can be the first.</Text>
+          ) : null
+        }
+      />
+    </Page>
+  );
+}
