@@ -6,27 +6,17 @@ import type { Commitment } from '@/domain/commitment';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Tappable } from '@/shared/components/ui/Tappable';
-import { Text } from '@/shared/components/ui/Text';
 import { useMember } from '@/shared/session/MemberProvider';
 
-import { useDayAndTime } from '../hooks/useDayAndTime';
-import { CommitmentTags } from './CommitmentTags';
-import { Countdown } from './Countdown';
-import { STATE_NAMES, StateMark } from './StateMark';
+import { CommitmentSummary, type SummaryProps } from './CommitmentSummary';
+import { StateMark } from './StateMark';
 
 const MARK_BOX = 'w-[58px] items-center justify-center pl-0.5';
 
-type Props = {
-  commitment: Commitment;
-  /** For a list on the group's own screen. */
-  hideGroup?: boolean;
-};
-
 /** A commitment in any list. The member's own open ones have a round check that leads to Complete. */
-export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup }: Props) {
-  const { id, ownerId, title, state, deadline, resolvedAt } = commitment;
+export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup }: SummaryProps) {
+  const { id, ownerId, title, state } = commitment;
   const own = useMember().id === ownerId;
-  const dayAndTime = useDayAndTime();
 
   return (
     <Card className="flex-row p-0">
@@ -49,24 +39,9 @@ export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup
       )}
       <Tappable
         onPress={() => router.navigate(`/commitments/${id}`)}
-        className="ring-inside flex-1 gap-0.5 rounded-r-card py-3.5 pr-4"
+        className="ring-inside flex-1 rounded-r-card py-3.5 pr-4"
       >
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="caption" tone="quiet">
-            {dayAndTime(resolvedAt ?? deadline)}
-          </Text>
-          {state === 'open' ? (
-            <Countdown deadline={deadline} />
-          ) : (
-            <Text variant="caption" tone={state} className="font-semibold">
-              {STATE_NAMES[state]}
-            </Text>
-          )}
-        </View>
-        <CommitmentTags commitment={commitment} hideGroup={hideGroup} className="mt-1.5" />
+        <CommitmentSummary commitment={commitment} hideGroup={hideGroup} />
       </Tappable>
     </Card>
   );

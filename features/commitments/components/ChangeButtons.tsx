@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+
+import { changeRefusal, type Commitment } from '@/domain/commitment';
+import { refusalMessage } from '@/domain/refusals';
+import { clock, useClock } from '@/shared/clock/clock';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { askToConfirm } from '@/shared/feedback/confirm';
+import { showToast } from '@/shared/feedback/toast';
+import { goBack } from '@/shared/navigation/goBack';
+import { useEnqueue } from '@/shared/queue/useQueue';
+
+/** Edit and Delete, for as long as the member's commitment allows them. */
+export function ChangeButtons({ commitment }: { commitment: Commitment }) {
+  const enqueue = useEnqueue();
+  const fixed = useClock((now) => changeRefusal(commitment, now) !== null);
+  if (fixed) return null;
+
+  async function askToDelete() {
+    const confirmed = await askToConfirm({
+      title: 'Delete this commitment?',
+      message: 'It goes for good, with its comments and reactions.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    // The deadline may have passed while the question was open.
+    const refusal = changeRefusal(commitment, clock.now());
+    if (refusal) return showToast(refusalMessage(refusal), 'error');
+    if (await enqueue({ kind: 'delete', payload: { commitment } })) goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        variant="card"
+        icon="create-outline"
+        label="Edit"
+        onPress={() => router.navigate(`/commitments/${commitment.id}/edit`)}
+      />
+      <IconButton variant="card" icon="trash-outline" tone="failed" label="Delete" onPress={askToDelete} />
+    </>
+  );
+}

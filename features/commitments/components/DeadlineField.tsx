@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { MAX_DEADLINE_LEAD } from '@/domain/limits';
+import { localDate, localTime, zonedInstant } from '@/domain/time';
+import { ChipRow } from '@/shared/components/ui/ChipRow';
+import { DateField } from '@/shared/components/ui/DateField';
+import { Field } from '@/shared/components/ui/Field';
+import { TimeField } from '@/shared/components/ui/TimeField';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { useDayAndTime } from '../hooks/useDayAndTime';
+import type { DraftControl } from '../hooks/useDraftForm';
+import { useMinute } from '../hooks/useMinute';
+import { bound } from '../services/bound';
+import { type DeadlineChoice, deadlineOf, deadlinePresets } from '../services/deadlineChoices';
+
+export function DeadlineField({ control }: { control: DraftControl }) {
+  const { value, onChange, error } = bound(useController({ control, name: 'deadline' }));
+  const { zone, today } = useMember();
+  const dayAndTime = useDayAndTime();
+  const now = useMinute();
+  const [askedToPick, setAskedToPick] = useState(false);
+
+  const presets = deadlinePresets(now, zone);
+  const picking = askedToPick || !presets.some((preset) => preset.value === value);
+  const deadline = deadlineOf(value, now);
+  const [date, time] = [localDate(deadline, zone), localTime(deadline, zone)];
+
+  function choose(choice: DeadlineChoice | 'pick') {
+    setAskedToPick(choice === 'pick');
+    onChange(choice === 'pick' ? deadline : choice);
+  }
+
+  function pick(newDate: string, newTime: string) {
+    setAskedToPick(true);
+    onChange(zonedInstant(newDate, newTime, zone));
+  }
+
+  return (
+    <Field label="Deadline" hint={picking ? undefined : dayAndTime(deadline)} error={error}>
+      <ChipRow<DeadlineChoice | 'pick'>
+        label="Deadline"
+        hideLabel
+        options={[...presets, { label: 'Pick…', value: 'pick' }]}
+        value={picking ? 'pick' : value}
+        onChange={choose}
+      />
+      {picking && (
+        <View className="flex-row flex-wrap gap-3 pt-1">
+          <DateField
+            label="Date"
+            value={date}
+            min={today}
+            max={localDate(now + MAX_DEADLINE_LEAD, zone)}
+            onChange={(newDate) => pick(newDate, time)}
+            className="min-w-[150px] flex-1"
+          />
+          <TimeField
+            label="Time"
+            value={time}
+            onChange={(newTime) => pick(date, newTime)}
+            className="min-w-[136px] flex-1"
+          />
+        </View>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useRef } from 'react';
+import { type FieldErrors, useFormState } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { Button } from '@/shared/components/ui/Button';
+import { Page } from '@/shared/components/ui/Page';
+import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
+
+import type { DraftForm } from '../hooks/useDraftForm';
+import { useSaveOnce } from '../hooks/useSaveOnce';
+import type { CheckedDraft, Draft } from '../services/draft';
+
+type Props = {
+  title: string;
+  form: DraftForm;
+  /** Resolves to whether it was saved. */
+  save(draft: CheckedDraft): Promise<boolean>;
+  /** Where to go after saving, if not back. */
+  moveOn?: () => void;
+  disabled?: boolean;
+  children: ReactNode;
+};
+
+export function EditorPage({ title, form, save, moveOn, disabled, children }: Props) {
+  const scroller = useRef<ScrollView>(null);
+  const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { saveOnce, saving } = useSaveOnce(async (draft: CheckedDraft) => {
+    const saved = await save(draft);
+    if (saved) leave(moveOn);
+    return saved;
+  });
+
+  // A text field with an error takes the focus by itself. The other fields that can have one are at the top.
+  function showErrors(errors: FieldErrors<Draft>) {
+    if (!errors.note) scroller.current?.scrollTo({ y: 0 });
+  }
+
+  const submit = () => void form.handleSubmit(saveOnce, showErrors)();
+
+  return (
+    <Page
+      title={title}
+      header="close"
+      scrollRef={scroller}
+      footer={<Button label="Save" busy={saving} disabled={disabled} onPress={submit} />}
+    >
+      {children}
+    </Page>
+  );
+}

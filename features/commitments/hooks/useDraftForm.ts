@@ -1,0 +1,26 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { clock } from '@/shared/clock/clock';
+
+import { type CheckedDraft, type Draft, draftSchema } from '../services/draft';
+
+type Editing = { standingDeadline?: number; noteOnly?: boolean };
+
+export function useDraftForm(start: () => Draft, { standingDeadline, noteOnly }: Editing = {}) {
+  const [defaultValues] = useState(start);
+  return useForm<Draft, unknown, CheckedDraft>({
+    defaultValues,
+    resolver: (draft, context, options) =>
+      zodResolver(draftSchema(draft.repeats, clock.now(), standingDeadline))(
+        noteOnly ? { ...defaultValues, note: draft.note } : draft,
+        context,
+        options,
+      ),
+  });
+}
+
+export type DraftForm = ReturnType<typeof useDraftForm>;
+
+export type DraftControl = DraftForm['control'];

@@ -1,0 +1,51 @@
+import * as z from 'zod/mini';
+
+import {
+  type Commitment,
+  type CommitmentTerms,
+  commitmentTermsSchema,
+  deadlineRefusal,
+} from '@/domain/commitment';
+import { type RuleTerms, ruleTermsSchema } from '@/domain/recurring';
+import { refusalMessage } from '@/domain/refusals';
+
+import { type DeadlineChoice, deadlineOf } from './deadlineChoices';
+
+/** All that the editor holds. It keeps both the deadline and the schedule, so switching loses neither. */
+export type Draft = RuleTerms & { repeats: boolean; deadline: DeadlineChoice };
+
+/** `savedAt` is the moment that the deadline was judged at, by which the server judges it too. */
+export type CheckedDraft = { savedAt: number } & (
+  { repeats: false; terms: CommitmentTerms } | { repeats: true; terms: RuleTerms }
+);
+
+export const newDraft = (deadline: DeadlineChoice, from?: Commitment): Draft => ({
+  title: from?.title ?? '',
+  note: from?.note ?? '',
+  visibility: !from || from.visibility === 'peers' ? 'peers' : 'private',
+  requiresProof: from?.requiresProof ?? false,
+  deadline,
+  repeats: false,
+  cadence: 'daily',
+  weekdays: [],
+  dueTime: '21:00',
+  focusMinutes: null,
+  active: true,
+});
+
+/** A deadline that is left as it stands may be near, so it is not judged again. */
+export function draftSchema(repeats: boolean, now: number, standingDeadline?: number) {
+  const deadline = z.pipe(
+    z.transform((choice: DeadlineChoice) => deadlineOf(choice, now)),
+    commitmentTermsSchema.shape.deadline.check(
+      z.superRefine((instant, context) => {
+        const refusal = instant !== standingDeadline && deadlineRefusal(instant, now);
+        if (refusal) context.addIssue(refusalMessage(refusal));
+      }),
+    ),
+  );
+  return z.pipe(
+    repeats ? ruleTermsSchema : z.extend(commitmentTermsSchema, { deadline }),
+    z.transform((terms) => ({ repeats, terms, savedAt: now })),
+  ) as unknown as z.ZodMiniType<CheckedDraft, Draft>;
+}
