@@ -20,7 +20,11 @@ export function CommitmentScreen({ id }: { id: unknown }) {
         const actions = own ? (
           <ChangeButtons commitment={commitment} />
         ) : (
-          <SafetyMenu personId={commitment.ownerId} target={{ kind: 'post', commitmentId: commitment.id }} />
+          <SafetyMenu
+            variant="card"
+            personId={commitment.ownerId}
+            target={{ kind: 'post', commitmentId: commitment.id }}
+          />
         );
         return (
           <ThreadPage title={TITLE} commitment={commitment} onServer={onServer} actions={actions}>

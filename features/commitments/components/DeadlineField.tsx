@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { MAX_DEADLINE_LEAD } from '@/domain/limits';
@@ -13,11 +12,11 @@ import { useMember } from '@/shared/session/MemberProvider';
 import { useDayAndTime } from '../hooks/useDayAndTime';
 import type { DraftControl } from '../hooks/useDraftForm';
 import { useMinute } from '../hooks/useMinute';
-import { bound } from '../services/bound';
+import { useBoundField } from '../hooks/useBoundField';
 import { type DeadlineChoice, deadlineOf, deadlinePresets } from '../services/deadlineChoices';
 
 export function DeadlineField({ control }: { control: DraftControl }) {
-  const { value, onChange, error } = bound(useController({ control, name: 'deadline' }));
+  const { value, onChange, error } = useBoundField(control, 'deadline');
   const { zone, today } = useMember();
   const dayAndTime = useDayAndTime();
   const now = useMinute();

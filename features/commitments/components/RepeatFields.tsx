@@ -1,4 +1,4 @@
-import { type Control, useController } from 'react-hook-form';
+import { type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { RuleTerms } from '@/domain/recurring';
@@ -6,7 +6,7 @@ import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { TimeField } from '@/shared/components/ui/TimeField';
 import { WeekdayChips } from '@/shared/components/ui/WeekdayChips';
 
-import { bound } from '../services/bound';
+import { useBoundField } from '../hooks/useBoundField';
 import { SessionLengthField } from './SessionLengthField';
 
 type Schedule = Pick<RuleTerms, 'cadence' | 'weekdays' | 'dueTime' | 'focusMinutes'>;
@@ -22,17 +22,17 @@ export function RepeatFields<Values extends Schedule, Output>(props: {
 }) {
   // react-hook-form's Control can't be narrowed to a part of its fields.
   const control = props.control as unknown as Control<Schedule>;
-  const cadence = useController({ control, name: 'cadence' });
-  const weekdays = useController({ control, name: 'weekdays' });
-  const dueTime = useController({ control, name: 'dueTime' });
-  const focusMinutes = useController({ control, name: 'focusMinutes' });
+  const cadence = useBoundField(control, 'cadence');
+  const weekdays = useBoundField(control, 'weekdays');
+  const dueTime = useBoundField(control, 'dueTime');
+  const focusMinutes = useBoundField(control, 'focusMinutes');
 
   return (
     <View className="gap-4">
-      <ChipRow label="Repeats" options={CADENCES} {...bound(cadence)} />
-      {cadence.field.value === 'weekly' && <WeekdayChips label="On these days" {...bound(weekdays)} />}
-      <TimeField label="Due time" {...bound(dueTime)} />
-      <SessionLengthField {...bound(focusMinutes)} />
+      <ChipRow label="Repeats" options={CADENCES} {...cadence} />
+      {cadence.value === 'weekly' && <WeekdayChips label="On these days" {...weekdays} />}
+      <TimeField label="Due time" {...dueTime} />
+      <SessionLengthField {...focusMinutes} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
 import { TEXT_LIMITS } from '@/domain/limits';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
@@ -8,7 +7,7 @@ import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 
 import type { DraftControl } from '../hooks/useDraftForm';
-import { bound } from '../services/bound';
+import { useBoundField } from '../hooks/useBoundField';
 
 const AUDIENCES = [
   { value: 'peers', label: 'Peers', icon: 'people-outline' },
@@ -40,8 +39,8 @@ type Props = {
 };
 
 export function TermsFields({ control, autoFocus, children }: Props) {
-  const visibility = bound(useController({ control, name: 'visibility' }));
-  const proof = bound(useController({ control, name: 'requiresProof' }));
+  const visibility = useBoundField(control, 'visibility');
+  const proof = useBoundField(control, 'requiresProof');
 
   return (
     <>

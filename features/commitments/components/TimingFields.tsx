@@ -1,4 +1,4 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/shared/components/ui/Notice';
 import { Segmented } from '@/shared/components/ui/Segmented';
@@ -7,7 +7,7 @@ import { useMember } from '@/shared/session/MemberProvider';
 import { useDayAndTime } from '../hooks/useDayAndTime';
 import type { DraftControl } from '../hooks/useDraftForm';
 import { useMinute } from '../hooks/useMinute';
-import { bound } from '../services/bound';
+import { useBoundField } from '../hooks/useBoundField';
 import type { Draft } from '../services/draft';
 import { firstDue } from '../services/firstDue';
 import { DeadlineField } from './DeadlineField';
@@ -29,7 +29,7 @@ function FirstDueNotice({ control }: { control: DraftControl }) {
 
 /** One deadline, or the schedule of a routine. */
 export function TimingFields({ control }: { control: DraftControl }) {
-  const repeats = bound(useController({ control, name: 'repeats' }));
+  const repeats = useBoundField(control, 'repeats');
   return (
     <>
       <Segmented<boolean> label="How often" options={KINDS} {...repeats} />
