@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { actionsOn, Identified } from '@/dev/seed/actions';
-import { occurrenceId } from '@/domain/occurrences';
+import type { ClockedServer } from '@/dev/seed/clockedServer';
+import { occurrenceId, parseOccurrenceId } from '@/domain/occurrences';
+import { paths } from '@/domain/paths';
 import type { RuleTerms } from '@/domain/recurring';
 import type { LocalDate } from '@/domain/time';
 
@@ -56,4 +58,17 @@ export async function addRule(
     /** Names an occurrence, whether or not it exists. */
     on: (date: LocalDate, member = author) => ({ id: occurrenceId(id, member.id, date), ownerId: member.id }),
   };
+}
+
+/** A member's stored occurrences, as lines such as '2027-02-10 open'. */
+export const occurrenceStates = async (server: Server, member: Identified) =>
+  (await server.all(paths.commitments))
+    .filter(({ ownerId }) => ownerId === member.id)
+    .map(({ id, state }) => `${parseOccurrenceId(id)?.date} ${state}`)
+    .sort();
+
+/** After a gap, one run of the job makes the missing occurrences and the next fails those that are overdue. */
+export async function catchUp(server: ClockedServer, instant?: number | string) {
+  await server.runJob(instant);
+  await server.runJob();
 }

@@ -1,9 +1,9 @@
+import { creatorsGroup } from '@/domain/groupRoles';
 import { paths } from '@/domain/paths';
 
 import { transact } from '../store/transact';
 import type { Subject } from '../subject';
 import { createGroup } from './createGroup';
-import { creatorsGroup } from './creatorsGroup';
 import { answerInvite, inviteToGroup } from './invitations';
 import { unseat } from './leaving';
 
@@ -12,8 +12,8 @@ export const groupsSubject = {
     createGroup,
     renameGroup: ({ db, uid }, { groupId, name }) =>
       transact(db, async (tx) => {
-        await creatorsGroup(tx, uid, groupId);
-        tx.update(paths.groups.doc(groupId), { name });
+        const path = paths.groups.doc(groupId);
+        tx.set(path, { ...creatorsGroup(await tx.get(path), uid), name });
       }),
     inviteToGroup,
     answerInvite,

@@ -1,3 +1,4 @@
+import { creatorsGroup } from '@/domain/groupRoles';
 import { GROUP_SEATS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusals';
@@ -6,13 +7,12 @@ import { activeCaller } from '../recurring/members';
 import { rulesHeldBy } from '../recurring/queries';
 import { transact } from '../store/transact';
 import type { Handler } from '../subject';
-import { creatorsGroup } from './creatorsGroup';
 import { vacateSeat } from './leaving';
 import { announceInvite, holdSeat, requireInvitable, takeSeat } from './seats';
 
 export const inviteToGroup: Handler<'inviteToGroup'> = async (ctx, { groupId, personId }) => {
   await transact(ctx.db, async (tx) => {
-    const { seatIds } = await creatorsGroup(tx, ctx.uid, groupId);
+    const { seatIds } = creatorsGroup(await tx.get(paths.groups.doc(groupId)), ctx.uid);
     if (seatIds.includes(personId)) return;
     if (seatIds.length >= GROUP_SEATS) throw new Refusal('group-full');
     await requireInvitable(tx, await activeCaller(tx, ctx.uid), personId);

@@ -1,4 +1,5 @@
 import type { Access } from '@/domain/access';
+import { creatorsGroup } from '@/domain/groupRoles';
 import type { Group } from '@/domain/groups';
 import { paths } from '@/domain/paths';
 
@@ -8,7 +9,6 @@ import { recordMisses } from '../outcomes/recordMisses';
 import { openDays } from '../recurring/openDays';
 import { rulesHeldBy } from '../recurring/queries';
 import { transact, type Tx, type Writer } from '../store/transact';
-import { creatorsGroup } from './creatorsGroup';
 import { openOccurrencesIn, standingsIn } from './queries';
 import { clearSeat } from './seats';
 
@@ -72,9 +72,8 @@ export async function unseat(ctx: ServerContext, groupId: string, personId: stri
   // An occurrence that a late job has yet to make may already have been missed.
   await openDays(ctx, personId);
   const dropped = await transact(ctx.db, async (tx) => {
-    const group = await (callerId === personId
-      ? tx.get(paths.groups.doc(groupId))
-      : creatorsGroup(tx, callerId, groupId));
+    const stored = await tx.get(paths.groups.doc(groupId));
+    const group = callerId === personId ? stored : creatorsGroup(stored, callerId);
     if (!group?.seatIds.includes(personId)) return [];
     const open = group.memberIds.includes(personId) ? await endMembership(tx, group, personId, ctx.now) : [];
     vacateSeat(tx, group, personId);

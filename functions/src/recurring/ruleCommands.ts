@@ -1,8 +1,8 @@
+import { creatorsGroup } from '@/domain/groupRoles';
 import { paths } from '@/domain/paths';
 import { newRule, roomForRuleRefusal, routineStart, withVersion } from '@/domain/recurring';
 import { Refusal } from '@/domain/refusals';
 
-import { creatorsGroup } from '../groups/creatorsGroup';
 import { transact, type Tx } from '../store/transact';
 import type { Handler } from '../subject';
 import { startRules } from './makeOccurrences';
@@ -22,7 +22,7 @@ async function findRule(
   { ruleId, groupId }: { ruleId: string; groupId: string | null },
 ) {
   const memberIds = groupId
-    ? (await creatorsGroup(tx, uid, groupId)).memberIds
+    ? creatorsGroup(await tx.get(paths.groups.doc(groupId)), uid).memberIds
     : [(await activeCaller(tx, uid)).id];
   const holder = { id: ruleId, holderId: groupId ?? uid, groupId };
   const path = paths.recurring(holder).doc(ruleId);

@@ -1,0 +1,75 @@
+import { paths } from '@/domain/paths';
+import { DAY, HOUR } from '@/domain/time';
+import { failOverdue } from '@/functions/src/outcomes/failOverdue';
+
+import { addGroup, addRule, catchUp } from '../support/groups';
+import { expect, test } from '../support/server';
+
+test.beforeEach(({ sandbox }) => sandbox.setTime('2027-02-10T09:00Z'));
+
+test("the job fails a commitment at its deadline, and counts the miss on its owner's day", async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember({ timezone: 'Pacific/Kiritimati' });
+  const run = await sandbox.addCommitment(ann);
+  await sandbox.runJob(run.deadline - 1);
+  expect(await sandbox.all(paths.commitments)).toMatchObject([{ state: 'open' }]);
+
+  await sandbox.runJob(run.deadline);
+  await sandbox.runJob(run.deadline + DAY);
+  expect(await sandbox.all(paths.commitments)).toEqual([
+    { ...run, state: 'failed', resolvedAt: run.deadline, warnAt: null },
+  ]);
+  expect(await sandbox.all(paths.ledger(ann.id))).toEqual([
+    { id: '2027', days: { '2027-02-11': { failed: 1 } } },
+  ]);
+});
+
+test('overlapping runs count each of several pages of misses once', async ({ sandbox }) => {
+  const members = [await sandbox.addMember(), await sandbox.addMember()];
+  for (const member of members)
+    await Promise.all(Array.from({ length: 260 }, () => sandbox.addCommitment(member)));
+  sandbox.advance(HOUR);
+  await Promise.all([failOverdue(sandbox.context()), failOverdue(sandbox.context())]);
+
+  expect((await sandbox.all(paths.commitments)).filter(({ state }) => state === 'failed')).toHaveLength(520);
+  for (const { id } of members) {
+    expect(await sandbox.all(paths.ledger(id))).toMatchObject([{ days: { '2027-02-10': { failed: 260 } } }]);
+  }
+});
+
+test("a damaged account holds up nobody else's misses", async ({ sandbox }) => {
+  const [ann, damaged, cat] = [
+    await sandbox.addMember(),
+    await sandbox.addMember(),
+    await sandbox.addMember(),
+  ];
+  const overdue = await Promise.all([ann, damaged, cat].map((member) => sandbox.addCommitment(member)));
+  await sandbox.update(paths.accounts.doc(damaged.id), { timezone: 'Mars/Olympus' });
+  sandbox.advance(HOUR);
+  await failOverdue(sandbox.context());
+
+  const stored = await Promise.all(overdue.map(({ id }) => sandbox.get(paths.commitments.doc(id))));
+  expect(stored.map((commitment) => commitment?.state)).toEqual(['failed', 'open', 'failed']);
+});
+
+test('the job writes nothing for an account that is no longer active', async ({ sandbox }) => {
+  const ann = await sandbox.addMember();
+  await addRule(sandbox, ann, null);
+  await sandbox.update(paths.access.doc(ann.id), { active: false });
+  await sandbox.runJob('2027-02-12T09:00Z');
+
+  expect(await sandbox.all(paths.commitments)).toMatchObject([{ state: 'open' }]);
+  expect(await sandbox.all(paths.ledger(ann.id))).toEqual([]);
+});
+
+test('the standing of a member who only ever misses holds 30 days and no more', async ({ sandbox }) => {
+  const ann = await sandbox.addMember();
+  const groupId = await addGroup(sandbox, ann);
+  await addRule(sandbox, ann, groupId);
+  for (let run = 0; run < 9; run++) await catchUp(sandbox, sandbox.now() + 5 * DAY);
+
+  expect((await sandbox.all(paths.commitments)).filter(({ state }) => state === 'failed')).toHaveLength(45);
+  const standing = await sandbox.get(paths.standings(groupId).doc(ann.id));
+  expect(Object.values(standing?.outcomes ?? {}).map(({ done }) => done)).toEqual(Array(30).fill(false));
+});

@@ -1,0 +1,206 @@
+import { occurrenceId } from '@/domain/occurrences';
+import { paths } from '@/domain/paths';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
+
+import { at } from '../support/domainSamples';
+import { addGroup, addRule, catchUp, occurrenceStates, ruleVersion } from '../support/groups';
+import { expect, test } from '../support/server';
+
+test.beforeEach(({ sandbox }) => sandbox.setTime('2027-02-10T09:00Z'));
+
+const routinesOf = (holderId: string) => paths.recurring({ holderId, groupId: null });
+
+test("each member's occurrence is made at their midnight, and today's only if there is time for it", async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember({ timezone: 'America/New_York' });
+  const ben = await sandbox.addMember({ timezone: 'Asia/Tokyo' });
+  const groupId = await addGroup(sandbox, ann, [ben]);
+  const rule = await addRule(sandbox, ann, groupId, {
+    dueTime: '18:10',
+    visibility: 'private',
+    focusMinutes: 25,
+  });
+  await sandbox.runJob('2027-02-10T14:59Z');
+  expect(await sandbox.all(paths.commitments)).toMatchObject([
+    { ...rule.on('2027-02-10'), deadline: at('2027-02-10T23:10Z') },
+  ]);
+
+  await Promise.all([sandbox.runJob('2027-02-10T15:00Z'), sandbox.runJob()]);
+  expect(await sandbox.all(paths.commitments)).toHaveLength(2);
+  expect(await sandbox.get(paths.commitments.doc(rule.on('2027-02-11', ben).id))).toMatchObject({
+    deadline: at('2027-02-11T09:10Z'),
+    visibility: 'group',
+    groupId,
+    focusMinutes: 25,
+  });
+});
+
+test('changes and pauses hold from the next day, also when a late job catches up', async ({ sandbox }) => {
+  const ann = await sandbox.addMember();
+  const routine = await addRule(sandbox, ann, null, { title: 'Read' });
+  sandbox.advance(HOUR);
+  for (const terms of [{ title: 'Write' }, { active: false }, { title: 'Draw' }]) {
+    await routine.save(terms);
+    sandbox.advance(DAY);
+  }
+  await catchUp(sandbox);
+  expect(await sandbox.all(paths.commitments)).toMatchObject([
+    { ...routine.on('2027-02-10'), title: 'Read', state: 'failed' },
+    { ...routine.on('2027-02-11'), title: 'Write', state: 'failed' },
+    { ...routine.on('2027-02-13'), title: 'Draw', state: 'open' },
+  ]);
+});
+
+test('a save that is sent again changes nothing', async ({ sandbox }) => {
+  const ann = await sandbox.addMember();
+  const first = { ...ruleVersion({ title: 'Read' }), groupId: null, savedAt: sandbox.now() };
+  const second = { ...first, ...ruleVersion({ title: 'Write' }, first.ruleId) };
+  for (const save of [first, first, second, first, second]) {
+    await sandbox.command(ann, 'saveRule', save);
+    sandbox.advance(MINUTE);
+  }
+  expect(await sandbox.all(routinesOf(ann.id))).toMatchObject([
+    { versions: [{ title: 'Read' }, { title: 'Write' }] },
+  ]);
+  expect(await sandbox.all(paths.commitments)).toHaveLength(1);
+});
+
+test('a completion makes the occurrence that the job has not, provided that the rule applied', async ({
+  sandbox,
+}) => {
+  const [ann, outsider] = [await sandbox.addMember(), await sandbox.addMember()];
+  const groupId = await addGroup(sandbox, ann);
+  const rule = await addRule(sandbox, ann, groupId, { cadence: 'weekly', weekdays: [5, 6] });
+  const routine = await addRule(sandbox, ann, null, { cadence: 'weekly', weekdays: [5] });
+  sandbox.setTime('2027-02-12T07:00Z');
+  const neverDue = [
+    rule.on('2027-02-11'),
+    rule.on('2027-02-13'),
+    rule.on('2027-02-12', outsider),
+    routine.on('2027-02-12', outsider),
+    { ...rule.on('2027-02-12'), ownerId: outsider.id },
+  ];
+  for (const occurrence of neverDue) {
+    await expect(sandbox.complete(occurrence)).rejects.toMatchObject({ code: 'commitment-gone' });
+  }
+
+  await sandbox.complete(rule.on('2027-02-12'));
+  await sandbox.complete(routine.on('2027-02-12'));
+  await sandbox.runJob('2027-02-12T19:00Z');
+  const made = { state: 'done', createdAt: at('2027-02-12T00:00Z') };
+  expect(await sandbox.all(paths.commitments)).toMatchObject([made, made]);
+  expect(await sandbox.all(paths.standings(groupId))).toMatchObject([
+    { outcomes: { [rule.on('2027-02-12').id]: { done: true } } },
+  ]);
+  expect(await sandbox.all(paths.streakDays)).toMatchObject([{ date: '2027-02-12', completions: 2 }]);
+});
+
+test('a routine made and kept offline yesterday counts for yesterday', async ({ sandbox }) => {
+  const ann = await sandbox.addMember();
+  const version = ruleVersion();
+  sandbox.setTime('2027-02-11T08:00Z');
+  await sandbox.command(ann, 'saveRule', { ...version, groupId: null, savedAt: at('2027-02-10T12:00Z') });
+  await sandbox.runJob();
+  await sandbox.complete(
+    { id: occurrenceId(version.ruleId, ann.id, '2027-02-10'), ownerId: ann.id },
+    { completedAt: at('2027-02-10T13:00Z') },
+  );
+  expect(await occurrenceStates(sandbox, ann)).toEqual(['2027-02-10 done', '2027-02-11 open']);
+});
+
+test("a group's rule, and a routine whose time can't be believed, date from their arrival", async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const arrival = sandbox.now();
+  const saves = [
+    { groupId: await addGroup(sandbox, ann), savedAt: arrival - 20 * HOUR },
+    { groupId: null, savedAt: arrival - 25 * HOUR },
+    { groupId: null, savedAt: arrival + HOUR },
+  ];
+  for (const save of saves) await sandbox.command(ann, 'saveRule', { ...ruleVersion(), ...save });
+  expect((await sandbox.all(paths.commitments)).map(({ createdAt }) => createdAt)).toEqual([
+    arrival,
+    arrival,
+    arrival,
+  ]);
+});
+
+test('a rule that arrives as the job opens the next day is not left out of that day', async ({ sandbox }) => {
+  const ann = await sandbox.addMember();
+  const groupId = await addGroup(sandbox, ann);
+  await sandbox.runJob('2027-02-11T00:00Z');
+  sandbox.setTime('2027-02-10T23:59:59Z');
+  await addRule(sandbox, ann, groupId);
+  expect(await occurrenceStates(sandbox, ann)).toEqual(['2027-02-11 open']);
+});
+
+test('switching zones keeps deadlines, opens a date that has begun, and makes no date twice', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  await addRule(sandbox, ann, null);
+  sandbox.setTime('2027-02-10T16:00Z');
+  await sandbox.command(ann, 'setTimezone', { timezone: 'Asia/Tokyo' });
+  expect(await occurrenceStates(sandbox, ann)).toEqual(['2027-02-10 open', '2027-02-11 open']);
+
+  sandbox.setTime('2027-02-10T17:00Z');
+  await sandbox.command(ann, 'setTimezone', { timezone: 'America/Los_Angeles' });
+  await sandbox.runJob('2027-02-11T08:00Z');
+  await sandbox.runJob('2027-02-12T08:00Z');
+  expect((await sandbox.all(paths.commitments)).map(({ deadline }) => deadline)).toEqual(
+    ['2027-02-10T18:00Z', '2027-02-11T09:00Z', '2027-02-13T02:00Z'].map(at),
+  );
+});
+
+test("an ended routine keeps today's occurrence, makes no more, and is forgotten after a week", async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const routine = await addRule(sandbox, ann, null);
+  sandbox.setTime('2027-02-11T09:00Z');
+  await routine.end();
+  await expect(routine.save()).rejects.toMatchObject({ code: 'rule-gone' });
+
+  await catchUp(sandbox, '2027-02-13T09:00Z');
+  await routine.end();
+  expect(await occurrenceStates(sandbox, ann)).toEqual(['2027-02-10 failed', '2027-02-11 failed']);
+  expect(await sandbox.all(routinesOf(ann.id))).toMatchObject([{ endedAt: at('2027-02-11T09:00Z') }]);
+  expect(await sandbox.get(paths.accounts.doc(ann.id))).toMatchObject({ dayDueAt: null });
+
+  await sandbox.runJob('2027-02-18T09:00Z');
+  await routine.end();
+  expect(await sandbox.all(routinesOf(ann.id))).toEqual([]);
+});
+
+for (const { holder, limit, code } of [
+  { holder: 'a member', limit: 20, code: 'too-many-routines' },
+  { holder: 'a group', limit: 10, code: 'too-many-rules' },
+]) {
+  test(`${holder} has ${limit} rules at most, also in a race, and ending one makes room`, async ({
+    sandbox,
+  }) => {
+    const ann = await sandbox.addMember();
+    const groupId = holder === 'a group' ? await addGroup(sandbox, ann) : null;
+    const add = () => addRule(sandbox, ann, groupId);
+    const first = await add();
+    for (let count = 1; count < limit - 1; count++) await add();
+
+    const results = await Promise.allSettled([add(), add()]);
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code } }]);
+    await first.save({ title: 'Still editable' });
+    await first.end();
+    await add();
+    expect(await sandbox.all(paths.commitments)).toHaveLength(limit + 1);
+  });
+}
+
+test("a routine can't take the id of a group's rule, and so can't stand in for its occurrences", async ({
+  sandbox,
+}) => {
+  const [ann, ben] = [await sandbox.addMember(), await sandbox.addMember()];
+  const rule = await addRule(sandbox, ann, await addGroup(sandbox, ann, [ben]));
+  const twin = { ...ruleVersion({}, rule.id), groupId: null, savedAt: sandbox.now() };
+  await expect(sandbox.command(ben, 'saveRule', twin)).rejects.toMatchObject({ code: 'invalid-input' });
+});
