@@ -1,0 +1,1 @@
+export { PeersScreen as default } from '@/features/peers/components/PeersScreen';

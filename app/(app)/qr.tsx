@@ -1,0 +1,1 @@
+export { QrScreen as default } from '@/features/invites/components/QrScreen';

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+
+import { ReturnFromSignIn } from '@/features/shell/components/SignInDetour';
+import { SessionLoadingScreen } from '@/features/shell/components/SessionLoadingScreen';
+import { useSession } from '@/shared/session/sessionStore';
+
+export default function EntryLayout() {
+  const stage = useSession((session) => session.stage);
+  if (stage === 'loading') return <SessionLoadingScreen />;
+  if (stage === 'ready') return <ReturnFromSignIn />;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={stage === 'signedOut'}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'onboarding'}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

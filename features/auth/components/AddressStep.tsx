@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Refusal } from '@/domain/refusals';
+import { CODE_LENGTH, codeRequestSchema } from '@/domain/signIn';
+import { FormTextField } from '@/shared/components/ui/FormTextField';
+import { failureMessage } from '@/shared/firebase/callServer';
+
+import { mailCodeTo } from '../services/codes';
+import { EntryHeading } from './EntryPage';
+import { ProviderButtons } from './ProviderButtons';
+import { SubmitButton } from './SubmitButton';
+
+type Props = { startWith: string; onMailed(email: string): void };
+
+export function AddressStep({ startWith, onMailed }: Props) {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: startWith },
+  });
+  const { isSubmitting, errors } = formState;
+
+  const submit = handleSubmit(async ({ email }) => {
+    try {
+      await mailCodeTo(email);
+      onMailed(email);
+    } catch (error) {
+      setError(error instanceof Refusal ? 'email' : 'root', { message: failureMessage(error) });
+    }
+  });
+
+  return (
+    <>
+      <EntryHeading title="Sign in or join">
+        We’ll mail you a {CODE_LENGTH}-digit code. No password needed.
+      </EntryHeading>
+      <FormTextField
+        control={control}
+        name="email"
+        label="E-mail address"
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={startWith !== ''}
+        enterKeyHint="send"
+        onSubmitEditing={isSubmitting ? undefined : () => submit()}
+      />
+      <SubmitButton label="Send code" busy={isSubmitting} failure={errors.root?.message} onPress={submit} />
+      <ProviderButtons />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { Linking, View } from 'react-native';
+
+import { Button } from '@/shared/components/ui/Button';
+import { Card } from '@/shared/components/ui/Card';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { Page } from '@/shared/components/ui/Page';
+import { Text } from '@/shared/components/ui/Text';
+import { showToast } from '@/shared/feedback/toast';
+import { services } from '@/shared/services/current';
+
+import type { Article } from '../article';
+import { PublicLinks } from './PublicLinks';
+
+function ContactCard({ prompt, subject }: Article['contact']) {
+  const { supportEmail } = services();
+  const write = () =>
+    Linking.openURL(`mailto:${supportEmail}?subject=${encodeURIComponent(subject)}`).catch(() =>
+      showToast(`This device has no mail app. Write to ${supportEmail}.`),
+    );
+
+  return (
+    <Card className="gap-3">
+      <Text>{prompt}</Text>
+      <Text variant="strong" selectable>
+        {supportEmail}
+      </Text>
+      <Button variant="secondary" icon="mail-outline" label="Write to us" onPress={write} />
+    </Card>
+  );
+}
+
+export function ArticleScreen({ article: { title, lead, sections, contact } }: { article: Article }) {
+  return (
+    <Page title={title}>
+      <Text selectable className="px-1 py-2 text-[19px] leading-[27px]">
+        {lead}
+      </Text>
+      <View className="gap-3">
+        {sections.map(({ heading, icon, paragraphs }) => (
+          <Card key={heading} className="gap-3">
+            <View className="flex-row items-center gap-3">
+              <IconTile icon={icon} />
+              <Text variant="heading" className="flex-1">
+                {heading}
+              </Text>
+            </View>
+            {paragraphs.map((paragraph) => (
+              <Text key={paragraph} selectable>
+                {paragraph}
+              </Text>
+            ))}
+          </Card>
+        ))}
+        <ContactCard {...contact} />
+      </View>
+      <PublicLinks replace />
+    </Page>
+  );
+}

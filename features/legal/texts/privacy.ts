@@ -1,0 +1,55 @@
+import type { Article } from '../article';
+
+export const privacy: Article = {
+  title: 'Privacy policy',
+  lead: 'What you put in Upheld is shown only to the people you choose. There are no ads and no tracking, and we sell nothing about you.',
+  sections: [
+    {
+      heading: 'What we keep',
+      icon: 'file-tray-full-outline',
+      paragraphs: [
+        'Your account: e-mail address, handle, display name, profile photo, timezone, settings, and when you last opened the app.',
+        'What you do: commitments and their outcomes, routines, photos, focus sessions, streaks, comments, reactions, nudges, peers, groups, blocks and reports.',
+        'A sign-in code is stored only as a hash, and works for 10 minutes. If you sign in with Apple or Google, we also keep what links your account to theirs.',
+        'Photos are re-encoded on your device, which removes their location and other metadata. Upheld never reads your contacts or your location.',
+      ],
+    },
+    {
+      heading: 'Who sees it',
+      icon: 'eye-outline',
+      paragraphs: [
+        'Any member who searches for your handle, or meets you in a thread or group, sees your handle, display name and profile photo. No member sees your e-mail address.',
+        'Your peers see your streak and the commitments that you share with peers, with their notes, photos and threads. Members of a group see its commitments and leaderboard.',
+        'No other member sees a private commitment, though completing one counts toward the streak that your peers see.',
+        'Your comment or reaction is seen by everyone who can see that commitment, who may not all be your peers.',
+        'When something is reported, we receive a copy of it and the names of the accounts involved. Upheld is not end-to-end encrypted, so those who run it can read what is stored.',
+      ],
+    },
+    {
+      heading: 'Who handles it for us',
+      icon: 'server-outline',
+      paragraphs: [
+        'Google’s Firebase runs sign-in, the database and our server, and logs requests with their IP addresses. A mail provider delivers sign-in codes, reports, and reminders if you ask for them by e-mail.',
+        'Sentry receives crash reports. They describe the fault and the device, and hold nothing that you wrote.',
+        'All traffic is encrypted with TLS.',
+      ],
+    },
+    {
+      heading: 'On your device',
+      icon: 'phone-portrait-outline',
+      paragraphs: [
+        'Upheld saves a copy of what you can see, so that it works offline. Signing out clears that copy and your scheduled reminders. Actions that have not synced stay until you sign in again.',
+        'The camera runs only while you take a photo or scan a code. Codes are read on the device.',
+      ],
+    },
+    {
+      heading: 'Your choices',
+      icon: 'options-outline',
+      paragraphs: [
+        'We keep your data for as long as you have an account. In Settings you can download it, or delete the account, which ends access at once and erases the data within 30 days.',
+        'Removing a peer hides what you share with peers from both sides at once.',
+      ],
+    },
+  ],
+  contact: { prompt: 'Ask us anything about your data, or have it corrected.', subject: 'Privacy' },
+};

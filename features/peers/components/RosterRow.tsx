@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { usePeerStreak } from '@/features/streak/hooks/usePeerStreak';
+import { Row } from '@/shared/components/ui/Row';
+import { Tag } from '@/shared/components/ui/Tag';
+import { PersonAvatar } from '@/shared/people/PersonAvatar';
+import { nameOf } from '@/shared/people/usePeople';
+
+import type { RosterPerson } from '../roster';
+import { AnswerButtons, AskButton, WithdrawButton } from './RequestButtons';
+
+function StreakTag({ personId }: { personId: string }) {
+  const days = usePeerStreak(personId)?.current;
+  if (!days) return null;
+  return (
+    <View accessible role="img" aria-label={`${days}-day streak`}>
+      <Tag icon="flame" tone="flame" label={String(days)} />
+    </View>
+  );
+}
+
+const TRAILING = {
+  peer: StreakTag,
+  outgoing: WithdrawButton,
+  none: AskButton,
+  incoming: null,
+  blocked: null,
+};
+
+type Props = RosterPerson & { first: boolean; last: boolean };
+
+/** A section's rows join up into one card. Rows are recycled, so their buttons are keyed by person. */
+export const RosterRow = memo(function RosterRow({ id, profile, tie, first, last }: Props) {
+  const name = nameOf(profile);
+  const Trailing = TRAILING[tie];
+
+  return (
+    <View
+      className={`border-x border-line bg-card ${first ? 'rounded-t-card border-t' : ''} ${last ? 'rounded-b-card border-b' : ''}`}
+    >
+      {!first && <View className="ml-[72px] mr-4 h-px bg-line" />}
+      <Row
+        leading={<PersonAvatar person={profile} />}
+        title={name}
+        subtitle={profile && `@${profile.handle}`}
+        lines={1}
+        chevron={false}
+        trailing={Trailing && <Trailing key={id} personId={id} name={name} compact />}
+        onPress={() => router.navigate(`/people/${id}`)}
+      />
+      {tie === 'incoming' && (
+        <View className="px-4 pb-4">
+          <AnswerButtons key={id} personId={id} name={name} compact />
+        </View>
+      )}
+    </View>
+  );
+});

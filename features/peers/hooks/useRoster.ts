@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { useTypedHandle } from '@/features/auth/hooks/useTypedHandle';
+import { useOnline } from '@/shared/device/connection';
+import { usePeople } from '@/shared/people/usePeople';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { circleIds, rosterOf } from '../roster';
+import { useHandleSearch } from './useHandleSearch';
+import { usePendingLinks } from './usePendingLinks';
+
+export function useRoster(typed: string) {
+  const { access, profile } = useMember();
+  const online = useOnline();
+  const { docs: pending, status, retry } = usePendingLinks();
+  const people = usePeople(circleIds(access, pending));
+  const { handle, settled, flaw } = useTypedHandle(typed);
+  const { data: found, error, isPending, refetch } = useHandleSearch(settled ? handle : undefined);
+
+  return {
+    lines: useMemo(
+      () => rosterOf({ access, pending, people, found: found ?? [], typed }),
+      [access, pending, people, found, typed],
+    ),
+    status,
+    retry,
+    search: {
+      handle,
+      flaw,
+      error,
+      isOwn: handle === profile.handle,
+      busy: online && handle !== undefined && isPending,
+      retry: () => void refetch(),
+    },
+  };
+}
+
+export type RosterSearch = ReturnType<typeof useRoster>['search'];
