@@ -41,8 +41,21 @@ export const pagesBetween = <T extends Doc>(spec: QuerySpec<T>, cursors: Cursor[
   { ...spec, after: cursors.at(-1) },
 ];
 
+type FilledPage<T extends Doc> = { page: QueryPage<T>; docs: T[] };
+
+/** Cursors that halve a pinned page that has run out of room, or null if none has. */
+export function splitFullPage<T extends Doc>(pages: FilledPage<T>[], cursors: Cursor[]): Cursor[] | null {
+  for (const { page, docs } of pages) {
+    const middle = docs[Math.floor(docs.length / 2)];
+    if (!page.through || !page.orderBy || !middle || docs.length < page.limit) continue;
+    const index = cursors.indexOf(page.through);
+    return [...cursors.slice(0, index), cursorAt(middle, page.orderBy), ...cursors.slice(index)];
+  }
+  return null;
+}
+
 /** One list from the pages of several queries. It ends where the first of them may have more to give. */
-export function mergePages<T extends Doc>(pages: { page: QueryPage<T>; docs: T[] }[]) {
+export function mergePages<T extends Doc>(pages: FilledPage<T>[]) {
   const order = inOrder(pages[0]?.page.orderBy);
   const [horizon] = pages
     .filter(({ page, docs }) => page.orderBy && !page.through && docs.length === page.limit)

@@ -7,7 +7,7 @@ import type { Target } from '@/shared/sync/remote';
 import type { Retention } from './entry';
 import type { ListenerPool } from './listenerPool';
 import type { Cache } from './openCache';
-import { cursorAt, mergePages, pagesBetween } from './paging';
+import { cursorAt, mergePages, pagesBetween, splitFullPage } from './paging';
 
 /** Without `specs`, the key is a document's path. Several specs share one order and are merged. */
 export type Source = Retention & { key: string; specs?: QuerySpec<Doc>[] };
@@ -27,7 +27,7 @@ export function watchEntry(
   let followed: ({ target: Target<Doc> } & ReturnType<ListenerPool['follow']>)[] = [];
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  function publish() {
+  function publish(): void {
     const error = followed.find(({ heard }) => heard.error)?.heard.error;
     // To a member, a document that the rules deny is one that isn't there.
     const denied = !specs && error instanceof Refusal;
@@ -40,6 +40,12 @@ export function watchEntry(
     const pages = followed.flatMap(({ target, heard: { docs = [] } }) =>
       typeof target === 'string' ? [] : [{ page: target, docs }],
     );
+    const roomier = splitFullPage(pages, cursors);
+    if (roomier) {
+      cursors = roomier;
+      return follow();
+    }
+
     const list = specs ? mergePages(pages) : { docs: followed[0]?.heard.docs ?? [], hasMore: false };
     const [last, order] = [list.docs.at(-1), specs?.[0]?.orderBy];
     nextCursor = list.hasMore && last && order ? cursorAt(last, order) : undefined;

@@ -1,0 +1,74 @@
+import { membersOf, peersOf } from '@/domain/access';
+import { shelf } from '@/shared/device/shelf';
+import { memoryStorage } from '@/tests/support/memoryStorage';
+
+import { openCache } from './openCache';
+
+const kept = (docs: object[], more = {}) => ({ docs, hasMore: false, keep: 'always', ...more }) as never;
+const access = (peerIds: string[], groupIds: string[]) =>
+  kept([{ id: 'ann', active: true, peerIds, groupIds }]);
+const item = (id: string, ownerId: string, groupId: string | null = null) => ({
+  id,
+  ownerId,
+  groupId,
+  visibility: groupId ? 'group' : 'peers',
+});
+
+let time = 0;
+const open = (storage: ReturnType<typeof memoryStorage>, onStorageFault = () => {}) =>
+  openCache({ memberId: 'ann', shelf: shelf(storage, 'cache'), now: () => time++, onStorageFault });
+
+test("losing a peer drops their items and threads from memory and disk, and keeps a shared group's", async () => {
+  const storage = memoryStorage();
+  const cache = await open(storage);
+  const feed = kept([item('own', 'ann'), item('secret-post', 'bo'), item('shared', 'bo', 'club')]);
+  cache.put('access/ann', access(['bo'], ['club']));
+  cache.put('feed', feed);
+  cache.put('thread', kept([{ id: 'secret-comment' }], { audience: peersOf('bo') }));
+  cache.put('board', kept([{ id: 'bo' }], { audience: membersOf('club') }));
+
+  cache.put('access/ann', access([], ['club']));
+  // A snapshot that was already on its way.
+  cache.put('feed', feed);
+
+  expect(cache.get('feed')?.docs.map(({ id }) => id)).toEqual(['own', 'shared']);
+  expect(cache.get('thread')?.docs).toEqual([]);
+  expect(cache.get('board')?.docs).toHaveLength(1);
+  expect([...storage.items.values()].join()).not.toContain('secret');
+});
+
+test('only what is marked to keep outlasts a restart', async () => {
+  const storage = memoryStorage();
+  const cache = await open(storage);
+  cache.put('feed', kept([{ id: 'a' }]));
+  cache.put('dueSoon', { docs: [{ id: 'b' }], hasMore: false });
+  expect((await open(storage)).entries().map(({ key }) => key)).toEqual(['feed']);
+});
+
+test('the disk holds the newest of the recent entries and the head of a long list', async () => {
+  const storage = memoryStorage();
+  const cache = await open(storage);
+  const docs = (count: number) =>
+    Array.from({ length: count }, (_, id) => ({ id: `${id}`, body: 'x'.repeat(1000) }));
+  cache.put('feed', kept(docs(1000)));
+  for (let thread = 0; thread < 200; thread++)
+    cache.put(`thread/${thread}`, kept(docs(30), { keep: 'recent' }));
+
+  const restarted = await open(storage);
+  expect([...storage.items.values()].join().length).toBeLessThan(600_000);
+  expect(restarted.get('feed')).toMatchObject({ hasMore: true });
+  expect(restarted.get('feed')?.docs[0]?.id).toBe('0');
+  expect(restarted.get('thread/199')?.docs).toHaveLength(30);
+  expect(restarted.get('thread/0')).toBeUndefined();
+});
+
+test('a full disk is reported, and the screen still gets its data', async () => {
+  const storage = memoryStorage();
+  const onStorageFault = jest.fn();
+  const cache = await open(storage, onStorageFault);
+  storage.full = true;
+  cache.put('feed', kept([{ id: 'a' }]));
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(onStorageFault).toHaveBeenCalled();
+  expect(cache.get('feed')?.docs).toHaveLength(1);
+});
