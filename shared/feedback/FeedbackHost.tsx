@@ -15,7 +15,7 @@ export function FeedbackHost() {
 
   return (
     <>
-      <View className="page-column pointer-events-none absolute top-2 z-50 gap-2">
+      <View className="page-column pointer-events-none absolute top-2 z-50 gap-2 px-2">
         {toasts.slice(0, TOASTS_AT_ONCE).map((toast) => (
           <ToastCard key={toast.message} toast={toast} />
         ))}

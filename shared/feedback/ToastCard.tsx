@@ -27,7 +27,7 @@ export function ToastCard({ toast }: { toast: Toast }) {
     <SlideIn from={-16}>
       <View
         role="alert"
-        className={`max-w-full flex-row items-center gap-2 self-center rounded-2xl py-3 pl-3 pr-4 ${fill}`}
+        className={`min-h-[52px] flex-row items-center gap-2.5 rounded-2xl px-4 py-3 ${fill}`}
         style={FLOATING_SHADOW}
       >
         <Icon name={icon} size={20} tone="card" />

@@ -14,7 +14,7 @@ export function formatMinutes(total: number): string {
 export function formatCountdown(deadline: number, now: number): string {
   const left = deadline - now;
   if (left <= 0) return 'Time is up';
-  if (left < MINUTE) return `${Math.floor(left / SECOND)} s left`;
+  if (left < MINUTE) return `${Math.max(1, Math.floor(left / SECOND))} s left`;
   if (left < DAY) return `${formatMinutes(Math.floor(left / MINUTE))} left`;
   const days = plural(Math.floor(left / DAY), 'day');
   const hours = Math.floor((left % DAY) / HOUR);

@@ -1,11 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useRef } from 'react';
 
 import { askToConfirm } from '@/shared/feedback/confirm';
 
 import { goBack } from './goBack';
+import { useBrowserExitGuard } from './useBrowserExitGuard';
 
 export const askToDiscard = () =>
   askToConfirm({
@@ -23,19 +23,12 @@ export const askToDiscard = () =>
 export function useDiscardGuard(dirty: boolean) {
   const navigation = useNavigation();
   const saved = useRef(false);
+  const mayLeave = useCallback(async () => saved.current || askToDiscard(), []);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !dirty) return;
-    const askBeforeUnload = (event: Event) => {
-      if (!saved.current) event.preventDefault();
-    };
-    window.addEventListener('beforeunload', askBeforeUnload);
-    return () => window.removeEventListener('beforeunload', askBeforeUnload);
-  }, [dirty]);
+  useBrowserExitGuard(dirty, mayLeave);
 
   return function leave(navigate: () => void = goBack) {
     saved.current = true;

@@ -4,6 +4,11 @@ html {
   -webkit-font-smoothing: antialiased;
 }
 
+/* The face that react-native-web gives text, for the plain inputs of dates and times. */
+body {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
 body :focus-visible {
   outline: 2px solid rgb(var(--calm));
   outline-offset: 2px;
@@ -30,4 +35,13 @@ body .field-box:has([aria-invalid='true']:focus) {
 
 textarea {
   field-sizing: content;
+}
+
+/*
+ * A covered screen keeps its layout and loses only its visibility. Under the router's `display: none` a
+ * list measures every row as zero, believes that it has reached its end, and loads page after page.
+ */
+[aria-hidden='true']:has(main) {
+  display: flex !important;
+  visibility: hidden;
 }

@@ -34,7 +34,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-4 py-1 ${look} ${disabled ? 'opacity-50' : ''}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-3.5 py-1 ${look} ${disabled ? 'opacity-50' : ''}`}
     >
       {icon && <Icon name={icon} size={16} tone={selected ? tone : 'quiet'} />}
       <Text variant="label" tone={selected ? tone : 'ink'} className="shrink">

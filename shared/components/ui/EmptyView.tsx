@@ -21,11 +21,11 @@ export function EmptyView({ icon, title, message, tone, action }: Props) {
     <View className="w-full max-w-[340px] items-center gap-5 self-center px-4 py-8">
       <Vignette icon={icon} tone={tone} />
       <View className="w-full gap-2">
-        <Text variant="heading" className="text-center">
+        <Text variant="heading" className="text-center web:text-balance">
           {title}
         </Text>
         {Boolean(message) && (
-          <Text tone="quiet" className="text-center">
+          <Text tone="quiet" className="text-center web:text-balance">
             {message}
           </Text>
         )}

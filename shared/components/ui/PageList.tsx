@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { type RefObject, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Spinner } from './Spinner';
@@ -7,13 +7,14 @@ import { Spinner } from './Spinner';
 type Props<Item> = FlashListProps<Item> & {
   /** Shows a spinner after the last item. */
   loadingMore?: boolean;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 };
 
 const CONTENT = { paddingHorizontal: 16, paddingBottom: 24 };
 const HEADER = { paddingBottom: 12 };
-// A reader at the top sees new items arrive; one further down keeps their place.
-const KEEP_PLACE = { autoscrollToTopThreshold: 80 };
+const NEAR_TOP = 80;
+// FlashList ignores scrolling for 100 ms after it has made room for an item.
+const REVEAL_DELAY_MS = 150;
 
 const Gap = () => <View className="h-3" />;
 
@@ -24,17 +25,42 @@ const LoadingMore = () => (
 );
 
 /** A long list, as the last child of `<Page scroll={false}>`. Its rows are recycled. */
-export function PageList<Item>({ loadingMore = false, ListFooterComponent, ...props }: Props<Item>) {
+export function PageList<Item>({
+  loadingMore = false,
+  ListFooterComponent,
+  onScroll,
+  ref,
+  ...props
+}: Props<Item>) {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = ref ?? ownRef;
+  const atTop = useRef(true);
+  const first = props.data?.[0];
+  const firstKey = first === undefined ? undefined : props.keyExtractor?.(first, 0);
+  const shownFirstKey = useRef(firstKey);
+
+  // FlashList keeps the reader's place when items arrive above it. A reader at the top wants to see them.
+  useLayoutEffect(() => {
+    if (atTop.current && shownFirstKey.current !== undefined && shownFirstKey.current !== firstKey) {
+      setTimeout(() => list.current?.scrollToOffset({ offset: 0, animated: true }), REVEAL_DELAY_MS);
+    }
+    shownFirstKey.current = firstKey;
+  }, [firstKey, list]);
+
   return (
     // It reaches over the page's padding, which would clip the cards' shadows.
     <View className="-mx-4 flex-1">
       <FlashList
+        ref={list}
         contentContainerStyle={CONTENT}
         ListHeaderComponentStyle={HEADER}
         ItemSeparatorComponent={Gap}
         ListFooterComponent={loadingMore ? LoadingMore : ListFooterComponent}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={KEEP_PLACE}
+        onScroll={(event) => {
+          atTop.current = event.nativeEvent.contentOffset.y < NEAR_TOP;
+          onScroll?.(event);
+        }}
         onEndReachedThreshold={0.6}
         {...props}
       />

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { RowSummary, type RowSummaryProps } from './RowSummary';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 type Props = RowSummaryProps & {
-  value?: string;
   /** Sits beside the pressable part and not inside it, so it may hold buttons. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -16,7 +14,6 @@ type Props = RowSummaryProps & {
 };
 
 export function Row({
-  value,
   trailing,
   onPress,
   chevron = Boolean(onPress) && !trailing,
@@ -27,11 +24,6 @@ export function Row({
   const content = (
     <>
       <RowSummary {...summary} />
-      {Boolean(value) && (
-        <Text tone="quiet" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      )}
       {chevron && <Icon name="chevron-forward" size={18} tone="edge" />}
     </>
   );

@@ -10,6 +10,8 @@ import { Text } from './Text';
 export type RowSummaryProps = {
   title: string;
   subtitle?: string;
+  /** Beside the title, or beneath it where both don't fit. */
+  value?: string;
   icon?: IconName;
   /** The icon's colour. 'failed' also colours the title, for a destructive row. */
   tone?: Tone;
@@ -20,14 +22,26 @@ export type RowSummaryProps = {
 };
 
 /** The picture and words that every kind of row starts with. */
-export function RowSummary({ title, subtitle, icon, tone, leading, lines }: RowSummaryProps) {
+export function RowSummary({ title, subtitle, value, icon, tone, leading, lines }: RowSummaryProps) {
   return (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View className="flex-1">
-        <Text variant="strong" tone={tone === 'failed' ? 'failed' : 'ink'} numberOfLines={lines}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text
+            variant="strong"
+            tone={tone === 'failed' ? 'failed' : 'ink'}
+            numberOfLines={lines}
+            className="max-w-full"
+          >
+            {title}
+          </Text>
+          {Boolean(value) && (
+            <Text tone="quiet" className="max-w-full">
+              {value}
+            </Text>
+          )}
+        </View>
         {Boolean(subtitle) && (
           <Text variant="caption" tone="quiet" numberOfLines={lines}>
             {subtitle}

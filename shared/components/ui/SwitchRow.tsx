@@ -4,7 +4,11 @@ import { RowSummary, type RowSummaryProps } from './RowSummary';
 import { SwitchKnob } from './SwitchKnob';
 import { Tappable } from './Tappable';
 
-type Props = RowSummaryProps & { value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
+type Props = Omit<RowSummaryProps, 'value'> & {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+};
 
 /** The whole row is the switch. */
 export function SwitchRow({ value, onChange, disabled = false, ...summary }: Props) {
