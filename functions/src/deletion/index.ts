@@ -1,5 +1,8 @@
 import type { Subject } from '../subject';
-import { deleteAccount } from './deleteAccount';
+import { closeAccount } from './closeAccount';
 import { resumePurges } from './purge';
 
-export const deletionSubject = { commands: { deleteAccount }, steps: { resumePurges } } satisfies Subject;
+export const deletionSubject = {
+  commands: { deleteAccount: closeAccount },
+  steps: { resumePurges },
+} satisfies Subject;

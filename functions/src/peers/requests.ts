@@ -58,9 +58,9 @@ export const answerRequest: Handler<'answerRequest'> = async (ctx, { personId, a
   const { db, uid, now } = ctx;
   const result = await transact(db, async (tx) => {
     const { mine, theirs, link } = await readPair(tx, uid, personId);
-    if (link?.addresseeId !== uid || !canReach(mine, theirs)) throw new Refusal('request-gone');
-    if (link.status === (accept ? 'accepted' : 'declined')) return link;
-    if (link.status !== 'pending') throw new Refusal('request-gone');
+    if (link?.status === (accept ? 'accepted' : 'declined')) return link;
+    const isOpen = link?.status === 'pending' && link.addresseeId === uid;
+    if (!isOpen || !canReach(mine, theirs)) throw new Refusal('request-gone');
 
     if (accept) {
       requireRoomForPeer(mine, theirs);

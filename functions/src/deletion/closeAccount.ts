@@ -17,7 +17,7 @@ import { purge } from './purge';
 const DOCUMENTS_BEFORE_REPLY = 200;
 
 /** One transaction ends all access and makes the purge due, so the minute job finishes whatever happens next. */
-const closeAccount = (ctx: MemberContext, handle: string, email: string | undefined) =>
+const endAccess = (ctx: MemberContext, handle: string, email: string | undefined) =>
   transact(ctx.db, async (tx) => {
     const { uid, now } = ctx;
     const [access, profile] = await tx.getAll(paths.access.doc(uid), paths.profiles.doc(uid));
@@ -37,9 +37,9 @@ const closeAccount = (ctx: MemberContext, handle: string, email: string | undefi
     if (email) tx.remove(codeRecords.doc(codeRecordId(ctx, email)));
   });
 
-export const deleteAccount: Handler<'deleteAccount'> = async (ctx, { handle }) => {
+export const closeAccount: Handler<'deleteAccount'> = async (ctx, { handle }) => {
   const user = await findAuthUser(ctx.auth, ctx.uid);
-  await closeAccount(ctx, handle, user?.email);
+  await endAccess(ctx, handle, user?.email);
   await removeAuthUser(ctx.auth, ctx.uid);
   await purge(ctx, ctx.uid, DOCUMENTS_BEFORE_REPLY).catch((error: unknown) =>
     logger.error('A purge stopped early, and the minute job will resume it', error),

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Identified } from '@/dev/seed/actions';
+import { type CommandInput, type CommandName, commandSchemas } from '@/domain/commands';
+import { isRefusalCode } from '@/domain/refusals';
+import { HOUR } from '@/domain/time';
+
+import { ruleVersion } from '../support/groups';
+import type { Live } from '../support/live';
+import { expect, test } from '../support/server';
+import { verdictOf } from '../support/verdicts';
+
+const id = randomUUID();
+const photoKey = `nobody_${id}`;
+
+/** Well-formed input for each command, naming things that don't exist. */
+const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
+  checkHandle: { handle: 'nobody' },
+  onboard: { handle: 'nobody', displayName: 'Nobody', timezone: 'UTC' },
+  checkIn: {},
+  setTimezone: { timezone: 'UTC' },
+  setReminders: { reminderTime: '07:00', warnLeadMinutes: 60, inactivityOn: true, emailReminders: false },
+  setAvatar: { photoKey },
+  exportPage: { cursor: 'nowhere' },
+  deleteAccount: { handle: 'nobody' },
+  complete: {
+    commitmentId: id,
+    completionId: id,
+    completedAt: 0,
+    caption: '',
+    context: '',
+    photoKey,
+    focusSessionId: id,
+  },
+  deleteCommitment: { commitmentId: id },
+  attachSessionPhoto: { sessionId: id, photoKey },
+  nudge: { commitmentId: id },
+  searchPeople: { prefix: 'nobody' },
+  requestPeer: { personId: id },
+  answerRequest: { personId: id, accept: true },
+  removePeer: { personId: id },
+  block: { personId: id },
+  unblock: { personId: id },
+  report: { reportId: id, target: { kind: 'post', commitmentId: id }, reason: 'spam', details: '' },
+  createGroup: { groupId: id, name: 'Nobody', inviteeIds: [id], rules: [] },
+  renameGroup: { groupId: id, name: 'Nobody' },
+  inviteToGroup: { groupId: id, personId: id },
+  answerInvite: { groupId: id, accept: true },
+  removeFromGroup: { groupId: id, personId: id },
+  leaveGroup: { groupId: id },
+  saveRule: { ...ruleVersion(), groupId: id, savedAt: 0 },
+  endRule: { ruleId: id, groupId: id },
+};
+
+const NAMES = Object.keys(commandSchemas) as CommandName[];
+
+const send = (live: Live, name: CommandName, caller?: Identified) =>
+  live.call('command', { name, input: INPUTS[name] }, caller);
+
+/** No object, far too much, and each field in turn as a path that is longer than any text may be. */
+const spoiled = (input: object) => [
+  null,
+  { ...input, padding: 'x'.repeat(200_000) },
+  ...Object.keys(input).map((field) => ({ ...input, [field]: '../🔥'.repeat(300) })),
+];
+
+const INVALID = {
+  status: 'INVALID_ARGUMENT',
+  code: 'invalid-input',
+  message: expect.stringMatching(/^.{10,80}\.$/),
+};
+
+test('every command refuses malformed and oversized input in one sentence', async ({ live }) => {
+  const ann = await live.addMember();
+  const envelopes = [null, 'checkIn', { name: 'constructor', input: {} }, { name: 'checkIn' }];
+  const commands = NAMES.flatMap((name) => spoiled(INPUTS[name]).map((input) => ({ name, input })));
+
+  for (const data of [...envelopes, ...commands]) {
+    await expect(live.call('command', data, ann), JSON.stringify(data).slice(0, 200)).rejects.toMatchObject(
+      INVALID,
+    );
+  }
+});
+
+test('no command faults on things that do not exist', async ({ live }) => {
+  const ann = await live.addMember();
+  for (const name of NAMES) {
+    const verdict = await verdictOf(send(live, name, ann));
+    expect(verdict === 'ok' || isRefusalCode(verdict), name).toBe(true);
+  }
+});
+
+test("every command refuses a caller who is signed out, and a deleted account's token", async ({ live }) => {
+  const gone = await live.addMember();
+  await live.command(gone, 'deleteAccount', { handle: gone.handle });
+
+  for (const name of NAMES) {
+    await expect(send(live, name), name).rejects.toMatchObject({ status: 'UNAUTHENTICATED' });
+    expect(await verdictOf(send(live, name, gone)), name).toBe('no-account');
+  }
+});
+
+test('someone without a profile can do nothing but make one', async ({ live }) => {
+  const newcomer = await live.addNewcomer();
+  for (const name of NAMES.filter((other) => other !== 'checkHandle' && other !== 'onboard')) {
+    expect(await verdictOf(send(live, name, newcomer)), name).toBe('no-account');
+  }
+});
+
+test('every command refuses a caller who has used up its allowance', async ({ live }) => {
+  const ann = await live.addMember();
+  for (let calls = 0; calls < 10; calls += 1) await send(live, 'setTimezone', ann);
+  expect(await verdictOf(send(live, 'setTimezone', ann))).toBe('too-frequent');
+
+  for (const name of NAMES) {
+    await live.set(`accounts/${ann.id}/rates/${name}`, {
+      id: name,
+      calls: 1000,
+      resetsAt: Date.now() + HOUR,
+    });
+    expect(await verdictOf(send(live, name, ann)), name).toBe('too-frequent');
+  }
+});
+
+test('sign-in refuses malformed input, a sixth code and a sixth guess', async ({ live }) => {
+  const email = `${randomUUID()}@upheld.test`;
+  for (const [name, input, allowed, refused] of [
+    ['requestCode', { email }, 'ok', 'too-many-codes'],
+    ['verifyCode', { email: `no-code-${email}`, code: '123456' }, 'code-invalid', 'code-locked'],
+  ] as const) {
+    for (const data of [...spoiled(input), { ...input, email: `${email}\r\nBcc: other@upheld.test` }]) {
+      await expect(live.call(name, data), name).rejects.toMatchObject(INVALID);
+    }
+    for (let calls = 0; calls < 5; calls += 1) expect(await verdictOf(live.call(name, input))).toBe(allowed);
+    expect(await verdictOf(live.call(name, input))).toBe(refused);
+  }
+  expect(await live.mailsTo(email)).toHaveLength(5);
+});

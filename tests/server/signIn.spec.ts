@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+
+import { HOUR, MINUTE } from '@/domain/time';
+import { userWithProvenAddress } from '@/functions/src/signIn/authUsers';
+import { codeRecords } from '@/functions/src/signIn/codeRecords';
+import { requestCode } from '@/functions/src/signIn/requestCode';
+import { verifyCode } from '@/functions/src/signIn/verifyCode';
+
+import { pathsMentioning } from '../support/mentions';
+import type { Sandbox } from '../support/sandbox';
+import { expect, test } from '../support/server';
+import { verdictCounts, verdictOf } from '../support/verdicts';
+
+const EMAIL = 'name@example.com';
+
+const uidIn = (token: string): string =>
+  JSON.parse(Buffer.from(token.split('.')[1] ?? '', 'base64url').toString()).uid;
+
+const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
+
+async function askForCode(sandbox: Sandbox, email = EMAIL) {
+  await requestCode(sandbox.context(), { email });
+  return sandbox.mails.at(-1)?.text.match(/\d{6}/)?.[0] ?? '';
+}
+
+const signIn = async (sandbox: Sandbox, code: string, email = EMAIL) =>
+  uidIn((await verifyCode(sandbox.context(), { email, code })).token);
+
+test('a code mailed over SMTP signs in a verified user, once', async ({ live }) => {
+  const email = `${randomUUID()}@upheld.test`;
+  await live.call('requestCode', { email });
+  const code = await live.lastCodeFor(email);
+
+  const { token } = await live.call<{ token: string }>('verifyCode', { email, code });
+  expect(await live.auth.getUser(uidIn(token))).toMatchObject({ email, emailVerified: true });
+  await expect(live.call('verifyCode', { email, code })).rejects.toThrow('Code invalid or expired.');
+});
+
+test('every spelling of an address and of its code reaches one account', async ({ sandbox }) => {
+  const first = await signIn(sandbox, await askForCode(sandbox, ' Name@Example.com '), 'NAME@example.com');
+  const code = await askForCode(sandbox);
+
+  expect(await signIn(sandbox, ` ${code.slice(0, 3)}-${code.slice(3)} `)).toBe(first);
+  expect(sandbox.mails.map(({ to }) => to)).toEqual([EMAIL, EMAIL]);
+});
+
+test('neither the code nor the address is stored, and the hashes depend on the key', async ({ sandbox }) => {
+  const code = await askForCode(sandbox);
+  expect(await sandbox.all(codeRecords)).toHaveLength(1);
+  expect(await pathsMentioning(sandbox.db, [`"${code}"`, 'example.com'])).toEqual([]);
+
+  sandbox.services.hashKey = 'another-key';
+  expect(await verdictOf(signIn(sandbox, code))).toBe('code-invalid');
+});
+
+test('a code lasts ten minutes, and works only for its own address', async ({ sandbox }) => {
+  const late = await askForCode(sandbox);
+  sandbox.advance(10 * MINUTE);
+  expect(await verdictOf(signIn(sandbox, late))).toBe('code-invalid');
+
+  const timely = await askForCode(sandbox);
+  sandbox.advance(10 * MINUTE - 1);
+  expect(await verdictOf(signIn(sandbox, timely, 'other@example.com'))).toBe('code-invalid');
+  expect(await verdictOf(signIn(sandbox, timely))).toBe('ok');
+});
+
+test('a code sent twice at once works once', async ({ sandbox }) => {
+  const code = await askForCode(sandbox);
+  expect(await verdictCounts([signIn(sandbox, code), signIn(sandbox, code)])).toEqual({
+    ok: 1,
+    'code-invalid': 1,
+  });
+});
+
+test('five wrong codes, over spellings and new codes, lock an address for 15 minutes', async ({
+  sandbox,
+}) => {
+  const first = await askForCode(sandbox);
+  for (const spelling of [EMAIL, ' Name@Example.com ', 'NAME@EXAMPLE.COM']) {
+    expect(await verdictOf(signIn(sandbox, otherThan(first), spelling))).toBe('code-invalid');
+  }
+  const second = await askForCode(sandbox);
+  for (const spelling of ['ｎａｍｅ@example.com', EMAIL]) {
+    expect(await verdictOf(signIn(sandbox, otherThan(second), spelling))).toBe('code-invalid');
+  }
+  expect(await verdictOf(signIn(sandbox, second))).toBe('code-locked');
+
+  await sandbox.runJob(sandbox.now() + 15 * MINUTE - 1);
+  expect(await verdictOf(askForCode(sandbox))).toBe('code-locked');
+  sandbox.advance(1);
+  const fresh = await askForCode(sandbox);
+  expect(await verdictOf(signIn(sandbox, otherThan(fresh)))).toBe('code-invalid');
+  expect(await verdictOf(signIn(sandbox, fresh))).toBe('ok');
+});
+
+test('of wrong codes that arrive at once, only five are tried', async ({ sandbox }) => {
+  const code = await askForCode(sandbox);
+  const guesses = Array.from({ length: 8 }, () => signIn(sandbox, otherThan(code)));
+
+  expect(await verdictCounts(guesses)).toEqual({ 'code-invalid': 5, 'code-locked': 3 });
+  expect(await verdictOf(signIn(sandbox, code))).toBe('code-locked');
+});
+
+test('an address gets five codes in any hour', async ({ sandbox }) => {
+  await askForCode(sandbox);
+  sandbox.advance(HOUR - 1);
+  for (let sent = 1; sent < 4; sent += 1) await askForCode(sandbox);
+  expect(await verdictCounts([askForCode(sandbox), askForCode(sandbox)])).toEqual({
+    ok: 1,
+    'too-many-codes': 1,
+  });
+
+  sandbox.advance(1);
+  expect(await verdictOf(askForCode(sandbox))).toBe('ok');
+  expect(await verdictOf(askForCode(sandbox))).toBe('too-many-codes');
+  expect(sandbox.mails).toHaveLength(6);
+});
+
+test('a failed send keeps the allowance and the earlier code', async ({ sandbox }) => {
+  const code = await askForCode(sandbox);
+  const { mailer } = sandbox.services;
+  sandbox.services.mailer = { send: () => Promise.reject(new Error('The mail server is down.')) };
+  for (let tries = 0; tries < 5; tries += 1) expect(await verdictOf(askForCode(sandbox))).toBe('mail-failed');
+
+  sandbox.services.mailer = mailer;
+  expect(await verdictOf(signIn(sandbox, code))).toBe('ok');
+  expect(await verdictOf(askForCode(sandbox))).toBe('ok');
+});
+
+test('replies are the same with and without an account', async ({ sandbox }) => {
+  const member = await sandbox.addMember();
+  for (const email of [member.email, EMAIL]) {
+    expect(await verdictOf(signIn(sandbox, '123456', email))).toBe('code-invalid');
+    const code = await askForCode(sandbox, email);
+    expect(await verdictOf(signIn(sandbox, otherThan(code), email))).toBe('code-invalid');
+  }
+  expect((await sandbox.auth.listUsers()).users.map(({ uid }) => uid)).toEqual([member.id]);
+});
+
+test('whoever registered an address without proof gets no way into its account', async ({ sandbox }) => {
+  const squatter = await sandbox.auth.createUser({ email: EMAIL, password: 'known-to-another' });
+  const profile = { handle: 'name', displayName: 'Name', timezone: 'UTC' };
+  expect(await verdictOf(sandbox.command({ id: squatter.uid }, 'onboard', profile))).toBe('sign-in-failed');
+
+  const uid = await signIn(sandbox, await askForCode(sandbox));
+  expect(uid).not.toBe(squatter.uid);
+  expect(await sandbox.auth.getUserByEmail(EMAIL)).toMatchObject({
+    uid,
+    emailVerified: true,
+    providerData: [],
+  });
+});
+
+test('two first sign-ins at once make one user', async ({ sandbox: { auth } }) => {
+  const [one, other] = await Promise.all([
+    userWithProvenAddress(auth, EMAIL),
+    userWithProvenAddress(auth, EMAIL),
+  ]);
+  expect(other.uid).toBe(one.uid);
+  expect((await auth.listUsers()).users).toHaveLength(1);
+});
+
+test("an address's record is cleared an hour after its last use", async ({ sandbox }) => {
+  await askForCode(sandbox);
+  await sandbox.runJob(sandbox.now() + HOUR - 1);
+  expect(await sandbox.all(codeRecords)).toHaveLength(1);
+  await sandbox.runJob(sandbox.now() + 1);
+  expect(await sandbox.all(codeRecords)).toEqual([]);
+});

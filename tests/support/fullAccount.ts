@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Member } from '@/dev/seed/actions';
+import { paths } from '@/domain/paths';
+import { photoKey } from '@/domain/photo';
+import { DAY, HOUR } from '@/domain/time';
+import { requestCode } from '@/functions/src/signIn/requestCode';
+
+import { sampleSession } from './domainSamples';
+import { addGroup, addRule } from './groups';
+import type { Sandbox } from './sandbox';
+
+async function addOwnHistory(sandbox: Sandbox, owner: Member) {
+  async function upload() {
+    const id = photoKey(owner.id, randomUUID());
+    const times = { createdAt: sandbox.now(), expiresAt: sandbox.now() + DAY };
+    await sandbox.services.media.put(id, Buffer.from('photo'));
+    await sandbox.set(paths.photos.doc(id), {
+      id,
+      ownerId: owner.id,
+      width: 8,
+      height: 8,
+      use: null,
+      ...times,
+    });
+    return id;
+  }
+
+  await requestCode(sandbox.context(), { email: owner.email });
+  await sandbox.command(owner, 'setAvatar', { photoKey: await upload() });
+  await addRule(sandbox, owner, null);
+  const dropped = await sandbox.addCommitment(owner);
+  await sandbox.command(owner, 'deleteCommitment', { commitmentId: dropped.id });
+
+  const post = await sandbox.addCommitment(owner, { createdAt: sandbox.now() - HOUR });
+  const session = sampleSession(post, { id: randomUUID() });
+  await sandbox.set(paths.focusSessions.doc(session.id), session);
+  await sandbox.complete(post, { photoKey: await upload(), focusSessionId: session.id });
+  return post;
+}
+
+/** Ann has used every feature. Bob is her peer and group mate, and the others stand to her in every other way. */
+export async function addFullAccount(sandbox: Sandbox) {
+  const { addMember, command } = sandbox;
+  sandbox.setTime('2027-02-10T09:00Z');
+  const ann = await addMember({ handle: 'ann_lee_1990', displayName: 'Ann Lee', email: 'a.lee@example.com' });
+  const [bob, asked, declined, blocker] = await Promise.all([
+    addMember(),
+    addMember(),
+    addMember(),
+    addMember(),
+  ]);
+  const annsPost = await addOwnHistory(sandbox, ann);
+
+  await command(ann, 'requestPeer', { personId: asked.id });
+  await command(declined, 'requestPeer', { personId: ann.id });
+  await command(ann, 'answerRequest', { personId: declined.id, accept: false });
+  await command(blocker, 'block', { personId: ann.id });
+
+  const led = await addGroup(sandbox, ann, [bob]);
+  await sandbox.comment(bob, (await addRule(sandbox, ann, led)).on('2027-02-10'), 'Go on');
+  await addRule(sandbox, ann, await addGroup(sandbox, ann));
+  const left = await addGroup(sandbox, bob, [ann]);
+  await sandbox.complete((await addRule(sandbox, bob, left)).on('2027-02-10', ann));
+  await command(ann, 'leaveGroup', { groupId: left });
+  await command(bob, 'inviteToGroup', { groupId: left, personId: ann.id });
+
+  const bobsItem = await sandbox.addCommitment(bob, { title: "Bob's own title" });
+  await command(ann, 'nudge', { commitmentId: bobsItem.id });
+  for (const [author, item] of [
+    [ann, bobsItem],
+    [bob, annsPost],
+  ] as const) {
+    await sandbox.react(author, item, '🔥');
+    await sandbox.comment(author, item, 'Well done');
+    const target = { kind: 'post', commitmentId: item.id } as const;
+    await command(author, 'report', { reportId: randomUUID(), target, reason: 'spam', details: '' });
+  }
+  await sandbox.comment(bob, bobsItem, "Bob's own words");
+
+  return { ann, bob, bobsItem, groupIds: { led, left } };
+}
