@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Tappable } from '@/shared/components/ui/Tappable';
@@ -27,7 +26,7 @@ export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup
           className={`ring-inside rounded-l-card ${MARK_BOX}`}
         >
           <View className="h-[30px] w-[30px] items-center justify-center rounded-full border-2 border-flame">
-            <View className="opacity-30">
+            <View className="opacity-50">
               <Icon name="checkmark" size={18} tone="flame" />
             </View>
           </View>

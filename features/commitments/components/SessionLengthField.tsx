@@ -7,7 +7,7 @@ import { TextField } from '@/shared/components/ui/TextField';
 
 const PRESETS = [null, 25, 50, 90];
 const OPTIONS = [
-  ...PRESETS.map((value) => ({ value, label: value === null ? 'None' : `${value} min` })),
+  ...PRESETS.map((value) => ({ value, label: String(value ?? 'None') })),
   { value: 'custom' as const, label: 'Custom' },
 ];
 
@@ -31,7 +31,7 @@ export function SessionLengthField({ value, onChange, error }: Props) {
   return (
     <View className="gap-3">
       <ChipRow<number | null | 'custom'>
-        label="Focus session"
+        label="Focus session, in minutes"
         tone="calm"
         options={OPTIONS}
         value={typed === null ? value : 'custom'}
