@@ -74,7 +74,7 @@ module.exports = defineConfig([
         'error',
         {
           selector: 'CallExpression > MemberExpression.callee[property.name=/^(where|orderBy)$/]',
-          message: 'Declare queries in functions/src/store, where a test holds them to their indexes.',
+          message: 'Declare the query in a queries.ts, from which its index is worked out.',
         },
       ],
     },

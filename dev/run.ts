@@ -70,7 +70,7 @@ runWithLifetime(async (lifetime) => {
     await serverBundler.watch();
   }
 
-  console.log('Starting the Firebase emulators and the app…');
+  console.log('Starting the Firebase emulators and bundling the app. The first start takes a few minutes.');
   await Promise.all([startBackend(), startMetro(lifetime, addresses)]);
   console.log(welcome(addresses));
   await runJobEachMinute(addresses);

@@ -1,4 +1,4 @@
-import type { Addresses } from '../addresses';
+import { type Addresses, LOOPBACK } from '../addresses';
 import type { Lifetime } from './lifetime';
 import { isOpenToLan } from './network';
 import { fromRoot } from './paths';
@@ -15,15 +15,28 @@ function expo(args: string[], env: Program['env'] = {}): Program {
 }
 
 /** Serves the app's dev entry to browsers and phones, with fast refresh. */
-export function startMetro(lifetime: Lifetime, addresses: Addresses) {
+export async function startMetro(lifetime: Lifetime, addresses: Addresses) {
   const args = [
     'start',
     '--go',
     `--port=${addresses.ports.web}`,
     isOpenToLan(addresses) ? '--lan' : '--localhost',
   ];
-  const program = expo(args, { REACT_NATIVE_PACKAGER_HOSTNAME: addresses.host });
-  return keepRunning(lifetime, { ...program, onLine: console.log }, /Waiting on http/);
+  const program = expo(args, {
+    REACT_NATIVE_PACKAGER_HOSTNAME: addresses.host,
+    // A lazy bundle's address is its path from dev/, and an address cannot lead up and out of it.
+    EXPO_NO_METRO_LAZY: '1',
+  });
+  await keepRunning(lifetime, { ...program, onLine: console.log }, /Waiting on http/);
+  // Metro prints why a bundle failed, and tries again when a page asks for it.
+  await bundleForWeb(`http://${LOOPBACK}:${addresses.ports.web}`).catch(() => {});
+}
+
+/** The first bundle takes about a minute, which is better spent before the address is announced. */
+async function bundleForWeb(webUrl: string) {
+  const page = await (await fetch(webUrl)).text();
+  const [script = ''] = /(?<=src=")[^"]+\.bundle[^"]*/.exec(page) ?? [];
+  await (await fetch(new URL(script, webUrl))).body?.cancel();
 }
 
 export function exportDevWeb(lifetime: Lifetime, folder: string) {

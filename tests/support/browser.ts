@@ -1,12 +1,11 @@
 import { type BrowserContext, type BrowserContextOptions, expect, type Page } from '@playwright/test';
 
-import { LOOPBACK } from '@/dev/addresses';
 import { CRASH_REPORT_LABEL, type DevSetup } from '@/dev/client/bridge';
 import type { Member } from '@/dev/seed/actions';
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
-import { requireChromium } from '@/dev/stack/prerequisites';
 
 import { addresses } from './addresses';
+import { chromiumLaunchOptions } from './chromium';
 import { test as base } from './server';
 
 export { expect };
@@ -24,13 +23,6 @@ export type AppOptions = BrowserContextOptions &
 
 export type OpenApp = (options?: AppOptions) => Promise<Page>;
 
-const CHROMIUM_FLAGS = [
-  '--use-fake-device-for-media-stream',
-  '--disable-gpu',
-  '--disable-quic',
-  `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}, EXCLUDE localhost`,
-];
-
 function routeToProductionServices(context: BrowserContext) {
   const functions = `${addresses.functionsUrl}/`;
   return context.route(`${functions}**`, (route) =>
@@ -47,8 +39,7 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures, { appExport: void }>({
   launchOptions: [
-    ({ launchOptions }, use) =>
-      use({ ...launchOptions, executablePath: requireChromium(), args: CHROMIUM_FLAGS }),
+    ({ launchOptions }, use) => use({ ...launchOptions, ...chromiumLaunchOptions() }),
     { scope: 'worker' },
   ],
 

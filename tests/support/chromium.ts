@@ -1,0 +1,31 @@
+import { LOOPBACK } from '@/dev/addresses';
+import { requireChromium } from '@/dev/stack/prerequisites';
+
+const DISABLED_FEATURES = [
+  // Even headless, each new context would spend over a second drawing its address bar's menus.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // This list replaces Playwright's own, so it repeats those that Playwright depends on.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+];
+
+/** The system's Chromium, with a fake camera, and with no name resolving beyond this computer. */
+export const chromiumLaunchOptions = () => ({
+  executablePath: requireChromium(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}, EXCLUDE localhost`,
+  ],
+});
