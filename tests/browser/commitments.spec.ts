@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { paths } from '@/domain/paths';
-import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
+import { DAY, dayEnd, HOUR, localDate, MINUTE, SECOND } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
 import {
@@ -101,20 +101,14 @@ test('Home lists today by deadline, then what is upcoming, then the day’s outc
     await live.addCommitment(ann, { title, deadline: Date.now() + lead });
   }
   const page = await openApp({ as: ann });
-  // Rows are recycled, so their order in the page is not their order on the screen.
-  const topToBottom = () =>
-    shown(page, /^(Essay|Laundry|Dentist|Upcoming|Today’s outcomes)$/).evaluateAll((all) =>
-      all
-        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-        .map(({ textContent }) => textContent),
-    );
-  await expect.poll(topToBottom).toEqual(['Essay', 'Laundry', 'Upcoming', 'Dentist']);
+  const lines = shown(page, /^(Essay|Laundry|Dentist|Upcoming|Today’s outcomes)$/);
+  await expect(lines).toHaveText(['Essay', 'Laundry', 'Upcoming', 'Dentist']);
 
   await completeFromHome(page, 'Essay', 'Sent at last');
   await expect(shown(page, '1 of 2 kept')).toBeVisible();
   await completeFromHome(page, 'Laundry');
   await expect(shown(page, 'All done for today')).toBeVisible();
-  await expect.poll(topToBottom).toEqual(['Upcoming', 'Dentist', 'Today’s outcomes', 'Laundry', 'Essay']);
+  await expect(lines).toHaveText(['Upcoming', 'Dentist', 'Today’s outcomes', 'Laundry', 'Essay']);
 
   await row(page, 'Essay').click();
   await expect(shown(page, 'Sent at last')).toBeVisible();
@@ -123,6 +117,30 @@ test('Home lists today by deadline, then what is upcoming, then the day’s outc
   await button(page, 'Save').click();
   await expect(button(page, 'Complete Essay')).toBeVisible();
   await expect(shown(page, '2 of 3 kept')).toBeVisible();
+});
+
+test('a long Upcoming list unfolds to its end, and midnight moves what is due into today, offline too', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const midnight = dayEnd(localDate(Date.now(), ann.timezone), ann.timezone);
+  await Promise.all(
+    Array.from({ length: 65 }, (_, day) =>
+      live.addCommitment(ann, { title: `Day ${day + 1}`, deadline: midnight + day * DAY + 18 * HOUR }),
+    ),
+  );
+  const page = await openApp({ as: ann, prepare: ({ clock }) => clock.install() });
+  await expect(shown(page, 'Nothing due today')).toBeVisible();
+  await expect(row(page, 'Day')).toHaveCount(10);
+  await button(page, 'Show more').click();
+  await button(page, 'Show more').click();
+  await expect(row(page, 'Day')).toHaveCount(65);
+  await expect(button(page, 'Show more')).toBeHidden();
+
+  await page.context().setOffline(true);
+  await page.clock.setSystemTime(midnight + MINUTE);
+  await expect(shown(page, /^(Day [12]|Upcoming)$/)).toHaveText(['Day 1', 'Upcoming', 'Day 2']);
 });
 
 test('a peer can only look at a commitment, and loses it when its owner deletes it', async ({

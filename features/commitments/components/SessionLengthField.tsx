@@ -19,7 +19,7 @@ export function SessionLengthField({ value, onChange, error }: Props) {
 
   function type(text: string) {
     setTyped(text);
-    onChange(Number(cleanIdentifier(text)));
+    onChange(Number(cleanIdentifier(text)) || 0);
   }
 
   function choose(choice: number | null | 'custom') {

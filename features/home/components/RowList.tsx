@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { Commitment } from '@/domain/commitment';
+import { CommitmentRow } from '@/features/commitments/components/CommitmentRow';
+import { Button } from '@/shared/components/ui/Button';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import type { LiveList } from '@/shared/data/useLive';
+import { useOnline } from '@/shared/device/connection';
+
+const STEP = 30;
+
+type Props = {
+  title?: string;
+  commitments: Commitment[];
+  shownAtFirst: number;
+  /** For a list that may go on beyond what has been loaded. */
+  paging?: Pick<LiveList<Commitment>, 'hasMore' | 'loadMore' | 'loadingMore'>;
+};
+
+/** One part of Home. A long one starts folded, so that it neither buries the next nor slows the launch. */
+export function RowList({ title, commitments, shownAtFirst, paging }: Props) {
+  const [limit, setLimit] = useState(shownAtFirst);
+  const online = useOnline();
+  const folded = commitments.length > limit;
+  if (commitments.length === 0 && !paging?.hasMore) return null;
+
+  function showMore() {
+    setLimit(limit + STEP);
+    if (limit + STEP > commitments.length) paging?.loadMore();
+  }
+
+  return (
+    <>
+      {title !== undefined && <SectionHeading title={title} />}
+      {commitments.slice(0, limit).map((commitment) => (
+        <CommitmentRow key={commitment.id} commitment={commitment} />
+      ))}
+      {(folded || paging?.hasMore) && (
+        <Button
+          compact
+          variant="quiet"
+          label={folded || online ? 'Show more' : 'Reconnect to see more'}
+          busy={paging?.loadingMore}
+          disabled={!folded && !online}
+          onPress={showMore}
+        />
+      )}
+    </>
+  );
+}
