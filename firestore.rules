@@ -228,8 +228,10 @@ service cloud.firestore {
         };
       }
 
+      // Whoever took the id of another's deleted commitment could read what is left of its thread.
       function wasDeleted() {
-        return exists(/databases/$(database)/documents/accounts/$(me())/tombstones/$(commitmentId));
+        return exists(/databases/$(database)/documents/accounts/$(me())/tombstones/$(commitmentId))
+          || exists(/databases/$(database)/documents/threadSweeps/$(commitmentId));
       }
 
       // The deadline closes it, whether or not the minute job has run yet.

@@ -11,6 +11,8 @@ import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD } from '@/domain/limi
 import { occurrenceId } from '@/domain/occurrences';
 import { paths } from '@/domain/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
+import { dropCommitment } from '@/functions/src/outcomes/dropCommitment';
+import { transact } from '@/functions/src/store/transact';
 
 import { ACCESS, allowedAmong, type Attempts, expect, GROUP_ID, misshapen, test } from './cast';
 import { sampleCommitment } from './samples';
@@ -103,6 +105,17 @@ test('a create that is sent again neither reopens nor brings back its commitment
   await create(owner, deleted);
   await sandbox.command(ACCESS.owner, 'deleteCommitment', { commitmentId: deleted.id });
   expect(await create(owner, deleted)).toBe(false);
+});
+
+test("nobody can take a deleted commitment's id while its thread is still there", async ({
+  sandbox,
+  as: { stranger },
+}) => {
+  const commitment = await sandbox.addCommitment(ACCESS.owner);
+  await transact(sandbox.db, async (tx) => dropCommitment(tx, commitment, sandbox.now()));
+
+  expect(await create(stranger, sampleCommitment({ ownerId: 'stranger', id: commitment.id }))).toBe(false);
+  expect(await create(stranger, sampleCommitment({ ownerId: 'stranger' }))).toBe(true);
 });
 
 test('an edit is allowed exactly where editRefusal allows it', async ({ sandbox, as: { owner } }) => {

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { collectionAt } from '@/domain/paths';
 import deployed from '@/firestore.indexes.json';
 
-import { type AnyQuery, declaredQueries } from './indexes/declaredQueries';
+import { type AnyQuery, declaredQueries, filesWithStrayQueries } from './indexes/declaredQueries';
 import { planIndexes } from './indexes/planIndexes';
 
 function planFor(query: Partial<AnyQuery>) {
@@ -16,6 +16,10 @@ function planFor(query: Partial<AnyQuery>) {
 
 test('firestore.indexes.json holds exactly the indexes that the queries need', () => {
   expect(deployed, 'Run `npm run indexes`.').toEqual(planIndexes(declaredQueries()));
+});
+
+test('every query is built in a file named queries.ts', () => {
+  expect(filesWithStrayQueries()).toEqual([]);
 });
 
 test('a query on one field of one collection needs no entry', () => {

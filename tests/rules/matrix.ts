@@ -163,8 +163,16 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   tombstones: serverOnly(paths.tombstones('owner').path),
   photos: serverOnly(paths.photos.path),
   ...Object.fromEntries(
-    ['mediaChunks', 'loosePhotos', 'codes', 'handles', 'reports', 'accounts/owner/rates', 'anythingElse'].map(
-      (path) => [path, serverOnly(path)],
-    ),
+    [
+      'mediaChunks',
+      'loosePhotos',
+      'codes',
+      'handles',
+      'reports',
+      'deletions',
+      'threadSweeps',
+      'accounts/owner/rates',
+      'anythingElse',
+    ].map((path) => [path, serverOnly(path)]),
   ),
 };

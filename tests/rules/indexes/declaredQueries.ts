@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 
@@ -16,17 +16,27 @@ const DUMMY = [1];
 /** Playwright compiles the TypeScript that is required, and not what is imported on demand. */
 const load = createRequire(__filename);
 
-const queryFiles = () =>
+const sourceFiles = () =>
   SOURCE_FOLDERS.flatMap((folder) =>
     readdirSync(fromRoot(folder), { recursive: true, encoding: 'utf8' })
-      .filter((file) => basename(file) === 'queries.ts')
+      .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
       .map((file) => join(folder, file)),
   );
+
+const declaresQueries = (file: string) => basename(file) === 'queries.ts';
+
+/** The files that filter or order a query where no index is worked out for it. */
+export const filesWithStrayQueries = () =>
+  sourceFiles()
+    .filter((file) => !declaresQueries(file))
+    .filter((file) =>
+      /\b(where: \[|orderBy: \[|everywhere: true)/.test(readFileSync(fromRoot(file), 'utf8')),
+    );
 
 /** Every query of the app and the server, by the file and function that build it. */
 export function declaredQueries() {
   const queries: Record<string, AnyQuery> = {};
-  for (const file of queryFiles()) {
+  for (const file of sourceFiles().filter(declaresQueries)) {
     for (const [name, build] of Object.entries(load(fromRoot(file)))) {
       if (typeof build !== 'function') continue;
       const query = build(...Array(build.length).fill(DUMMY));
