@@ -14,6 +14,8 @@ export const queuedPhotos = {
     return uri;
   },
   release: (key: string) => folder.remove([key]),
-  releaseAllOf: async (memberId: string) =>
-    folder.remove((await folder.keys()).filter((key) => photoOwner(key) === memberId)),
+  async releaseAllOf(memberId: string) {
+    const keys = (await folder.list()).map(({ key }) => key);
+    await folder.remove(keys.filter((key) => photoOwner(key) === memberId));
+  },
 };

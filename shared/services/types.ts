@@ -17,6 +17,8 @@ export type MediaStore = {
   upload(localUri: string, key: string): Promise<string>;
   /** An address on this device for the photo, if the member may see it. */
   urlFor(key: string): Promise<string>;
+  /** The photo itself, of which no copy is kept. */
+  download(key: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Drops this device's downloaded copies of the given photos, or of all. */
   forget(keys?: string[]): Promise<void>;
 };

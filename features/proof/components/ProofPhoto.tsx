@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import type { Photo } from '@/domain/photo';
+import { frameRatio } from '@/domain/photoSize';
+import { Icon } from '@/shared/components/ui/Icon';
+import { Tappable } from '@/shared/components/ui/Tappable';
+import { Text } from '@/shared/components/ui/Text';
+import { useOnline } from '@/shared/device/connection';
+import { Picture } from '@/shared/media/Picture';
+import { usePhotoSource } from '@/shared/media/usePhotoSource';
+
+import { PhotoViewer } from './PhotoViewer';
+
+type Props = { photo: Photo; label: string; thumbnail?: boolean };
+
+function NotLoaded({ thumbnail }: { thumbnail: boolean }) {
+  const online = useOnline();
+  const icon = online ? 'refresh' : 'cloud-offline-outline';
+  if (thumbnail) return <Icon name={icon} tone="quiet" />;
+  return (
+    <>
+      <Icon name={icon} size={28} tone="quiet" />
+      <Text variant="caption" tone="quiet" className="px-6 pt-2 text-center">
+        {online ? 'This photo didn’t load. Tap to try again.' : 'This photo will load when you reconnect.'}
+      </Text>
+    </>
+  );
+}
+
+/** A stored photo. It holds its place from the start, and opens full screen. */
+export function ProofPhoto({ photo, label, thumbnail = false }: Props) {
+  const { uri, failed, retry, onError } = usePhotoSource(photo.key);
+  // What was opened stays open, should a list hand this row to another photo meanwhile.
+  const [opened, setOpened] = useState<{ photoKey: string; label: string } | null>(null);
+
+  return (
+    <>
+      <Tappable
+        aria-label={failed ? `${label} didn’t load. Try again` : label}
+        aria-busy={!uri && !failed}
+        onPress={failed ? retry : () => setOpened({ photoKey: photo.key, label })}
+        className={`items-center justify-center overflow-hidden bg-quiet-tint ${thumbnail ? 'w-11 rounded-xl' : 'w-full rounded-2xl'}`}
+        style={{ aspectRatio: thumbnail ? 1 : frameRatio(photo) }}
+      >
+        {failed ? <NotLoaded thumbnail={thumbnail} /> : <Icon name="image-outline" tone="edge" />}
+        {uri && <Picture uri={uri} label={label} onError={onError} />}
+      </Tappable>
+      {opened && <PhotoViewer {...opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { type Photo, photoKey } from '@/domain/photo';
+import { newId } from '@/shared/device/newId';
+import { showToast } from '@/shared/feedback/toast';
+import { dropWorkingCopy } from '@/shared/media/photoFolder';
+import { queuedPhotos } from '@/shared/media/queuedPhotos';
+import { useSync } from '@/shared/session/MemberProvider';
+
+import type { LocalPhoto } from '../services/deviceImages';
+import { usePhotoIntake } from './usePhotoIntake';
+
+/** The photo of a form that has not been sent yet. `PhotoField` shows it. */
+export function usePhotoDraft() {
+  const { memberId } = useSync();
+  const [photo, setPhoto] = useState<(LocalPhoto & Photo) | null>(null);
+  const [problem, setProblem] = useState<string>();
+
+  function show(chosen: LocalPhoto | null) {
+    setPhoto(chosen && { ...chosen, key: photoKey(memberId, newId()) });
+    setProblem(undefined);
+  }
+
+  const intake = usePhotoIntake({ onPhoto: show, onProblem: setProblem });
+  useEffect(() => (photo ? () => dropWorkingCopy(photo.uri) : undefined), [photo]);
+
+  return {
+    ...intake,
+    photo,
+    hasPhoto: photo !== null,
+    problem,
+    remove: () => show(null),
+    /** Stores the photo for the queue. After 'failed' the member has been told. */
+    async keep(): Promise<Photo | null | 'failed'> {
+      if (!photo) return null;
+      const { uri, ...stored } = photo;
+      try {
+        await queuedPhotos.keep(uri, stored.key);
+        return stored;
+      } catch {
+        showToast('This device couldn’t save the photo. Free up some space and try again.', 'error');
+        return 'failed';
+      }
+    },
+  };
+}
+
+export type PhotoDraft = ReturnType<typeof usePhotoDraft>;

@@ -1,0 +1,48 @@
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+import { PHOTO_MAX_BYTES } from '@/domain/limits';
+import { avatarCut, type Size, storedSize } from '@/domain/photoSize';
+import { withOwnDialog } from '@/shared/device/ownDialogs';
+import { dropWorkingCopy, readBytes } from '@/shared/media/photoFolder';
+
+// Only `import()` reaches this module, which keeps its libraries out of the first download.
+
+export type LocalPhoto = Size & { uri: string };
+
+const QUALITIES = [0.8, 0.6, 0.3];
+
+/** The system's picker needs no permission, so the app never asks for this one. It only heeds a refusal. */
+export const libraryPermission = () => getMediaLibraryPermissionsAsync();
+
+export async function pickFromLibrary() {
+  const { assets } = await withOwnDialog(() => launchImageLibraryAsync({ mediaTypes: 'images' }));
+  return assets?.[0]?.uri;
+}
+
+async function saveWithinLimit(image: ImageRef): Promise<LocalPhoto> {
+  for (const compress of QUALITIES) {
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+    if ((await readBytes(uri)).length <= PHOTO_MAX_BYTES) return { uri, width, height };
+    dropWorkingCopy(uri);
+  }
+  throw new Error('The picture is too large at any quality.');
+}
+
+/** Makes a new JPEG from a picture's pixels alone, so its location and other metadata stay behind. */
+export async function reencode(uri: string, { square }: { square: boolean }): Promise<LocalPhoto> {
+  const editing = ImageManipulator.manipulate(uri);
+  const held: { release(): void }[] = [editing];
+  try {
+    // Only the decoded picture is sure to be upright, so that is what gets measured.
+    const upright = await editing.renderAsync();
+    held.push(upright);
+    const { crop, size } = square ? avatarCut(upright) : { crop: null, size: storedSize(upright) };
+    const fitted = await (crop ? editing.crop(crop) : editing).resize(size).renderAsync();
+    held.push(fitted);
+    return await saveWithinLimit(fitted);
+  } finally {
+    held.forEach((bitmap) => bitmap.release());
+    dropWorkingCopy(uri);
+  }
+}
