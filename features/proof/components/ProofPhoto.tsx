@@ -39,7 +39,7 @@ export function ProofPhoto({ photo, label, thumbnail = false }: Props) {
         aria-label={failed ? `${label} didn’t load. Try again` : label}
         aria-busy={!uri && !failed}
         onPress={failed ? retry : () => setOpened({ photoKey: photo.key, label })}
-        className={`items-center justify-center overflow-hidden bg-quiet-tint ${thumbnail ? 'w-11 rounded-xl' : 'w-full rounded-2xl'}`}
+        className={`w-full items-center justify-center overflow-hidden bg-quiet-tint ${thumbnail ? 'rounded-xl' : 'rounded-2xl'}`}
         style={{ aspectRatio: thumbnail ? 1 : frameRatio(photo) }}
       >
         {failed ? <NotLoaded thumbnail={thumbnail} /> : <Icon name="image-outline" tone="edge" />}

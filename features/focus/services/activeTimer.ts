@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState, Platform } from 'react-native';
+import { create } from 'zustand';
+
+import type { Action } from '@/domain/actions';
+import { SECOND } from '@/domain/time';
+import { clock } from '@/shared/clock/clock';
+import { ownDialogIsOpen } from '@/shared/device/ownDialogs';
+import { accountShelf } from '@/shared/device/shelf';
+
+import { openTimer, type Timer } from './openTimer';
+
+type ActiveTimer = ReturnType<Timer['store']['getState']> & { timer: Timer };
+
+/** The signed-in member's timer. Null until it has read the disk. */
+export const useActiveTimer = create<ActiveTimer | null>(() => null);
+
+/** Runs the member's timer on this device's clock, storage and app state, until the result is called. */
+export function runTimer(memberId: string, enqueue: (action: Action) => Promise<boolean>) {
+  const timer = openTimer({
+    shelf: accountShelf(AsyncStorage, memberId, 'focus'),
+    now: clock.now,
+    present: AppState.currentState !== 'background',
+    enqueue: (session) => enqueue({ kind: 'focus', payload: { session } }),
+  });
+  const stopShowing = timer.store.subscribe(
+    (state) => state.restored && useActiveTimer.setState({ ...state, timer }, true),
+  );
+  const ticks = setInterval(() => timer.needsTicks() && timer.tick(), SECOND);
+  // iOS is only 'inactive' under a dialog, a call's banner or Control Centre, so there 'background' is always leaving.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void timer.arrive();
+    if (state === 'background')
+      void timer.leave({ forOwnDialog: Platform.OS !== 'ios' && ownDialogIsOpen() });
+  });
+  void timer.tick();
+
+  return () => {
+    clearInterval(ticks);
+    appState.remove();
+    stopShowing();
+    timer.close();
+    useActiveTimer.setState(null, true);
+  };
+}

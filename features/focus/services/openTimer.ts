@@ -1,0 +1,127 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { FocusSession } from '@/domain/focus';
+import { abandoned, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/focusTimer';
+import type { Shelf } from '@/shared/device/shelf';
+import { inTurn } from '@/shared/sync/inTurn';
+
+/** This device's session, from its start until the member has seen how it ended. */
+export type Sitting = {
+  session: FocusSession;
+  /** The last moment at which the member counts as being in the app. */
+  presentUntil: number;
+  /** Whether the queue has been given the session in this state. */
+  queued: boolean;
+};
+
+type Options = {
+  shelf: Shelf<Sitting>;
+  now(): number;
+  /** Whether the app is in front as the timer opens. */
+  present: boolean;
+  /** Resolves to false if the device could not store the action. */
+  enqueue(session: FocusSession): Promise<boolean>;
+};
+
+const KEY = 'sitting';
+
+/**
+ * Runs one account's focus session on one device. Each step starts from what is on disk, so the session
+ * survives a killed process, and two browser tabs share it.
+ */
+export function openTimer({ shelf, now, present, enqueue }: Options) {
+  const store = createStore(() => ({ restored: false, present, session: null as FocusSession | null }));
+  const exclusively = inTurn();
+  let sitting: Sitting | undefined;
+  /** The disk refused the last write, so memory knows better. */
+  let unsaved = false;
+  /** The member has been in the app since the last step. */
+  let stayed = false;
+  let closed = false;
+
+  async function save(next: Sitting | undefined) {
+    sitting = next;
+    if (closed) return;
+    unsaved = await (next ? shelf.put(KEY, next) : shelf.remove(KEY)).then(
+      () => false,
+      () => true,
+    );
+  }
+
+  async function record(session: FocusSession, presentUntil: number) {
+    const changed = session.state !== sitting?.session.state;
+    if (changed || session.state === 'running') {
+      await save({ session, presentUntil, queued: !changed && sitting?.queued === true });
+    }
+  }
+
+  async function catchUp(instant: number, here: boolean) {
+    if (!unsaved) sitting = await shelf.get(KEY).catch(() => sitting);
+    if (sitting) {
+      const presentUntil = stayed ? instant : sitting.presentUntil;
+      const session = sessionAsOf(sitting.session, presentUntil, instant);
+      // A hidden tab must not write over what a visible one has noted.
+      if (here || stayed || session !== sitting.session) await record(session, instant);
+    }
+    stayed = here;
+  }
+
+  function step(change?: (instant: number) => Promise<unknown>) {
+    const instant = now();
+    const here = store.getState().present;
+    return exclusively(async () => {
+      if (closed) return;
+      await catchUp(instant, here);
+      await change?.(instant);
+      if (sitting && !sitting.queued && (await enqueue(sitting.session)))
+        await save({ ...sitting, queued: true });
+
+      const { session: shown, restored } = store.getState();
+      const session = sitting?.session ?? null;
+      if (!restored || session?.id !== shown?.id || session?.state !== shown?.state) {
+        store.setState({ restored: true, session });
+      }
+    });
+  }
+
+  const running = () => (sitting?.session.state === 'running' ? sitting.session : undefined);
+
+  return {
+    store,
+    needsTicks: () => running() !== undefined || sitting?.queued === false,
+    tick: () => step(),
+    arrive() {
+      store.setState({ present: true });
+      return step();
+    },
+    leave({ forOwnDialog }: { forOwnDialog: boolean }) {
+      if (!store.getState().present) return step();
+      store.setState({ present: false });
+      return step(async (instant) => {
+        const session = running();
+        if (session && forOwnDialog) await record(session, instant + OWN_DIALOG_LIMIT);
+      });
+    },
+    /** Does nothing while another session runs. */
+    start: (plan: Omit<FocusSession, 'startedAt' | 'endedAt' | 'state'>) =>
+      step(async (instant) => {
+        if (running() || sitting?.queued === false) return;
+        const session = { ...plan, startedAt: instant, endedAt: null, state: 'running' } as const;
+        await save({ session, presentUntil: instant, queued: false });
+      }),
+    abandon: () => step(async (instant) => sitting && record(abandoned(sitting.session, instant), instant)),
+    /** Takes on the end that the server holds, which may have come from another device. */
+    adopt: (ended: FocusSession) =>
+      step(
+        async () => sitting?.session.id === ended.id && save({ ...sitting, session: ended, queued: true }),
+      ),
+    /** The member has seen how that session ended. */
+    dismiss: (id: string) =>
+      step(async () => sitting?.session.id === id && sitting.queued && !running() && save(undefined)),
+    close() {
+      closed = true;
+    },
+  };
+}
+
+export type Timer = ReturnType<typeof openTimer>;
