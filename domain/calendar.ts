@@ -1,0 +1,31 @@
+import { addDays, daysBetween, type LocalDate, weekdayOf } from './time';
+
+/** 'YYYY-MM'. */
+export type Month = string;
+
+export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
+
+export const firstDateOf = (month: Month): LocalDate => `${month}-01`;
+
+export function shiftMonth(month: Month, by: number): Month {
+  const first = new Date(firstDateOf(month));
+  first.setUTCMonth(first.getUTCMonth() + by);
+  return monthOf(first.toISOString());
+}
+
+export const datesFrom = (first: LocalDate, count: number) =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
+
+export const datesOf = (month: Month) =>
+  datesFrom(firstDateOf(month), daysBetween(firstDateOf(month), firstDateOf(shiftMonth(month, 1))));
+
+export const weekStart = (date: LocalDate, firstWeekday: number) =>
+  addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+
+/** A month as rows of seven, with null for the days of its neighbours. */
+export function weeksOfMonth(month: Month, firstWeekday: number): (LocalDate | null)[][] {
+  const starts = new Set(datesOf(month).map((date) => weekStart(date, firstWeekday)));
+  return [...starts].map((start) =>
+    datesFrom(start, 7).map((date) => (monthOf(date) === month ? date : null)),
+  );
+}

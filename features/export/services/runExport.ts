@@ -1,0 +1,69 @@
+import { localDate } from '@/domain/time';
+import { clock } from '@/shared/clock/clock';
+import { OfflineError, useOnline } from '@/shared/device/connection';
+import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
+import { services } from '@/shared/services/current';
+
+import { openArchiveFile } from './archiveFile';
+import type { ArchiveProgress } from './writeArchive';
+
+/** A step has failed, and the export keeps its place until the member chooses. */
+export type Snag = { message: string; retry(): void; skip?(): void };
+
+type Options = {
+  handle: string;
+  zone: string;
+  signal: AbortSignal;
+  onProgress(progress: ArchiveProgress): void;
+  onSnag(snag: Snag | null): void;
+};
+
+const PHOTO_FAILURE = 'A photo couldn’t be downloaded. If you leave it out, the archive lists it as missing.';
+
+/** Rejects as soon as it is cancelled, whatever it was waiting for. */
+export async function runExport({ handle, zone, signal, onProgress, onSnag }: Options) {
+  function unlessCancelled<Result>(work: () => Promise<Result>) {
+    return new Promise<Result>((resolve, reject) => {
+      if (signal.aborted) return reject();
+      signal.onabort = reject;
+      work().then(resolve, reject);
+    });
+  }
+
+  async function persist<Result>(work: () => Promise<Result>, instead?: () => Result): Promise<Result> {
+    try {
+      return await unlessCancelled(work);
+    } catch (error) {
+      const online = useOnline.getState();
+      const next = await unlessCancelled(
+        () =>
+          new Promise<() => Result | Promise<Result>>((choose) => {
+            const retry = () => choose(() => persist(work, instead));
+            if (online && instead) onSnag({ message: PHOTO_FAILURE, retry, skip: () => choose(instead) });
+            else onSnag({ message: failureMessage(online ? error : new OfflineError()), retry });
+          }),
+      );
+      onSnag(null);
+      return next();
+    }
+  }
+
+  const { writeArchive } = await persist(() => import('./writeArchive'));
+  const now = clock.now();
+  const file = openArchiveFile(`upheld-${handle}-${localDate(now, zone)}.zip`);
+  const contents = await writeArchive({
+    zone,
+    now,
+    onProgress,
+    write: file.write,
+    readPage: (cursor) => persist(() => sendCommand('exportPage', { cursor })),
+    readPhoto: (key) =>
+      persist<Uint8Array | null>(
+        () => services().media.download(key),
+        () => null,
+      ),
+  }).finally(file.close);
+  return { contents, handOver: file.handOver };
+}
+
+export type Archive = Awaited<ReturnType<typeof runExport>>;

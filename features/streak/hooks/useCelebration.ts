@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { isEarned, latestMilestone, type Milestone, milestoneToCelebrate } from '@/domain/milestones';
+import { paths } from '@/domain/paths';
+import { SECOND } from '@/domain/time';
+import { useHaptics } from '@/shared/device/useHaptics';
+import { useEnqueue, usePendingActions } from '@/shared/queue/useQueue';
+import { useMember, useSync } from '@/shared/session/MemberProvider';
+
+import { useMotion } from './useMotion';
+
+const SCREEN_CHANGE = 0.4 * SECOND;
+const WORD_FROM_OTHER_DEVICE = 8 * SECOND;
+
+/** A milestone belongs to the device that earned it. Any other first waits to hear whether it has played. */
+function useWait() {
+  const { memberId, watches } = useSync();
+  const earnedHere = usePendingActions().some(({ kind }) => kind === 'complete');
+  const hearing = useStore(watches.states, (states) => states[paths.settings.doc(memberId)] === 'live');
+  if (earnedHere) return SCREEN_CHANGE;
+  return hearing ? WORD_FROM_OTHER_DEVICE : null;
+}
+
+/** The milestone on screen. It is recorded as it appears, so that no restart plays it again. */
+export function useCelebration() {
+  const { account, preferences, today } = useMember();
+  const { streak } = account;
+  const { celebrated } = preferences;
+  const enqueue = useEnqueue();
+  const haptics = useHaptics();
+  const wait = useWait();
+  const [days, setDays] = useState<number | null>(null);
+  const due = milestoneToCelebrate(streak, today, celebrated);
+  const motion = useMotion(due !== null);
+  const ready = Boolean(due && motion);
+
+  const record = (milestone: Milestone | null) =>
+    void enqueue({ kind: 'prefer', payload: { changes: { celebrated: milestone } } });
+
+  const play = useEffectEvent(() => {
+    if (!due) return;
+    setDays(due.milestone);
+    haptics.success();
+    record(due);
+  });
+  useEffect(() => {
+    if (!ready || wait === null) return;
+    const timer = setTimeout(() => play(), wait);
+    return () => clearTimeout(timer);
+  }, [ready, wait]);
+
+  const before = useRef(streak);
+  const giveBackIfReverted = useEffectEvent(() => {
+    if (!celebrated || !isEarned(before.current, celebrated) || isEarned(streak, celebrated)) return;
+    record(latestMilestone(streak, today));
+  });
+  useEffect(() => {
+    giveBackIfReverted();
+    before.current = streak;
+  }, [streak]);
+
+  return { motion, days, close: () => setDays(null) };
+}

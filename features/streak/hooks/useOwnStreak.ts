@@ -1,0 +1,12 @@
+import { isCounted, liveRun, streakOn } from '@/domain/streak';
+import { useMember } from '@/shared/session/MemberProvider';
+
+export function useOwnStreak() {
+  const { account, today } = useMember();
+  const run = liveRun(account.streak, today);
+  return {
+    ...streakOn(account.streak, today),
+    todayCounted: isCounted(account.streak, today),
+    endsTonight: run !== null && run.to < today,
+  };
+}
