@@ -38,6 +38,28 @@ test('overlapping runs count each of several pages of misses once', async ({ san
   }
 });
 
+test('a completion that lands after the job found it overdue stays done, and the rest still fail', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const [kept, missed] = [await sandbox.addCommitment(ann), await sandbox.addCommitment(ann)];
+  sandbox.setTime(kept.deadline);
+  const { db } = sandbox;
+  const runTransaction = db.runTransaction.bind(db);
+  db.runTransaction = async (work) => {
+    db.runTransaction = runTransaction;
+    await sandbox.complete(kept, { completedAt: kept.deadline - 1 });
+    return runTransaction(work);
+  };
+  await failOverdue(sandbox.context());
+
+  const stored = await Promise.all([kept, missed].map(({ id }) => sandbox.get(paths.commitments.doc(id))));
+  expect(stored).toMatchObject([{ state: 'done' }, { state: 'failed' }]);
+  expect(await sandbox.all(paths.ledger(ann.id))).toMatchObject([
+    { days: { '2027-02-10': { done: 1, failed: 1 } } },
+  ]);
+});
+
 test("a damaged account holds up nobody else's misses", async ({ sandbox }) => {
   const [ann, damaged, cat] = [
     await sandbox.addMember(),

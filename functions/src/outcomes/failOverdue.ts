@@ -1,3 +1,4 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import type { Commitment } from '@/domain/commitment';
@@ -6,16 +7,28 @@ import { chunksOf } from '@/domain/query';
 
 import type { ServerContext } from '../context';
 import { pagesOf } from '../store/pages';
-import { transact } from '../store/transact';
+import { reader } from '../store/reader';
+import { transact, type Tx, writer } from '../store/transact';
 import type { JobStep } from '../subject';
 import { groupBy } from './groupBy';
 import { overdueCommitments } from './queries';
 import { recordMisses } from './recordMisses';
 
-const OWNERS_AT_ONCE = 50;
+const OWNERS_AT_ONCE = 100;
 
-/** One transaction for all. If it fails, each half gets its own, down to the document that is at fault. */
-async function failTogether(ctx: ServerContext, ids: string[]): Promise<void> {
+/** Spares a second read: nothing is written unless every commitment is still as the query found it. */
+function failAsFound({ db, now }: ServerContext, found: QueryDocumentSnapshot<Commitment>[]) {
+  const foundAt = new Map(found.map(({ ref, updateTime }) => [ref.path, updateTime]));
+  const overdue = found.map((snapshot) => snapshot.data());
+  return db.runTransaction((transaction) => {
+    const update: Tx['update'] = (path, data) =>
+      void transaction.update(db.doc(path), data as object, { lastUpdateTime: foundAt.get(path) });
+    return recordMisses({ ...reader(db, transaction), ...writer(db, transaction), update }, overdue, now);
+  });
+}
+
+/** If this transaction fails too, each half gets its own, down to the document that is at fault. */
+async function failAfresh(ctx: ServerContext, ids: string[]): Promise<void> {
   const isOverdue = (commitment?: Commitment): commitment is Commitment =>
     commitment?.state === 'open' && commitment.deadline <= ctx.now;
   try {
@@ -25,21 +38,27 @@ async function failTogether(ctx: ServerContext, ids: string[]): Promise<void> {
     });
   } catch (error) {
     if (ids.length === 1) return logger.error(`The minute job could not fail commitment ${ids[0]}`, error);
-    for (const half of chunksOf(ids, Math.ceil(ids.length / 2))) await failTogether(ctx, half);
+    for (const half of chunksOf(ids, Math.ceil(ids.length / 2))) await failAfresh(ctx, half);
   }
 }
 
+function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Commitment>[]) {
+  // An owner's misses stay together, so no two transactions meet on a ledger or a standing.
+  const byOwner = [...groupBy(page, (snapshot) => snapshot.get('ownerId')).values()];
+  const units = chunksOf(byOwner, OWNERS_AT_ONCE).map((owners) => owners.flat());
+  const idsOf = (unit: typeof page) => unit.map(({ id }) => id);
+  return Promise.all(units.map((unit) => failAsFound(ctx, unit).catch(() => failAfresh(ctx, idsOf(unit)))));
+}
+
+/** Each page is read while the one before is being written. */
 export const failOverdue: JobStep = async (ctx) => {
-  for await (const page of pagesOf(ctx.db, overdueCommitments(ctx.now))) {
-    // An owner's misses stay together, so no two transactions meet on a ledger or a standing.
-    const byOwner = [...groupBy(page, (snapshot) => snapshot.get('ownerId')).values()];
-    await Promise.all(
-      chunksOf(byOwner, OWNERS_AT_ONCE).map((owners) =>
-        failTogether(
-          ctx,
-          owners.flat().map(({ id }) => id),
-        ),
-      ),
-    );
+  let writing: Promise<unknown> | undefined;
+  try {
+    for await (const page of pagesOf(ctx.db, overdueCommitments(ctx.now))) {
+      await writing;
+      writing = failPage(ctx, page);
+    }
+  } finally {
+    await writing;
   }
 };
