@@ -135,6 +135,11 @@ service cloud.firestore {
       allow read: if isSelf(resource.data.userId);
     }
 
+    // The records of a member's uploads. Only the media function serves their bytes.
+    match /photos/{key} {
+      allow read: if isSelf(resource.data.ownerId);
+    }
+
     match /focusSessions/{sessionId} {
       function isPlanned(session) {
         return session.id == sessionId

@@ -70,6 +70,13 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
     change: { status: 'accepted' },
     open: { get: ['owner', 'pendingPeer'], list: OWNER },
   },
+  photos: {
+    in: paths.photos,
+    doc: { id: 'owner_photo', ownerId: 'owner', use: null },
+    where: [['ownerId', '==', 'owner']],
+    change: { use: { kind: 'avatar' } },
+    open: readBy(OWNER),
+  },
   focusSessions: {
     in: paths.focusSessions,
     doc: sampleSession(),
@@ -161,7 +168,6 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   },
 
   tombstones: serverOnly(paths.tombstones('owner').path),
-  photos: serverOnly(paths.photos.path),
   ...Object.fromEntries(
     [
       'mediaChunks',

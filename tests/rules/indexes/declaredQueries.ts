@@ -11,7 +11,7 @@ export type AnyQuery = QuerySpec<Doc & Record<string, unknown>>;
 const SOURCE_FOLDERS = ['features', 'shared', 'functions/src'];
 
 /** A builder only places its arguments in its query, and this passes for an id, a number and a list. */
-const DUMMY = [1];
+export const DUMMY = [1];
 
 /** Playwright compiles the TypeScript that is required, and not what is imported on demand. */
 const load = createRequire(__filename);

@@ -1,0 +1,31 @@
+import { paths } from '@/domain/paths';
+import { collectionName } from '@/domain/query';
+
+import { ACCESS, allowedAmong, attemptsOn, expect, type Filter, test } from './cast';
+import { declaredQueries, DUMMY } from './indexes/declaredQueries';
+
+test("the rules allow every query of the app, on a member's own items and groups", async ({
+  sandbox,
+  deviceOf,
+}) => {
+  // Wherever a builder has placed the dummy, it names this member, their group or their commitment.
+  const id = String(DUMMY);
+  await sandbox.set(paths.access.doc(id), { ...ACCESS.owner, id, groupIds: [id] });
+  await sandbox.addCommitment({ id }, { id });
+  const device = attemptsOn(deviceOf({ id }));
+  const queries = Object.fromEntries(
+    Object.entries(declaredQueries()).filter(([name]) => !name.includes(' in functions')),
+  );
+
+  const allowed = await allowedAmong(queries, ({ from, everywhere, where = [] }) => {
+    const filters = where.map(([field, operator, value]): Filter => {
+      if (operator === 'in') return [field, operator, [...new Set((value as unknown[]).map(String))]];
+      return [field, operator, value === DUMMY ? id : value];
+    });
+    return everywhere
+      ? device.listEverywhere(collectionName(from), ...filters)
+      : device.list(from.path, ...filters);
+  });
+  expect(allowed).not.toEqual([]);
+  expect(allowed).toEqual(Object.keys(queries));
+});
