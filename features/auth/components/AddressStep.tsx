@@ -31,9 +31,7 @@ export function AddressStep({ startWith, onMailed }: Props) {
 
   return (
     <>
-      <EntryHeading title="Sign in or join">
-        We’ll mail you a {CODE_LENGTH}-digit code. No password needed.
-      </EntryHeading>
+      <EntryHeading title="Sign in or join">We’ll mail you a {CODE_LENGTH}-digit code.</EntryHeading>
       <FormTextField
         control={control}
         name="email"

@@ -42,12 +42,14 @@ export function CodeStep({ email, onChangeAddress }: Props) {
   return (
     <>
       <EntryHeading title="Check your mail">
-        We sent a code to <Text variant="strong">{email}</Text>. It works for 10 minutes.
+        {'We sent a code to\n'}
+        <Text variant="strong">{email}</Text>
       </EntryHeading>
       <FormTextField
         control={control}
         name="code"
         label={`${CODE_LENGTH}-digit code`}
+        hint="It works for 10 minutes."
         autoFocus
         selectTextOnFocus
         inputMode="numeric"

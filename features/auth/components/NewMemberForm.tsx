@@ -67,7 +67,7 @@ export function NewMemberForm() {
       <Field
         label="Timezone"
         hideLabel
-        hint="Your day, and your streak, turn over at midnight here."
+        hint="Your day ends at midnight in this timezone."
         error={errors.timezone?.message}
       >
         <RowGroup className="rounded-2xl">

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { lazy, Suspense, useRef, useState } from 'react';
 
 import { invitingHandle } from '@/domain/inviteLinks';
+import { loadCamera } from '@/features/proof/services/loadLibraries';
 import { Notice } from '@/shared/components/ui/Notice';
 import { useHaptics } from '@/shared/device/useHaptics';
 import { services } from '@/shared/services/current';
@@ -11,7 +12,7 @@ import { ScanFrame } from './ScanFrame';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
 const LazyViewfinder = lazy(async () => {
-  const [library] = await Promise.all([import('expo-camera'), prepareDecoder()]);
+  const [library] = await Promise.all([loadCamera(), prepareDecoder()]);
   return { default: (props: ViewfinderProps) => <Viewfinder library={library} {...props} /> };
 });
 

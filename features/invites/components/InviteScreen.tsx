@@ -42,7 +42,7 @@ function Inviter({ handle }: { handle: string }) {
 export function InviteScreen({ linkedHandle }: { linkedHandle: string }) {
   const handle = handleField.safeParse(linkedHandle).data;
   const isOwn = useMember().profile.handle === handle;
-  const inviter = handle ? <Inviter handle={handle} /> : <NobodyHere />;
+  const inviter = handle ? <Inviter key={handle} handle={handle} /> : <NobodyHere />;
 
   return (
     <Page title="Invitation" header="close" centered>

@@ -6,6 +6,7 @@ import { inviteLink } from '@/domain/inviteLinks';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
+import { withOwnDialog } from '@/shared/device/ownDialogs';
 import { showToast } from '@/shared/feedback/toast';
 import { PersonAvatar } from '@/shared/people/PersonAvatar';
 import { services } from '@/shared/services/current';
@@ -62,7 +63,7 @@ export function OwnLinkButtons() {
   }
 
   const share = () =>
-    shareLink('Hold me to my word on Upheld.', link).catch(() =>
+    withOwnDialog(() => shareLink('Hold me to my word on Upheld.', link)).catch(() =>
       showToast('Sharing didn’t work. Copy the link instead.', 'error'),
     );
 

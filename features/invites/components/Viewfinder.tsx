@@ -4,6 +4,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { withOwnDialog } from '@/shared/device/ownDialogs';
 
 import { ScanFrame } from './ScanFrame';
 
@@ -21,7 +22,7 @@ export function Viewfinder({ library, onScan }: ViewfinderProps & { library: typ
 
   useEffect(() => {
     if (readiness !== 'asking') return;
-    Camera.requestCameraPermissionsAsync().then(
+    withOwnDialog(Camera.requestCameraPermissionsAsync).then(
       (answer) => setReadiness(readinessOf(answer)),
       () => setReadiness('broken'),
     );

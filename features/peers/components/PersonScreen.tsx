@@ -22,8 +22,8 @@ function PeerHero({ peer }: { peer: Profile }) {
   const streak = usePeerStreak(peer.id);
   return (
     <ProfileHero person={peer}>
-      <StatPill icon="flame" value={streak?.current ?? '–'} label="day streak" />
-      <StatPill icon="trophy" tone="calm" value={streak?.best ?? '–'} label="best" />
+      <StatPill icon="flame" value={streak?.current ?? '—'} label="day streak" />
+      <StatPill icon="trophy" tone="calm" value={streak?.best ?? '—'} label="best streak" />
     </ProfileHero>
   );
 }

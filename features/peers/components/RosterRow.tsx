@@ -45,7 +45,7 @@ export const RosterRow = memo(function RosterRow({ id, profile, tie, first, last
         leading={<PersonAvatar person={profile} />}
         title={name}
         subtitle={profile && `@${profile.handle}`}
-        lines={1}
+        lines={2}
         chevron={false}
         trailing={Trailing && <Trailing key={id} personId={id} name={name} compact />}
         onPress={() => router.navigate(`/people/${id}`)}

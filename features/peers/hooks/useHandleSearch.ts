@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import { useOnline } from '@/shared/device/connection';
 import { sendCommand } from '@/shared/firebase/callServer';
@@ -9,6 +9,7 @@ export function useHandleSearch(prefix: string | undefined) {
   return useQuery({
     queryKey: ['handles', prefix],
     queryFn: prefix && online ? () => sendCommand('searchPeople', { prefix }) : skipToken,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

@@ -15,7 +15,10 @@ export function useRoster(typed: string) {
   const { docs: pending, status, retry } = usePendingLinks();
   const people = usePeople(circleIds(access, pending));
   const { handle, settled, flaw } = useTypedHandle(typed);
-  const { data: found, error, isPending, refetch } = useHandleSearch(settled ? handle : undefined);
+  const { data, error, isPending, isPlaceholderData, refetch } = useHandleSearch(
+    settled ? handle : undefined,
+  );
+  const found = handle ? data : undefined;
 
   return {
     lines: useMemo(
@@ -29,7 +32,7 @@ export function useRoster(typed: string) {
       flaw,
       error,
       isOwn: handle === profile.handle,
-      busy: online && handle !== undefined && isPending,
+      busy: online && handle !== undefined && (isPending || isPlaceholderData),
       retry: () => void refetch(),
     },
   };

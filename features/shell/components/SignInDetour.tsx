@@ -1,5 +1,6 @@
 import { type Href, Redirect, router, useFocusEffect, usePathname } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { openedLink } from '@/features/auth/services/notes';
 
@@ -29,5 +30,7 @@ export function ReturnFromSignIn() {
     });
   }, []);
 
-  return destination && <Redirect href={destination as Href} withAnchor={destination !== HOME} />;
+  // A phone's back gesture needs the tabs beneath the link. On the web, asking for them mars the address.
+  const withAnchor = destination !== HOME && Platform.OS !== 'web';
+  return destination && <Redirect href={destination as Href} withAnchor={withAnchor} />;
 }
