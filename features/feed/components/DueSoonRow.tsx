@@ -28,7 +28,7 @@ export function DueSoonRow({ commitment }: { commitment: Commitment }) {
   return (
     <Row
       title={title}
-      subtitle={`${nameOf(owner)} · ${left}`}
+      subtitle={`${left} · ${nameOf(owner)}`}
       lines={1}
       leading={<PersonAvatar person={owner} size="sm" />}
       onPress={() => router.push(`/commitments/${commitmentId}`)}

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
@@ -16,8 +17,13 @@ import { useGroups } from '@/shared/data/useGroups';
 import { plural } from '@/shared/format/plural';
 import { useMember } from '@/shared/session/MemberProvider';
 
+type Props = { commitment: Commitment; hideGroup?: boolean };
+
+/** A commitment is a new object after a new post shifts its list, and while an action on it is pending. */
+const sameContent = (before: Props, after: Props) => replaceEqualDeep(before, after) === before;
+
 /** A commitment that was kept or missed, as a post in a feed. */
-export const OutcomeCard = memo(function OutcomeCard({ commitment }: { commitment: Commitment }) {
+export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = false }: Props) {
   const { id, ownerId, groupId, title, state, deadline, resolvedAt, reactions, commentCount } = commitment;
   const own = useMember().id === ownerId;
   const group = useGroups().docs.find((known) => known.id === groupId);
@@ -26,7 +32,7 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment }: { commitmen
   return (
     <Card role="article" aria-label={title} className="px-4 pb-2 pt-3">
       <View className="-mr-2 flex-row items-center justify-between">
-        <Byline personId={ownerId} at={resolvedAt ?? deadline} note={group?.name} />
+        <Byline personId={ownerId} at={resolvedAt ?? deadline} note={hideGroup ? undefined : group?.name} />
         <SafetyMenu personId={ownerId} target={{ kind: 'post', commitmentId: id }} />
       </View>
 
@@ -74,4 +80,4 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment }: { commitmen
       </View>
     </Card>
   );
-});
+}, sameContent);

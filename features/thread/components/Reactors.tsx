@@ -24,7 +24,10 @@ export function Reactors({ reactors }: { reactors: Reactor[] }) {
 
   return (
     <>
-      <Tappable onPress={() => setListed(true)} className="min-h-11 flex-row items-center gap-2 rounded-xl">
+      <Tappable
+        onPress={() => setListed(true)}
+        className="min-h-11 flex-row items-center gap-2 rounded-xl py-2"
+      >
         <View className="flex-row gap-0.5">
           {named.map(({ id }) => (
             <PersonAvatar key={id} person={people.get(id)} size="xs" />
