@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-// Each of these is the stand-in that the library itself ships for Jest.
+// These four are the stand-ins that the libraries themselves ship for Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,3 +12,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+
+// Under the Android preset this library throws as it loads, for want of its native half.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -5,12 +5,6 @@ import { Platform } from 'react-native';
 import { DateField } from '../DateField';
 import { TimeField } from '../TimeField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** What the system's picker is given: by a dialog's options on Android, and by a view's props on iOS. */
 function openPicker() {
   if (Platform.OS === 'ios') return screen.UNSAFE_getByType(DateTimePicker).props;
