@@ -1,0 +1,1 @@
+export { EraseAccountScreen as default } from '@/features/settings/components/EraseAccountScreen';

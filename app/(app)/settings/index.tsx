@@ -1,0 +1,1 @@
+export { MemberSettingsScreen as default } from '@/features/settings/components/MemberSettingsScreen';

@@ -1,0 +1,44 @@
+import { Linking, Platform } from 'react-native';
+
+import { Notice } from '@/shared/components/ui/Notice';
+
+import { askPermission, usePushPermission } from '../services/permission';
+
+const openSystemSettings = { label: 'Open system settings', onPress: () => void Linking.openSettings() };
+
+/** Says why this device won't ring, and what to do about it. */
+export function PermissionCard({ mailed }: { mailed: boolean }) {
+  const permission = usePushPermission();
+
+  if (permission === 'denied') {
+    return (
+      <Notice
+        tone="flame"
+        icon="notifications-off-outline"
+        title="Notifications are off"
+        message="To hear reminders here, open your device’s settings, choose Upheld, then Notifications, and allow them. Everything else works without them."
+        action={Platform.select({ native: openSystemSettings })}
+      />
+    );
+  }
+  if (permission === 'undetermined') {
+    return (
+      <Notice
+        icon="notifications-outline"
+        title="Let reminders ring"
+        message="Upheld needs your permission to remind you on this device."
+        action={{ label: 'Allow notifications', onPress: () => void askPermission() }}
+      />
+    );
+  }
+  if (permission === 'unavailable' && !mailed) {
+    return (
+      <Notice
+        icon="mail-outline"
+        title="Reminders don’t ring in a browser"
+        message="Turn on reminders by e-mail, or use Upheld on your phone."
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { cleanHandle } from '@/domain/people';
+import { refusalMessage } from '@/domain/refusals';
+import { Button } from '@/shared/components/ui/Button';
+import { Notice } from '@/shared/components/ui/Notice';
+import { Page } from '@/shared/components/ui/Page';
+import { Row } from '@/shared/components/ui/Row';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Text } from '@/shared/components/ui/Text';
+import { TextField } from '@/shared/components/ui/TextField';
+import { failureMessage } from '@/shared/firebase/callServer';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { eraseAccount } from '../services/eraseAccount';
+
+export function EraseAccountScreen() {
+  const { id, profile } = useMember();
+  const [typed, setTyped] = useState('');
+  const handle = cleanHandle(typed);
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => eraseAccount(id, handle) });
+
+  return (
+    <Page
+      title="Delete my account"
+      footer={
+        <>
+          {error && <Notice tone="failed" message={failureMessage(error)} />}
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label="Delete for good"
+            disabled={handle !== profile.handle}
+            busy={isPending}
+            onPress={mutate}
+          />
+        </>
+      }
+    >
+      <Text>This can’t be undone. To keep a copy, go back and choose Export my data first.</Text>
+      <RowGroup>
+        <Row
+          icon="flame-outline"
+          tone="quiet"
+          title="Your history is erased"
+          subtitle="Commitments, photos, streak, comments and reactions, within 30 days."
+        />
+        <Row
+          icon="people-outline"
+          tone="quiet"
+          title="You leave peers and groups"
+          subtitle="Your profile goes at once, and your handle is free for others."
+        />
+        <Row
+          icon="phone-portrait-outline"
+          tone="quiet"
+          title="Every device is signed out"
+          subtitle="Signing in again starts a new, empty account."
+        />
+      </RowGroup>
+      <TextField
+        label="Type your handle to confirm"
+        hint={`Your handle is @${profile.handle}.`}
+        error={
+          profile.handle.startsWith(handle)
+            ? undefined
+            : `${refusalMessage('handle-mismatch')} Yours is @${profile.handle}.`
+        }
+        prefix={typed.includes('@') ? undefined : '@'}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        disabled={isPending}
+      />
+    </Page>
+  );
+}
