@@ -8,6 +8,9 @@ export type Details = {
   visibility?: 'private';
   caption?: string;
   context?: string;
+  /** The name of a file in pictures/. */
+  photo?: string;
+  focusMinutes?: number;
   reactions?: [Person, Emoji][];
   comments?: [Person, string][];
 };
@@ -25,13 +28,15 @@ export const HISTORY: [Person, Outcome[]][] = [
     [8, '22:05', 'Write 500 words'],
     [7, '21:00', 'Clear the reading backlog', { missed: true }],
     [6, '07:25', 'Run 4 km', { caption: 'Back to day one.' }],
-    [5, '20:45', 'Write 500 words'],
+    [5, '20:45', 'Write 500 words', { focusMinutes: 50 }],
     [4, '12:10', 'Book the dentist', { visibility: 'private' }],
-    [3, '07:10', 'Run 5 km', { caption: 'No walking breaks, for the first time.' }],
-    [2, '19:35', 'Redo the figures for chapter 3'],
+    [3, '07:10', 'Run 5 km', { caption: 'No walking breaks, for the first time.', photo: 'sunrise' }],
+    [2, '19:35', 'Redo the figures for chapter 3', { focusMinutes: 25 }],
     [1, '17:50', 'Send chapter 3 to my supervisor', {
       caption: 'Sent. Not opening my inbox until Monday.',
       context: '9,400 words, and three weeks later than I told her.',
+      photo: 'chapter',
+      focusMinutes: 90,
       reactions: [['theo', '🔥'], ['priya', '👏'], ['lucia', '❤️']],
       comments: [['priya', 'The chapter that would not end! Dinner is on me.'], ['maya', 'Holding you to that.']],
     }],
@@ -47,6 +52,7 @@ export const HISTORY: [Person, Outcome[]][] = [
     [2, '21:15', 'Left hand alone, with the metronome'],
     [1, '20:30', 'Play the nocturne without stopping', {
       caption: 'Two wrong notes and one very patient neighbour.',
+      photo: 'piano',
       reactions: [['maya', '👏'], ['jonas', '👏']],
     }],
     [0, '08:05', 'Cycle to work'],
@@ -56,10 +62,10 @@ export const HISTORY: [Person, Outcome[]][] = [
     [11, '21:10', 'Pharmacology flashcards'],
     [8, '06:55', 'Swim 30 lengths'],
     [5, '22:00', 'Finish the practice paper', { missed: true }],
-    [3, '16:40', 'Finish the practice paper', { caption: '78%. Second time lucky.' }],
+    [3, '16:40', 'Finish the practice paper', { caption: '78%. Second time lucky.', focusMinutes: 90 }],
     [2, '06:45', 'Swim 40 lengths', { reactions: [['lucia', '💪']] }],
-    [1, '13:15', 'Cook lunches for the week', { caption: 'Five boxes of dal. No regrets yet.' }],
-    [0, '06:50', 'Swim 40 lengths', { caption: 'Had the lane to myself.', reactions: [['theo', '💪']] }],
+    [1, '13:15', 'Cook lunches for the week', { caption: 'Five boxes of dal. No regrets yet.', photo: 'lunches' }],
+    [0, '06:50', 'Swim 40 lengths', { caption: 'Had the lane to myself.', photo: 'pool', reactions: [['theo', '💪']] }],
   ]],
   ['jonas', [
     [11, '18:20', 'Update my CV'],
@@ -77,7 +83,7 @@ export const HISTORY: [Person, Outcome[]][] = [
     [7, '22:15', 'Read 30 pages'],
     [4, '09:40', 'Sketch for 20 minutes'],
     [3, '18:50', 'German lesson 14'],
-    [2, '10:20', 'Sketch at the market', { caption: 'The fishmonger asked to keep it.', reactions: [['maya', '❤️']] }],
+    [2, '10:20', 'Sketch at the market', { caption: 'The fishmonger asked to keep it.', photo: 'sketch', reactions: [['maya', '❤️']] }],
     [1, '22:30', 'Read 30 pages'],
   ]],
 ];

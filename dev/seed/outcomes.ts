@@ -4,6 +4,7 @@ import { HOUR, MINUTE } from '@/domain/time';
 
 import type { Person } from './accounts';
 import { type Details, HISTORY } from './history';
+import { addProof } from './proof';
 import type { Story } from './story';
 
 function tellOutcome(
@@ -19,7 +20,12 @@ function tellOutcome(
   const deadline = missed ? instant : (Math.floor(instant / HOUR) + 1) * HOUR;
 
   at(createdAt, () => server.addCommitment(members[owner], { id, title, deadline, visibility }));
-  if (!missed) at(instant, () => server.complete({ id, ownerId: members[owner].id }, { caption, context }));
+  if (!missed) {
+    at(instant, async () => {
+      const proof = await addProof(server, members[owner], id, details);
+      await server.complete({ id, ownerId: members[owner].id }, { caption, context, ...proof });
+    });
+  }
   reactions.forEach(([person, emoji], index) =>
     at(instant + (index + 1) * 7 * MINUTE, () => server.react(members[person], { id }, emoji)),
   );

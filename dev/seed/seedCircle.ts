@@ -2,9 +2,10 @@ import type { ClockedServer } from './clockedServer';
 import { tellOpenCommitments } from './openCommitments';
 import { tellOutcomes } from './outcomes';
 import { tellPeople } from './people';
+import { tellAvatars, tellFocus } from './proof';
 import { createStory } from './story';
 
-const SUBJECTS = [tellPeople, tellOutcomes, tellOpenCommitments];
+const SUBJECTS = [tellPeople, tellAvatars, tellFocus, tellOutcomes, tellOpenCommitments];
 
 /** Makes the test accounts and their last two weeks, up to the time on the server's clock. */
 export async function seedCircle(server: ClockedServer) {

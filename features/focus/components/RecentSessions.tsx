@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { StoredFocusSession } from '@/domain/focus';
 import { isUnderWay, minutesFocused } from '@/domain/focusTimer';
-import { inChunks } from '@/domain/query';
+import { chunksOf } from '@/domain/query';
 import type { Commitment } from '@/domain/commitment';
 import { ProofPhoto } from '@/features/proof/components/ProofPhoto';
 import { useClock } from '@/shared/clock/clock';
@@ -47,7 +47,7 @@ function SessionRow({ session, commitment }: { session: StoredFocusSession; comm
       </View>
       {photo && (
         <View className="w-14">
-          <ProofPhoto thumbnail photo={photo} label={`Photo of the session of ${started}`} />
+          <ProofPhoto thumbnail photo={photo} label={`Session photo, ${started}`} />
         </View>
       )}
     </View>
@@ -58,7 +58,8 @@ export function RecentSessions({ list }: { list: LiveList<StoredFocusSession> })
   const member = useMember();
   const { docs: sessions, status, retry, hasMore, loadingMore, loadMore } = list;
   const linkedIds = [...new Set(sessions.flatMap(({ commitmentId }) => commitmentId ?? []))];
-  const specs = inChunks(linkedIds).map((ids) => linkedCommitments(member.id, ids));
+  // A query that reaches its limit would pass for the first page of a longer list.
+  const specs = chunksOf(linkedIds, 20).map((ids) => linkedCommitments(member.id, ids));
   const commitments = useCommitments('focus/links', specs, { keep: 'recent' }).docs;
   if (sessions.length === 0 && (status === 'ready' || status === 'offline')) return null;
 

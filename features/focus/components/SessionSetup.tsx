@@ -104,7 +104,7 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
       <LengthField length={length} least={least} error={error} onChange={setChosenLength} />
       <LinkField linked={linked} onChange={link} />
       {linkedId !== null && !linked && !loading && (
-        <Notice message="That commitment is no longer open, so this session won’t be linked to it." />
+        <Notice message="That commitment is closed or unavailable, so this session won’t be linked to it." />
       )}
       {linked && minutes !== null && <DeadlineWarning commitment={linked} minutes={minutes} />}
       <RecentSessions list={recent} />

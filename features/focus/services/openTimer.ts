@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { FocusSession } from '@/domain/focus';
 import { abandoned, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/focusTimer';
+import { SECOND } from '@/domain/time';
 import type { Shelf } from '@/shared/device/shelf';
 import { inTurn } from '@/shared/sync/inTurn';
 
@@ -24,6 +25,9 @@ type Options = {
 };
 
 const KEY = 'sitting';
+
+/** Leaving is noted when it happens. This is for a crash, which gives no warning. */
+const NOTE_EVERY = 3 * SECOND;
 
 /**
  * Runs one account's focus session on one device. Each step starts from what is on disk, so the session
@@ -60,8 +64,9 @@ export function openTimer({ shelf, now, present, enqueue }: Options) {
     if (sitting) {
       const presentUntil = stayed ? instant : sitting.presentUntil;
       const session = sessionAsOf(sitting.session, presentUntil, instant);
-      // A hidden tab must not write over what a visible one has noted.
-      if (here || stayed || session !== sitting.session) await record(session, instant);
+      // Nothing is noted while away, so a hidden tab never writes over a visible one.
+      const due = here !== stayed || (here && Math.abs(instant - sitting.presentUntil) >= NOTE_EVERY);
+      if (due || session !== sitting.session) await record(session, instant);
     }
     stayed = here;
   }
@@ -102,12 +107,12 @@ export function openTimer({ shelf, now, present, enqueue }: Options) {
         if (session && forOwnDialog) await record(session, instant + OWN_DIALOG_LIMIT);
       });
     },
-    /** Does nothing while another session runs. */
+    /** Does nothing while another session runs, or if the device can't store it. */
     start: (plan: Omit<FocusSession, 'startedAt' | 'endedAt' | 'state'>) =>
       step(async (instant) => {
         if (running() || sitting?.queued === false) return;
         const session = { ...plan, startedAt: instant, endedAt: null, state: 'running' } as const;
-        await save({ session, presentUntil: instant, queued: false });
+        if (await enqueue(session)) await save({ session, presentUntil: instant, queued: true });
       }),
     abandon: () => step(async (instant) => sitting && record(abandoned(sitting.session, instant), instant)),
     /** Takes on the end that the server holds, which may have come from another device. */

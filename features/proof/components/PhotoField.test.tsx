@@ -1,0 +1,180 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { PermissionResponse } from 'expo';
+import { Camera } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as Picker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { PHOTO_MAX_BYTES } from '@/domain/limits';
+import type { Size } from '@/domain/photoSize';
+import { Button } from '@/shared/components/ui/Button';
+import { ownDialogIsOpen } from '@/shared/device/ownDialogs';
+import { useToasts } from '@/shared/feedback/toast';
+import { queuedPhotos } from '@/shared/media/queuedPhotos';
+import { controlAppState } from '@/tests/support/jest/appState';
+
+import { usePhotoDraft } from '../hooks/usePhotoDraft';
+import { PhotoChooser } from './PhotoChooser';
+import { PhotoField } from './PhotoField';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+  CameraView: 'CameraView',
+}));
+jest.mock('@/shared/session/MemberProvider', () => ({ useSync: () => ({ memberId: 'ann' }) }));
+// Jest can't run `import()`.
+jest.mock('../services/loadLibraries', () => ({
+  loadImages: async () => jest.requireActual('../services/deviceImages'),
+  loadCamera: async () => jest.requireMock('expo-camera'),
+}));
+
+type Status = `${PermissionResponse['status']}`;
+
+const setAppState = controlAppState();
+const original = new File(Paths.cache, 'original.heic');
+const kept = jest.fn();
+
+const permission = (status: Status) =>
+  ({ status, granted: status === 'granted', canAskAgain: status !== 'denied' }) as PermissionResponse;
+
+function allow(camera: Status, library: Status) {
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(permission(camera));
+  jest.mocked(Picker.getMediaLibraryPermissionsAsync).mockResolvedValue(permission(library));
+}
+
+/** A 3024×4032 picture with so much detail that it is too large at the usual quality. */
+function grainyPicture() {
+  let size = { width: 3024, height: 4032 };
+  const reshape = ({ width, height }: Size): object => {
+    size = { width, height };
+    return editing;
+  };
+  async function saveAsync({ compress }: { compress: number }) {
+    const file = new File(Paths.cache, `${compress}.jpg`);
+    file.write(new Uint8Array(PHOTO_MAX_BYTES + (compress > 0.7 ? 1 : 0)));
+    return { ...size, uri: file.uri };
+  }
+  const renderAsync = async () => ({ ...size, saveAsync, release: jest.fn() });
+  const editing = { crop: reshape, resize: reshape, renderAsync, release: jest.fn() };
+  return editing as never;
+}
+
+function Form() {
+  const draft = usePhotoDraft();
+  return (
+    <>
+      <PhotoField draft={draft} />
+      <Button label="Send" onPress={() => draft.keep().then(kept)} />
+    </>
+  );
+}
+
+async function open(element = <Form />) {
+  render(element);
+  await act(async () => undefined);
+}
+
+const button = (name: string) => screen.queryByRole('button', { name });
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  allow('undetermined', 'undetermined');
+  original.write('pixels and a location');
+  jest.mocked(ImageManipulator.manipulate).mockImplementation(grainyPicture);
+  jest
+    .mocked(Picker.launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: original.uri, width: 4032, height: 3024 }] });
+});
+
+test('the camera is asked for only when it is tapped, and a refusal leaves the library', async () => {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission('denied'));
+  await open();
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+
+  await press('Take photo');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Camera access is off/);
+  expect(button('Take photo')).toBeNull();
+  expect(button('From library')).toBeOnTheScreen();
+  await press('Allow camera');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('with both refused the photo option is hidden, until one is allowed in Settings', async () => {
+  allow('denied', 'denied');
+  await open();
+  expect(screen.queryByText('Photo')).toBeNull();
+
+  allow('granted', 'denied');
+  await act(async () => setAppState('active'));
+  expect(button('Take photo')).toBeOnTheScreen();
+  expect(button('From library')).toBeNull();
+});
+
+test('the shutter waits for the camera, and a camera that fails says so', async () => {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission('granted'));
+  await open();
+  await press('Take photo');
+  expect(button('Shutter')).toBeDisabled();
+  fireEvent(screen.UNSAFE_getByProps({ facing: 'back' }), 'cameraReady');
+  expect(button('Shutter')).toBeEnabled();
+
+  await press('Switch camera');
+  fireEvent(screen.UNSAFE_getByProps({ facing: 'front' }), 'mountError');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^The camera didn’t start/);
+  expect(button('Shutter')).toBeDisabled();
+});
+
+test('the picker counts as the app’s own dialog, and cancelling it changes nothing', async () => {
+  let excused = false;
+  jest.mocked(Picker.launchImageLibraryAsync).mockImplementation(async () => {
+    excused = ownDialogIsOpen();
+    return { canceled: true, assets: null };
+  });
+  await open();
+  await press('From library');
+  expect([excused, ownDialogIsOpen()]).toEqual([true, false]);
+  expect(screen.queryByRole('alert')).toBeNull();
+  await press('Send');
+  expect(kept).toHaveBeenCalledWith(null);
+});
+
+test('a picked photo is queued within the limits under its owner’s key, and its original is dropped', async () => {
+  await open();
+  await press('From library');
+  await press('Send');
+  screen.unmount();
+
+  expect(kept).toHaveBeenCalledWith({ key: expect.stringMatching(/^ann_/), width: 1200, height: 1600 });
+  expect(new File(await queuedPhotos.uriOf(kept.mock.lastCall[0].key)).size).toBe(PHOTO_MAX_BYTES);
+  expect(Paths.cache.list()).toEqual([]);
+  expect(Picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('when the disk refuses the photo the member is told, and the preview stays', async () => {
+  await open();
+  await press('From library');
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await press('Send');
+  expect(kept).toHaveBeenCalledWith('failed');
+  expect(useToasts.getState().toasts).toMatchObject([
+    { message: expect.stringContaining('couldn’t save the photo') },
+  ]);
+  expect(button('Remove photo')).toBeOnTheScreen();
+});
+
+test('the chooser hands over a small square for an avatar', async () => {
+  await open(<PhotoChooser visible square onClose={jest.fn()} onChosen={kept} />);
+  await press('Choose from library');
+  await act(async () => fireEvent(screen.getByText('Your photo'), 'dismiss'));
+  expect(kept.mock.calls).toEqual([[{ uri: expect.any(String), width: 512, height: 512 }]]);
+});

@@ -1,0 +1,200 @@
+import type { Page } from '@playwright/test';
+
+import type { Member } from '@/dev/seed/actions';
+import { paths } from '@/domain/paths';
+import { HOUR, MINUTE, SECOND } from '@/domain/time';
+
+import { expect, type OpenApp, test } from '../support/browser';
+import { button, daytimeZone, row, shown } from '../support/commitments';
+import { storedOn } from '../support/feed';
+import { drawnSize, enterAirplaneMode, pickPhoto, setTabHidden, storedSessions } from '../support/proof';
+
+const PATIENTLY = { timeout: MINUTE };
+
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
+
+/**
+ * The server accepts no session that ends in its future. So this device starts an hour behind, and its
+ * check-ins, from which it would learn the time, are lost.
+ */
+const openAnHourAgo = (openApp: OpenApp, as: Member, path: string) =>
+  openApp({
+    as,
+    path,
+    async prepare(page) {
+      await page.clock.install({ time: Date.now() - HOUR });
+      await page
+        .context()
+        .route('**/command', (route) =>
+          route.request().postData()?.includes('"checkIn"') ? route.abort() : route.fallback(),
+        );
+    },
+  });
+
+async function stayAway(page: Page, duration: number) {
+  await setTabHidden(page, true);
+  await page.clock.fastForward(duration);
+  await setTabHidden(page, false);
+}
+
+async function start(page: Page) {
+  await button(page, 'Start').click();
+  await expect(button(page, 'End early')).toBeVisible();
+}
+
+test('acceptance 10: a session is marked interrupted after two minutes in the background', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const { id } = await live.addCommitment(ann, {
+    title: 'Revise',
+    requiresProof: true,
+    createdAt: Date.now() - 2 * HOUR,
+  });
+  const page = await openAnHourAgo(openApp, ann, '/focus');
+  await button(page, 'Commitment: None').click();
+  await choice(page, /^Revise/).click();
+  await start(page);
+
+  await stayAway(page, 40 * SECOND);
+  await page.clock.fastForward(5 * MINUTE);
+  await page.reload();
+  await expect(page.getByRole('timer')).toContainText(/^1[89]:\d\d/);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Focus session running/)).toContainText(/1[89]:\d\d/);
+
+  await stayAway(page, 2 * MINUTE);
+  await button(page, 'Focus session interrupted').click();
+  await expect(heading(page, 'Session interrupted')).toBeVisible();
+  await expect
+    .poll(() => storedSessions(live, ann), PATIENTLY)
+    .toMatchObject([{ state: 'interrupted', commitmentId: id, plannedMinutes: 25 }]);
+
+  await button(page, 'Start again').click();
+  await expect(button(page, 'Commitment: Revise')).toBeVisible();
+  await expect(shown(page, 'Interrupted')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Complete Revise').click();
+  await expect(button(page, 'Complete')).toBeDisabled();
+});
+
+test('a session that runs offline completes a commitment that requires proof', async ({ live, openApp }) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const { id } = await live.addCommitment(ann, {
+    title: 'Write',
+    requiresProof: true,
+    createdAt: Date.now() - 2 * HOUR,
+  });
+  const page = await openAnHourAgo(openApp, ann, '/');
+  await button(page, 'Complete Write').click();
+  await page.getByLabel('Caption').fill('Two pages');
+  await enterAirplaneMode(page);
+  await button(page, 'Start focus session').click();
+
+  await choice(page, 'Custom').click();
+  await page.getByLabel('Custom length').fill('4');
+  await expect(shown(page, 'Choose 5 to 180 whole minutes.')).toBeVisible();
+  await expect(button(page, 'Start')).toBeDisabled();
+  await page.getByLabel('Custom length').fill('180');
+  await expect(shown(page, 'This would end after the deadline')).toBeVisible();
+  await page.getByLabel('Custom length').fill('30');
+  await start(page);
+  await page.clock.fastForward(30 * MINUTE);
+
+  await button(page, 'Complete commitment').click();
+  await expect(shown(page, 'Your 30-minute focus session counts as proof.')).toBeVisible();
+  await button(page, 'Complete').click();
+  await row(page, 'Write').click();
+  await expect(shown(page, 'Focused for 30 min')).toBeVisible();
+  await expect(button(page, 'Focus session finished')).toBeHidden();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => live.get(paths.commitments.doc(id)), PATIENTLY)
+    .toMatchObject({ state: 'done', completion: { focusMinutes: 30, caption: 'Two pages' } });
+  expect(await storedSessions(live, ann)).toMatchObject([{ state: 'finished', usedAsProof: true }]);
+});
+
+test('a finished session stays proof after an offline restart, and on another device', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const { id } = await live.addCommitment(ann, {
+    title: 'Study',
+    focusMinutes: 40,
+    createdAt: Date.now() - 2 * HOUR,
+  });
+  const page = await openAnHourAgo(openApp, ann, `/focus?commitment=${id}`);
+  await expect(choice(page, '40')).toBeChecked();
+  await expect(choice(page, '25')).toBeHidden();
+  await start(page);
+  await button(page, 'Back').click();
+  await expect(row(page, 'Study')).toBeVisible();
+  await page.clock.fastForward(40 * MINUTE);
+  await expect(button(page, 'Focus session finished')).toBeVisible();
+  await expect.poll(() => storedOn(page), PATIENTLY).not.toContain('/queue/');
+
+  await enterAirplaneMode(page);
+  await page.reload();
+  await button(page, 'Complete Study').click();
+  await expect(button(page, 'Complete')).toBeEnabled();
+
+  const tablet = await openApp({ as: ann, path: `/commitments/${id}/complete` });
+  await button(tablet, 'Complete').click();
+  await expect
+    .poll(() => live.get(paths.commitments.doc(id)))
+    .toMatchObject({ completion: { focusMinutes: 40 } });
+  await page.context().setOffline(false);
+  await expect(button(page, 'Focus session finished')).toBeHidden(PATIENTLY);
+});
+
+test('ending early abandons a session, and a finished one with no commitment takes a photo', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const page = await openAnHourAgo(openApp, ann, '/focus?commitment=../nothing');
+  await start(page);
+  await button(page, 'End early').click();
+  await button(page, 'End session').click();
+  await expect(heading(page, 'Session abandoned')).toBeVisible();
+
+  await button(page, 'Start again').click();
+  await choice(page, '50').click();
+  await start(page);
+  await page.clock.fastForward(50 * MINUTE);
+  await pickPhoto(page);
+  await button(page, 'Save photo').click();
+  await expect
+    .poll(() => storedSessions(live, ann), PATIENTLY)
+    .toMatchObject([{ state: 'abandoned' }, { state: 'finished', commitmentId: null, photo: { width: 40 } }]);
+
+  await page.goto('/focus');
+  await expect(shown(page, /^(Finished|Abandoned)$/)).toHaveText(['Finished', 'Abandoned']);
+  await expect.poll(() => drawnSize(button(page, /^Session photo/))).toBe('40×30');
+});
+
+test('one session runs at a time, across tabs and devices', async ({ live, openApp }) => {
+  const ann = await live.addMember();
+  const phone = await openApp({ as: ann, path: '/focus' });
+  const secondTab = await phone.context().newPage();
+  await secondTab.goto('/focus');
+  await choice(secondTab, '90').click();
+  await start(phone);
+  await start(secondTab);
+  await expect(heading(secondTab, '25 minutes')).toBeVisible();
+  await secondTab.close();
+
+  const tablet = await openApp({ as: ann, path: '/focus' });
+  await expect(shown(tablet, 'Running')).toBeVisible();
+  await button(tablet, 'Start').click();
+  await button(tablet, 'Start here').click();
+  await expect(heading(phone, 'Session abandoned')).toBeVisible();
+  await expect
+    .poll(() => storedSessions(live, ann))
+    .toMatchObject([{ state: 'abandoned' }, { state: 'running' }]);
+});
