@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { TEXT_LIMITS } from '@/domain/limits';
+import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
-import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 
 import type { DraftControl } from '../hooks/useDraftForm';
@@ -34,11 +34,13 @@ export const NoteField = ({ control }: { control: DraftControl }) => (
 type Props = {
   control: DraftControl;
   autoFocus?: boolean;
+  /** For a group's recurring commitment, which is always the group's to see. */
+  hideVisibility?: boolean;
   /** The fields that say when it is due. */
   children: ReactNode;
 };
 
-export function TermsFields({ control, autoFocus, children }: Props) {
+export function TermsFields({ control, autoFocus, hideVisibility, children }: Props) {
   const visibility = useBoundField(control, 'visibility');
   const proof = useBoundField(control, 'requiresProof');
 
@@ -55,12 +57,14 @@ export function TermsFields({ control, autoFocus, children }: Props) {
         enterKeyHint="done"
       />
       {children}
-      <ChipRow
-        label="Visibility"
-        options={AUDIENCES}
-        hint={AUDIENCE_HINTS[visibility.value]}
-        {...visibility}
-      />
+      {!hideVisibility && (
+        <ChipRow
+          label="Visibility"
+          options={AUDIENCES}
+          hint={AUDIENCE_HINTS[visibility.value]}
+          {...visibility}
+        />
+      )}
       <RowGroup>
         <SwitchRow
           icon="camera-outline"

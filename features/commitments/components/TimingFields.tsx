@@ -18,7 +18,7 @@ const KINDS = [
   { value: true, label: 'Repeat', icon: 'repeat' },
 ] as const;
 
-function FirstDueNotice({ control }: { control: DraftControl }) {
+export function FirstDueNotice({ control }: { control: DraftControl }) {
   const { account, access } = useMember();
   const dayAndTime = useDayAndTime();
   const due = firstDue(useWatch({ control }) as Draft, { ...account, ...access }, useMinute());

@@ -5,7 +5,9 @@ import type { PhotoDraft } from '@/features/proof/hooks/usePhotoDraft';
 import { clock } from '@/shared/clock/clock';
 import { newId } from '@/shared/device/newId';
 import { useHaptics } from '@/shared/device/useHaptics';
+import { queuedPhotos } from '@/shared/media/queuedPhotos';
 import { useEnqueue } from '@/shared/queue/useQueue';
+import { services } from '@/shared/services/current';
 import { useMember } from '@/shared/session/MemberProvider';
 
 export type CompletionWords = Pick<Completion, 'caption' | 'context'>;
@@ -35,6 +37,7 @@ export function useComplete(commitment: Commitment, photoDraft: PhotoDraft, sess
     };
     const queued = await enqueue({ kind: 'complete', payload: { commitment, completion } });
     if (queued) haptics.success();
+    else if (photo) queuedPhotos.release(photo.key).catch(services().crashes.report);
     return queued;
   };
 }
