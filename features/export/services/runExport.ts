@@ -5,6 +5,7 @@ import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
 import { services } from '@/shared/services/current';
 
 import { openArchiveFile } from './archiveFile';
+import { loadWriter } from './loadWriter';
 import type { ArchiveProgress } from './writeArchive';
 
 /** A step has failed, and the export keeps its place until the member chooses. */
@@ -48,7 +49,7 @@ export async function runExport({ handle, zone, signal, onProgress, onSnag }: Op
     }
   }
 
-  const { writeArchive } = await persist(() => import('./writeArchive'));
+  const { writeArchive } = await persist(loadWriter);
   const now = clock.now();
   const file = openArchiveFile(`upheld-${handle}-${localDate(now, zone)}.zip`);
   const contents = await writeArchive({
