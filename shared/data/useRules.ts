@@ -13,9 +13,10 @@ export function useRules() {
   const { id, access, today, zone } = useMember();
   const actions = usePendingActions();
   const list = useLiveList('rules', [rulesHeldBy(id, access.groupIds)], { keep: 'always' });
-  const docs = useMemo(
-    () => overlayRules(list.docs, actions, id, dayEnd(today, zone)),
-    [list.docs, actions, id, today, zone],
-  );
+  const docs = useMemo(() => {
+    // After leaving a group, the entry still holds its rules until the narrower query answers.
+    const held = list.docs.filter(({ groupId }) => groupId === null || access.groupIds.includes(groupId));
+    return overlayRules(held, actions, id, dayEnd(today, zone));
+  }, [list.docs, access.groupIds, actions, id, today, zone]);
   return { ...list, docs };
 }

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+
+import { occurrenceId } from '@/domain/occurrences';
+import type { RuleTerms } from '@/domain/recurring';
+import { DAY, HOUR, localDate, type LocalTime, MINUTE, weekdayOf } from '@/domain/time';
+import { openDays } from '@/functions/src/recurring/openDays';
+
+import type { Person } from './accounts';
+import { type Story, zoneOf } from './story';
+
+/** When someone usually does it, and on which days ago they did not. */
+type Habit = { person: Person; time: LocalTime; skips: number[]; lastCaption?: string };
+
+type Recurrence = {
+  author: Person;
+  daysAgo: number;
+  terms: Partial<RuleTerms> & Pick<RuleTerms, 'title'>;
+  habits: Habit[];
+};
+
+const USUAL: Omit<RuleTerms, 'title'> = {
+  note: '',
+  visibility: 'peers',
+  requiresProof: false,
+  cadence: 'daily',
+  weekdays: [],
+  dueTime: '23:30',
+  focusMinutes: null,
+  active: true,
+};
+
+/** Today, and the days on which her streak broke. */
+const MAYAS_EMPTY_DAYS = [0, 7, 11];
+
+const RUN: Recurrence = {
+  author: 'maya',
+  daysAgo: 21,
+  terms: { title: 'Run or ride for 30 minutes', cadence: 'weekly', weekdays: [2, 6], dueTime: '20:00' },
+  habits: [
+    { person: 'maya', time: '07:40', skips: MAYAS_EMPTY_DAYS },
+    { person: 'theo', time: '08:25', skips: [] },
+    { person: 'jonas', time: '18:15', skips: [8, 9, 10, 11, 16, 17, 18] },
+    { person: 'lucia', time: '19:05', skips: [12, 13, 14, 15] },
+  ],
+};
+
+const STRETCH: Recurrence = {
+  author: 'maya',
+  daysAgo: 3,
+  terms: { title: 'Stretch for 10 minutes', note: 'Calves, hips and back.' },
+  habits: [
+    { person: 'maya', time: '07:55', skips: MAYAS_EMPTY_DAYS },
+    { person: 'theo', time: '07:30', skips: [], lastCaption: 'My toes are now within sight.' },
+    { person: 'jonas', time: '12:40', skips: [0, 2] },
+    { person: 'lucia', time: '09:10', skips: [], lastCaption: 'On the balcony, supervised by the cat.' },
+  ],
+};
+
+const JOURNAL: Recurrence = {
+  author: 'maya',
+  daysAgo: 3,
+  terms: { title: 'Three lines in my journal', visibility: 'private' },
+  habits: [{ person: 'maya', time: '22:40', skips: MAYAS_EMPTY_DAYS }],
+};
+
+function tellRule({ server, members, when, at }: Story, groupId: string | null, rule: Recurrence) {
+  const ruleId = randomUUID();
+  const terms = { ...USUAL, ...rule.terms };
+  const savedAt = when(rule.author, rule.daysAgo, '06:00');
+  at(savedAt, () =>
+    server.command(members[rule.author], 'saveRule', {
+      groupId,
+      ruleId,
+      versionId: randomUUID(),
+      terms,
+      savedAt,
+    }),
+  );
+
+  for (const { person, time, skips, lastCaption = '' } of rule.habits) {
+    for (let daysAgo = rule.daysAgo + 1; daysAgo >= 0; daysAgo--) {
+      const instant = when(person, daysAgo, time) + ((daysAgo * 7) % 20) * MINUTE;
+      const date = localDate(instant, zoneOf(person));
+      const due = terms.cadence === 'daily' || terms.weekdays.includes(weekdayOf(date));
+      if (!due || instant < savedAt || skips.includes(daysAgo)) continue;
+      at(instant, () => {
+        const ownerId = members[person].id;
+        const caption = daysAgo === 1 ? lastCaption : '';
+        return server.complete({ id: occurrenceId(ruleId, ownerId, date), ownerId }, { caption });
+      });
+    }
+  }
+}
+
+/** Maya's group of four, an invitation to Priya's, and a routine of her own. */
+export function tellGroups(story: Story) {
+  const { server, members, now, at } = story;
+
+  function tellGroup(instant: number, creator: Person, name: string, invited: Person[]) {
+    const groupId = randomUUID();
+    at(instant, () => {
+      const inviteeIds = invited.map((person) => members[person].id);
+      return server.command(members[creator], 'createGroup', { groupId, name, inviteeIds, rules: [] });
+    });
+    return groupId;
+  }
+
+  const mates: Person[] = ['theo', 'jonas', 'lucia'];
+  const founded = now - 23 * DAY;
+  const groupId = tellGroup(founded, 'maya', 'Spring 10K crew', mates);
+  for (const mate of mates) {
+    at(founded + HOUR, () => server.command(members[mate], 'answerInvite', { groupId, accept: true }));
+  }
+  tellRule(story, groupId, RUN);
+  tellRule(story, groupId, STRETCH);
+  tellRule(story, null, JOURNAL);
+  tellGroup(now - 5 * HOUR, 'priya', 'Library mornings', ['maya', 'lucia']);
+
+  // A completion makes its own occurrence. The missed ones are made here, within the week that rules reach back.
+  for (const person of ['maya', ...mates] as const) {
+    for (const daysAgo of [18, 12, 6, 0]) {
+      at(now - daysAgo * DAY, () => openDays(server.context(), members[person].id));
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import type { RuleTerms } from '@/domain/recurring';
+import { RuleForm } from '@/features/recurring/components/RuleForm';
+import { newId } from '@/shared/device/newId';
+
+import { putDraftRule, useDraftRules } from '../hooks/useDraftRules';
+
+/** Writes a rule of the group that is being made. */
+export function DraftRuleScreen({ ruleId }: { ruleId: unknown }) {
+  const draft = useDraftRules().rules.find((rule) => rule.ruleId === ruleId);
+
+  async function save(terms: RuleTerms) {
+    putDraftRule({ ruleId: newId(), versionId: newId(), ...draft, terms });
+    return true;
+  }
+
+  return (
+    <RuleForm
+      forGroup
+      title="Group commitment"
+      terms={draft?.terms}
+      notice="It is due at this time on each member’s own clock."
+      save={save}
+      moveOn={() => router.dismissTo('/groups/new')}
+    />
+  );
+}

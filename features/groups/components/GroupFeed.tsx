@@ -1,0 +1,40 @@
+import type { Commitment } from '@/domain/commitment';
+import { FeedEnd } from '@/features/feed/components/FeedEnd';
+import { OutcomeCard } from '@/features/feed/components/OutcomeCard';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { PageList } from '@/shared/components/ui/PageList';
+import { NotReadyView } from '@/shared/data/NotReadyView';
+import type { LiveList } from '@/shared/data/useLive';
+import { useMember } from '@/shared/session/MemberProvider';
+
+const renderPost = ({ item }: { item: Commitment }) => <OutcomeCard commitment={item} hideGroup />;
+
+export function GroupFeed({ feed }: { feed: LiveList<Commitment> }) {
+  const { docs, status, retry, hasMore, loadingMore, loadMore } = feed;
+  const { blockedIds } = useMember().access;
+  const posts = docs.filter(({ ownerId }) => !blockedIds.includes(ownerId));
+
+  function beneathPosts() {
+    if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;
+    if (hasMore || posts.length > 0) return <FeedEnd empty={false} hasMore={hasMore} loadMore={loadMore} />;
+    return (
+      <EmptyView
+        icon="sparkles-outline"
+        title="Nothing to cheer yet"
+        message="What the group keeps and misses shows up here."
+      />
+    );
+  }
+
+  return (
+    <PageList
+      data={posts}
+      keyExtractor={({ id }) => id}
+      getItemType={({ state }) => state}
+      renderItem={renderPost}
+      onEndReached={loadMore}
+      loadingMore={loadingMore}
+      ListFooterComponent={beneathPosts()}
+    />
+  );
+}

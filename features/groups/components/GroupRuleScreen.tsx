@@ -1,0 +1,62 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+
+import { latestTerms } from '@/domain/recurring';
+import { MissingPage } from '@/features/recurring/components/MissingPage';
+import { RuleForm } from '@/features/recurring/components/RuleForm';
+import { useHeldRules } from '@/features/recurring/hooks/useHeldRules';
+import { newId } from '@/shared/device/newId';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { useChangeGroupRule } from '../hooks/useChangeGroupRule';
+import { GroupGate } from './GroupGate';
+
+const TITLE = 'Group commitment';
+
+function NewRule({ groupId }: { groupId: string }) {
+  const [ruleId] = useState(newId);
+  return (
+    <RuleForm
+      forGroup
+      title={TITLE}
+      notice="It is due at this time on each member’s own clock, from today for those who still have time."
+      save={useChangeGroupRule(groupId, ruleId).save}
+    />
+  );
+}
+
+function SavedRule({ groupId, ruleId }: { groupId: string; ruleId: string }) {
+  const list = useHeldRules(groupId);
+  const { save } = useChangeGroupRule(groupId, ruleId);
+  const rule = list.rules.find(({ id }) => id === ruleId);
+
+  return rule ? (
+    <RuleForm
+      forGroup
+      title={TITLE}
+      terms={latestTerms(rule)}
+      notice="Changes hold from each member’s next day. What is due today stays as it is."
+      save={save}
+    />
+  ) : (
+    <MissingPage
+      title={TITLE}
+      list={list}
+      message="It has ended. Its outcomes stay in the group’s feed."
+      exit={{ label: 'Open the group', href: `/groups/${groupId}` }}
+    />
+  );
+}
+
+export function GroupRuleScreen({ id, ruleId }: { id: unknown; ruleId: string }) {
+  const member = useMember();
+  return (
+    <GroupGate id={id}>
+      {({ id: groupId, creatorId }) => {
+        if (creatorId !== member.id) return <Redirect href={`/groups/${groupId}/edit`} />;
+        if (ruleId === 'new') return <NewRule groupId={groupId} />;
+        return <SavedRule key={ruleId} groupId={groupId} ruleId={ruleId} />;
+      }}
+    </GroupGate>
+  );
+}

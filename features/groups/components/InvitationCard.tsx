@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import type { Group } from '@/domain/groups';
+import { Button } from '@/shared/components/ui/Button';
+import { Card } from '@/shared/components/ui/Card';
+import { Text } from '@/shared/components/ui/Text';
+import { useCommand } from '@/shared/data/useCommand';
+import { nameOf, usePeople } from '@/shared/people/usePeople';
+
+import { Faces } from './Faces';
+
+const ANSWERS = [
+  { accept: false, label: 'Decline', variant: 'neutral' },
+  { accept: true, label: 'Accept', variant: 'secondary' },
+] as const;
+
+export function InvitationCard({ group: { id, name, creatorId, memberIds } }: { group: Group }) {
+  const people = usePeople(memberIds);
+  const { mutate, isPending, variables } = useCommand('answerInvite');
+
+  return (
+    <Card className="gap-3">
+      <View>
+        <Text variant="label" tone="flame">{`${nameOf(people.get(creatorId))} invites you to`}</Text>
+        <Text variant="heading">{name}</Text>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Faces ids={memberIds} />
+        <Text variant="caption" tone="quiet" className="flex-1">
+          {memberIds.map((memberId) => nameOf(people.get(memberId))).join(', ')}
+        </Text>
+      </View>
+      <Text variant="caption" tone="quiet">
+        Its commitments become yours too, and its members see how they end.
+      </Text>
+      <View className="flex-row gap-2">
+        {ANSWERS.map(({ accept, label, variant }) => (
+          <Button
+            key={label}
+            compact
+            label={label}
+            accessibilityLabel={`${label} ${name}`}
+            variant={variant}
+            disabled={isPending}
+            busy={isPending && variables.accept === accept}
+            onPress={() => mutate({ groupId: id, accept })}
+            className="flex-1"
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,118 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { GROUP_SEATS } from '@/domain/limits';
+import type { Profile } from '@/domain/people';
+import { answersTo } from '@/domain/ties';
+import { Button } from '@/shared/components/ui/Button';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Notice } from '@/shared/components/ui/Notice';
+import { Row } from '@/shared/components/ui/Row';
+import { SearchField } from '@/shared/components/ui/SearchField';
+import { Sheet } from '@/shared/components/ui/Sheet';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Text } from '@/shared/components/ui/Text';
+import { NotReadyView } from '@/shared/data/NotReadyView';
+import { useOnline } from '@/shared/device/connection';
+import { failureMessage } from '@/shared/firebase/callServer';
+import { PersonAvatar } from '@/shared/people/PersonAvatar';
+import { usePeople } from '@/shared/people/usePeople';
+import { useMember, useSync } from '@/shared/session/MemberProvider';
+
+const SEARCH_FROM = 8;
+const MAX_LISTED = 25;
+
+type Props = {
+  seatIds: string[];
+  /** Rejects with the reason if the person can't have a seat. */
+  invite(personId: string): Promise<void>;
+};
+
+function Candidate({ peer, seatIds, invite }: Props & { peer: Profile }) {
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => invite(peer.id) });
+  const seated = seatIds.includes(peer.id);
+  return (
+    <>
+      <Row
+        title={peer.displayName}
+        subtitle={`@${peer.handle}`}
+        lines={1}
+        leading={<PersonAvatar person={peer} />}
+        trailing={
+          seated ? (
+            <Tag tone="done" icon="checkmark" label="Has a seat" />
+          ) : (
+            <Button
+              compact
+              variant="secondary"
+              label="Invite"
+              accessibilityLabel={`Invite ${peer.displayName}`}
+              busy={isPending}
+              onPress={mutate}
+            />
+          )
+        }
+      />
+      {error && !seated && <Notice tone="failed" message={failureMessage(error)} className="mx-4" />}
+    </>
+  );
+}
+
+function Candidates(props: Props) {
+  const { peerIds } = useMember().access;
+  const { loadPeople } = useSync();
+  const people = usePeople(peerIds);
+  const online = useOnline();
+  const [typed, setTyped] = useState('');
+  // Whoever is invited from here keeps their row, so that nothing moves under the finger.
+  const [seatedBefore] = useState(props.seatIds);
+  const freeIds = peerIds.filter((id) => !seatedBefore.includes(id));
+  const loaded = freeIds.every((id) => people.has(id));
+  const matches = freeIds
+    .flatMap((id) => people.get(id) ?? [])
+    .filter((peer) => answersTo(peer, typed))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+
+  if (freeIds.length === 0) {
+    return (
+      <EmptyView
+        icon="people-outline"
+        title={peerIds.length > 0 ? 'All your peers have a seat' : 'No peers to invite yet'}
+        message="Add friends on the Peers tab. You can invite them to the group at any time."
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="caption" tone="quiet">
+        {`${props.seatIds.length} of ${GROUP_SEATS} seats taken, counting you and those invited.`}
+      </Text>
+      {freeIds.length >= SEARCH_FROM && (
+        <SearchField label="Search your peers" value={typed} onChangeText={setTyped} />
+      )}
+      <View className="-mx-4">
+        {matches.slice(0, MAX_LISTED).map((peer) => (
+          <Candidate key={peer.id} peer={peer} {...props} />
+        ))}
+      </View>
+      {!loaded && <NotReadyView status={online ? 'loading' : 'offline'} retry={() => loadPeople(freeIds)} />}
+      {loaded && matches.length === 0 && <Text tone="quiet">No peer to invite goes by that name.</Text>}
+      {matches.length > MAX_LISTED && (
+        <Text tone="quiet">{`Search to find the other ${matches.length - MAX_LISTED}.`}</Text>
+      )}
+    </>
+  );
+}
+
+export function InviteRow(props: Props) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Row icon="person-add-outline" title="Invite peers" onPress={() => setOpen(true)} />
+      <Sheet visible={open} title="Invite peers" onClose={() => setOpen(false)}>
+        <Candidates {...props} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { LeaderboardPlace } from '@/domain/leaderboard';
+import { Card } from '@/shared/components/ui/Card';
+import { Icon } from '@/shared/components/ui/Icon';
+import { ProgressBar } from '@/shared/components/ui/ProgressBar';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Text } from '@/shared/components/ui/Text';
+import { PersonAvatar } from '@/shared/people/PersonAvatar';
+import { nameOf, usePerson } from '@/shared/people/usePeople';
+import { useMember } from '@/shared/session/MemberProvider';
+
+const MEDALS = ['🥇', '🥈', '🥉'];
+
+export function PlaceRow({
+  place: { id, rank, done, failed, streak, percent },
+}: {
+  place: LeaderboardPlace;
+}) {
+  const person = usePerson(id);
+  const own = useMember().id === id;
+  const ranked = percent !== null;
+  const medal = done > 0 ? MEDALS[rank - 1] : undefined;
+  const who = own ? `${nameOf(person)} (you)` : nameOf(person);
+  const record = ranked ? `${done} of ${done + failed} kept` : 'No outcomes yet';
+  const run = `${streak} in a row`;
+
+  return (
+    <Card
+      aria-label={ranked ? `Place ${rank}: ${who}, ${percent}%, ${record}, ${run}` : `${who}: ${record}`}
+      onPress={() => router.navigate(own ? '/profile' : `/people/${id}`)}
+      className={`gap-2.5 ${own ? 'border-flame' : ''}`}
+    >
+      <View className="flex-row items-center gap-2.5">
+        <Text
+          variant={medal ? 'figure' : 'strong'}
+          tone="quiet"
+          allowFontScaling={false}
+          className="w-8 text-center"
+        >
+          {medal ?? (ranked ? rank : '·')}
+        </Text>
+        <PersonAvatar person={person} size="sm" />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" numberOfLines={2} className="max-w-full">
+            {nameOf(person)}
+          </Text>
+          {own && <Tag tone="flame" label="You" />}
+        </View>
+        <Text variant="figure" tone={ranked ? 'ink' : 'quiet'}>
+          {ranked ? `${percent}%` : '—'}
+        </Text>
+      </View>
+      <ProgressBar label="Kept" tone={own ? 'flame' : 'calm'} value={(percent ?? 0) / 100} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" tone="quiet">
+          {record}
+        </Text>
+        {streak > 0 && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="flame" size={15} tone="flame" />
+            <Text variant="label">{run}</Text>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Group } from '@/domain/groups';
+import { useCommand } from '@/shared/data/useCommand';
+import { askToConfirm } from '@/shared/feedback/confirm';
+import { sendCommand } from '@/shared/firebase/callServer';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { SeatsSection } from './EditorSections';
+import { InviteRow } from './InviteRow';
+import { SeatRow } from './SeatRow';
+
+const QUESTIONS = {
+  Member: (name: string) => ({
+    title: `Remove ${name}?`,
+    message:
+      'They lose sight of the group at once, and their open commitments in it are dropped. Their past outcomes stay in its feed.',
+    confirmLabel: 'Remove',
+  }),
+  Invited: (name: string) => ({
+    title: `Withdraw the invitation to ${name}?`,
+    message: 'Their seat becomes free. You can invite them again.',
+    confirmLabel: 'Withdraw',
+  }),
+};
+
+function OtherSeat({ group, personId }: { group: Group; personId: string }) {
+  const isCreator = useMember().id === group.creatorId;
+  const { mutate, isPending } = useCommand('removeFromGroup');
+  const role = group.memberIds.includes(personId) ? 'Member' : 'Invited';
+
+  async function remove(name: string) {
+    const confirmed = await askToConfirm({ ...QUESTIONS[role](name), destructive: true });
+    if (confirmed) mutate({ groupId: group.id, personId });
+  }
+
+  return (
+    <SeatRow personId={personId} role={role} onRemove={isCreator ? remove : undefined} busy={isPending} />
+  );
+}
+
+/** The members, longest-standing first, and then those invited. */
+export function Seats({ group }: { group: Group }) {
+  const { id: groupId, creatorId, memberIds, seatIds } = group;
+  const otherIds = [...new Set([...memberIds, ...seatIds])].filter((id) => id !== creatorId);
+  const invite = (personId: string) => sendCommand('inviteToGroup', { groupId, personId });
+
+  return (
+    <SeatsSection taken={seatIds.length}>
+      <SeatRow personId={creatorId} role="Creator" />
+      {otherIds.map((personId) => (
+        <OtherSeat key={personId} group={group} personId={personId} />
+      ))}
+      {useMember().id === creatorId && <InviteRow seatIds={seatIds} invite={invite} />}
+    </SeatsSection>
+  );
+}

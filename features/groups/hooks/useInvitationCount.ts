@@ -1,0 +1,3 @@
+import { useSeats } from './useSeats';
+
+export const useInvitationCount = () => useSeats().invitations.length;

@@ -1,0 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { groupNameField } from '@/domain/groups';
+import { TEXT_LIMITS } from '@/domain/limits';
+
+const resolver = zodResolver(z.object({ name: groupNameField }));
+
+/** The form of a group's name. `field` holds the props of its FormTextField. */
+export function useNameForm(name = '') {
+  const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { name } });
+  const field = {
+    control,
+    name: 'name',
+    label: 'Group name',
+    limit: TEXT_LIMITS.groupName,
+    autoComplete: 'off',
+    enterKeyHint: 'done',
+  } as const;
+  return { field, handleSubmit, isDirty: formState.isDirty };
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurring';
+import { ruleStatus } from '@/domain/ruleStatus';
+import { ActionMenu } from '@/shared/components/ui/ActionMenu';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { askToConfirm } from '@/shared/feedback/confirm';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { RuleRow } from './RuleRow';
+
+type Controls = { edit(): void; save(terms: RuleTerms): void; end(): void; busy?: boolean };
+
+function RuleMenu({ terms, edit, save, end, busy }: Controls & { terms: RuleTerms }) {
+  const [open, setOpen] = useState(false);
+  const { title, active } = terms;
+
+  async function askToEnd() {
+    const confirmed = await askToConfirm({
+      title: `End “${title}”?`,
+      message: 'It won’t come back after today. What is due today still counts, and past outcomes stay.',
+      confirmLabel: 'End',
+      destructive: true,
+    });
+    if (confirmed) end();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        tone="quiet"
+        label={`Options for ${title}`}
+        disabled={busy}
+        onPress={() => setOpen(true)}
+      />
+      <ActionMenu
+        visible={open}
+        title={title}
+        onClose={() => setOpen(false)}
+        actions={[
+          { label: 'Edit', icon: 'create-outline', onPress: edit },
+          {
+            label: active ? 'Pause' : 'Resume',
+            icon: active ? 'pause-outline' : 'play-outline',
+            onPress: () => save({ ...terms, active: !active }),
+          },
+          { label: 'End for good', icon: 'stop-circle-outline', destructive: true, onPress: askToEnd },
+        ]}
+      />
+    </>
+  );
+}
+
+/** A rule as it stands today. `controls` is for the one who may change it. */
+export function SavedRuleRow({ rule, controls }: { rule: RecurringRule; controls?: Controls }) {
+  const { account, access, today } = useMember();
+  const terms = latestTerms(rule);
+  return (
+    <RuleRow
+      terms={terms}
+      status={ruleStatus(rule, { ...account, ...access }, today)}
+      onPress={controls?.edit}
+      trailing={controls && <RuleMenu terms={terms} {...controls} />}
+    />
+  );
+}
