@@ -13,7 +13,7 @@ import {
   shown,
   storedCommitments,
 } from '../support/commitments';
-import { addMiss, addPeerPair, post } from '../support/feed';
+import { addPeerPair, post } from '../support/feed';
 
 const FIRST_WORDS = 'No commitments yet — set your first one.';
 const TOO_LATE = 'Deadline passed — outcome is final.';
@@ -27,7 +27,9 @@ test('acceptance 1: a new account sees the empty state and the New commitment bu
   await expect(shown(page, FIRST_WORDS)).toBeVisible();
   await expect(button(page, 'New commitment')).toBeVisible();
 
-  await addMiss(live, ann, { deadline: Date.now() - 3 * DAY });
+  await live.addCommitment(ann, { deadline: Date.now() - 3 * DAY });
+  await live.runJob();
+  await page.reload();
   await expect(shown(page, 'Nothing due today')).toBeVisible();
   await expect(shown(page, FIRST_WORDS)).toBeHidden();
 });

@@ -9,10 +9,20 @@ import { showToast } from '@/shared/feedback/toast';
 import { goBack } from '@/shared/navigation/goBack';
 import { useEnqueue } from '@/shared/queue/useQueue';
 
-/** Edit and Delete, for as long as the member's commitment allows them. */
+/** Edit and Delete, for as long as the member's commitment allows them. A routine is changed on its own list. */
 export function ChangeButtons({ commitment }: { commitment: Commitment }) {
   const enqueue = useEnqueue();
   const fixed = useClock((now) => changeRefusal(commitment, now) !== null);
+  if (commitment.recurringId !== null && commitment.groupId === null) {
+    return (
+      <IconButton
+        variant="card"
+        icon="repeat"
+        label="Your routines"
+        onPress={() => router.navigate('/routines')}
+      />
+    );
+  }
   if (fixed) return null;
 
   async function askToDelete() {
@@ -26,7 +36,8 @@ export function ChangeButtons({ commitment }: { commitment: Commitment }) {
     // The deadline may have passed while the question was open.
     const refusal = changeRefusal(commitment, clock.now());
     if (refusal) return showToast(refusalMessage(refusal), 'error');
-    if (await enqueue({ kind: 'delete', payload: { commitment } })) goBack();
+    goBack();
+    await enqueue({ kind: 'delete', payload: { commitment } });
   }
 
   return (

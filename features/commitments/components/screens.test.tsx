@@ -21,7 +21,6 @@ import { NewCommitmentScreen } from './NewCommitmentScreen';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-haptics');
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 /** 23:55 on 31 August in Ann's zone. */
 const NOW = at('2027-09-01T03:55Z');

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { type Action, type PendingAction, photoOf } from '@/domain/actions';
 import { Button } from '@/shared/components/ui/Button';
 import { askToConfirm } from '@/shared/feedback/confirm';
+import { showToast } from '@/shared/feedback/toast';
 import { queuedPhotos } from '@/shared/media/queuedPhotos';
 import { useWaitingActions } from '@/shared/queue/useQueue';
 import { services } from '@/shared/services/current';
@@ -33,6 +34,8 @@ export function Remedies({ action }: { action: PendingAction }) {
       destructive: true,
     });
     if (!confirmed) return;
+    const waits = queue.store.getState().actions.some(({ id, delivered }) => id === action.id && !delivered);
+    if (!waits) return showToast('It reached the server in the meantime, so nothing was discarded.');
     // The head goes last, as the queue would otherwise start sending what is behind it.
     for (const { id } of [...dependents, action]) await queue.discard(id);
   }
