@@ -1,5 +1,5 @@
 import { type Action, commitmentIdOf, payloadsOf } from './actions';
-import { type Commitment, doneFields } from './commitment';
+import { type Commitment, doneFields, editedFields } from './commitment';
 import { newRule, type RecurringRule, withVersion } from './recurring';
 import { type StreakRecord, withCountedDate } from './streak';
 import type { Comment } from './thread';
@@ -16,7 +16,7 @@ function commitmentAfter(held: Commitment | undefined, { kind, payload }: Action
   if (!held || kind === 'delete') return undefined;
   switch (kind) {
     case 'edit':
-      return { ...held, ...payload.changes };
+      return { ...held, ...editedFields(payload.changes) };
     case 'react': {
       const reactions = { ...held.reactions };
       if (payload.emoji) reactions[memberId] = payload.emoji;

@@ -23,8 +23,9 @@ const report = (error: unknown) => services().crashes.report(error);
 /** Also how the clock learns the server's time. */
 function checkIn() {
   const { stage, sync } = useSession.getState();
+  if (stage !== 'ready' || !useOnline.getState() || AppState.currentState === 'background') return;
   // The next return to the app tries again.
-  if (stage === 'ready' && useOnline.getState()) sync.remote.command('checkIn', {}).catch(() => undefined);
+  sync.remote.command('checkIn', {}).catch(() => undefined);
 }
 
 /** Clears the account from this device. Its waiting actions stay for its next sign-in, unless it was deleted. */
