@@ -16,6 +16,7 @@ function portsFrom(first: number) {
     logging: first + 8,
     eventarc: first + 9,
     tasks: first + 10,
+    firestoreRelay: first + 11,
   };
 }
 
@@ -27,7 +28,7 @@ export function addressesFrom(firstPort: number, host = LOOPBACK) {
     webUrl: `http://${host}:${ports.web}`,
     standInsUrl: `http://${host}:${ports.standIns}`,
     authUrl: `http://${host}:${ports.auth}`,
-    firestoreHost: `${host}:${ports.firestore}`,
+    firestoreHost: `${host}:${ports.firestoreRelay}`,
     functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1`,
   };
 }

@@ -7,7 +7,7 @@ import { withoutCloudMetadata } from './admin';
 import type { Lifetime } from './lifetime';
 import { bindHostOf } from './network';
 import { fromRoot } from './paths';
-import { keepRunning } from './processes';
+import { keepRunning, killGroup } from './processes';
 import { serverFolderOf } from './serverBundle';
 
 /** What the functions log, and the emulator's own reports of a function that broke. */
@@ -21,7 +21,7 @@ function emulatorConfig(addresses: Addresses) {
     functions: { source: serverFolderOf(addresses) },
     emulators: {
       auth: { host, port: ports.auth },
-      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreSocket },
+      firestore: { host: LOOPBACK, port: ports.firestore, websocketPort: ports.firestoreSocket },
       functions: { host, port: ports.functions },
       hub: { host: LOOPBACK, port: ports.hub },
       logging: { host: LOOPBACK, port: ports.logging },
@@ -42,6 +42,10 @@ export async function startEmulators(lifetime: Lifetime, addresses: Addresses) {
 
   const logFolder = fromRoot('.cache', `emulators-${addresses.ports.web}`);
   await mkdir(logFolder, { recursive: true });
+
+  // The CLI starts Java in a process group of its own, and leaves it behind if it is slow to stop.
+  let javaPid: number | undefined;
+  lifetime.onEnd(() => killGroup(javaPid));
 
   await keepRunning(
     lifetime,
@@ -72,4 +76,6 @@ export async function startEmulators(lifetime: Lifetime, addresses: Addresses) {
     },
     /All emulators ready/,
   );
+  const running = await (await fetch(`http://${LOOPBACK}:${addresses.ports.hub}/emulators`)).json();
+  javaPid = running.firestore.pid;
 }

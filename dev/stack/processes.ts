@@ -40,14 +40,14 @@ function launch(lifetime: Lifetime, { name, command, args, cwd, env, onLine }: P
   lifetime.onEnd(async () => {
     child.kill('SIGINT');
     await Promise.race([exitCode, delay(STOP_GRACE_MS)]);
-    if (child.pid) killGroup(child.pid);
+    killGroup(child.pid);
   });
   return { exitCode, failure: () => new SetupError(`${lastLines.join('\n')}\n${name} failed.`) };
 }
 
-function killGroup(leader: number) {
+export function killGroup(leader: number | undefined) {
   try {
-    process.kill(-leader, 'SIGKILL');
+    if (leader) process.kill(-leader, 'SIGKILL');
   } catch {
     // Nothing of the group is left.
   }

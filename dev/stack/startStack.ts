@@ -2,6 +2,7 @@ import { type Addresses, addressesFrom } from '../addresses';
 import { startStandIns } from '../standIns/startStandIns';
 import { connectAdmin } from './admin';
 import { startEmulators } from './emulators';
+import { startFirestoreRelay } from './firestoreRelay';
 import type { Lifetime } from './lifetime';
 import { bundleServer } from './serverBundle';
 import { warmUp } from './warmUp';
@@ -12,6 +13,7 @@ export async function startStack(lifetime: Lifetime, addresses: Addresses) {
   const serverBundler = await bundleServer(lifetime, addresses);
   await startStandIns(lifetime, addresses, auth);
   await startEmulators(lifetime, addresses);
+  await startFirestoreRelay(lifetime, addresses);
   await warmUp(addressesFrom(addresses.ports.web), db);
   return { db, auth, serverBundler };
 }
