@@ -17,3 +17,28 @@ export type ReminderText = { kind: ReminderKind; commitmentId: string | null; ti
 
 /** An entry in a member's inbox. Its id is made of its cause, so one cause makes one entry. */
 export type Notice = { id: string; createdAt: number } & (Happening | ReminderText);
+
+export const HAPPENING_KINDS: Happening['kind'][] = [
+  'reaction',
+  'comment',
+  'nudge',
+  'peerRequest',
+  'peerAccepted',
+  'groupInvite',
+];
+
+export const isHappening = (notice: Notice): notice is Notice & Happening => 'actorId' in notice;
+
+/** The screen that a notice opens. */
+export function placeOf(notice: Happening | ReminderText) {
+  switch (notice.kind) {
+    case 'peerRequest':
+      return '/peers';
+    case 'peerAccepted':
+      return `/people/${notice.actorId}`;
+    case 'groupInvite':
+      return '/groups';
+    default:
+      return notice.commitmentId ? `/commitments/${notice.commitmentId}` : '/';
+  }
+}

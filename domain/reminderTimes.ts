@@ -1,6 +1,6 @@
-import { addDays, DAY, localDate, type LocalTime, zonedInstant } from './time';
+import { addDays, DAY, HOUR, localDate, type LocalTime, zonedInstant } from './time';
 
-const INACTIVITY_GAP = 3 * DAY;
+export const INACTIVITY_GAP = 3 * DAY;
 
 /** The first instant later than `after` at which the morning reminder is due. Each date has one. */
 export function nextMorning(reminderTime: LocalTime, zone: string, after: number): number {
@@ -13,3 +13,6 @@ export function nextMorning(reminderTime: LocalTime, zone: string, after: number
 /** `since` is the member's last visit or their last such reminder, whichever is later. */
 export const nextInactivity = (inactivityOn: boolean, since: number) =>
   inactivityOn ? since + INACTIVITY_GAP : null;
+
+/** The shortest lead that a member can choose. */
+export const latestWarning = (deadline: number) => deadline - HOUR;

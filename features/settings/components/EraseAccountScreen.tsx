@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { cleanHandle } from '@/domain/people';
 import { refusalMessage } from '@/domain/refusals';
@@ -10,8 +10,10 @@ import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Text } from '@/shared/components/ui/Text';
 import { TextField } from '@/shared/components/ui/TextField';
+import { showToast } from '@/shared/feedback/toast';
 import { failureMessage } from '@/shared/firebase/callServer';
 import { useMember } from '@/shared/session/MemberProvider';
+import { useSession } from '@/shared/session/sessionStore';
 
 import { eraseAccount } from '../services/eraseAccount';
 
@@ -19,7 +21,15 @@ export function EraseAccountScreen() {
   const { id, profile } = useMember();
   const [typed, setTyped] = useState('');
   const handle = cleanHandle(typed);
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => eraseAccount(id, handle) });
+  const { mutate, isIdle, isPending, error } = useMutation({ mutationFn: () => eraseAccount(id, handle) });
+
+  // The access document can tell of the deletion before the reply does, or in its place.
+  useEffect(() => {
+    if (isIdle) return;
+    return useSession.subscribe(
+      ({ stage }) => stage === 'signedOut' && showToast('Your account is deleted.', 'success'),
+    );
+  }, [isIdle]);
 
   return (
     <Page

@@ -1,5 +1,4 @@
 import { Refusal } from '@/domain/refusals';
-import { showToast } from '@/shared/feedback/toast';
 import { sendCommand } from '@/shared/firebase/callServer';
 import { endSession } from '@/shared/session/lifecycle';
 
@@ -12,5 +11,4 @@ export async function eraseAccount(memberId: string, handle: string) {
     if (!alreadyGone) throw error;
   }
   await endSession(memberId, 'deleted');
-  showToast('Your account is deleted.', 'success');
 }

@@ -1,3 +1,8 @@
 import type { Subject } from '../subject';
+import { clearOldNotices } from './clearOldNotices';
+import { deadlineWarnings, inactivityReminders, morningReminders } from './steps';
 
-export const remindersSubject = { commands: {}, steps: {} } satisfies Subject;
+export const remindersSubject = {
+  commands: {},
+  steps: { morningReminders, deadlineWarnings, inactivityReminders, clearOldNotices },
+} satisfies Subject;

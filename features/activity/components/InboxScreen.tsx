@@ -1,0 +1,46 @@
+import { isHappening } from '@/domain/notices';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Page } from '@/shared/components/ui/Page';
+import { PageList } from '@/shared/components/ui/PageList';
+import { NotReadyView } from '@/shared/data/NotReadyView';
+import { usePeople } from '@/shared/people/usePeople';
+
+import { useActivity } from '../hooks/useActivity';
+import { NoticeCard } from './NoticeCard';
+
+function Inbox() {
+  const { notices, newAfter, status, retry, loadMore, loadingMore } = useActivity();
+  const people = usePeople(notices.filter(isHappening).map(({ actorId }) => actorId));
+
+  if (notices.length > 0) {
+    return (
+      <PageList
+        data={notices}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <NoticeCard
+            notice={item}
+            actor={isHappening(item) ? people.get(item.actorId) : undefined}
+            isNew={isHappening(item) && item.createdAt > newAfter}
+          />
+        )}
+        onEndReached={loadMore}
+        loadingMore={loadingMore}
+      />
+    );
+  }
+  if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;
+  return (
+    <EmptyView
+      icon="notifications-outline"
+      title="All quiet"
+      message="Reactions, comments, nudges, requests and invitations show up here, along with your reminders."
+    />
+  );
+}
+
+export const InboxScreen = () => (
+  <Page title="Activity" scroll={false}>
+    <Inbox />
+  </Page>
+);

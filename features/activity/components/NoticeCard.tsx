@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { isHappening, type Notice, placeOf } from '@/domain/notices';
+import type { Profile } from '@/domain/people';
+import { useClock } from '@/shared/clock/clock';
+import { Card } from '@/shared/components/ui/Card';
+import { Icon, type IconName } from '@/shared/components/ui/Icon';
+import { IconTile } from '@/shared/components/ui/IconTile';
+import { Text } from '@/shared/components/ui/Text';
+import { formatAgo } from '@/shared/format/dates';
+import { PersonAvatar } from '@/shared/people/PersonAvatar';
+import { nameOf } from '@/shared/people/usePeople';
+import { useMember } from '@/shared/session/MemberProvider';
+
+import { happeningWords } from '../services/happeningWords';
+import { openPlace } from '../services/openPlace';
+
+const ICONS: Record<Notice['kind'], IconName> = {
+  reaction: 'heart-outline',
+  comment: 'chatbubble-outline',
+  nudge: 'hand-right-outline',
+  peerRequest: 'person-add-outline',
+  peerAccepted: 'checkmark-outline',
+  groupInvite: 'people-outline',
+  morning: 'sunny-outline',
+  deadline: 'alarm-outline',
+  inactivity: 'leaf-outline',
+};
+
+type Props = { notice: Notice; actor: Profile | null | undefined; isNew: boolean };
+
+export function NoticeCard({ notice, actor, isNew }: Props) {
+  const { zone } = useMember();
+  const ago = useClock((now) => formatAgo(notice.createdAt, now, zone));
+  const { deed, detail } = isHappening(notice)
+    ? happeningWords(notice)
+    : { deed: notice.title, detail: notice.body };
+
+  return (
+    <Card onPress={() => openPlace(placeOf(notice))} className="flex-row items-start gap-3 py-3">
+      {isHappening(notice) ? (
+        <View aria-hidden>
+          <PersonAvatar person={actor} />
+          <View className="absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card bg-flame">
+            <Icon name={ICONS[notice.kind]} size={11} tone="on-flame" />
+          </View>
+        </View>
+      ) : (
+        <IconTile icon={ICONS[notice.kind]} tone="quiet" size={44} />
+      )}
+      <View className="flex-1 gap-0.5">
+        <Text>
+          {isHappening(notice) && <Text variant="strong">{nameOf(actor)} </Text>}
+          {deed}
+        </Text>
+        <Text variant="caption" tone="quiet" numberOfLines={2}>
+          {detail}
+        </Text>
+        <Text variant="fine" tone={isNew ? 'flame' : 'quiet'}>
+          {isNew ? `New · ${ago}` : ago}
+        </Text>
+      </View>
+      {isNew && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-flame" />}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { addDays, HOUR, localDate, zonedInstant } from '@/domain/time';
+
+import { expect, test } from '../support/browser';
+import { button, commitFromHome, completeFromHome, shown } from '../support/commitments';
+import { addRule } from '../support/groups';
+
+const scheduled = (page: Page) => page.evaluate(() => upheldDev.push.scheduled);
+
+const titlesFor = async (page: Page, body: string) =>
+  (await scheduled(page)).filter((one) => one.body.includes(body)).map(({ title }) => title);
+
+const timesAsked = (page: Page) =>
+  page.evaluate(() => upheldDev.push.calls.filter((call) => call === 'register').length);
+
+const inTwoDays = (time: string) => zonedInstant(addDays(localDate(Date.now(), 'UTC'), 2), time, 'UTC');
+
+test('reminders start with the first commitment, follow each change, open their item and end at sign-out', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember();
+  const essay = await live.addCommitment(ann, {
+    title: 'Essay',
+    deadline: inTwoDays('18:00'),
+    visibility: 'private',
+  });
+  const page = await openApp({ as: ann });
+  await expect(button(page, 'Complete Essay')).toBeVisible();
+  expect(await page.evaluate(() => upheldDev.push.calls)).toEqual([]);
+
+  await commitFromHome(page, 'Call home');
+  await expect.poll(() => titlesFor(page, 'Essay')).toEqual(['1 commitment due today', 'Due in 1 hour']);
+  const warning = (await scheduled(page)).find(({ at }) => at === inTwoDays('17:00'));
+  await page.evaluate((path) => upheldDev.tapNotification(path), warning!.path);
+  await expect(page).toHaveURL(`/commitments/${essay.id}`);
+  await page.evaluate(() => upheldDev.tapNotification('/'));
+
+  await completeFromHome(page, 'Essay');
+  await expect.poll(() => titlesFor(page, 'Essay')).toEqual([]);
+  await addRule(live, ann, null, { title: 'Stretch' });
+  await expect.poll(async () => (await titlesFor(page, 'Stretch')).length).toBeGreaterThanOrEqual(13);
+
+  await button(page, 'Profile').click();
+  await button(page, /^Settings/).click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.route('**/command', (route) => route.abort());
+  await button(page, 'Sign out').click();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  expect(await page.evaluate(() => [upheldDev.push.calls.at(-1), upheldDev.push.scheduled])).toEqual([
+    'clear',
+    [],
+  ]);
+});
+
+test('a tap that starts the app opens its item, and a wrong clock moves no reminder', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember();
+  const { id } = await live.addCommitment(ann, { title: 'Essay', deadline: inTwoDays('18:00') });
+  const page = await openApp({
+    as: ann,
+    push: { permission: 'granted' },
+    prepare: (device) => device.clock.install({ time: Date.now() - HOUR / 2 }),
+  });
+  const warningTime = async () =>
+    (await scheduled(page)).find(({ title }) => title === 'Due in 1 hour')?.at ?? 0;
+  await expect.poll(warningTime).toBeCloseTo(inTwoDays('16:30'), -5);
+
+  await page.addInitScript((path) => {
+    Object.defineProperty(globalThis, 'upheldDev', { set: (bridge) => bridge.tapNotification(path) });
+  }, `/commitments/${id}`);
+  await page.reload();
+  await expect(page).toHaveURL(`/commitments/${id}`);
+  await button(page, 'Back').click();
+  await expect(button(page, 'New commitment')).toBeVisible();
+});
+
+test('a member who denies notifications is asked once, loses nothing, and is told how to allow them', async ({
+  live,
+  openApp,
+}) => {
+  const page = await openApp({ as: await live.addMember(), push: { answer: 'denied' } });
+  await commitFromHome(page, 'Call home');
+  await expect.poll(() => timesAsked(page)).toBe(1);
+  await completeFromHome(page, 'Call home');
+  await button(page, 'Profile').click();
+  await button(page, /^Settings/).click();
+  await expect(shown(page, 'Notifications are off')).toBeVisible();
+  expect([await timesAsked(page), await scheduled(page)]).toEqual([1, []]);
+
+  await page.evaluate(() => {
+    upheldDev.push.permission = 'granted';
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(shown(page, 'Notifications are off')).toBeHidden();
+  await expect.poll(() => scheduled(page)).not.toEqual([]);
+});

@@ -1,0 +1,196 @@
+import type { ReminderChoices } from '@/domain/account';
+import { editedFields } from '@/domain/commitment';
+import { paths } from '@/domain/paths';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
+import { morningReminders } from '@/functions/src/reminders/steps';
+
+import { at } from '../support/domainSamples';
+import { addRule } from '../support/groups';
+import { CLOCK_CHANGES, reminderLine } from '../support/reminders';
+import type { Sandbox } from '../support/sandbox';
+import { expect, test } from '../support/server';
+
+const EVENING = at('2027-02-10T18:00Z');
+
+async function annFrom(
+  sandbox: Sandbox,
+  start: number | string,
+  choices: Partial<ReminderChoices> = {},
+  timezone = 'UTC',
+) {
+  sandbox.setTime(start);
+  const ann = await sandbox.addMember({ timezone });
+  await sandbox.command(ann, 'setReminders', choices);
+  return ann;
+}
+
+/** Every call of the push service, repeats included. */
+const sent = ({ notices }: Sandbox) =>
+  notices.map(({ notice }) => reminderLine(notice.kind, notice.createdAt));
+
+/** Times such as '10T08:00', in February. */
+async function runAt(sandbox: Sandbox, ...times: string[]) {
+  for (const time of times) await sandbox.runJob(`2027-02-${time}Z`);
+}
+
+test('an open item gets one morning reminder and one warning, and a finished or deleted one gets none', async ({
+  sandbox,
+}) => {
+  const inTokyo = async () =>
+    sandbox.addCommitment(await annFrom(sandbox, '2027-02-10T22:30Z', {}, 'Asia/Tokyo'), {
+      deadline: at('2027-02-11T09:00Z'),
+    });
+  const [open, done, deleted] = [await inTokyo(), await inTokyo(), await inTokyo()];
+  await sandbox.complete(done);
+  await sandbox.command({ id: deleted.ownerId }, 'deleteCommitment', { commitmentId: deleted.id });
+
+  await runAt(sandbox, '10T22:59', '10T23:00', '10T23:00', '10T23:10', '11T06:00', '11T07:59');
+  await runAt(sandbox, '11T08:00', '11T08:00', '11T08:10', '11T09:00', '11T23:00');
+  expect(sent(sandbox)).toEqual(['morning 02-10T23:00', 'deadline 02-11T08:00']);
+  expect(await sandbox.all(paths.inbox(open.ownerId))).toMatchObject([
+    { title: 'Due in 1 hour', body: open.title, commitmentId: open.id },
+    { title: '1 commitment due today', body: open.title },
+  ]);
+  expect(sandbox.mails).toEqual([]);
+});
+
+for (const [timezone, reminderTime, due, rings] of CLOCK_CHANGES) {
+  test(`as the clocks change in ${timezone}, ${reminderTime} is sent once`, async ({ sandbox }) => {
+    const ann = await annFrom(sandbox, at(rings) - 12 * HOUR, { reminderTime }, timezone);
+    await sandbox.addCommitment(ann, { deadline: at(due) });
+    for (const minutes of [-60, -30, -1, 0, 1, 30, 60, 61])
+      await sandbox.runJob(at(rings) + minutes * MINUTE);
+    expect(sent(sandbox)).toEqual([reminderLine('morning', at(rings))]);
+  });
+}
+
+test('overlapping late runs send and mail each reminder once, in words that are still true', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-01T12:00Z', { emailReminders: true });
+  await sandbox.addCommitment(ann, { deadline: EVENING });
+  await sandbox.addCommitment(ann, { deadline: EVENING - HOUR, title: 'Already over' });
+  await Promise.all([1, 2, 3].map(() => runAt(sandbox, '10T17:20')));
+  await runAt(sandbox, '10T17:30');
+
+  expect(sent(sandbox).sort()).toEqual([
+    'deadline 02-10T17:20',
+    'inactivity 02-10T17:20',
+    'morning 02-10T17:20',
+  ]);
+  expect(sandbox.mails.map(({ subject }) => subject).sort()).toEqual([
+    'Upheld: 1 commitment due today',
+    'Upheld: Due in 40 minutes',
+    'Upheld: It’s been a few days',
+  ]);
+});
+
+test('a run that dies while sending leaves the reminder to a later one, unless the item is finished by then', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-10T09:00Z');
+  const open = await sandbox.addCommitment(ann, { deadline: EVENING });
+  const finished = await sandbox.addCommitment(ann, { deadline: EVENING });
+  const { push } = sandbox.services;
+  sandbox.services.push = { send: () => Promise.reject(new Error('Killed')) };
+  await runAt(sandbox, '10T17:00');
+  sandbox.services.push = push;
+  await sandbox.complete(finished);
+
+  await runAt(sandbox, '10T17:05', '10T17:10');
+  expect(sandbox.notices).toMatchObject([{ notice: { kind: 'deadline', commitmentId: open.id } }]);
+});
+
+test('the morning reminder counts today’s occurrences before they are made, but not a finished one', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-09T20:00Z');
+  await addRule(sandbox, ann, null, { title: 'Read' });
+  const stretch = await addRule(sandbox, ann, null, { title: 'Stretch' });
+  sandbox.setTime('2027-02-10T08:00Z');
+  await sandbox.complete(stretch.on('2027-02-10'));
+
+  await morningReminders(sandbox.context());
+  expect(sandbox.notices).toMatchObject([{ notice: { title: '1 commitment due today', body: 'Read' } }]);
+});
+
+for (const [outcome, made, lead, changed, expected] of [
+  ['comes 3 hours ahead once that is chosen in time', '09:00', 60, '14:00', ['15:00']],
+  ['comes 1 hour ahead once that is chosen in time', '09:00', 180, '14:00', ['17:00']],
+  ['is not repeated for a lead made shorter', '09:00', 180, '16:00', ['15:00']],
+  ['is not lost to a lead made longer too late', '09:00', 60, '16:00', ['17:00']],
+  ['that was skipped still comes for a lead made shorter', '15:30', 180, '16:00', ['17:00']],
+  ['is skipped if 3 hours ahead had passed at creation', '15:30', 180, null, []],
+  ['is skipped if 1 hour ahead had passed at creation', '17:10', 60, null, []],
+] as const) {
+  test(`a warning ${outcome}`, async ({ sandbox }) => {
+    const ann = await annFrom(sandbox, `2027-02-10T${made}Z`, { warnLeadMinutes: lead });
+    await sandbox.addCommitment(ann, { deadline: EVENING, createdAt: sandbox.now() });
+    for (const time of ['14:00', '15:00', '16:00', '17:00', '17:10'].filter((time) => time >= made)) {
+      await runAt(sandbox, `10T${time}`);
+      if (time === changed)
+        await sandbox.command(ann, 'setReminders', { warnLeadMinutes: lead === 60 ? 180 : 60 });
+    }
+    expect(sent(sandbox)).toEqual(expected.map((time) => `deadline 02-10T${time}`));
+  });
+}
+
+test('a deadline that is edited while its warning goes out gets a warning of its own', async ({
+  sandbox,
+}) => {
+  const { id } = await sandbox.addCommitment(await annFrom(sandbox, '2027-02-10T16:30Z'), {
+    deadline: EVENING,
+  });
+  const { push } = sandbox.services;
+  sandbox.services.push = {
+    async send(...call) {
+      sandbox.services.push = push;
+      await sandbox.update(paths.commitments.doc(id), editedFields({ deadline: EVENING + 4 * HOUR }));
+      await push.send(...call);
+    },
+  };
+  await runAt(sandbox, '10T17:00', '10T19:00', '10T21:00');
+  expect(sent(sandbox)).toEqual(['deadline 02-10T17:00', 'deadline 02-10T21:00']);
+  expect(new Set(sandbox.notices.map(({ notice }) => notice.id)).size).toBe(2);
+});
+
+test('a day has one morning reminder, also when its time is then moved later', async ({ sandbox }) => {
+  const ann = await annFrom(sandbox, '2027-02-10T07:00Z', { emailReminders: true });
+  await sandbox.addCommitment(ann, { deadline: EVENING });
+  await runAt(sandbox, '10T08:00');
+  await sandbox.command(ann, 'setReminders', { reminderTime: '09:00' });
+  await runAt(sandbox, '10T09:00');
+  expect([(await sandbox.all(paths.inbox(ann.id))).length, sandbox.mails.length]).toEqual([1, 1]);
+});
+
+test('silence is answered every three days, counted from the last visit, until that is turned off', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-01T12:00Z');
+  await runAt(sandbox, '04T11:59', '04T12:01', '05T12:01', '07T12:00', '07T12:01', '09T12:00');
+  await sandbox.command(ann, 'checkIn', {});
+  await runAt(sandbox, '10T12:01', '12T12:01');
+  await sandbox.command(ann, 'setReminders', { inactivityOn: false });
+  await runAt(sandbox, '20T12:00');
+  expect(sent(sandbox)).toEqual([
+    'inactivity 02-04T12:01',
+    'inactivity 02-07T12:01',
+    'inactivity 02-12T12:01',
+  ]);
+  expect(await sandbox.all(paths.inbox(ann.id))).toHaveLength(3);
+});
+
+test('an inbox keeps its entries for 30 days', async ({ sandbox }) => {
+  const ann = await annFrom(sandbox, EVENING);
+  for (const days of [29, 31]) {
+    const createdAt = EVENING - days * DAY;
+    await sandbox.services.push.send(ann.id, {
+      id: `${days} days`,
+      kind: 'peerAccepted',
+      actorId: 'ben',
+      createdAt,
+    });
+  }
+  await sandbox.runJob();
+  expect(await sandbox.all(paths.inbox(ann.id))).toMatchObject([{ id: '29 days' }]);
+});
