@@ -5,6 +5,9 @@ import { cleanIdentifier } from './text';
 
 export const SIGN_IN_PROVIDERS = ['apple', 'google'] as const;
 
+/** Where in the app a provider's sign-in ends. */
+export const SIGN_IN_RETURN_PATH = 'sign-in-return';
+
 export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
 
 export const CODE_LENGTH = 6;

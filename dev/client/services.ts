@@ -25,7 +25,7 @@ export const devServices: Services = {
   media: createMediaStore(),
   push: push.service,
   crashes: { start() {}, report: (error) => console.warn(CRASH_REPORT_LABEL, error) },
-  signInProviders: [],
+  signInProviders: ['apple', 'google'],
   webUrl: addresses.webUrl,
   supportEmail: 'support@upheld.test',
 };

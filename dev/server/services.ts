@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
 import { createFirestoreMediaStore } from '@/functions/src/media/firestoreMediaStore';
 import { createInboxPush } from '@/functions/src/push/inboxPush';
-import type { MediaStore, ServerServices } from '@/functions/src/services';
+import type { MediaStore, OpenIdClient, ServerServices } from '@/functions/src/services';
 
 import { type Addresses, LOOPBACK } from '../addresses';
 import { connectStandIns } from '../standIns/api';
@@ -19,6 +19,14 @@ function localSmtpMailer({ ports }: Addresses) {
   };
   return createSmtpMailer(transport, 'Upheld <hello@upheld.test>');
 }
+
+const localOpenIdClient = (clientId: string, { host, ports }: Addresses): OpenIdClient => ({
+  clientId,
+  clientSecret: () => 'a-secret-for-development-only',
+  authorizationUrl: `http://${host}:${ports.standIns}/openid/authorize`,
+  tokenUrl: `http://${LOOPBACK}:${ports.standIns}/openid/token`,
+  revocationUrl: `http://${LOOPBACK}:${ports.standIns}/openid/revoke`,
+});
 
 const standInsAt = ({ ports }: Addresses) => connectStandIns(`http://${LOOPBACK}:${ports.standIns}`);
 
@@ -45,7 +53,7 @@ export function productionServices(
     mailer,
     media: createFirestoreMediaStore(db),
     push: createInboxPush({ db, mailer, webUrl: addresses.webUrl }),
-    openId: {},
+    openId: { apple: localOpenIdClient('apple', addresses), google: localOpenIdClient('google', addresses) },
     hashKey: 'a-key-for-development-only',
     operatorEmail: 'operator@upheld.test',
     webUrl: addresses.webUrl,

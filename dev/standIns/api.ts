@@ -12,6 +12,7 @@ export type StandInsApi = {
   removeMedia(input: { key: string }): Promise<void>;
   recordNotice(input: SentNotice): Promise<void>;
   listNotices(input: { userId: string }): Promise<Notice[]>;
+  hasOpenIdGrant(input: { email: string }): Promise<boolean>;
   makeSignInToken(input: { email: string }): Promise<string>;
 };
 

@@ -8,6 +8,7 @@ import { listen } from '../stack/network';
 import type { SentNotice, StandInsApi } from './api';
 import { startMailbox } from './mailbox';
 import { createMemoryMediaStore } from './memoryMediaStore';
+import { openIdServer } from './openIdServer';
 
 /**
  * The API hands out sign-in codes and tokens, so no other site open in the developer's browser may use it.
@@ -38,6 +39,7 @@ export async function startStandIns(lifetime: Lifetime, addresses: Addresses, au
   const mailbox = await startMailbox(addresses.ports.smtp);
   lifetime.onEnd(mailbox.stop);
   const media = createMemoryMediaStore();
+  const openId = openIdServer();
   const notices: SentNotice[] = [];
 
   const api: StandInsApi = {
@@ -48,10 +50,12 @@ export async function startStandIns(lifetime: Lifetime, addresses: Addresses, au
     recordNotice: async (sent) => void notices.push(sent),
     listNotices: async ({ userId }) =>
       notices.filter((sent) => sent.userId === userId).map((sent) => sent.notice),
+    hasOpenIdGrant: async ({ email }) => openId.hasGrant(email),
     makeSignInToken: async ({ email }) => auth.createCustomToken((await auth.getUserByEmail(email)).uid),
   };
 
   const app = express();
   app.use('/api', onlyForTheApp(addresses), cors(), express.json({ limit: '10mb' }), routesOf(api));
+  app.use('/openid', openId.router);
   await listen(lifetime, app, addresses, 'standIns');
 }

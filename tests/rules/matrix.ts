@@ -173,6 +173,7 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
       'mediaChunks',
       'loosePhotos',
       'codes',
+      'appleGrants',
       'handles',
       'reports',
       'deletions',

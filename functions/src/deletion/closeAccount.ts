@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
@@ -6,6 +7,7 @@ import { peerLinkId } from '@/domain/people';
 import { Refusal } from '@/domain/refusals';
 
 import { handleClaimId, handleClaims } from '../accounts/handles';
+import { appleGrantPath } from '../openId/appleGrants';
 import { findAuthUser, removeAuthUser } from '../signIn/authUsers';
 import { codeRecordId, codeRecords } from '../signIn/codeRecords';
 import { transact } from '../store/transact';
@@ -17,14 +19,22 @@ import { purge } from './purge';
 const DOCUMENTS_BEFORE_REPLY = 200;
 
 /** One transaction ends all access and makes the purge due, so the minute job finishes whatever happens next. */
-const endAccess = (ctx: MemberContext, handle: string, email: string | undefined) =>
+const endAccess = (ctx: MemberContext, handle: string, user: UserRecord | null | undefined) =>
   transact(ctx.db, async (tx) => {
     const { uid, now } = ctx;
     const [access, profile] = await tx.getAll(paths.access.doc(uid), paths.profiles.doc(uid));
     if (!access?.active || !profile) throw new Refusal('no-account');
     if (profile.handle !== handle) throw new Refusal('handle-mismatch');
 
-    tx.set(deletions.doc(uid), { id: uid, deletedAt: now, dueAt: now });
+    const grantPath = appleGrantPath(ctx, user);
+    const grant = grantPath ? await tx.get(grantPath) : undefined;
+
+    tx.set(deletions.doc(uid), {
+      id: uid,
+      deletedAt: now,
+      dueAt: now,
+      appleToken: grant?.refreshToken ?? null,
+    });
     tx.update(paths.access.doc(uid), { active: false, peerIds: [], blockedIds: [] });
     for (const peerId of access.peerIds) {
       tx.update(paths.access.doc(peerId), { peerIds: FieldValue.arrayRemove(uid) });
@@ -32,14 +42,15 @@ const endAccess = (ctx: MemberContext, handle: string, email: string | undefined
     }
     for (const { doc } of [paths.profiles, paths.accounts, paths.settings, paths.streaks])
       tx.remove(doc(uid));
-    // These two go now or never: by the time of the purge they may be a new account's.
+    // These go now or never: by the time of the purge they may be a new account's.
     tx.remove(handleClaims.doc(handleClaimId(handle)));
-    if (email) tx.remove(codeRecords.doc(codeRecordId(ctx, email)));
+    if (user?.email) tx.remove(codeRecords.doc(codeRecordId(ctx, user.email)));
+    if (grantPath) tx.remove(grantPath);
   });
 
 export const closeAccount: Handler<'deleteAccount'> = async (ctx, { handle }) => {
   const user = await findAuthUser(ctx.auth, ctx.uid);
-  await endAccess(ctx, handle, user?.email);
+  await endAccess(ctx, handle, user);
   await removeAuthUser(ctx.auth, ctx.uid);
   await purge(ctx, ctx.uid, DOCUMENTS_BEFORE_REPLY).catch((error: unknown) =>
     logger.error('A purge stopped early, and the minute job will resume it', error),

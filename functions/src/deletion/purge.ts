@@ -1,10 +1,14 @@
+import { logger } from 'firebase-functions/logger';
+
 import { paths } from '@/domain/paths';
 import { HOUR, MINUTE } from '@/domain/time';
 
 import type { ServerContext } from '../context';
 import { leaveEveryGroup } from '../groups/leaveEveryGroup';
 import { forEachDue } from '../job/forEachDue';
+import { revokeAppleGrant } from '../openId/appleGrants';
 import { removeAuthUser } from '../signIn/authUsers';
+import { reader } from '../store/reader';
 import { transact } from '../store/transact';
 import type { JobStep } from '../subject';
 import { deletions } from './deletions';
@@ -19,9 +23,20 @@ const LAST_PASS_AFTER = HOUR + 10 * MINUTE;
 
 const DOCUMENTS_PER_RUN = 2000;
 
+/** Apple being out of reach must not hold up the purge. The next pass asks again. */
+async function revokeAppleSignIn(ctx: ServerContext, uid: string) {
+  const appleToken = (await reader(ctx.db).get(deletions.doc(uid)))?.appleToken;
+  if (!appleToken) return;
+  await revokeAppleGrant(ctx, appleToken).then(
+    () => ctx.db.doc(deletions.doc(uid)).update({ appleToken: null }),
+    (error: unknown) => logger.error('An Apple sign-in was not revoked', error),
+  );
+}
+
 /** Stops after about `budget` documents, and leaves the deletion due. */
 export async function purge(ctx: ServerContext, uid: string, budget: number) {
   await leaveEveryGroup(ctx, uid);
+  await revokeAppleSignIn(ctx, uid);
   let cleared = 0;
   for await (const count of clearTraces(ctx, uid)) {
     cleared += count;

@@ -1,3 +1,28 @@
-import type { Deployment } from '../context';
+import { onRequest } from 'firebase-functions/https';
 
-export const openIdEndpoints = (_: Deployment) => ({});
+import { Refusal } from '@/domain/refusals';
+
+import type { Deployment } from '../context';
+import { callable } from '../http/callable';
+import { beginSignIn, redeemTicket, relayAnswer } from './flow';
+
+/** All three steps are one function, so a sign-in waits for one cold start at most. */
+export function openIdEndpoints({ context, options }: Deployment) {
+  const redeem = callable(options, ({ data }) => redeemTicket(context(), data));
+  return {
+    signInReturn: onRequest(options, async (request, response) => {
+      if (request.path.endsWith('/redeem')) return redeem(request, response);
+      const nextAddress = request.path.endsWith('/begin') ? beginSignIn : relayAnswer;
+      response.set('Cache-Control', 'no-store');
+      try {
+        response.redirect(
+          303,
+          nextAddress(context(), request.method === 'POST' ? request.body : request.query),
+        );
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        response.status(400).type('text').send(error.message);
+      }
+    }),
+  };
+}

@@ -1,0 +1,1 @@
+export { MissingPageScreen as default } from '@/shared/components/shell/MissingPageScreen';

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import { LaunchScreen } from '@/shared/components/shell/LaunchScreen';
+import { goBack } from '@/shared/navigation/goBack';
+
+/** On the web this is the sign-in window, which hands over its answer. Android also gives the link to the router. */
+export function ProviderReturnScreen() {
+  useEffect(() => {
+    void import('../providers/signInWith').then(({ maybeCompleteAuthSession }) => {
+      if (maybeCompleteAuthSession().type !== 'success') goBack();
+    });
+  }, []);
+  return <LaunchScreen />;
+}

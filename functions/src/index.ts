@@ -1,0 +1,37 @@
+import { projectID } from 'firebase-functions/params';
+
+import { buildServer } from './buildServer';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { createFirestoreMediaStore } from './media/firestoreMediaStore';
+import { openIdClients } from './openId/clients';
+import { readParameters, secrets } from './parameters';
+import { createInboxPush } from './push/inboxPush';
+
+const IMPLICIT_TLS_PORT = 465;
+
+module.exports = buildServer(
+  (db, auth) => {
+    const given = readParameters();
+    const mailer = createSmtpMailer(
+      {
+        host: given.SMTP_HOST,
+        port: given.SMTP_PORT,
+        secure: given.SMTP_PORT === IMPLICIT_TLS_PORT,
+        requireTLS: true,
+        auth: { user: given.SMTP_USER, pass: given.SMTP_PASSWORD },
+      },
+      given.MAIL_FROM,
+    );
+    return {
+      mailer,
+      media: createFirestoreMediaStore(db),
+      push: createInboxPush({ db, auth, mailer, webUrl: given.WEB_URL }),
+      openId: openIdClients(given.PROVIDER_KEYS),
+      hashKey: given.HASH_KEY,
+      operatorEmail: given.OPERATOR_EMAIL,
+      webUrl: given.WEB_URL,
+      functionsUrl: `https://us-central1-${projectID.value()}.cloudfunctions.net`,
+    };
+  },
+  { secrets },
+);

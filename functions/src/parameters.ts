@@ -1,0 +1,41 @@
+import { defineInt, defineJsonSecret, defineSecret, defineString } from 'firebase-functions/params';
+import * as z from 'zod/mini';
+
+import { parseSettings, secureUrlField } from '@/domain/configuration';
+
+import { providerKeysSchema } from './openId/clients';
+
+export const secrets = [
+  defineSecret('HASH_KEY'),
+  defineSecret('SMTP_PASSWORD'),
+  defineJsonSecret('PROVIDER_KEYS'),
+];
+
+const parameters = [
+  defineString('SMTP_HOST'),
+  defineInt('SMTP_PORT', { default: 465 }),
+  defineString('SMTP_USER'),
+  defineString('MAIL_FROM', { description: 'The sender of mail, such as Upheld <hello@example.com>' }),
+  defineString('OPERATOR_EMAIL', { description: "Where members' reports are mailed" }),
+  defineString('WEB_URL', { description: 'The https:// address of the web build' }),
+];
+
+const text = z.string().check(z.minLength(1));
+
+const schema = z.object({
+  HASH_KEY: z.string().check(z.minLength(32, 'needs at least 32 characters')),
+  SMTP_PASSWORD: text,
+  PROVIDER_KEYS: providerKeysSchema,
+  SMTP_HOST: text,
+  SMTP_PORT: z.int().check(z.minimum(1)),
+  SMTP_USER: text,
+  MAIL_FROM: text,
+  OPERATOR_EMAIL: text,
+  WEB_URL: secureUrlField,
+});
+
+export const readParameters = () =>
+  parseSettings(
+    schema,
+    Object.fromEntries([...secrets, ...parameters].map((one) => [one.name, one.value()])),
+  );

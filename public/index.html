@@ -1,0 +1,43 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="description" content="Give your word, keep it, and let your friends hold you up." />
+    <meta name="referrer" content="strict-origin" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FFF7F1" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#17110E" />
+    <title>Upheld</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* The page's colour until the app draws. */
+      body:has(#root:empty) {
+        background: #fff7f1;
+      }
+      @media (prefers-color-scheme: dark) {
+        body:has(#root:empty) {
+          background: #17110e;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Upheld needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+
+import { readAppSettings } from '@/shared/config/appSettings';
+import { createSentryReporter } from '@/shared/crashes/createSentryReporter';
+import { createMediaStore } from '@/shared/media/createMediaStore';
+import { createDevicePush } from '@/shared/push/createDevicePush';
+
+import type { Services } from './types';
+
+export function productionServices(): Services {
+  const settings = readAppSettings(Constants.expoConfig?.extra?.settings);
+  return {
+    backend: {
+      options: { projectId: settings.UPHELD_FIREBASE_PROJECT_ID, apiKey: settings.UPHELD_FIREBASE_API_KEY },
+      functionsUrl: settings.UPHELD_FUNCTIONS_URL,
+    },
+    media: createMediaStore(),
+    push: createDevicePush(),
+    crashes: createSentryReporter(settings.UPHELD_SENTRY_DSN),
+    signInProviders: settings.UPHELD_SIGN_IN_PROVIDERS,
+    webUrl: settings.UPHELD_WEB_URL,
+    supportEmail: settings.UPHELD_SUPPORT_EMAIL,
+  };
+}
