@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { useEffect } from 'react';
 
+import { defineBackgroundRefresh } from '@/features/reminders/backgroundRefresh';
 import { Root } from '@/shared/providers/Root';
 
 import { DevFrame } from './client/DevFrame';
@@ -17,4 +18,5 @@ function DevApp() {
   return globalThis.upheldSetup?.hidePanel ? app : <DevFrame>{app}</DevFrame>;
 }
 
+defineBackgroundRefresh(devServices);
 registerRootComponent(DevApp);

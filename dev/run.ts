@@ -66,7 +66,7 @@ runWithLifetime(async (lifetime) => {
   async function startBackend() {
     const { db, auth, serverBundler } = await startStack(lifetime, addresses);
     console.log('Making the test accounts…');
-    await seedCircle(clockedServer({ db, auth, services: standInServices(db, addresses) }));
+    await seedCircle(clockedServer({ db, auth, services: standInServices({ db, auth }, addresses) }));
     await serverBundler.watch();
   }
 

@@ -14,6 +14,8 @@ export type PushSetup = Partial<Pick<PushRecord, 'permission' | 'answer'>>;
 export function createRecordingPush({ permission = 'undetermined', answer = 'granted' }: PushSetup = {}) {
   const record: PushRecord = { permission, answer, calls: [], scheduled: [], announced: [] };
   const listeners = new Set<(path: string) => void>();
+  /** The tap that starts the app comes before anything listens. */
+  let unheard: string | undefined;
 
   const service: PushService = {
     permission: async () => record.permission,
@@ -34,12 +36,20 @@ export function createRecordingPush({ permission = 'undetermined', answer = 'gra
       record.calls.push('clear');
       record.scheduled = [];
       record.announced = [];
+      unheard = undefined;
     },
     onOpen(open) {
+      if (unheard) open(unheard);
+      unheard = undefined;
       listeners.add(open);
       return () => void listeners.delete(open);
     },
   };
 
-  return { service, record, tap: (path: string) => listeners.forEach((open) => open(path)) };
+  function tap(path: string) {
+    if (listeners.size === 0) unheard = path;
+    listeners.forEach((open) => open(path));
+  }
+
+  return { service, record, tap };
 }

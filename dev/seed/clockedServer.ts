@@ -1,13 +1,13 @@
 import { runCommand } from '@/functions/src/commands/runCommand';
 import type { ServerContext } from '@/functions/src/context';
-import { runMinuteJob } from '@/functions/src/job/runMinuteJob';
+import { runHourlyJob, runMinuteJob } from '@/functions/src/job/jobs';
 
 import { actionsOn } from './actions';
 
 /** Milliseconds since the epoch, or an ISO 8601 string. */
 type Instant = number | string;
 
-/** The server's own handlers and minute job, run in this process on a clock that stands still until it is set. */
+/** The server's own handlers and jobs, run in this process on a clock that stands still until it is set. */
 export function clockedServer(parts: Omit<ServerContext, 'now'>) {
   let now = Date.now();
   const context = (): ServerContext => ({ ...parts, now });
@@ -27,9 +27,9 @@ export function clockedServer(parts: Omit<ServerContext, 'now'>) {
     context,
     setTime,
     advance: (duration: number) => setTime(now + duration),
-    runJob(instant: Instant = now) {
+    async runJob(instant: Instant = now) {
       setTime(instant);
-      return runMinuteJob(context());
+      await Promise.all([runMinuteJob(context()), runHourlyJob(context())]);
     },
   };
 }

@@ -10,12 +10,18 @@ declare const STACK_ADDRESSES: Addresses;
 
 const CALLED_BY_THE_APP = ['requestCode', 'verifyCode', 'command', 'media', 'signInReturn'];
 
-const { minuteJob, ...functions } = buildServer((db) => standInServices(db, STACK_ADDRESSES));
-const onProductionServices = Object.entries(buildServer((db) => productionServices(db, STACK_ADDRESSES)));
+const { minuteJob, hourlyJob, ...functions } = buildServer((db, auth) =>
+  standInServices({ db, auth }, STACK_ADDRESSES),
+);
+const onProductionServices = Object.entries(
+  buildServer((db, auth) => productionServices({ db, auth }, STACK_ADDRESSES)),
+);
 
 module.exports = {
   ...functions,
-  // The emulator never fires a schedule, so the dev runner and the tests call this.
-  runMinuteJob: onCall(() => minuteJob.run({ scheduleTime: new Date().toISOString() })),
+  // The emulator never fires a schedule, so the dev runner and the tests call this. It runs both jobs.
+  runMinuteJob: onCall(async () => {
+    for (const job of [minuteJob, hourlyJob]) await job.run({ scheduleTime: new Date().toISOString() });
+  }),
   production: Object.fromEntries(onProductionServices.filter(([name]) => CALLED_BY_THE_APP.includes(name))),
 };

@@ -1,5 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
+import type { ServerContext } from '@/functions/src/context';
 import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
 import { createFirestoreMediaStore } from '@/functions/src/media/firestoreMediaStore';
 import { createInboxPush } from '@/functions/src/push/inboxPush';
@@ -8,6 +7,8 @@ import type { MediaStore, OpenIdClient, ServerServices } from '@/functions/src/s
 import { type Addresses, LOOPBACK } from '../addresses';
 import { connectStandIns } from '../standIns/api';
 import { recordPush } from '../standIns/recordingPush';
+
+type Project = Pick<ServerContext, 'db' | 'auth'>;
 
 function localSmtpMailer({ ports }: Addresses) {
   // The local mailbox speaks TLS with a self-signed certificate.
@@ -45,14 +46,14 @@ function sharedMemoryMediaStore(addresses: Addresses): MediaStore {
 
 /** The services that production runs, pointed at servers on this computer. */
 export function productionServices(
-  db: Firestore,
+  { db, auth }: Project,
   addresses: Addresses,
   mailer = localSmtpMailer(addresses),
 ): ServerServices {
   return {
     mailer,
     media: createFirestoreMediaStore(db),
-    push: createInboxPush({ db, mailer, webUrl: addresses.webUrl }),
+    push: createInboxPush({ db, auth, mailer, webUrl: addresses.webUrl }),
     openId: { apple: localOpenIdClient('apple', addresses), google: localOpenIdClient('google', addresses) },
     hashKey: 'a-key-for-development-only',
     operatorEmail: 'operator@upheld.test',
@@ -61,8 +62,8 @@ export function productionServices(
   };
 }
 
-export function standInServices(db: Firestore, addresses: Addresses): ServerServices {
-  const production = productionServices(db, addresses);
+export function standInServices(project: Project, addresses: Addresses): ServerServices {
+  const production = productionServices(project, addresses);
   return {
     ...production,
     media: sharedMemoryMediaStore(addresses),

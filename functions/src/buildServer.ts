@@ -1,11 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
+import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { commandEndpoints } from './commands/endpoints';
 import type { Deployment } from './context';
-import { runMinuteJob } from './job/runMinuteJob';
+import { runHourlyJob, runMinuteJob } from './job/jobs';
 import { openIdEndpoints } from './openId/endpoints';
 import { photoEndpoints } from './photos/endpoints';
 import type { ServerServices } from './services';
@@ -14,7 +14,7 @@ import { tallyEndpoints } from './tallies/endpoints';
 
 /** Every Cloud Function, on the services that an entry point hands in. */
 export function buildServer(
-  makeServices: (db: Firestore) => ServerServices,
+  makeServices: (db: Firestore, auth: Auth) => ServerServices,
   options: Deployment['options'] = {},
 ) {
   const app = initializeApp();
@@ -23,11 +23,16 @@ export function buildServer(
   const deployment: Deployment = {
     options,
     context() {
-      const db = getFirestore(app);
-      services ??= makeServices(db);
-      return { db, auth: getAuth(app), services, now: Date.now() };
+      const [db, auth] = [getFirestore(app), getAuth(app)];
+      services ??= makeServices(db, auth);
+      return { db, auth, services, now: Date.now() };
     },
   };
+
+  const scheduled = (schedule: string, job: typeof runMinuteJob) =>
+    onSchedule({ ...options, schedule, timeoutSeconds: 300, memory: '512MiB' }, () =>
+      job(deployment.context()),
+    );
 
   return {
     ...signInEndpoints(deployment),
@@ -35,8 +40,7 @@ export function buildServer(
     ...commandEndpoints(deployment),
     ...photoEndpoints(deployment),
     ...tallyEndpoints(deployment),
-    minuteJob: onSchedule({ ...options, schedule: '* * * * *', timeoutSeconds: 300, memory: '512MiB' }, () =>
-      runMinuteJob(deployment.context()),
-    ),
+    minuteJob: scheduled('* * * * *', runMinuteJob),
+    hourlyJob: scheduled('17 * * * *', runHourlyJob),
   };
 }

@@ -21,5 +21,11 @@ export type Handlers = { [Name in CommandName]: Handler<Name> };
 /** A step asks only for what is due, and is safe to run late, twice, at once with itself, or half-way. */
 export type JobStep = (ctx: ServerContext) => Promise<void>;
 
-/** What one folder of the server adds to the command function and the minute job. */
-export type Subject = { commands: Partial<Handlers>; steps: Record<string, JobStep> };
+/** What one folder of the server adds to the command function and the scheduled jobs. */
+export type Subject = {
+  commands: Partial<Handlers>;
+  /** Run every minute. Each costs a read even when nothing is due. */
+  steps: Record<string, JobStep>;
+  /** Housekeeping that no member waits for, run every hour. */
+  chores?: Record<string, JobStep>;
+};

@@ -44,3 +44,10 @@ export const jobSteps: Record<string, JobStep> = {
   ...deletionSubject.steps,
   ...exportsSubject.steps,
 };
+
+export const chores: Record<string, JobStep> = {
+  ...signInSubject.chores,
+  ...photosSubject.chores,
+  ...recurringSubject.chores,
+  ...remindersSubject.chores,
+};

@@ -7,7 +7,7 @@ import { expect, test } from '../support/server';
 
 test('the production mailer delivers to the local mailbox over TLS', async ({ live }) => {
   const mail = { to: `${randomUUID()}@upheld.test`, subject: 'Grüße 🔥', text: 'Your code is 042517.\n' };
-  await productionServices(live.db, addresses).mailer.send(mail);
+  await productionServices(live, addresses).mailer.send(mail);
 
   expect(await live.mailsTo(mail.to)).toMatchObject([mail]);
   expect(await live.lastCodeFor(mail.to)).toBe('042517');

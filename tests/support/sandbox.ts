@@ -18,7 +18,9 @@ export function openSandbox() {
   const notices: SentNotice[] = [];
   const files = new Map<string, Buffer>();
 
-  const production = productionServices(db, addresses, { send: async (mail) => void mails.push(mail) });
+  const production = productionServices({ db, auth }, addresses, {
+    send: async (mail) => void mails.push(mail),
+  });
   const services = {
     ...production,
     media: createMemoryMediaStore(files),

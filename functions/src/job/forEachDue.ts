@@ -18,7 +18,7 @@ export async function forEachDue<T extends Doc>(
         try {
           await handle(snapshot.data());
         } catch (error) {
-          logger.error(`The minute job could not handle ${snapshot.ref.path}`, error);
+          logger.error(`A job could not handle ${snapshot.ref.path}`, error);
         }
       }),
     );

@@ -5,5 +5,6 @@ import { setAvatar } from './setAvatar';
 
 export const photosSubject = {
   commands: { setAvatar, attachSessionPhoto },
-  steps: { clearExpiredUploads, clearAbandonedPhotos },
+  steps: {},
+  chores: { clearExpiredUploads, clearAbandonedPhotos },
 } satisfies Subject;

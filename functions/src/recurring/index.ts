@@ -11,6 +11,8 @@ export const recurringSubject = {
   commands: { saveRule, endRule },
   steps: {
     occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
+  },
+  chores: {
     endedRules: (ctx) =>
       forEachDue(ctx, rulesEndedBy(ctx.now - RECURRENCE_MEMORY), (rule) =>
         ctx.db.doc(paths.recurring(rule).doc(rule.id)).delete(),

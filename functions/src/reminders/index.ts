@@ -4,5 +4,6 @@ import { deadlineWarnings, inactivityReminders, morningReminders } from './steps
 
 export const remindersSubject = {
   commands: {},
-  steps: { morningReminders, deadlineWarnings, inactivityReminders, clearOldNotices },
+  steps: { morningReminders, deadlineWarnings, inactivityReminders },
+  chores: { clearOldNotices },
 } satisfies Subject;

@@ -12,4 +12,4 @@ const clearStaleCodes: JobStep = (ctx) =>
     }),
   );
 
-export const signInSubject = { commands: {}, steps: { clearStaleCodes } } satisfies Subject;
+export const signInSubject = { commands: {}, steps: {}, chores: { clearStaleCodes } } satisfies Subject;
