@@ -7,7 +7,7 @@ import type { Comment, Reaction } from '@/domain/thread';
 export const latestComments = (commitmentId: string): QuerySpec<Comment> => ({
   from: paths.comments(commitmentId),
   orderBy: ['createdAt', 'desc'],
-  limit: 30,
+  limit: 20,
 });
 
 /** Former peers' reactions stay, so there is room for more than today's peers. */

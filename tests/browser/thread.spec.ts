@@ -34,8 +34,8 @@ test('a long thread opens at its latest page, and a draft is never lost', async 
   const run = await addDone(live, ann, { title: 'Run 5 km' });
   const comments = paths.comments(run.id);
   const tally = async () => (await live.get(paths.commitments.doc(run.id)))?.commentCount;
-  // One at a time: the emulator starts a process for each trigger that overlaps another.
-  for (let lap = 0; lap < 32; lap++) {
+  // One at a time, as a burst of triggers would hold up other tests' tallies in the emulator.
+  for (let lap = 0; lap < 21; lap++) {
     await live.comment(ann, run, `Lap ${lap}.`);
     await expect.poll(tally, { intervals: [100] }).toBe(lap + 1);
   }
@@ -43,8 +43,8 @@ test('a long thread opens at its latest page, and a draft is never lost', async 
   const draft = page.getByRole('textbox', { name: 'Comment' });
   const send = page.getByRole('button', { name: 'Send comment' });
 
-  await expect(comment(page, 'Lap 2.')).toBeVisible();
-  await expect(comment(page, 'Lap 1.')).toHaveCount(0);
+  await expect(comment(page, 'Lap 1.')).toBeVisible();
+  await expect(comment(page, 'Lap 0.')).toHaveCount(0);
   await page.getByRole('button', { name: 'Show earlier comments' }).click();
   await expect(comment(page, 'Lap 0.')).toBeVisible();
 
@@ -62,11 +62,11 @@ test('a long thread opens at its latest page, and a draft is never lost', async 
     await send.dblclick();
     await expect(comment(page, 'Strong finish')).toBeInViewport();
     await expect(draft).toHaveValue('');
-    await expect.poll(() => live.all(comments)).toHaveLength(33);
+    await expect.poll(() => live.all(comments)).toHaveLength(22);
     await page.getByRole('button', { name: 'Delete comment' }).click();
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
     await expect(comment(page, 'Strong finish')).toHaveCount(0);
-    await expect.poll(() => live.all(comments)).toHaveLength(32);
+    await expect.poll(() => live.all(comments)).toHaveLength(21);
   });
 });
 

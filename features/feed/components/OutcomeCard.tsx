@@ -51,8 +51,8 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
         )}
       </Tappable>
 
-      {/* A wider target for the title's link. The post may hold a control, so this must not be one. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={open}>
+      {/* A wider target for the title's link. Not around a photo, whose viewer's taps would bubble up to it. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={commitment.completion?.photo ? undefined : open}>
         {state === 'done' ? (
           <CompletionPost commitment={commitment} />
         ) : (
@@ -67,9 +67,9 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
           <Tappable
             aria-label={commentCount > 0 ? plural(commentCount, 'comment') : 'Add a comment'}
             onPress={open}
-            className="ml-auto min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-2"
+            className="ml-auto min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-0.5"
           >
-            <Icon name="chatbubble-outline" tone="quiet" />
+            <Icon name="chatbubble-outline" size={20} tone="quiet" />
             {commentCount > 0 && (
               <Text variant="label" tone="quiet">
                 {commentCount}
