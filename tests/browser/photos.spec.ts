@@ -11,7 +11,14 @@ import { button, daytimeZone, row, shown } from '../support/commitments';
 import { addPeerPair, post } from '../support/feed';
 import { greyJpeg } from '../support/jpeg';
 import { mediaAs, newPhotoKey } from '../support/photos';
-import { asPhoneShot, drawnSize, enterAirplaneMode, GPS_PLACE, pickPhoto } from '../support/proof';
+import {
+  asPhoneShot,
+  drawnSize,
+  enterAirplaneMode,
+  GPS_PLACE,
+  pickPhoto,
+  restartOffline,
+} from '../support/proof';
 
 /** Room for the queue's pauses between attempts, and for encoding twelve megapixels. */
 const PATIENTLY = { timeout: MINUTE };
@@ -52,7 +59,7 @@ for (const { title, restart, productionServices } of [
     await expect(button(page, /1 action pending/)).toBeVisible();
     await row(page, 'Paint the gate').click();
     await expect(photo).toBeVisible();
-    if (restart) await page.reload();
+    if (restart) await restartOffline(page);
     await expect.poll(() => drawnSize(photo)).toBe('400×300');
     expect(await live.get(paths.commitments.doc(id))).toMatchObject({ state: 'open' });
 
@@ -78,29 +85,35 @@ test('a phone’s photo is stored upright, at 1600 pixels and without its locati
   const { id } = await live.addCommitment(ann);
   const page = await openApp({ as: ann, path: `/commitments/${id}/complete` });
   const unreadable = page.getByRole('alert').filter({ hasText: 'That picture couldn’t be read.' });
-  const redOnTheLeft = await page.evaluate(() => {
+  const whiteOnTheLeft = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 4032, height: 3024 });
-    Object.assign(canvas.getContext('2d')!, { fillStyle: 'red' }).fillRect(0, 0, 2016, 3024);
+    Object.assign(canvas.getContext('2d')!, { fillStyle: 'white' }).fillRect(0, 0, 2016, 3024);
     return canvas.toDataURL('image/jpeg').split(',')[1]!;
   });
+  const preview = page.getByRole('img', { name: 'Your photo' });
+  const lightCorners = () =>
+    preview.evaluate(async (image: HTMLImageElement) => {
+      await image.decode();
+      const corners = new OffscreenCanvas(2, 2).getContext('2d')!;
+      corners.drawImage(image, 0, 0, 2, 2);
+      return [0, 4, 8, 12].map((pixel) => corners.getImageData(0, 0, 2, 2).data[pixel]! > 128);
+    });
   await page.getByLabel('Caption').fill('Made it');
+
+  const transparent = await page.evaluate(() => document.createElement('canvas').toDataURL().split(',')[1]!);
+  await pickPhoto(page, Buffer.from(transparent, 'base64'), 'image/png');
+  expect(await lightCorners()).toEqual([true, true, true, true]);
+  await button(page, 'Remove photo').click();
 
   await pickPhoto(page, Buffer.from('%PDF-1.7'), 'application/pdf');
   await expect(unreadable).toBeVisible();
-  await pickPhoto(page, asPhoneShot(Buffer.from(redOnTheLeft, 'base64')));
-  const preview = page.getByRole('img', { name: 'Your photo' });
+  await pickPhoto(page, asPhoneShot(Buffer.from(whiteOnTheLeft, 'base64')));
   await expect(preview).toBeVisible(PATIENTLY);
   await expect(unreadable).toBeHidden();
   await pickPhoto(page, Buffer.from('not a picture'));
   await expect(unreadable).toBeVisible();
 
-  const redCorners = await preview.evaluate(async (image: HTMLImageElement) => {
-    await image.decode();
-    const corners = new OffscreenCanvas(2, 2).getContext('2d')!;
-    corners.drawImage(image, 0, 0, 2, 2);
-    return [0, 4, 8, 12].map((pixel) => corners.getImageData(0, 0, 2, 2).data[pixel]! > 128);
-  });
-  expect(redCorners).toEqual([true, true, false, false]);
+  expect(await lightCorners()).toEqual([true, true, false, false]);
 
   await button(page, 'Complete').click();
   const completion = async () => (await live.get(paths.commitments.doc(id)))?.completion;

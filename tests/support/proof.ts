@@ -32,12 +32,22 @@ export function asPhoneShot(jpeg: Buffer) {
   return Buffer.concat([jpeg.subarray(0, 2), jpegSegment(0xe1, body), jpeg.subarray(2)]);
 }
 
-/** Cuts the network. The app's own files still load, as they do once it is installed. */
+/** Cuts the network. The app's own scripts still load, as they do once it is installed. */
 export async function enterAirplaneMode(page: Page) {
-  await page.route(`${addresses.webUrl}/**`, async (route) =>
+  await page.route(`${addresses.webUrl}/**/*.js`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
   await page.context().setOffline(true);
+}
+
+/** Reloads an app that is in airplane mode. The backend stays out of reach throughout. */
+export async function restartOffline(page: Page) {
+  const isBackend = ({ origin }: URL) => origin !== addresses.webUrl;
+  await page.route(isBackend, (route) => route.abort());
+  await page.context().setOffline(false);
+  await page.reload();
+  await page.context().setOffline(true);
+  await page.unroute(isBackend);
 }
 
 export const setTabHidden = (page: Page, hidden: boolean) =>

@@ -1,26 +1,25 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/shared/components/ui/Text';
-import { formatTimer } from '@/shared/format/durations';
+import type { Tone } from '@/shared/theme/tones';
 
 import { Ring } from './Ring';
 
-const SIZES = {
-  small: { ring: 200, type: 'text-[44px] leading-[52px]' },
-  large: { ring: 272, type: 'text-[60px] leading-[68px]' },
-};
+type Props = { figure: string; caption: string; progress: number; tone?: Tone; large?: boolean };
 
-type Props = { size: keyof typeof SIZES; timeLeft: number | null; progress: number; caption: string };
+/** A figure in a ring. On a short screen it shrinks, to leave room for what is beneath it. */
+export function Dial({ figure, caption, progress, tone = 'calm', large = false }: Props) {
+  const short = useWindowDimensions().height < 700;
+  const size = (large ? 280 : 208) * (short ? 0.75 : 1);
+  const fontSize = Math.round(size * (figure.length > 3 ? 0.21 : 0.27));
 
-export function Dial({ size, timeLeft, progress, caption }: Props) {
-  const { ring, type } = SIZES[size];
   return (
-    <Ring size={ring} progress={progress} tone="calm">
+    <Ring size={size} progress={progress} tone={tone}>
       <View accessible role="timer" className="items-center">
-        <Text variant="figure" allowFontScaling={false} className={type}>
-          {timeLeft === null ? '––:––' : formatTimer(timeLeft)}
+        <Text variant="figure" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize + 8 }}>
+          {figure}
         </Text>
-        <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.1}>
           {caption}
         </Text>
       </View>

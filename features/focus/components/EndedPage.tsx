@@ -6,7 +6,7 @@ import { minutesFocused } from '@/domain/focusTimer';
 import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
 
-import { Ring } from './Ring';
+import { Dial } from './Dial';
 import { STATE_LOOKS } from './stateLooks';
 
 type Props = { session: FocusSession; message: string; footer: ReactNode; children?: ReactNode };
@@ -17,14 +17,12 @@ export function EndedPage({ session, message, footer, children }: Props) {
   const minutes = minutesFocused(session);
   return (
     <Page title="Focus" centered footer={footer}>
-      <Ring size={176} progress={minutes / plannedMinutes} tone={STATE_LOOKS[state].tone}>
-        <Text variant="figure" allowFontScaling={false} className="text-[48px] leading-[54px]">
-          {minutes}
-        </Text>
-        <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
-          {state === 'finished' ? 'minutes' : `of ${plannedMinutes} minutes`}
-        </Text>
-      </Ring>
+      <Dial
+        figure={String(minutes)}
+        caption={state === 'finished' ? 'minutes' : `of ${plannedMinutes} minutes`}
+        progress={minutes / plannedMinutes}
+        tone={STATE_LOOKS[state].tone}
+      />
       <View role="alert" className="gap-2 px-4 py-2">
         <Text variant="title" className="text-center">{`Session ${state}`}</Text>
         <Text tone="quiet" className="text-center web:text-balance">

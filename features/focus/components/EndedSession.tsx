@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { FocusSession } from '@/domain/focus';
@@ -7,12 +6,13 @@ import { goBack } from '@/shared/navigation/goBack';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
 import type { Timer } from '../services/openTimer';
+import { CompletionOffer } from './CompletionOffer';
 import { EndedPage } from './EndedPage';
 import { SessionPhotoOffer } from './SessionPhotoOffer';
 
 const CUT_SHORT = {
-  interrupted: 'You were away for more than a minute, so this one doesn’t count as proof.',
-  abandoned: 'You ended it early, so this one doesn’t count as proof.',
+  interrupted: 'You were away for more than a minute, so this one doesn’t count.',
+  abandoned: 'You ended it early, so this one doesn’t count.',
 };
 
 type Props = { timer: Timer; session: FocusSession; onAgain(): void };
@@ -33,17 +33,5 @@ export function EndedSession({ timer, session, onAgain }: Props) {
   }
   if (loading) return <EndedPage session={session} message="" footer={null} />;
   if (commitment?.state !== 'open') return <SessionPhotoOffer session={session} commitment={commitment} />;
-
-  const footer = (
-    <>
-      <Button
-        icon="checkmark"
-        label="Complete commitment"
-        onPress={() => router.dismissTo(`/commitments/${commitment.id}/complete`)}
-      />
-      <Button variant="quiet" label="Start another" onPress={onAgain} />
-    </>
-  );
-  const message = `It counts as proof for “${commitment.title}”. Mark it done, with a photo if you like.`;
-  return <EndedPage session={session} message={message} footer={footer} />;
+  return <CompletionOffer session={session} commitment={commitment} onAgain={onAgain} />;
 }

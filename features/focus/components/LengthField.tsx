@@ -23,9 +23,12 @@ export function LengthField({ length, least, error, onChange }: Props) {
   return (
     <>
       <ChipRow
-        label="Length, in minutes"
+        label="Length"
         tone="calm"
-        options={[...presets.map((value) => ({ value, label: value })), { value: 'custom', label: 'Custom' }]}
+        options={[
+          ...presets.map((value) => ({ value, label: `${value} min` })),
+          { value: 'custom', label: 'Custom' },
+        ]}
         value={custom ? 'custom' : length}
         onChange={choose}
       />

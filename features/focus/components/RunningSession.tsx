@@ -8,6 +8,7 @@ import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
 import { askToConfirm } from '@/shared/feedback/confirm';
 import { formatTime } from '@/shared/format/dates';
+import { formatTimer } from '@/shared/format/durations';
 import { useMember } from '@/shared/session/MemberProvider';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
@@ -21,8 +22,8 @@ function LiveDial({ session }: { session: FocusSession }) {
   const timeLeft = useTimeLeft(session);
   return (
     <Dial
-      size="large"
-      timeLeft={timeLeft}
+      large
+      figure={formatTimer(timeLeft)}
       progress={1 - timeLeft / (session.plannedMinutes * MINUTE)}
       caption={`Ends at ${formatTime(sessionEnd(session), useMember().zone)}`}
     />
@@ -53,7 +54,7 @@ export function RunningSession({ timer, session }: { timer: Timer; session: Focu
   return (
     <Page title="Focus" centered footer={footer}>
       <LiveDial session={session} />
-      <View className="gap-1 px-4 pt-4">
+      <View className="gap-1 px-4 pt-2">
         <Text variant="label" tone="calm" className="text-center">
           {commitment ? 'Focusing on' : 'Focusing for'}
         </Text>

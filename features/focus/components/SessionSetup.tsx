@@ -12,6 +12,7 @@ import { newId } from '@/shared/device/newId';
 import { useHaptics } from '@/shared/device/useHaptics';
 import { askToConfirm } from '@/shared/feedback/confirm';
 import { formatTime } from '@/shared/format/dates';
+import { formatTimer } from '@/shared/format/durations';
 import { useEnqueue } from '@/shared/queue/useQueue';
 import { useMember } from '@/shared/session/MemberProvider';
 
@@ -32,7 +33,7 @@ function PlannedDial({ minutes }: { minutes: number | null }) {
   const caption = useClock((now) =>
     length ? `Ends at ${formatTime(now + length, zone)}` : 'Choose a length',
   );
-  return <Dial size="small" timeLeft={length} progress={0} caption={caption} />;
+  return <Dial figure={length ? formatTimer(length) : '––:––'} progress={0} caption={caption} />;
 }
 
 function DeadlineWarning({ commitment: { deadline }, minutes }: { commitment: Commitment; minutes: number }) {
@@ -41,8 +42,7 @@ function DeadlineWarning({ commitment: { deadline }, minutes }: { commitment: Co
   return (
     <Notice
       tone="failed"
-      title="This would end after the deadline"
-      message={`The commitment is due at ${formatTime(deadline, zone)}, so a session this long can’t prove it.`}
+      message={`This would end after the ${formatTime(deadline, zone)} deadline, too late to be proof.`}
     />
   );
 }
@@ -86,7 +86,7 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
 
   const footer = (
     <>
-      <LeavingRule />
+      {linked && minutes !== null && <DeadlineWarning commitment={linked} minutes={minutes} />}
       <Button
         variant="calm"
         icon="play"
@@ -106,7 +106,7 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
       {linkedId !== null && !linked && !loading && (
         <Notice message="That commitment is closed or unavailable, so this session won’t be linked to it." />
       )}
-      {linked && minutes !== null && <DeadlineWarning commitment={linked} minutes={minutes} />}
+      <LeavingRule />
       <RecentSessions list={recent} />
     </Page>
   );

@@ -34,6 +34,8 @@ test('a recycled row never shows the photo that it held before, and no copy is m
   expect(drawn()).toEqual(['file:///first.jpg']);
   expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('memory');
 
+  fireEvent.press(screen.getByRole('button', { name: 'Proof' }));
+  expect(drawn()).toHaveLength(2);
   screen.rerender(photo('second'));
   expect(drawn()).toEqual([]);
   await settle();

@@ -30,22 +30,23 @@ function NotLoaded({ thumbnail }: { thumbnail: boolean }) {
 /** A stored photo. It holds its place from the start, and opens full screen. */
 export function ProofPhoto({ photo, label, thumbnail = false }: Props) {
   const { uri, failed, retry, onError } = usePhotoSource(photo.key);
-  // What was opened stays open, should a list hand this row to another photo meanwhile.
-  const [opened, setOpened] = useState<{ photoKey: string; label: string } | null>(null);
+  const [openKey, setOpenKey] = useState<string | null>(null);
+  // A list has handed this row to another photo, perhaps because the first may no longer be seen.
+  if (openKey !== null && openKey !== photo.key) setOpenKey(null);
 
   return (
     <>
       <Tappable
         aria-label={failed ? `${label} didn’t load. Try again` : label}
         aria-busy={!uri && !failed}
-        onPress={failed ? retry : () => setOpened({ photoKey: photo.key, label })}
+        onPress={failed ? retry : () => setOpenKey(photo.key)}
         className={`w-full items-center justify-center overflow-hidden bg-quiet-tint ${thumbnail ? 'rounded-xl' : 'rounded-2xl'}`}
         style={{ aspectRatio: thumbnail ? 1 : frameRatio(photo) }}
       >
         {failed ? <NotLoaded thumbnail={thumbnail} /> : <Icon name="image-outline" tone="edge" />}
         {uri && <Picture uri={uri} label={label} onError={onError} />}
       </Tappable>
-      {opened && <PhotoViewer {...opened} onClose={() => setOpened(null)} />}
+      {openKey && <PhotoViewer photoKey={openKey} label={label} onClose={() => setOpenKey(null)} />}
     </>
   );
 }

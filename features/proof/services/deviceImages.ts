@@ -1,5 +1,6 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { PHOTO_MAX_BYTES } from '@/domain/limits';
 import { avatarCut, type Size, storedSize } from '@/domain/photoSize';
@@ -38,7 +39,11 @@ export async function reencode(uri: string, { square }: { square: boolean }): Pr
     const upright = await editing.renderAsync();
     held.push(upright);
     const { crop, size } = square ? avatarCut(upright) : { crop: null, size: storedSize(upright) };
-    const fitted = await (crop ? editing.crop(crop) : editing).resize(size).renderAsync();
+    if (crop) editing.crop(crop);
+    editing.resize(size);
+    // A browser would turn what is transparent black, and dark lines would vanish in it.
+    if (Platform.OS === 'web') editing.extent({ ...size, backgroundColor: 'white' });
+    const fitted = await editing.renderAsync();
     held.push(fitted);
     return await saveWithinLimit(fitted);
   } finally {
