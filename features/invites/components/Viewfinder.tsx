@@ -1,7 +1,8 @@
-import type * as ExpoCamera from 'expo-camera';
+import type { PermissionResponse } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
+import type { CameraLibrary } from '@/features/proof/services/loadLibraries';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { withOwnDialog } from '@/shared/device/ownDialogs';
@@ -12,11 +13,11 @@ export type ViewfinderProps = { onScan(text: string): void };
 
 type Readiness = 'asking' | 'ready' | 'denied' | 'deniedForGood' | 'broken';
 
-const readinessOf = ({ granted, canAskAgain }: ExpoCamera.PermissionResponse): Readiness =>
+const readinessOf = ({ granted, canAskAgain }: PermissionResponse): Readiness =>
   granted ? 'ready' : canAskAgain ? 'denied' : 'deniedForGood';
 
 /** It is handed the camera library, since importing it here would put it in the start-up download. */
-export function Viewfinder({ library, onScan }: ViewfinderProps & { library: typeof ExpoCamera }) {
+export function Viewfinder({ library, onScan }: ViewfinderProps & { library: CameraLibrary }) {
   const { Camera, CameraView } = library;
   const [readiness, setReadiness] = useState<Readiness>('asking');
 
