@@ -11,7 +11,7 @@ type Props = {
   person: Profile;
   /** A control on the avatar's corner. */
   avatarAction?: ReactNode;
-  /** A control after the name. */
+  /** A control at the right, above the name. */
   nameAction?: ReactNode;
   /** Stat pills. */
   children?: ReactNode;
@@ -40,13 +40,11 @@ export function ProfileHero({ person, avatarAction, nameAction, children }: Prop
         </View>
         <View className="absolute bottom-0 right-0">{avatarAction}</View>
       </View>
+      <View className="absolute right-2 top-[102px]">{nameAction}</View>
       <View className="items-center px-4 pb-4 pt-2">
-        <View className={`max-w-full flex-row items-center ${nameAction ? 'pl-11' : ''}`}>
-          <Text variant="title" className="shrink text-center">
-            {person.displayName}
-          </Text>
-          {nameAction}
-        </View>
+        <Text variant="title" className="max-w-full text-center">
+          {person.displayName}
+        </Text>
         <Text tone="quiet" className="max-w-full text-center">{`@${person.handle}`}</Text>
         {Boolean(children) && <View className="mt-4 flex-row gap-2 self-stretch">{children}</View>}
       </View>

@@ -15,7 +15,7 @@ import { Medallion } from './Medallion';
 /** The same embers in both themes. */
 const EMBERS = [PALETTES.light.flame, PALETTES.dark['flame-tint']] as const;
 
-const SPANS: Record<number, string> = { 7: 'a week', 30: 'a month' };
+const SPANS: Record<number, string> = { 7: 'A whole week', 30: 'A whole month' };
 
 export function Celebration({ days, onClose }: { days: number; onClose(): void }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -35,7 +35,7 @@ export function Celebration({ days, onClose }: { days: number; onClose(): void }
     >
       <StatusBar style="light" />
       <LinearGradient colors={EMBERS} style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}>
-        <ScrollView contentContainerClassName="grow items-center justify-center p-4">
+        <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-4">
           <Medallion progress={progress} />
           <Animated.View style={rising}>
             <View accessible className="max-w-[288px] items-center">
@@ -49,7 +49,7 @@ export function Celebration({ days, onClose }: { days: number; onClose(): void }
                 day streak
               </Text>
               <Text className="mt-3 text-center text-white/90">
-                {`You kept your word every day for ${SPANS[days] ?? `${days} days`}. Next stop: ${nextMilestone(days)}.`}
+                {`${SPANS[days] ?? `${days} days`} of keeping your word.\nNext stop: ${nextMilestone(days)} days.`}
               </Text>
             </View>
           </Animated.View>
