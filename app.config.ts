@@ -54,7 +54,7 @@ export default {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true } }],
+    'expo-router',
     [
       'expo-splash-screen',
       {

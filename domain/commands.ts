@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { completionWordsSchema } from './completion';
 import { idField, instantField, optionalText, timeField, uuidField, zoneField } from './fields';
@@ -10,15 +10,15 @@ import { photoKeyField } from './photo';
 import { ruleTermsSchema } from './recurring';
 
 /** Far above every list's own limit, which has a message of its own. */
-const sanelySized = z.maxLength(100);
+const SANE_LENGTH = 100;
 
 const person = z.object({ personId: idField });
 const commitment = z.object({ commitmentId: idField });
 const group = z.object({ groupId: uuidField });
-const seat = z.extend(group, person.shape);
+const seat = group.extend(person.shape);
 const ruleVersion = z.object({ ruleId: uuidField, versionId: uuidField, terms: ruleTermsSchema });
 /** With no group, the rule is the caller's own routine. */
-const ruleHolder = { groupId: z.nullable(uuidField) };
+const ruleHolder = { groupId: uuidField.nullable() };
 
 /** All that a signed-in member can ask of the server. Asking twice is the same as asking once. */
 export const commandSchemas = {
@@ -26,24 +26,24 @@ export const commandSchemas = {
   onboard: newMemberSchema,
   checkIn: z.object({}),
   setTimezone: z.object({ timezone: zoneField }),
-  setReminders: z.partial(
-    z.object({
+  setReminders: z
+    .object({
       reminderTime: timeField,
-      warnLeadMinutes: z.literal([60, 180]),
+      warnLeadMinutes: z.union([z.literal(60), z.literal(180)]),
       inactivityOn: z.boolean(),
       emailReminders: z.boolean(),
-    }),
-  ),
-  setAvatar: z.object({ photoKey: z.nullable(photoKeyField) }),
-  exportPage: z.object({ cursor: z.nullable(z.string().check(z.maxLength(1000))) }),
+    })
+    .partial(),
+  setAvatar: z.object({ photoKey: photoKeyField.nullable() }),
+  exportPage: z.object({ cursor: z.string().max(1000).nullable() }),
   deleteAccount: z.object({ handle: handleField }),
 
-  complete: z.extend(completionWordsSchema, {
+  complete: completionWordsSchema.extend({
     commitmentId: idField,
     completionId: uuidField,
     completedAt: instantField,
-    photoKey: z.nullable(photoKeyField),
-    focusSessionId: z.nullable(uuidField),
+    photoKey: photoKeyField.nullable(),
+    focusSessionId: uuidField.nullable(),
   }),
   deleteCommitment: commitment,
   attachSessionPhoto: z.object({ sessionId: uuidField, photoKey: photoKeyField }),
@@ -51,7 +51,7 @@ export const commandSchemas = {
 
   searchPeople: z.object({ prefix: handleField }),
   requestPeer: person,
-  answerRequest: z.extend(person, { accept: z.boolean() }),
+  answerRequest: person.extend({ accept: z.boolean() }),
   /** Ends a link, or withdraws the caller's request. */
   removePeer: person,
   block: person,
@@ -59,28 +59,28 @@ export const commandSchemas = {
   report: z.object({
     reportId: uuidField,
     target: z.discriminatedUnion('kind', [
-      z.extend(person, { kind: z.literal('person') }),
-      z.extend(commitment, { kind: z.literal('post') }),
-      z.extend(commitment, { kind: z.literal('comment'), commentId: uuidField }),
+      person.extend({ kind: z.literal('person') }),
+      commitment.extend({ kind: z.literal('post') }),
+      commitment.extend({ kind: z.literal('comment'), commentId: uuidField }),
     ]),
     reason: z.enum(['harassment', 'inappropriate', 'spam', 'other']),
     details: optionalText('details', TEXT_LIMITS.reportDetails),
   }),
 
-  createGroup: z.extend(group, {
+  createGroup: group.extend({
     name: groupNameField,
-    inviteeIds: z.array(idField).check(sanelySized),
-    rules: z.array(ruleVersion).check(sanelySized),
+    inviteeIds: z.array(idField).max(SANE_LENGTH),
+    rules: z.array(ruleVersion).max(SANE_LENGTH),
   }),
-  renameGroup: z.extend(group, { name: groupNameField }),
+  renameGroup: group.extend({ name: groupNameField }),
   inviteToGroup: seat,
-  answerInvite: z.extend(group, { accept: z.boolean() }),
+  answerInvite: group.extend({ accept: z.boolean() }),
   /** Removes a member, or withdraws an invitation. */
   removeFromGroup: seat,
   leaveGroup: group,
 
   /** `savedAt` is the device's time, which dates a routine that was made offline. */
-  saveRule: z.extend(ruleVersion, { ...ruleHolder, savedAt: instantField }),
+  saveRule: ruleVersion.extend({ ...ruleHolder, savedAt: instantField }),
   endRule: z.object({ ruleId: uuidField, ...ruleHolder }),
 };
 

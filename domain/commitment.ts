@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Visibility } from './access';
 import { optionalText, requiredText } from './fields';
@@ -56,7 +56,7 @@ export const titleField = requiredText('title', TEXT_LIMITS.title);
 export const commitmentTermsSchema = z.object({
   title: titleField,
   note: optionalText('note', TEXT_LIMITS.note),
-  deadline: z.int(),
+  deadline: z.number().int(),
   visibility: z.enum(['peers', 'private']),
   requiresProof: z.boolean(),
 });

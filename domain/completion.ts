@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Commitment } from './commitment';
 import { optionalText } from './fields';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from './limits';
 import type { Photo } from './photo';
@@ -20,5 +20,7 @@ export type StoredFocusSession = FocusSession & { photo?: Photo; usedAsProof?: t
 const LENGTH_HINT = `Choose ${MIN_FOCUS_MINUTES} to ${MAX_FOCUS_MINUTES} whole minutes.`;
 
 export const focusMinutesField = z
+  .number({ message: LENGTH_HINT })
   .int(LENGTH_HINT)
-  .check(z.minimum(MIN_FOCUS_MINUTES, LENGTH_HINT), z.maximum(MAX_FOCUS_MINUTES, LENGTH_HINT));
+  .min(MIN_FOCUS_MINUTES, LENGTH_HINT)
+  .max(MAX_FOCUS_MINUTES, LENGTH_HINT);

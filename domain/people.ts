@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { cleanedField, requiredText, zoneField } from './fields';
 import { TEXT_LIMITS } from './limits';
@@ -25,9 +25,11 @@ export const cleanHandle = (typed: string) => cleanIdentifier(typed).replace(/^@
 
 export const handleField = cleanedField(
   cleanHandle,
-  z.regex(/^[a-z0-9_]*$/, 'Use only a–z, 0–9 and _.'),
-  z.minLength(3, 'A handle has at least 3 characters.'),
-  z.maxLength(20, 'A handle has at most 20 characters.'),
+  z
+    .string()
+    .regex(/^[a-z0-9_]*$/, 'Use only a–z, 0–9 and _.')
+    .min(3, 'A handle has at least 3 characters.')
+    .max(20, 'A handle has at most 20 characters.'),
 );
 
 export const displayNameField = requiredText('name', TEXT_LIMITS.displayName);

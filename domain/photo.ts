@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { UUID_PATTERN } from './fields';
 
@@ -10,9 +10,7 @@ export const photoKey = (ownerId: string, uuid: string) => `${ownerId}_${uuid}`;
 
 export const photoOwner = (key: string) => key.slice(0, key.lastIndexOf('_'));
 
-export const photoKeyField = z
-  .string()
-  .check(z.regex(new RegExp(`^[A-Za-z0-9][\\w-]{0,127}_${UUID_PATTERN}$`)));
+export const photoKeyField = z.string().regex(new RegExp(`^[A-Za-z0-9][\\w-]{0,127}_${UUID_PATTERN}$`));
 
 export type PhotoUse = { kind: 'proof'; commitmentId: string } | { kind: 'avatar' } | { kind: 'session' };
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { commitmentTermsSchema } from './commitment';
 import { timeField } from './fields';
@@ -7,24 +7,23 @@ import { MAX_GROUP_RULES, MAX_ROUTINES, SYNC_WINDOW } from './limits';
 import { Refusal } from './refusals';
 import { DAY } from './time';
 
-export const ruleTermsSchema = z
-  .extend(z.omit(commitmentTermsSchema, { deadline: true }), {
-    cadence: z.enum(['daily', 'weekly']),
-    /** 1 is Monday. Read only for the weekly cadence. */
-    weekdays: z.array(z.int().check(z.minimum(1), z.maximum(7))).check(z.maxLength(7)),
-    // An occurrence appears at midnight, and every commitment gets more than ten minutes.
-    dueTime: timeField.check(
-      z.refine((time) => time > '00:10', 'Pick a time more than 10 minutes after midnight.'),
-    ),
-    focusMinutes: z.nullable(focusMinutesField),
-    active: z.boolean(),
-  })
-  .check(
-    z.refine(({ cadence, weekdays }) => cadence === 'daily' || weekdays.length > 0, {
-      path: ['weekdays'],
-      message: 'Pick at least one day.',
-    }),
-  );
+export const ruleFields = commitmentTermsSchema.omit({ deadline: true }).extend({
+  cadence: z.enum(['daily', 'weekly']),
+  /** 1 is Monday. Read only for the weekly cadence. */
+  weekdays: z.array(z.number().int().min(1).max(7)).max(7),
+  // An occurrence appears at midnight, and every commitment gets more than ten minutes.
+  dueTime: timeField.refine((time) => time > '00:10', 'Pick a time more than 10 minutes after midnight.'),
+  focusMinutes: focusMinutesField.nullable(),
+  active: z.boolean(),
+});
+
+export const ruleTermsSchema = ruleFields.refine(
+  ({ cadence, weekdays }) => cadence === 'daily' || weekdays.length > 0,
+  {
+    path: ['weekdays'],
+    message: 'Pick at least one day.',
+  },
+);
 
 /** A group's rule ignores `visibility`: its occurrences are the group's. */
 export type RuleTerms = z.infer<typeof ruleTermsSchema>;

@@ -1,5 +1,5 @@
 import { occurrenceOn, type Participant } from './occurrences';
-import { latestTerms, type RecurringRule, type RuleTerms, ruleTermsSchema, termsAt } from './recurring';
+import { latestTerms, type RecurringRule, type RuleTerms, ruleFields, termsAt } from './recurring';
 import { dayStart, type LocalDate } from './time';
 
 /** All but the first two take effect with the member's next day. */
@@ -8,7 +8,7 @@ export type RuleStatus = 'running' | 'paused' | 'starting' | 'changing' | 'pausi
 const fingerprint = (terms: RuleTerms) =>
   JSON.stringify(
     { ...terms, weekdays: terms.cadence === 'weekly' && [...terms.weekdays].sort() },
-    Object.keys(ruleTermsSchema.shape),
+    Object.keys(ruleFields.shape),
   );
 
 export const sameTerms = (one: RuleTerms, other: RuleTerms) => fingerprint(one) === fingerprint(other);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { cleanedField } from './fields';
 import { cleanIdentifier } from './text';
@@ -10,6 +10,9 @@ export const SIGN_IN_RETURN_PATH = 'sign-in-return';
 
 export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
 
+export const isSignInProvider = (name: string): name is SignInProvider =>
+  SIGN_IN_PROVIDERS.some((provider) => provider === name);
+
 export const CODE_LENGTH = 6;
 
 const WORD = "[\\w!#$%&'*+/=?^`{|}~-]+";
@@ -19,11 +22,13 @@ const ADDRESS = new RegExp(`^${WORD}(?:\\.${WORD})*@(?:${LABEL}\\.)+[a-z][a-z\\d
 export const emailField = cleanedField(
   // Chinese and Japanese keyboards have a full stop of their own.
   (typed) => cleanIdentifier(typed).replace(/。/g, '.'),
-  z.minLength(1, 'Enter your e-mail address.'),
-  z.maxLength(254, 'An e-mail address has at most 254 characters.'),
-  z.regex(/^\S*$/, 'An e-mail address has no spaces.'),
-  z.regex(/^[!-~]*$/, 'Use an address in the letters a–z, without accents.'),
-  z.regex(ADDRESS, 'Enter an address like name@example.com.'),
+  z
+    .string()
+    .min(1, 'Enter your e-mail address.')
+    .max(254, 'An e-mail address has at most 254 characters.')
+    .regex(/^\S*$/, 'An e-mail address has no spaces.')
+    .regex(/^[!-~]*$/, 'Use an address in the letters a–z, without accents.')
+    .regex(ADDRESS, 'Enter an address like name@example.com.'),
 );
 
 const isDigit = (codePoint: number) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
@@ -41,9 +46,9 @@ export const codeField = cleanedField(
     cleanIdentifier(typed)
       .replace(/[\s\p{Pd}−ー]/gu, '')
       .replace(/\p{Nd}/gu, westernDigit),
-  z.regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the e-mail.`),
+  z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the e-mail.`),
 );
 
 export const codeRequestSchema = z.object({ email: emailField });
 
-export const codeCheckSchema = z.extend(codeRequestSchema, { code: codeField });
+export const codeCheckSchema = codeRequestSchema.extend({ code: codeField });

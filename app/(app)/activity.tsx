@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/activity/components/InboxScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('InboxScreen');

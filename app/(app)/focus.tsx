@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { FocusScreen } from '@/features/focus/components/FocusScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const FocusScreen = memberScreen('FocusScreen');
 
 export default function FocusRoute() {
   return <FocusScreen commitmentId={useLocalSearchParams().commitment} />;

@@ -1,1 +1,3 @@
-export { InsightsScreen as default } from '@/features/insights/components/InsightsScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('InsightsScreen');

@@ -1,1 +1,3 @@
-export { PendingScreen as default } from '@/features/pending/components/PendingScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('PendingScreen');

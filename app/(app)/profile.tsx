@@ -1,1 +1,3 @@
-export { OwnProfileScreen as default } from '@/features/profile/components/OwnProfileScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('OwnProfileScreen');

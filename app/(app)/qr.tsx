@@ -1,1 +1,3 @@
-export { QrScreen as default } from '@/features/invites/components/QrScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('QrScreen');

@@ -1,1 +1,3 @@
-export { StreakScreen as default } from '@/features/streak/components/StreakScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('StreakScreen');

@@ -1,1 +1,3 @@
-export { NewMemberScreen as default } from '@/features/auth/components/NewMemberScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('NewMemberScreen');

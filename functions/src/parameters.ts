@@ -1,5 +1,5 @@
 import { defineInt, defineJsonSecret, defineSecret, defineString } from 'firebase-functions/params';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { parseSettings, secureUrlField } from '@/domain/configuration';
 
@@ -20,14 +20,14 @@ const parameters = [
   defineString('WEB_URL', { description: 'The https:// address of the web build' }),
 ];
 
-const text = z.string().check(z.minLength(1));
+const text = z.string().min(1);
 
 const schema = z.object({
-  HASH_KEY: z.string().check(z.minLength(32, 'needs at least 32 characters')),
+  HASH_KEY: z.string().min(32, 'needs at least 32 characters'),
   SMTP_PASSWORD: text,
   PROVIDER_KEYS: providerKeysSchema,
   SMTP_HOST: text,
-  SMTP_PORT: z.int().check(z.minimum(1)),
+  SMTP_PORT: z.number().min(1),
   SMTP_USER: text,
   MAIL_FROM: text,
   OPERATOR_EMAIL: text,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { commitmentTermsSchema } from '@/domain/commitment';
 import { TEXT_LIMITS } from '@/domain/limits';
@@ -12,7 +12,7 @@ import { sampleComment, sampleCommitment } from './samples';
 
 type TextField = {
   name: keyof typeof TEXT_LIMITS;
-  schema: z.ZodMiniType<string>;
+  schema: z.ZodType<string, z.ZodTypeDef, unknown>;
   write(device: Attempts, text: string, commitmentId: string): Promise<boolean>;
 };
 

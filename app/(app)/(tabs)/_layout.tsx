@@ -1,7 +1,3 @@
-import { useInvitationCount } from '@/features/groups/hooks/useInvitationCount';
-import { useIncomingRequestCount } from '@/features/peers/hooks/useIncomingRequestCount';
-import { TabShell } from '@/shared/components/shell/TabShell';
+import { memberScreen } from '@/features/shell/memberScreen';
 
-export default function MainTabs() {
-  return <TabShell badges={{ peers: useIncomingRequestCount(), groups: useInvitationCount() }} />;
-}
+export default memberScreen('MainTabs');

@@ -1,1 +1,3 @@
-export { FeedScreen as default } from '@/features/feed/components/FeedScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('FeedScreen');

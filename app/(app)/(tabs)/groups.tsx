@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/features/groups/components/GroupsScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('GroupsScreen');

@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '@/features/home/components/HomeScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('HomeScreen');

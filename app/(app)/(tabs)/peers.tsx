@@ -1,1 +1,3 @@
-export { PeersScreen as default } from '@/features/peers/components/PeersScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('PeersScreen');

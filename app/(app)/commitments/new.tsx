@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NewCommitmentScreen } from '@/features/commitments/components/NewCommitmentScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const NewCommitmentScreen = memberScreen('NewCommitmentScreen');
 
 export default function NewCommitmentRoute() {
   return <NewCommitmentScreen fromId={useLocalSearchParams().from} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { InviteScreen } from '@/features/invites/components/InviteScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const InviteScreen = memberScreen('InviteScreen');
 
 export default function InviteRoute() {
   return <InviteScreen linkedHandle={useLocalSearchParams<{ handle: string }>().handle} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { PersonScreen } from '@/features/peers/components/PersonScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const PersonScreen = memberScreen('PersonScreen');
 
 export default function PersonRoute() {
   return <PersonScreen id={useLocalSearchParams<{ id: string }>().id} />;

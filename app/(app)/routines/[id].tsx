@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { RoutineScreen } from '@/features/routines/components/RoutineScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const RoutineScreen = memberScreen('RoutineScreen');
 
 export default function RoutineRoute() {
   return <RoutineScreen id={useLocalSearchParams<{ id: string }>().id} />;

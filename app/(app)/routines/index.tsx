@@ -1,1 +1,3 @@
-export { RoutinesScreen as default } from '@/features/routines/components/RoutinesScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('RoutinesScreen');

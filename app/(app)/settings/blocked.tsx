@@ -1,1 +1,3 @@
-export { BlockedPeopleScreen as default } from '@/features/safety/components/BlockedPeopleScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('BlockedPeopleScreen');

@@ -1,1 +1,3 @@
-export { EraseAccountScreen as default } from '@/features/settings/components/EraseAccountScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('EraseAccountScreen');

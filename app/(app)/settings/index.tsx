@@ -1,1 +1,3 @@
-export { MemberSettingsScreen as default } from '@/features/settings/components/MemberSettingsScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('MemberSettingsScreen');

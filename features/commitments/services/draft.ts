@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   type Commitment,
@@ -35,17 +35,16 @@ export const newDraft = (deadline: DeadlineChoice, from?: Commitment): Draft => 
 
 /** A deadline that is left as it stands may be near, so it is not judged again. */
 export function draftSchema(repeats: boolean, now: number, standingDeadline?: number) {
-  const deadline = z.pipe(
-    z.transform((choice: DeadlineChoice) => deadlineOf(choice, now)),
-    commitmentTermsSchema.shape.deadline.check(
-      z.superRefine((instant, context) => {
-        const refusal = instant !== standingDeadline && deadlineRefusal(instant, now);
-        if (refusal) context.addIssue(refusalMessage(refusal));
-      }),
-    ),
+  const deadline = z.preprocess(
+    (choice) => deadlineOf(choice as DeadlineChoice, now),
+    commitmentTermsSchema.shape.deadline.superRefine((instant, context) => {
+      const refusal = instant !== standingDeadline && deadlineRefusal(instant, now);
+      if (refusal) context.addIssue({ code: 'custom', message: refusalMessage(refusal) });
+    }),
   );
-  return z.pipe(
-    repeats ? ruleTermsSchema : z.extend(commitmentTermsSchema, { deadline }),
-    z.transform((terms) => ({ repeats, terms, savedAt: now })),
-  ) as unknown as z.ZodMiniType<CheckedDraft, Draft>;
+  const checked = (terms: object) => ({ repeats, terms, savedAt: now }) as CheckedDraft;
+  const terms: z.ZodType<object, z.ZodTypeDef, unknown> = repeats
+    ? ruleTermsSchema
+    : commitmentTermsSchema.extend({ deadline });
+  return terms.transform(checked) as z.ZodEffects<z.ZodTypeAny, CheckedDraft, Draft>;
 }

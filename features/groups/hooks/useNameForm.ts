@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { groupNameField } from '@/domain/groups';
 import { TEXT_LIMITS } from '@/domain/limits';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { TEXT_LIMITS } from '@/domain/limits';
 import { displayNameField } from '@/domain/people';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { type CommandInput, commandSchemas } from '@/domain/commands';
 import { TEXT_LIMITS } from '@/domain/limits';
@@ -18,7 +18,7 @@ import { askToDiscard } from '@/shared/navigation/useDiscardGuard';
 
 type Report = CommandInput<'report'>;
 
-const complaintSchema = z.pick(commandSchemas.report, { reason: true, details: true });
+const complaintSchema = commandSchemas.report.pick({ reason: true, details: true });
 
 const REASONS: { value: Report['reason']; label: string }[] = [
   { value: 'harassment', label: 'Harassment' },

@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { commandSchemas } from '@/domain/commands';
 
@@ -8,7 +8,7 @@ import { callable } from '../http/callable';
 import { parseInput } from './parseInput';
 import { runCommand } from './runCommand';
 
-const envelope = z.object({ name: z.keyof(z.object(commandSchemas)), input: z.unknown() });
+const envelope = z.object({ name: z.object(commandSchemas).keyof(), input: z.unknown() });
 
 export const commandEndpoints = ({ context, options }: Deployment) => ({
   command: callable(options, ({ auth, data }) => {

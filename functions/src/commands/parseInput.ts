@@ -1,16 +1,16 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { Refusal } from '@/domain/refusals';
 
 /** Many times the largest honest request, and checked before any text is cleaned or counted. */
 const MAX_INPUT_LENGTH = 100_000;
 
-export function parseInput<Output>(schema: z.ZodMiniType<Output>, input: unknown): Output {
+export function parseInput<Output>(schema: z.ZodType<Output, z.ZodTypeDef, unknown>, input: unknown): Output {
   if (JSON.stringify(input ?? null).length > MAX_INPUT_LENGTH) {
     throw new Refusal('invalid-input', 'That is too much to send at once.');
   }
   const parsed = schema.safeParse(input, {
-    error: ({ path = [] }) => `The ${path.join('.') || 'request'} is missing or malformed.`,
+    errorMap: ({ path }) => ({ message: `The ${path.join('.') || 'request'} is missing or malformed.` }),
   });
   if (!parsed.success) throw new Refusal('invalid-input', parsed.error.issues[0]?.message);
   return parsed.data;

@@ -1,15 +1,15 @@
 import { sign } from 'node:crypto';
 
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ServerServices } from '../services';
 
-const text = z.string().check(z.minLength(1));
+const text = z.string().min(1);
 
 const appleKeySchema = z.object({ clientId: text, teamId: text, keyId: text, privateKey: text });
 
 export const providerKeysSchema = z.strictObject({
-  apple: z.optional(appleKeySchema),
+  apple: appleKeySchema.optional(),
   google: z.optional(z.object({ clientId: text, clientSecret: text })),
 });
 

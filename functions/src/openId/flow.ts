@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { logger } from 'firebase-functions/logger';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { Refusal } from '@/domain/refusals';
 import { SIGN_IN_PROVIDERS, SIGN_IN_RETURN_PATH, type SignInProvider } from '@/domain/signIn';
@@ -15,7 +15,7 @@ import { sealed } from './seal';
 // Apple and Google return only to an https address, so the server stands between them and the app. The app
 // gets a ticket that is worth nothing without the verifier it holds, and that works once, as the code in it does.
 
-const token = z.string().check(z.minLength(1), z.maxLength(4000));
+const token = z.string().min(1).max(4000);
 
 const requestSchema = z.object({
   client_id: z.enum(SIGN_IN_PROVIDERS),
@@ -66,7 +66,7 @@ export function beginSignIn(ctx: ServerContext, query: unknown): string {
   })}`;
 }
 
-const answerSchema = z.object({ state: token, code: z.optional(token), error: z.optional(token) });
+const answerSchema = z.object({ state: token, code: token.optional(), error: token.optional() });
 
 /** Returns the app's address. */
 export function relayAnswer(ctx: ServerContext, answer: unknown): string {

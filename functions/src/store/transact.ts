@@ -9,7 +9,8 @@ export function writer(db: Firestore, target: Transaction | WriteBatch) {
   // The two have the same writing methods, which TypeScript can't call through their union.
   const writes = target as WriteBatch;
   return {
-    set: <T extends object>(path: DocPath<T>, data: NoInfer<T>) => void writes.set(db.doc(path), data),
+    set: <T extends object>(path: DocPath<T>, data: NoInfer<T>) =>
+      void writes.set(db.doc(path), data as object),
     /** Merges nested maps, and creates the document if it is missing. */
     merge: <T extends object>(path: DocPath<T>, data: PartialWithFieldValue<NoInfer<T>> & object) =>
       void writes.set(db.doc(path), data, { merge: true }),

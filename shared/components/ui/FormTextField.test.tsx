@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { characterCount } from '@/domain/text';
 
@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { FormTextField } from './FormTextField';
 
 const schema = z.object({
-  title: z.string().check(z.refine((text) => characterCount(text) <= 5, 'Too long.')),
+  title: z.string().refine((text) => characterCount(text) <= 5, 'Too long.'),
 });
 
 function Form({ onSave }: { onSave: () => void }) {

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { CompleteScreen } from '@/features/commitments/components/CompleteScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const CompleteScreen = memberScreen('CompleteScreen');
 
 export default function CompleteRoute() {
   return <CompleteScreen id={useLocalSearchParams().id} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EditCommitmentScreen } from '@/features/commitments/components/EditCommitmentScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const EditCommitmentScreen = memberScreen('EditCommitmentScreen');
 
 export default function EditCommitmentRoute() {
   return <EditCommitmentScreen id={useLocalSearchParams().id} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { CommitmentScreen } from '@/features/commitments/components/CommitmentScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const CommitmentScreen = memberScreen('CommitmentScreen');
 
 export default function CommitmentRoute() {
   return <CommitmentScreen id={useLocalSearchParams().id} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { GroupSettingsScreen } from '@/features/groups/components/GroupSettingsScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const GroupSettingsScreen = memberScreen('GroupSettingsScreen');
 
 export default function GroupSettingsRoute() {
   return <GroupSettingsScreen id={useLocalSearchParams().id} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { GroupScreen } from '@/features/groups/components/GroupScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const GroupScreen = memberScreen('GroupScreen');
 
 export default function GroupRoute() {
   return <GroupScreen id={useLocalSearchParams().id} />;

@@ -1,1 +1,3 @@
-export { NewGroupScreen as default } from '@/features/groups/components/NewGroupScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+export default memberScreen('NewGroupScreen');

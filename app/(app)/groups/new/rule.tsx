@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { DraftRuleScreen } from '@/features/groups/components/DraftRuleScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const DraftRuleScreen = memberScreen('DraftRuleScreen');
 
 export default function DraftRuleRoute() {
   return <DraftRuleScreen ruleId={useLocalSearchParams().ruleId} />;

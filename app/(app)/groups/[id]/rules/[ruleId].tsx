@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { GroupRuleScreen } from '@/features/groups/components/GroupRuleScreen';
+import { memberScreen } from '@/features/shell/memberScreen';
+
+const GroupRuleScreen = memberScreen('GroupRuleScreen');
 
 export default function GroupRuleRoute() {
   const { id, ruleId } = useLocalSearchParams<{ id: string; ruleId: string }>();
