@@ -7,7 +7,7 @@ const PAGES = [
   { href: '/terms', label: 'Terms' },
   { href: '/privacy', label: 'Privacy' },
   { href: '/support', label: 'Support' },
-  { href: '/delete-account', label: 'Delete account' },
+  { href: '/delete-account', label: 'Deletion' },
 ] as const;
 
 /** With `replace`, Back leaves the public pages however many of them were read. */
