@@ -36,13 +36,14 @@ test('acceptance 1: a new account sees the empty state and the New commitment bu
 
 test('acceptance 2: a deadline five minutes away blocks the save', async ({ live, openApp }) => {
   const ann = await live.addMember();
-  const page = await openApp({ as: ann });
+  const page = await openApp({ as: ann, viewport: { width: 320, height: 568 } });
   await button(page, 'New commitment').click();
   await page.getByLabel('Title').fill('Water the plants');
   await pickDeadline(page, Date.now() + 5 * MINUTE, ann.timezone);
   await button(page, 'Save').click();
 
   await expect(page.getByRole('alert')).toHaveText('Pick a deadline more than 10 minutes from now.');
+  await expect(page.getByRole('alert')).toBeInViewport();
   await expect(page.getByLabel('Title')).toHaveValue('Water the plants');
   await button(page, 'Close').click();
   await button(page, 'Discard').click();

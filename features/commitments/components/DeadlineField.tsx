@@ -47,20 +47,20 @@ export function DeadlineField({ control }: { control: DraftControl }) {
         onChange={choose}
       />
       {picking && (
-        <View className="flex-row flex-wrap gap-3 pt-1">
+        <View className="flex-row flex-wrap gap-2 pt-1">
           <DateField
             label="Date"
             value={date}
             min={today}
             max={localDate(now + MAX_DEADLINE_LEAD, zone)}
             onChange={(newDate) => pick(newDate, time)}
-            className="min-w-[150px] flex-1"
+            className="min-w-[146px] flex-1"
           />
           <TimeField
             label="Time"
             value={time}
             onChange={(newTime) => pick(date, newTime)}
-            className="min-w-[136px] flex-1"
+            className="min-w-[132px] flex-1"
           />
         </View>
       )}

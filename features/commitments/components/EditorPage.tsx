@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { Button } from '@/shared/components/ui/Button';
 import { Page } from '@/shared/components/ui/Page';
@@ -32,7 +32,9 @@ export function EditorPage({ title, form, save, moveOn, disabled, children }: Pr
 
   // A text field with an error takes the focus by itself. The other fields that can have one are at the top.
   function showErrors(errors: FieldErrors<Draft>) {
-    if (!errors.note) scroller.current?.scrollTo({ y: 0 });
+    if (errors.note) return;
+    if (!errors.title) Keyboard.dismiss();
+    scroller.current?.scrollTo({ y: 0 });
   }
 
   const submit = () => void form.handleSubmit(saveOnce, showErrors)();
