@@ -14,6 +14,7 @@ test('the seed leaves Maya one completion short of a milestone, with peers and a
   expect(pending).toMatchObject([{ requesterId: sam.id, addresseeId: maya.id }]);
 
   const commitments = await sandbox.all(paths.commitments);
+  expect(commitments.some(({ completion }) => completion?.photo && completion.focusMinutes)).toBe(true);
   expect(new Set(commitments.map(({ state }) => state))).toEqual(new Set(['open', 'done', 'failed']));
   expect(commitments.filter(({ state, deadline }) => state === 'open' && deadline <= sandbox.now())).toEqual(
     [],

@@ -32,9 +32,9 @@ export function asPhoneShot(jpeg: Buffer) {
   return Buffer.concat([jpeg.subarray(0, 2), jpegSegment(0xe1, body), jpeg.subarray(2)]);
 }
 
-/** Cuts the network. The app's own scripts still load, as they do once it is installed. */
+/** Cuts the network. The app's own files still load, as they do once it is installed. */
 export async function enterAirplaneMode(page: Page) {
-  await page.route(`${addresses.webUrl}/**/*.js`, async (route) =>
+  await page.route(`${addresses.webUrl}/**/*.{js,ttf,png}`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
   await page.context().setOffline(true);

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Commitment } from '@/domain/commitment';
@@ -84,6 +85,8 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
     await timer.start({ id: newId(), ownerId: member.id, commitmentId: linked?.id ?? null, plannedMinutes });
   }
 
+  const starting = useMutation({ mutationFn: start });
+
   const footer = (
     <>
       {linked && minutes !== null && <DeadlineWarning commitment={linked} minutes={minutes} />}
@@ -91,9 +94,9 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
         variant="calm"
         icon="play"
         label="Start"
-        busy={loading}
+        busy={loading || starting.isPending}
         disabled={minutes === null}
-        onPress={() => minutes && start(minutes)}
+        onPress={() => minutes && starting.mutate(minutes)}
       />
     </>
   );
