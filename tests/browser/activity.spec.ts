@@ -67,7 +67,7 @@ test('the bell counts what others did, and its list opens each place, pages and 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
     await expect(row(page, 'Reminder 29')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 
   await page.goto('/');
   await live.command(ben, 'nudge', { commitmentId: (await live.addCommitment(ann, { title: 'Swim' })).id });

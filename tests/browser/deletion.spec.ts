@@ -23,7 +23,10 @@ test('acceptance 12: deleting the account signs every device out, and signing in
   const push = { permission: 'granted' } as const;
   const other = await openApp({ as: ann, push });
   await commitFromHome(other, 'Half done');
-  await other.route('**/command', (route) => route.abort());
+  // A completion that can't get through stays in the queue, which a mere sign-out would keep.
+  await other.route('**/command', (route) =>
+    route.request().postData()?.includes('"complete"') ? route.abort() : route.fallback(),
+  );
   await button(other, 'Complete Half done').click();
   await button(other, 'Complete').click();
   await expect.poll(() => other.evaluate(() => upheldDev.push.scheduled)).not.toEqual([]);

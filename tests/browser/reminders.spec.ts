@@ -45,7 +45,7 @@ test('reminders start with the first commitment, follow each change, open their 
   await button(page, 'Profile').click();
   await button(page, /^Settings/).click();
   await expect(button(page, 'Sign out')).toBeVisible();
-  await page.route('**/command', (route) => route.abort());
+  await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
   expect(await page.evaluate(() => [upheldDev.push.calls.at(-1), upheldDev.push.scheduled])).toEqual([

@@ -19,7 +19,7 @@ test('settings are saved, and one that needs the network goes back without it', 
   await page.getByLabel('Reminder time').fill('06:45');
   await button(page, 'Save').click();
   await option(page, '3 h before').click();
-  for (const name of ['Inactivity reminders', 'Reminders by e-mail', 'Haptics', 'Nudges'])
+  for (const name of ['Inactivity reminders', 'E-mail reminders', 'Haptics', 'Nudges'])
     await toggle(page, name).click();
   await option(page, 'Dark').click();
   await expect(shown(page, 'Reminders don’t ring in a browser')).toBeHidden();
@@ -47,7 +47,7 @@ test('settings are saved, and one that needs the network goes back without it', 
   await expect(button(page, /^Morning reminder/)).toContainText('6:45');
   await expect(button(page, /^Timezone/)).toContainText('Sao Paulo');
   await expect(option(page, 'Dark')).toBeChecked();
-  await expect(toggle(page, 'Reminders by e-mail')).toBeChecked();
+  await expect(toggle(page, 'E-mail reminders')).toBeChecked();
 
   await page.context().setOffline(true);
   await option(page, '1 h before').click();

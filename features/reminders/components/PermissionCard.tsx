@@ -36,7 +36,7 @@ export function PermissionCard({ mailed }: { mailed: boolean }) {
       <Notice
         icon="mail-outline"
         title="Reminders don’t ring in a browser"
-        message="Turn on reminders by e-mail, or use Upheld on your phone."
+        message="Turn on e-mail reminders, or use Upheld on your phone."
       />
     );
   }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { cleanHandle } from '@/domain/people';
 import { refusalMessage } from '@/domain/refusals';
@@ -10,10 +10,8 @@ import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Text } from '@/shared/components/ui/Text';
 import { TextField } from '@/shared/components/ui/TextField';
-import { showToast } from '@/shared/feedback/toast';
 import { failureMessage } from '@/shared/firebase/callServer';
 import { useMember } from '@/shared/session/MemberProvider';
-import { useSession } from '@/shared/session/sessionStore';
 
 import { eraseAccount } from '../services/eraseAccount';
 
@@ -21,15 +19,8 @@ export function EraseAccountScreen() {
   const { id, profile } = useMember();
   const [typed, setTyped] = useState('');
   const handle = cleanHandle(typed);
-  const { mutate, isIdle, isPending, error } = useMutation({ mutationFn: () => eraseAccount(id, handle) });
-
-  // The access document can tell of the deletion before the reply does, or in its place.
-  useEffect(() => {
-    if (isIdle) return;
-    return useSession.subscribe(
-      ({ stage }) => stage === 'signedOut' && showToast('Your account is deleted.', 'success'),
-    );
-  }, [isIdle]);
+  // After a lost reply, the second try finds out what became of the first.
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => eraseAccount(id, handle), retry: 1 });
 
   return (
     <Page
@@ -70,13 +61,8 @@ export function EraseAccountScreen() {
         />
       </RowGroup>
       <TextField
-        label="Type your handle to confirm"
-        hint={`Your handle is @${profile.handle}.`}
-        error={
-          profile.handle.startsWith(handle)
-            ? undefined
-            : `${refusalMessage('handle-mismatch')} Yours is @${profile.handle}.`
-        }
+        label={`Type your handle to confirm: @${profile.handle}`}
+        error={profile.handle.startsWith(handle) ? undefined : refusalMessage('handle-mismatch')}
         prefix={typed.includes('@') ? undefined : '@'}
         value={typed}
         onChangeText={setTyped}

@@ -40,7 +40,7 @@ export function ReminderSection() {
         />
         <SwitchRow
           icon="mail-outline"
-          title="Reminders by e-mail"
+          title="E-mail reminders"
           subtitle="To your sign-in address"
           value={choices.emailReminders}
           onChange={(on) => choose('emailReminders', on)}

@@ -26,11 +26,10 @@ const fold = (text: string) =>
 const ENTRIES = [
   ...database.map((entry) => {
     const zone = currentZoneName(entry.name);
-    const otherCities = entry.mainCities.filter((city) => city && !fold(city).includes(fold(cityOf(zone))));
     return {
       zone,
       covers: entry.group,
-      places: [entry.countryName, otherCities.slice(0, 2).join(', ')].filter(Boolean).join(' · '),
+      places: `${entry.countryName} · ${entry.alternativeName}`,
       standardOffset: entry.rawOffsetInMinutes,
       names: [
         cityOf(zone),
