@@ -24,6 +24,9 @@ export function watchEntry(
 ) {
   let cursors: Cursor[] = [];
   let nextCursor: Cursor | undefined;
+  /** A list that is drawn from the cache can be scrolled to its end before the server has answered. */
+  let answered = false;
+  let wantsMore = false;
   let followed: ({ target: Target<Doc> } & ReturnType<ListenerPool['follow']>)[] = [];
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -51,6 +54,17 @@ export function watchEntry(
     nextCursor = list.hasMore && last && order ? cursorAt(last, order) : undefined;
     cache.put(key, { ...list, ...retention });
     setState('live');
+    answered = true;
+    if (wantsMore) loadMore();
+  }
+
+  function loadMore() {
+    wantsMore = !answered;
+    if (!nextCursor) return;
+    cursors = [...cursors, nextCursor];
+    nextCursor = undefined;
+    setState('paging');
+    follow();
   }
 
   function stop() {
@@ -67,15 +81,5 @@ export function watchEntry(
     publish();
   }
 
-  return {
-    follow,
-    stop,
-    loadMore() {
-      if (!nextCursor) return;
-      cursors = [...cursors, nextCursor];
-      nextCursor = undefined;
-      setState('paging');
-      follow();
-    },
-  };
+  return { follow, stop, loadMore };
 }

@@ -23,6 +23,7 @@ export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: 
     preferences: paths.settings.doc(memberId),
   };
   let lastAccess: Access | undefined;
+  let wasReady = false;
 
   function update() {
     const [before, access] = [lastAccess, cache.getDoc(accessPath)];
@@ -38,11 +39,11 @@ export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: 
     const account = cache.getDoc(own.account);
     const profile = cache.getDoc(own.profile);
     const preferences = cache.getDoc(own.preferences);
-    onSession(
-      account && profile && preferences
-        ? { stage: 'ready', sync, docs: { access, account, profile, preferences } }
-        : { stage: 'loading', sync },
-    );
+    const docs = account && profile && preferences && { access, account, profile, preferences };
+    // A deletion's denials can arrive without the change to the access document. A new connection brings it.
+    if (wasReady && !docs) sync.remote.reconnect().catch(() => undefined);
+    wasReady = docs !== undefined;
+    onSession(docs ? { stage: 'ready', sync, docs } : { stage: 'loading', sync });
   }
 
   const followed = new Set<unknown>([accessPath, ...Object.values(own)]);

@@ -5,6 +5,7 @@ import { startClock } from '@/shared/clock/clock';
 import { useOnline } from '@/shared/device/connection';
 import { accountShelf, shelf } from '@/shared/device/shelf';
 import { watchConnection } from '@/shared/device/watchConnection';
+import { showToast } from '@/shared/feedback/toast';
 import { loadClient } from '@/shared/firebase/callServer';
 import { queuedPhotos } from '@/shared/media/queuedPhotos';
 import { services } from '@/shared/services/current';
@@ -35,6 +36,7 @@ export const endSession = (memberId: string, cause: 'signedOut' | 'deleted') =>
     if (sync?.memberId === memberId) {
       setSession({ stage: 'signedOut' });
       sync.close();
+      if (cause === 'deleted') showToast('Your account is deleted.');
       loadClient()
         .then(({ auth }) => auth.signOut())
         .catch(report);
