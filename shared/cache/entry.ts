@@ -24,3 +24,15 @@ export function visiblePart(entry: Entry, access: Access | undefined): Entry | u
   const docs = entry.docs.filter((doc) => !hasAudience(doc) || canSee(access, doc));
   return docs.length === entry.docs.length ? entry : { ...entry, docs };
 }
+
+/**
+ * Without the rules and open occurrences of groups that the member has left. Not for a new snapshot: on joining,
+ * the first occurrences may arrive a moment before the access document does.
+ */
+export function withoutLeftGroups(entry: Entry, access: Access | undefined): Entry {
+  const isLeft = (doc: Doc & { groupId?: string | null; state?: string }) =>
+    (doc.state === 'open' || 'holderId' in doc) &&
+    doc.groupId &&
+    access?.groupIds.includes(doc.groupId) === false;
+  return entry.docs.some(isLeft) ? { ...entry, docs: entry.docs.filter((doc) => !isLeft(doc)) } : entry;
+}

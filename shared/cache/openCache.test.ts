@@ -37,6 +37,30 @@ test("losing a peer drops their items and threads from memory and disk, and keep
   expect([...storage.items.values()].join()).not.toContain('secret');
 });
 
+test("leaving a group drops its rules and one's own open occurrences, and keeps one's outcomes", async () => {
+  const storage = memoryStorage();
+  const cache = await open(storage);
+  const own = (id: string, state: string) => ({ ...item(id, 'ann', 'club'), state });
+  cache.put('access/ann', access([], []));
+  // On joining, these may be heard of first.
+  cache.put('own', kept([own('secret-open', 'open'), own('outcome', 'done')]));
+  cache.put('access/ann', access([], ['club']));
+  cache.put(
+    'rules',
+    kept([
+      { id: 'secret-rule', holderId: 'club', groupId: 'club' },
+      { id: 'routine', holderId: 'ann', groupId: null },
+    ]),
+  );
+  expect(cache.get('own')?.docs).toHaveLength(2);
+
+  cache.put('access/ann', access([], []));
+
+  expect(cache.get('own')?.docs).toMatchObject([{ id: 'outcome' }]);
+  expect(cache.get('rules')?.docs).toMatchObject([{ id: 'routine' }]);
+  expect([...storage.items.values()].join()).not.toContain('secret');
+});
+
 test('only what is marked to keep outlasts a restart', async () => {
   const storage = memoryStorage();
   const cache = await open(storage);

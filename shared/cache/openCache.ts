@@ -4,7 +4,7 @@ import type { Access } from '@/domain/access';
 import { type Doc, type DocPath, paths } from '@/domain/paths';
 import type { Shelf } from '@/shared/device/shelf';
 
-import { type Entry, visiblePart } from './entry';
+import { type Entry, visiblePart, withoutLeftGroups } from './entry';
 import { openDiskCache, type SavedEntry } from './openDiskCache';
 
 type CacheOptions = {
@@ -52,7 +52,10 @@ export async function openCache({ memberId, shelf, now, onStorageFault }: CacheO
 
   function dropWhatIsHidden() {
     const access = getDoc(accessPath);
-    for (const { key, entry } of entries()) if (visiblePart(entry, access) !== entry) put(key, entry);
+    for (const { key, entry } of entries()) {
+      const rest = withoutLeftGroups(entry, access);
+      if (visiblePart(rest, access) !== entry) put(key, rest);
+    }
   }
 
   for (const [key, { entry }] of disk.restored) queryClient.setQueryData(entryKey(key), entry);
