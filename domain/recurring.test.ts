@@ -74,7 +74,7 @@ test('a group has room for 10 rules and a member for 20, besides a bounded numbe
   expect(roomForRuleRefusal(rules(MAX_STORED_RULES, MADE), null)?.code).toBe('too-frequent');
 });
 
-test("a routine starts at the device's time only if that lies in the last 24 hours", () => {
+test("a routine starts at the device's time but no more than 24 hours back, and never ahead", () => {
   const starts = [MADE - DAY, MADE - DAY - 1, MADE + 1].map((deviceTime) => routineStart(deviceTime, MADE));
-  expect(starts).toEqual([MADE - DAY, MADE, MADE]);
+  expect(starts).toEqual([MADE - DAY, MADE - DAY, MADE]);
 });

@@ -67,9 +67,9 @@ export function roomForRuleRefusal(held: RecurringRule[], groupId: string | null
     : null;
 }
 
-/** A routine that was made offline begins when it was made, if that time can be believed. */
+/** A routine that was made offline begins when it was made, as far back as a completion can still count. */
 export const routineStart = (deviceTime: number, arrival: number) =>
-  deviceTime <= arrival && arrival - deviceTime <= SYNC_WINDOW ? deviceTime : arrival;
+  Math.min(arrival, Math.max(deviceTime, arrival - SYNC_WINDOW));
 
 export function newRule(
   holder: Pick<RecurringRule, 'id' | 'holderId' | 'groupId'>,

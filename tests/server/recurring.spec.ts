@@ -109,19 +109,29 @@ test('a routine made and kept offline yesterday counts for yesterday', async ({ 
   expect(await occurrenceStates(sandbox, ann)).toEqual(['2027-02-10 done', '2027-02-11 open']);
 });
 
-test("a group's rule, and a routine whose time can't be believed, date from their arrival", async ({
+test("a routine made offline days ago keeps today's completion, though it syncs after the deadline", async ({
   sandbox,
 }) => {
+  const ann = await sandbox.addMember();
+  const version = ruleVersion();
+  sandbox.setTime('2027-02-13T19:00Z');
+  await sandbox.command(ann, 'saveRule', { ...version, groupId: null, savedAt: at('2027-02-10T12:00Z') });
+  await sandbox.complete(
+    { id: occurrenceId(version.ruleId, ann.id, '2027-02-13'), ownerId: ann.id },
+    { completedAt: at('2027-02-13T10:00Z') },
+  );
+  expect(await occurrenceStates(sandbox, ann)).toEqual(['2027-02-13 done']);
+});
+
+test("a group's rule, and a routine from the future, date from their arrival", async ({ sandbox }) => {
   const ann = await sandbox.addMember();
   const arrival = sandbox.now();
   const saves = [
     { groupId: await addGroup(sandbox, ann), savedAt: arrival - 20 * HOUR },
-    { groupId: null, savedAt: arrival - 25 * HOUR },
     { groupId: null, savedAt: arrival + HOUR },
   ];
   for (const save of saves) await sandbox.command(ann, 'saveRule', { ...ruleVersion(), ...save });
   expect((await sandbox.all(paths.commitments)).map(({ createdAt }) => createdAt)).toEqual([
-    arrival,
     arrival,
     arrival,
   ]);
