@@ -16,11 +16,11 @@ const PEERS: [Person, Person][] = [
 /** Five friends, and Sam, who has just joined and asked Maya to be a peer. */
 export function tellPeople({ server, members, now, at }: Story) {
   for (const person of Object.keys(TEST_ACCOUNTS) as Person[]) {
-    at(now - (person === 'sam' ? 3 * HOUR : 17 * DAY), async () => {
+    at(now - (person === 'sam' ? 3 * HOUR : 25 * DAY), async () => {
       members[person] = await server.addMember({ ...TEST_ACCOUNTS[person], timezone: zoneOf(person) });
     });
     at(now, () => server.command(members[person], 'checkIn', {}));
   }
-  for (const [one, other] of PEERS) at(now - 16 * DAY, () => server.makePeers(members[one], members[other]));
+  for (const [one, other] of PEERS) at(now - 24 * DAY, () => server.makePeers(members[one], members[other]));
   at(now - 2 * HOUR, () => server.command(members.sam, 'requestPeer', { personId: members.maya.id }));
 }

@@ -1,13 +1,14 @@
 import type { ClockedServer } from './clockedServer';
+import { tellGroups } from './groups';
 import { tellOpenCommitments } from './openCommitments';
 import { tellOutcomes } from './outcomes';
 import { tellPeople } from './people';
 import { tellAvatars, tellFocus } from './proof';
 import { createStory } from './story';
 
-const SUBJECTS = [tellPeople, tellAvatars, tellFocus, tellOutcomes, tellOpenCommitments];
+const SUBJECTS = [tellPeople, tellAvatars, tellFocus, tellOutcomes, tellOpenCommitments, tellGroups];
 
-/** Makes the test accounts and their last two weeks, up to the time on the server's clock. */
+/** Makes the test accounts and their last three weeks, up to the time on the server's clock. */
 export async function seedCircle(server: ClockedServer) {
   const story = createStory(server);
   for (const tell of SUBJECTS) tell(story);

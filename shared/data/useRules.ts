@@ -14,7 +14,7 @@ export function useRules() {
   const actions = usePendingActions();
   const list = useLiveList('rules', [rulesHeldBy(id, access.groupIds)], { keep: 'always' });
   const docs = useMemo(() => {
-    // After leaving a group, the entry still holds its rules until the narrower query answers.
+    // Just after leaving a group, the wider query may still deliver its rules.
     const held = list.docs.filter(({ groupId }) => groupId === null || access.groupIds.includes(groupId));
     return overlayRules(held, actions, id, dayEnd(today, zone));
   }, [list.docs, access.groupIds, actions, id, today, zone]);

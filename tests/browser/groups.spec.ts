@@ -113,7 +113,8 @@ test('three accounts in three zones go from creating a group to its leaderboard'
   await completeFromHome(bos, 'Stretch', 'Before breakfast');
   await expect(dayOf(anns, 'Bo')).toContainText('1 of 2');
   await expect(dayOf(anns, 'Cy')).toContainText('0 of 2');
-  await completeFromHome(anns, 'Stretch');
+  await button(anns, 'Complete Stretch').click();
+  await button(anns, 'Complete').click();
   await expect(row(cys, 'Early birds')).toContainText('2 of 6 done today');
 
   await choose(anns, 'Leaderboard');
@@ -273,6 +274,11 @@ test("a phone offline since yesterday shows today's occurrence and completes it,
   await expect
     .poll(() => placesOn(page))
     .toEqual(['Place 1: Bo (you), 100%, 2 of 2 kept, 2 in a row', 'Ann: No outcomes yet']);
+
+  await button(page, 'Group settings').click();
+  await button(page, 'Leave group').click();
+  await expect(shown(page, /^A completion in this group has yet to sync/)).toBeVisible();
+  await page.goBack();
 
   await page.unrouteAll();
   await page.context().setOffline(false);

@@ -51,8 +51,8 @@ test('journey routines: repeat a commitment, also offline, then edit, pause and 
   await choose(page, '25');
   await choose(page, 'Private');
   await button(page, 'Save').click();
-  await expect(row(page, 'Sit still')).toContainText(
-    'Weekends by 9:00 PM · 25 min focusChanged from tomorrowPrivate',
+  await expect(row(page, 'Sit still')).toHaveAccessibleName(
+    'Sit still Weekends by 9:00 PM · 25 min focus Changed from tomorrow Private',
   );
 
   await page.context().setOffline(false);

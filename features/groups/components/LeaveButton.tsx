@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 
+import { payloadsOf } from '@/domain/actions';
 import type { Group } from '@/domain/groups';
 import { Button } from '@/shared/components/ui/Button';
 import { useCommand } from '@/shared/data/useCommand';
 import { askToConfirm } from '@/shared/feedback/confirm';
+import { showToast } from '@/shared/feedback/toast';
 import { nameOf, usePeople } from '@/shared/people/usePeople';
+import { useWaitingActions } from '@/shared/queue/useQueue';
 import { useMember } from '@/shared/session/MemberProvider';
 
 import { leavingWords } from '../leavingWords';
@@ -13,8 +16,13 @@ export function LeaveButton({ group }: { group: Group }) {
   const { id } = useMember();
   const people = usePeople(group.memberIds);
   const { mutateAsync, isPending } = useCommand('leaveGroup');
+  const syncing = payloadsOf(useWaitingActions(), 'complete').some(
+    ({ commitment }) => commitment.groupId === group.id,
+  );
 
   async function leave() {
+    // Leaving would drop the occurrence before its completion arrives.
+    if (syncing) return showToast('A completion in this group has yet to sync. Leave once it has.', 'error');
     const confirmed = await askToConfirm({
       title: `Leave “${group.name}”?`,
       message: leavingWords(group, id, (memberId) => nameOf(people.get(memberId))),
