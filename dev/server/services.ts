@@ -58,6 +58,8 @@ export function productionServices(
     hashKey: 'a-key-for-development-only',
     operatorEmail: 'operator@upheld.test',
     webUrl: addresses.webUrl,
+    // The second is Expo Go's.
+    appLinkStarts: ['upheld://', `exp://${addresses.host}:${addresses.ports.web}/--/`],
     functionsUrl: addresses.functionsUrl,
   };
 }

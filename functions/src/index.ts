@@ -30,6 +30,7 @@ module.exports = buildServer(
       hashKey: given.HASH_KEY,
       operatorEmail: given.OPERATOR_EMAIL,
       webUrl: given.WEB_URL,
+      appLinkStarts: ['upheld://'],
       functionsUrl: `https://us-central1-${projectID.value()}.cloudfunctions.net`,
     };
   },

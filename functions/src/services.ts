@@ -33,5 +33,7 @@ export type ServerServices = {
   /** Receives members' reports. */
   operatorEmail: string;
   webUrl: string;
+  /** How the links that open the app on a phone begin. */
+  appLinkStarts: string[];
   functionsUrl: string;
 };

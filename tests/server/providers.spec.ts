@@ -53,6 +53,11 @@ test('a sign-in returns only to the app, and only from a configured provider', a
   expect(() => beginSignIn(sandbox.context(), request)).toThrow("didn't go through");
 });
 
+test('in development a sign-in can return to Expo Go', ({ sandbox }) => {
+  const redirect_uri = `exp://${addresses.host}:${addresses.ports.web}/--/sign-in-return`;
+  expect(beginSignIn(sandbox.context(), { ...request, redirect_uri })).toContain('/openid/authorize');
+});
+
 test('the return function answers malformed and oversized requests with a refusal', async () => {
   for (const step of ['', '/begin', '/redeem']) {
     for (const data of [null, { state: 7, ticket: [] }, { ticket: 'x'.repeat(200_000), verifier }]) {

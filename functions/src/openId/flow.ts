@@ -41,8 +41,8 @@ function clientOf({ services }: ServerContext, provider: SignInProvider) {
 /** Returns the provider's page. Each is given what it supports to tie its code to this request. */
 export function beginSignIn(ctx: ServerContext, query: unknown): string {
   const request = parseInput(requestSchema, query);
-  const appAddresses = [`upheld://${SIGN_IN_RETURN_PATH}`, `${ctx.services.webUrl}/${SIGN_IN_RETURN_PATH}`];
-  if (!appAddresses.includes(request.redirect_uri)) {
+  const starts = [...ctx.services.appLinkStarts, `${ctx.services.webUrl}/`];
+  if (!starts.some((start) => request.redirect_uri === start + SIGN_IN_RETURN_PATH)) {
     throw new Refusal('sign-in-failed', `Sign in from the Upheld app, or at ${ctx.services.webUrl}.`);
   }
 
