@@ -89,3 +89,14 @@ test('only real dates, times and zones are recognised', () => {
   expect(['00:00', '23:59', '24:00', '8:00', '12:60'].filter(isLocalTime)).toEqual(['00:00', '23:59']);
   expect(['UTC', 'Europe/Kyiv', 'Mars/Olympus', '+02:00', ''].filter(isZone)).toEqual(['UTC', 'Europe/Kyiv']);
 });
+
+test.each([
+  ['03/10/2027, 12:05:00\u202fAM', '00:05'],
+  ['03/10/2027, 12:05:00\u202fPM', '12:05'],
+  ['03/10/2027, 9:05:00 pm', '21:05'],
+])('a phone that insists on writing %s is read as %s', (written, time) => {
+  const format = jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValue(() => written);
+  const read = localTime(at(`2027-03-10T${time}Z`), 'UTC');
+  format.mockRestore();
+  expect(read).toBe(time);
+});

@@ -33,10 +33,11 @@ function formatterFor(zone: string): Intl.DateTimeFormat {
 
 /** How far the zone's clocks are ahead of UTC at that instant. */
 export function zoneOffset(instant: number, zone: string): number {
-  const digits = formatterFor(zone).format(instant).match(/\d+/g) ?? [];
-  const [month = NaN, day, year = NaN, hour = NaN, minute, second] = digits.map(Number);
-  // Some engines write midnight as hour 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute, second) - Math.floor(instant / SECOND) * SECOND;
+  const text = formatterFor(zone).format(instant);
+  const [month = NaN, day, year = NaN, shown = NaN, minute, second] = (text.match(/\d+/g) ?? []).map(Number);
+  // Some engines write midnight as hour 24, and an iPhone's own clock setting can overrule `hour12`.
+  const hour = /[ap]m/i.test(text) ? (shown % 12) + (/pm/i.test(text) ? 12 : 0) : shown % 24;
+  return Date.UTC(year, month - 1, day, hour, minute, second) - Math.floor(instant / SECOND) * SECOND;
 }
 
 export function isZone(name: string): boolean {
