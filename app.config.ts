@@ -27,6 +27,7 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     associatedDomains: webHost ? [`applinks:${webHost}`] : [],
   },
   android: {
@@ -35,12 +36,6 @@ export default {
     // A restored backup would bring back a cache that sign-out or deletion had cleared.
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'RECORD_AUDIO',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
     intentFilters: webHost
       ? [
           {
@@ -54,7 +49,9 @@ export default {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // The first plugin has the last word.
+    './plugins/withoutUnusedAccess',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
@@ -75,7 +72,8 @@ export default {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ICON_GROUND }],
     'expo-background-task',
-    'expo-localization',
+    // The app is in English, and Android would mirror it on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     // The plugin uploads source maps, and fails a native build that has no Sentry project.

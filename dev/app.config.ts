@@ -4,6 +4,7 @@ export default {
   name: 'Upheld',
   slug: 'upheld',
   scheme: 'upheld',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
 } satisfies ExpoConfig;
