@@ -90,6 +90,10 @@ service cloud.firestore {
 
     // ---- A member's own records
 
+    function hasTombstone(id) {
+      return exists(/databases/$(database)/documents/accounts/$(me())/tombstones/$(id));
+    }
+
     // Readable without an account, because this is how a device learns that it has none.
     match /access/{userId} {
       allow get: if request.auth != null && userId == me();
@@ -108,6 +112,11 @@ service cloud.firestore {
 
       match /recurring/{ruleId} {
         allow read: if isSelf(userId);
+      }
+
+      match /tombstones/{id} {
+        allow get: if isSelf(userId);
+        allow create: if isSelf(userId) && isUuid(id) && request.resource.data == {'id': id};
       }
     }
 
@@ -235,7 +244,7 @@ service cloud.firestore {
 
       // Whoever took the id of another's deleted commitment could read what is left of its thread.
       function wasDeleted() {
-        return exists(/databases/$(database)/documents/accounts/$(me())/tombstones/$(commitmentId))
+        return hasTombstone(commitmentId)
           || exists(/databases/$(database)/documents/threadSweeps/$(commitmentId));
       }
 
@@ -302,6 +311,7 @@ service cloud.firestore {
         allow create: if isSelf(request.resource.data.userId)
           && isUuid(commentId)
           && isComment(request.resource.data)
+          && !hasTombstone(commentId)
           && canSeeThread();
       }
     }

@@ -38,7 +38,7 @@ export const paths = {
   streakDays: collectionAt<StreakDay>('streakDays'),
   inbox: (userId: string) => collectionAt<Notice>(`accounts/${userId}/inbox`),
   ledger: (userId: string) => collectionAt<LedgerYear>(`accounts/${userId}/ledger`),
-  /** Ids of deleted commitments, which keep a create that is sent again from bringing one back. */
+  /** Ids of deleted commitments and comments, which keep a create that is sent again from bringing one back. */
   tombstones: (userId: string) => collectionAt<Doc>(`accounts/${userId}/tombstones`),
   peerLinks: collectionAt<PeerLink>('peerLinks'),
   commitments: collectionAt<Commitment>('commitments'),

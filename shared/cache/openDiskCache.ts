@@ -53,7 +53,13 @@ export async function openDiskCache(shelf: Shelf<SavedEntry>, now: () => number)
       const saved = fit(entry, now());
       note(key, saved);
       const crowdedOut = overflow();
-      await Promise.all([crowdedOut.length > 0 && remove(...crowdedOut), shelf.put(key, saved)]);
+      try {
+        await Promise.all([crowdedOut.length > 0 && remove(...crowdedOut), shelf.put(key, saved)]);
+      } catch (error) {
+        // The older copy may hold what the member can no longer see.
+        await remove(key);
+        throw error;
+      }
     },
   };
 }

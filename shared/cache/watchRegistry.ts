@@ -26,6 +26,7 @@ export function watchRegistry(parts: { cache: Cache; pool: ListenerPool }) {
 
   return {
     states,
+    anyFailed: () => Object.values(states.getState()).includes('failed'),
     watch(source: Source) {
       const { key } = source;
       const id = JSON.stringify(source);

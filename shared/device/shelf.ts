@@ -35,6 +35,7 @@ export function shelf<T>(storage: DeviceStorage, name: string) {
 
   return {
     keys,
+    read,
     all: async () => read(await keys()),
     get: async (key: string) => (await read([key])).get(key),
     put: (key: string, value: T) =>

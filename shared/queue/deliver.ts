@@ -11,7 +11,7 @@ const ifMissing =
   (stored: unknown) =>
     stored ? null : { set: doc };
 
-function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Promise<void> {
+async function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Promise<void> {
   switch (kind) {
     case 'create':
       return remote.write(paths.commitments.doc(payload.commitment.id), ifMissing(payload.commitment));
@@ -39,20 +39,26 @@ function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Pro
         focusSessionId,
       });
     }
-    case 'react':
-      return remote.write(
-        paths.reactions(payload.commitmentId).doc(memberId),
-        payload.emoji ? { set: { id: memberId, userId: memberId, emoji: payload.emoji } } : 'delete',
-      );
+    case 'react': {
+      const { commitmentId, emoji } = payload;
+      return remote.write(paths.reactions(commitmentId).doc(memberId), (stored) => {
+        if (!emoji) return 'delete';
+        return stored?.emoji === emoji ? null : { set: { id: memberId, userId: memberId, emoji } };
+      });
+    }
     case 'comment':
       return remote.write(
         paths.comments(payload.commitmentId).doc(payload.comment.id),
         ifMissing(payload.comment),
       );
-    case 'uncomment':
-      return remote.write(paths.comments(payload.commitmentId).doc(payload.commentId), (stored) =>
+    case 'uncomment': {
+      const id = payload.commentId;
+      // Another of the member's devices may have lost the reply to the comment, and will send it again.
+      await remote.write(paths.tombstones(memberId).doc(id), ifMissing({ id }));
+      return remote.write(paths.comments(payload.commitmentId).doc(id), (stored) =>
         stored ? 'delete' : null,
       );
+    }
     case 'focus': {
       const { id, state, endedAt } = payload.session;
       return remote.write(paths.focusSessions.doc(id), (stored) => {
@@ -78,9 +84,9 @@ function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Pro
     case 'endRoutine':
       return remote.command('endRule', { ruleId: payload.ruleId, groupId: null });
     case 'rename':
-      return remote.write(paths.profiles.doc(memberId), { update: payload });
+      return remote.write(paths.profiles.doc(memberId), () => ({ update: payload }));
     case 'prefer':
-      return remote.write(paths.settings.doc(memberId), { update: payload.changes });
+      return remote.write(paths.settings.doc(memberId), () => ({ update: payload.changes }));
   }
 }
 
@@ -88,7 +94,7 @@ function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Pro
 export function deliverer(sender: Sender) {
   let uploadedKey: string | undefined;
 
-  return async (action: Action) => {
+  return async (action: Action, isDue: () => Promise<boolean>) => {
     const photo = photoOf(action);
     if (photo && photo.key !== uploadedKey) {
       // A refused photo must not undo its completion, which may still be sent without it.
@@ -97,6 +103,9 @@ export function deliverer(sender: Sender) {
         .catch((cause: unknown) => Promise.reject(new Error('The photo was not uploaded.', { cause })));
       uploadedKey = photo.key;
     }
-    await send(action, sender);
+    // What is read after the action's turn may be the work of a later one, which it must not undo.
+    const write: Remote['write'] = (path, decide) =>
+      sender.remote.write(path, async (stored) => ((await isDue()) ? decide(stored) : null));
+    await send(action, { ...sender, remote: { ...sender.remote, write } });
   };
 }

@@ -14,12 +14,29 @@ export type JournalOptions = {
   onStorageFault(error: unknown): void;
 };
 
-/** The pending actions, in order, in memory and on disk. */
+/** The pending actions, in order. Browser tabs share the disk, so it has the last word over memory. */
 export async function openJournal({ shelf, now, newId, onGone, onStorageFault }: JournalOptions) {
-  const restored = [...(await shelf.all()).values()].sort((a, b) => a.createdAt - b.createdAt);
-  const store = createStore(() => ({ actions: restored }));
+  const store = createStore(() => ({ actions: [] as PendingAction[] }));
   const actions = () => store.getState().actions;
   const exclusively = inTurn();
+  /** Those whose latest change storage refused. */
+  const unsaved = new Set<string>();
+
+  const latest = async (id: string) =>
+    unsaved.has(id) ? actions().find((action) => action.id === id) : shelf.get(id);
+
+  async function catchUp() {
+    const unseen = new Set(await shelf.keys());
+    const kept = actions().filter(({ id }) => unseen.delete(id) || unsaved.has(id));
+    const added = await shelf.read([...unseen].filter((id) => !unsaved.has(id)));
+    if (added.size === 0 && kept.length === actions().length) return;
+    store.setState({ actions: [...kept, ...added.values()].sort((a, b) => a.createdAt - b.createdAt) });
+  }
+
+  function noteUnsaved(error: unknown, ids: string[]) {
+    ids.forEach((id) => unsaved.add(id));
+    onStorageFault(error);
+  }
 
   function show(changed: PendingAction) {
     store.setState({ actions: actions().map((action) => (action.id === changed.id ? changed : action)) });
@@ -27,7 +44,8 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
 
   async function remove(unwanted: (action: PendingAction) => boolean) {
     const gone = actions().filter(unwanted);
-    await shelf.remove(...gone.map(({ id }) => id)).catch(onStorageFault);
+    const ids = gone.map(({ id }) => id);
+    await shelf.remove(...ids).catch((error: unknown) => noteUnsaved(error, ids));
     store.setState({ actions: actions().filter((action) => !unwanted(action)) });
     gone.forEach(onGone);
   }
@@ -36,9 +54,8 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
   async function fold({ kind, payload }: Action<'edit' | 'delete'>) {
     const concerned = (action: Action) => commitmentIdOf(action) === payload.commitment.id;
     const first = actions().find(concerned);
-    // From disk, where another browser tab's attempt shows too.
-    const create = first && (await shelf.get(first.id));
-    if (create?.kind !== 'create' || create.attempts > 0 || first?.attempts) return false;
+    const create = first && (await latest(first.id));
+    if (create?.kind !== 'create' || create.attempts > 0) return false;
 
     if (kind === 'delete') {
       await remove(concerned);
@@ -51,11 +68,17 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
     return true;
   }
 
+  await catchUp();
+
   return {
     store,
+    latest,
+    /** Takes in what other tabs have added or removed. */
+    catchUp: () => exclusively(catchUp).catch(onStorageFault),
     /** The action is on disk before any screen shows it. Rejects, changing nothing, if storage refuses. */
     add: (action: Action) =>
       exclusively(async () => {
+        await catchUp();
         if ((action.kind === 'edit' || action.kind === 'delete') && (await fold(action))) return;
         const createdAt = Math.max(now(), (actions().at(-1)?.createdAt ?? 0) + 1);
         const pending = { ...action, id: newId(), createdAt, attempts: 0, delivered: false };
@@ -65,10 +88,17 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
     /** Resolves to undefined if the action has left the queue. */
     update: (id: string, change: (action: PendingAction) => PendingAction) =>
       exclusively(async () => {
-        const held = actions().find((action) => action.id === id);
-        if (!held) return undefined;
+        const held = await latest(id);
+        if (!held) return void (await remove((action) => action.id === id));
         const changed = change(held);
-        await shelf.put(id, changed).catch(onStorageFault);
+        try {
+          await shelf.put(id, changed);
+          unsaved.delete(id);
+        } catch (error) {
+          noteUnsaved(error, [id]);
+          // After a restart, the stored copy would pass for unsent.
+          if (changed.delivered) await shelf.remove(id).catch(onStorageFault);
+        }
         show(changed);
         return changed;
       }),

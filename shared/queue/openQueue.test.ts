@@ -127,6 +127,56 @@ test('a delete queues behind a create that may have arrived', async () => {
   expect(held().map(({ kind }) => kind)).toEqual(['create', 'delete']);
 });
 
+test('a tab sends what a closed tab left waiting', async () => {
+  const staying = await start();
+  const closing = await start({}, staying.storage);
+  await closing.queue.add(create);
+  closing.queue.close();
+  staying.queue.setOnline(true);
+  await wait();
+  expect(staying.sent).toMatchObject([create]);
+});
+
+test.each([
+  ['made private', 'edit', [{ payload: { commitment: { visibility: 'private' } } }]],
+  ['deleted', 'delete', []],
+] as const)('a tab does not publish what another tab has %s', async (_, kind, expected) => {
+  const first = await start();
+  await first.queue.add(create);
+  const second = await start({}, first.storage);
+  await first.queue.add({ kind, payload: { commitment, changes: { visibility: 'private' } } });
+  second.queue.setOnline(true);
+  await wait();
+  expect(second.sent).toMatchObject(expected);
+});
+
+test('two tabs keep one order, and neither repeats what the other has delivered', async () => {
+  const first = await start();
+  const second = await start({}, first.storage);
+  await first.queue.add(rename('Ann'));
+  await second.queue.add(rename('Anna'));
+  for (const { queue } of [second, first]) {
+    queue.setOnline(true);
+    await wait();
+  }
+  expect([...second.sent, ...first.sent]).toMatchObject([rename('Ann'), rename('Anna')]);
+});
+
+test('what was delivered while storage was full is not taken for unsent after a restart', async () => {
+  const { queue, storage, sent } = await start();
+  await queue.add(create);
+  storage.full = true;
+  queue.setOnline(true);
+  await wait();
+  queue.close();
+  expect(sent).toMatchObject([create]);
+
+  storage.full = false;
+  const restarted = await start({}, storage);
+  await restarted.queue.add({ kind: 'delete', payload: { commitment } });
+  expect(restarted.held()).toMatchObject([{ kind: 'delete' }]);
+});
+
 test('a queue in the first format opens whole beside a damaged entry', async () => {
   const storage = memoryStorage();
   storage.items.set('upheld/queue/a', '{"version":1,"val');

@@ -5,7 +5,8 @@ import { SECOND } from '@/domain/time';
 import { type JournalOptions, openJournal } from './openJournal';
 
 export type QueueOptions = JournalOptions & {
-  deliver(action: Action): Promise<void>;
+  /** `isDue` turns false once the attempt is given up, or the action is discarded or sent by another tab. */
+  deliver(action: Action, isDue: () => Promise<boolean>): Promise<void>;
   onRefusal(refusal: Refusal, action: PendingAction): void;
   /** Whether the listeners are hearing from the server. */
   caughtUp(): boolean;
@@ -27,21 +28,26 @@ export async function openQueue({ deliver, onRefusal, caughtUp, ...journalOption
   let hurried = false;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
-  async function attempt(id: string) {
+  async function attempt({ id, attempts }: PendingAction) {
+    let action: PendingAction | undefined;
+    let ended = false;
+    const isDue = async () => (await journal.latest(id))?.delivered === false && !ended && !closed;
     hurried = false;
-    const action = await journal.update(id, (held) => ({ ...held, attempts: held.attempts + 1 }));
-    if (!action) return;
     try {
-      await deliver(action);
+      action = await journal.update(id, (held) => ({ ...held, attempts: held.attempts + 1 }));
+      if (!action || action.delivered) return;
+      await deliver(action, isDue);
       if (!closed) await journal.update(id, (held) => ({ ...held, delivered: true }));
     } catch (error) {
       if (closed) return;
-      if (error instanceof Refusal && error.code !== 'too-frequent') {
+      if (action && error instanceof Refusal && error.code !== 'too-frequent') {
         onRefusal(error, action);
         await journal.remove(id);
       } else if (!hurried) {
-        pause = setTimeout(sendNow, backoff(action.attempts));
+        pause = setTimeout(sendNow, backoff(attempts + 1));
       }
+    } finally {
+      ended = true;
     }
   }
 
@@ -49,7 +55,7 @@ export async function openQueue({ deliver, onRefusal, caughtUp, ...journalOption
     const next = actions().find(({ delivered }) => !delivered);
     if (!next || sending || pause || closed || !online) return;
     sending = true;
-    await attempt(next.id);
+    await attempt(next);
     sending = false;
     void drain();
   }
@@ -58,7 +64,7 @@ export async function openQueue({ deliver, onRefusal, caughtUp, ...journalOption
     clearTimeout(pause);
     pause = undefined;
     hurried = true;
-    void drain();
+    void journal.catchUp().then(drain);
   }
 
   let echoing: string[] = [];

@@ -37,7 +37,7 @@ export async function openSync(options: SyncOptions) {
       ...options,
       shelf: accountShelf(storage, memberId, QUEUE_SHELF),
       deliver: deliverer(options),
-      caughtUp: pool.caughtUp,
+      caughtUp: (): boolean => pool.caughtUp() && !watches.anyFailed(),
       onGone,
     }),
   ]);

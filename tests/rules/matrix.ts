@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DEFAULT_PREFERENCES } from '@/domain/account';
 import { type Doc, paths } from '@/domain/paths';
 
@@ -166,8 +168,12 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
     doc: { id: 'routine', holderId: 'owner' },
     open: readBy(OWNER),
   },
+  tombstones: {
+    in: paths.tombstones('owner'),
+    doc: { id: randomUUID() },
+    open: { get: OWNER, create: OWNER },
+  },
 
-  tombstones: serverOnly(paths.tombstones('owner').path),
   ...Object.fromEntries(
     [
       'mediaChunks',

@@ -51,6 +51,19 @@ test('adding or taking back a comment, and clearing a reaction, can be sent twic
   expect(await twice(() => peer.delete(paths.reactions(id).doc('peer')))).toBe(true);
 });
 
+test("a comment that is sent again stays deleted under its author's tombstone", async ({
+  sandbox,
+  as: { peer },
+}) => {
+  const comment = sampleComment((await sandbox.addCommitment(ACCESS.owner)).id, { userId: 'peer' });
+  const { id, commitmentId } = comment;
+  const bury = (data: object) => peer.set(paths.tombstones('peer').doc(id), data);
+
+  expect(await allowedAmong(misshapen({ id }), bury)).toEqual([]);
+  expect(await bury({ id })).toBe(true);
+  expect(await peer.createIfMissing(paths.comments(commitmentId).doc(id), comment)).toBe(false);
+});
+
 test('nothing can be added beneath a commitment that is gone', async ({ as: { owner } }) => {
   const id = randomUUID();
   const comment = sampleComment(id);
