@@ -23,6 +23,7 @@ export function GroupToday({ group }: { group: Group }) {
   const { occurrences, status, retry } = useGroupToday(group);
   const schedule = useHeldRules(group.id);
   const isCreator = group.creatorId === id;
+  const alone = group.seatIds.length === 1;
   const dayOf = (memberId: string) => occurrences.filter(({ ownerId }) => ownerId === memberId);
   const invitedIds = group.seatIds.filter((seatId) => !group.memberIds.includes(seatId));
   const openSettings = () => router.navigate(`/groups/${group.id}/edit`);
@@ -60,7 +61,7 @@ export function GroupToday({ group }: { group: Group }) {
   }
 
   function otherDays() {
-    if (group.seatIds.length === 1) {
+    if (alone) {
       const action = { label: 'Choose peers', onPress: openSettings };
       return <Notice icon="people-outline" message="It’s only you so far." action={action} />;
     }
@@ -74,7 +75,9 @@ export function GroupToday({ group }: { group: Group }) {
     <ScrollView className="-mx-4 flex-1">
       <View className="gap-3 px-4 pb-6">
         {ownDay()}
-        <SectionHeading title="The others" detail={online ? 'In their own day' : 'As last seen online'} />
+        {!alone && (
+          <SectionHeading title="The others" detail={online ? 'In their own day' : 'As last seen online'} />
+        )}
         {otherDays()}
         {invitedIds.length > 0 && (
           <RowGroup>

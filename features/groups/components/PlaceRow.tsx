@@ -33,14 +33,16 @@ export function PlaceRow({
       className={`gap-2.5 ${own ? 'border-flame' : ''}`}
     >
       <View className="flex-row items-center gap-2.5">
-        <Text
-          variant={medal ? 'figure' : 'strong'}
-          tone="quiet"
-          allowFontScaling={false}
-          className="w-8 text-center"
-        >
-          {medal ?? (ranked ? rank : '·')}
-        </Text>
+        {ranked && (
+          <Text
+            variant={medal ? 'figure' : 'strong'}
+            tone="quiet"
+            allowFontScaling={false}
+            className="w-8 text-center"
+          >
+            {medal ?? rank}
+          </Text>
+        )}
         <PersonAvatar person={person} size="sm" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" numberOfLines={2} className="max-w-full">
