@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 
 import { useDocumentTitle } from '@/shared/navigation/useDocumentTitle';
 
+import { FormScrollView, type ScrollRef } from './FormScrollView';
 import { HomeBarSpacer } from './HomeBarSpacer';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
@@ -10,7 +11,7 @@ type Props = PageHeaderProps & {
   header?: 'tab' | 'back' | 'close' | 'none';
   /** Turn it off when the page holds a PageList, which scrolls by itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: ScrollRef;
   /** Centres short content between the top and the bottom. */
   centered?: boolean;
   /** Pinned beneath the content, and above the keyboard. */
@@ -37,17 +38,16 @@ export function Page({
     <View role="main" className="flex-1 bg-page">
       {header !== 'none' && <PageHeader kind={header} {...heading} />}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           // A page of plain text must also scroll from the keyboard.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
           className="ring-inside flex-1"
           contentContainerClassName="grow"
         >
           <View className={`${column} grow pb-6 pt-2`}>{children}</View>
           {scrollsUnderHomeBar && homeBar}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View className={`${column} flex-1 pt-2`}>{children}</View>
       )}

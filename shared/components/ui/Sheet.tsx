@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from './FormScrollView';
 import { HomeBarSpacer } from './HomeBarSpacer';
 import { IconButton } from './IconButton';
 import { Scrim } from './Scrim';
@@ -47,9 +48,7 @@ export function Sheet({ visible, title, onClose, onDismiss, children }: Props) {
               </Text>
               <IconButton icon="close" label="Close" tone="quiet" onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-4 pt-1">
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerClassName="gap-4 px-4 pb-4 pt-1">{children}</FormScrollView>
             <HomeBarSpacer />
           </View>
         </SlideIn>

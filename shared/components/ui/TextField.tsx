@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { characterCount } from '@/domain/text';
 import { usePalette } from '@/shared/theme/palette';
@@ -53,6 +53,7 @@ export function TextField({
   suffix,
   disabled = false,
   inputClassName = '',
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...input
@@ -80,6 +81,8 @@ export function TextField({
           readOnly={disabled}
           placeholderTextColor={palette.quiet}
           cursorColor={palette.flame}
+          // Android selects again at its next layout, and the next key would replace what was typed.
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`field-input ${disabled ? 'text-quiet' : ''} ${inputClassName}`}
