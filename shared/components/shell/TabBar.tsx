@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CountDot, labelWithCount } from '../ui/CountDot';
 import { Icon } from '../ui/Icon';
@@ -13,6 +13,9 @@ const TABS = [
   { name: 'peers', label: 'Peers', icon: 'people' },
   { name: 'groups', label: 'Groups', icon: 'trophy' },
 ] as const;
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export type TabCounts = Partial<Record<(typeof TABS)[number]['name'], number>>;
 
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets, badges }: BottomTabBarProps 
           return (
             <Tappable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={active}
               aria-label={labelWithCount(label, badges?.[name])}
               className="ring-inside flex-1 items-center gap-0.5 rounded-2xl pb-1.5 pt-2"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export type FieldProps = {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   messageId,
   counter,
 }: Props) {
+  useAnnouncement(error);
   const message = error || hint;
   return (
     <View className={`gap-2 ${className}`}>

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod/v3';
 
 import { characterCount } from '@/domain/text';
@@ -38,6 +39,7 @@ it('keeps text that is over the limit, and shows the error in place of the hint'
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Too long.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too long.');
   expect(screen.queryByText('Keep it short.')).toBeNull();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Run far');
   expect(onSave).not.toHaveBeenCalled();

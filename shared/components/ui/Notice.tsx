@@ -6,6 +6,7 @@ import { TINT_CLASS, type Tone } from '@/shared/theme/tones';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -27,6 +28,7 @@ export function Notice({
   children,
   className = '',
 }: Props) {
+  useAnnouncement(tone === 'failed' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'failed' ? 'alert' : undefined}
