@@ -1,4 +1,5 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ComponentProps, useLayoutEffect } from 'react';
 
 import { provideServices } from '@/shared/services/current';
@@ -7,6 +8,9 @@ import { restoreSession } from '@/shared/session/lifecycle';
 import { useSession } from '@/shared/session/sessionStore';
 
 type Props = { services: Services; routes: ComponentProps<typeof ExpoRoot>['context'] };
+
+// Nothing is drawn until the disk has been read. The theme lifts the splash screen once it has painted.
+void preventAutoHideAsync();
 
 export function Root({ services, routes }: Props) {
   const started = useSession(({ stage }) => stage !== 'starting');

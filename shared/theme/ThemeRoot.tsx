@@ -1,4 +1,5 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { type ReactNode, useLayoutEffect } from 'react';
@@ -31,7 +32,7 @@ export function ThemeRoot({ children }: { children: ReactNode }) {
   const scheme = choice === 'system' ? systemScheme : choice;
   const { top, left, right } = useSafeAreaInsets();
 
-  useLayoutEffect(() => void restoreAppearance(), []);
+  useLayoutEffect(() => void restoreAppearance().finally(hideSplashScreen), []);
   useLayoutEffect(() => paintPlatform(scheme, choice), [scheme, choice]);
 
   return (
