@@ -1,4 +1,5 @@
 import { PermissionCard } from '@/features/reminders/components/PermissionCard';
+import { PunctualityRow, remindersMayBeLate } from '@/features/reminders/components/PunctualityRow';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
@@ -31,6 +32,7 @@ export function ReminderSection() {
           value={choices.warnLeadMinutes}
           onChange={(lead) => choose('warnLeadMinutes', lead)}
         />
+        {remindersMayBeLate && <PunctualityRow />}
         <SwitchRow
           icon="leaf-outline"
           title="Inactivity reminders"
