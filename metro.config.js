@@ -1,4 +1,10 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });
+const config = getDefaultConfig(__dirname);
+// The web build has the app's config compiled in, and Metro's cache would not notice a change to it.
+const { version, extra } = getConfig(__dirname).exp;
+config.cacheVersion = JSON.stringify([version, extra.settings]);
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

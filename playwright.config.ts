@@ -24,6 +24,7 @@ export default defineConfig({
         screenshot: 'only-on-failure',
       },
     },
+    { name: 'release', testDir: 'tests/release' },
   ],
   webServer: {
     name: 'stack',

@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="description" content="Give your word, keep it, and let your friends hold you up." />
+    <!-- After a lost connection, the Firestore SDK would test the network by loading an image from google.com. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' blob: data:" />
     <meta name="referrer" content="strict-origin" />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FFF7F1" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#17110E" />
