@@ -8,7 +8,7 @@ const MAX_LINGERING = 20;
 
 export type Heard = { docs?: Doc[]; error?: Error };
 
-type Listener = Heard & { current: boolean; followers: Set<() => void>; stop(): void };
+type Listener = Heard & { current: boolean; mayLinger: boolean; followers: Set<() => void>; stop(): void };
 
 /** One Firestore listener for each target, however many screens follow it. */
 export function listenerPool(remote: Pick<Remote, 'listen'>) {
@@ -35,6 +35,7 @@ export function listenerPool(remote: Pick<Remote, 'listen'>) {
     };
     const listener: Listener = {
       current: false,
+      mayLinger: true,
       followers: new Set(),
       stop: remote.listen(target, {
         onDocs: (docs) => tell({ docs }),
@@ -59,6 +60,7 @@ export function listenerPool(remote: Pick<Remote, 'listen'>) {
         leave() {
           listener.followers.delete(follower);
           if (listener.followers.size > 0 || listeners.get(id) !== listener) return;
+          if (!listener.mayLinger) return end(id);
           lingering.set(
             id,
             setTimeout(() => end(id), LINGER),
@@ -66,6 +68,11 @@ export function listenerPool(remote: Pick<Remote, 'listen'>) {
           [...lingering.keys()].slice(0, -MAX_LINGERING).forEach(end);
         },
       };
+    },
+    /** What the listeners have heard so far goes as soon as no screen follows it. */
+    expire() {
+      listeners.forEach((listener) => (listener.mayLinger = false));
+      [...lingering.keys()].forEach(end);
     },
     caughtUp: () => [...listeners.values()].every(({ current }) => current),
     close: () => [...listeners.keys()].forEach(end),

@@ -34,7 +34,10 @@ export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: 
     // The rules deny these until onboarding has written the access document.
     if (!before) for (const key of Object.values(own)) watches.watch({ key, keep: 'always' });
     const sight = new Set(sightOf(access));
-    if (sightOf(before).some((id) => !sight.has(id))) onSightLost();
+    if (sightOf(before).some((id) => !sight.has(id))) {
+      sync.expireListeners();
+      onSightLost();
+    }
 
     const account = cache.getDoc(own.account);
     const profile = cache.getDoc(own.profile);

@@ -5,6 +5,7 @@ import type { Emoji } from '@/domain/thread';
 import { MINUTE, SECOND } from '@/domain/time';
 import { ownOpenCommitments } from '@/shared/data/queries';
 import { connectAs } from '@/shared/firebase/connectAs';
+import { followMember } from '@/shared/session/followMember';
 import { sampleCommitment } from '@/tests/support/domainSamples';
 import { memoryStorage } from '@/tests/support/memoryStorage';
 
@@ -25,17 +26,18 @@ async function start() {
   const auth = { authStateReady() {}, currentUser: { uid: 'ann' } as object | null };
   const server = { doc: undefined as object | undefined, read: jest.fn(), commit: jest.fn() };
   const observers: Observer<object>[] = [];
+  const stopListening = jest.fn();
   const database = {
     listen(_, observer) {
       observers.push(observer);
-      return () => {};
+      return stopListening;
     },
     async write(_, decide) {
       await server.read();
       const seen = server.doc;
-      const change = typeof decide === 'function' ? await decide(seen) : decide;
+      const change = await decide(seen);
       await server.commit();
-      if (typeof decide === 'function' && server.doc !== seen) throw new Error('failed-precondition');
+      if (server.doc !== seen) throw new Error('failed-precondition');
       if (change) server.doc = change.set;
     },
   };
@@ -55,7 +57,7 @@ async function start() {
   sync.setOnline(true);
   await wait(0);
   const held = () => sync.queue.store.getState().actions;
-  return { sync, storage, auth, server, observers, onRefusal, held };
+  return { sync, storage, auth, server, observers, stopListening, onRefusal, held };
 }
 
 test.each([
@@ -112,4 +114,18 @@ test("a removed peer's items leave storage even when it is full", async () => {
   observers[0].onDocs([{ ...ACCESS, peerIds: [] }]);
   await wait(0);
   expect([...storage.items.values()].join()).not.toContain('Run 5 km');
+});
+
+test("no listener lingers with a removed peer's items", async () => {
+  const { sync, observers, stopListening } = await start();
+  followMember(sync, { onSession() {}, onSightLost() {}, onDeleted() {} });
+  observers[0].onDocs([ACCESS]);
+  const [leaveBefore, leaveAfter] = ['run', 'swim'].map((id) =>
+    sync.watches.watch({ key: paths.commitments.doc(id) }),
+  );
+  leaveBefore();
+  observers[0].onDocs([{ ...ACCESS, peerIds: [] }]);
+  leaveAfter();
+  await wait(0);
+  expect(stopListening).toHaveBeenCalledTimes(2);
 });

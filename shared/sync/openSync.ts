@@ -51,6 +51,7 @@ export async function openSync(options: SyncOptions) {
     cache,
     queue,
     watches,
+    expireListeners: pool.expire,
     loadPeople: peopleLoader({ ...options, cache }),
     setOnline(online: boolean) {
       // Should this fail, the SDK still reconnects in its own time.
