@@ -10,12 +10,21 @@ const common = {
 
 const logic = { ...common, testEnvironment: 'node', transform: { '\\.[jt]sx?$': plainBabel } };
 
+/** The preset's own transform, with `import()` compiled too, as Jest cannot run it. */
+const appBabel = (platform) => [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
+
 const components = (platform) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
-  transform: { '\\.mjs$': plainBabel },
+  transform: { '\\.mjs$': plainBabel, '^(?!.*node_modules).*\\.tsx?$': appBabel(platform) },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/.*/(plugin|babel-preset)/',
