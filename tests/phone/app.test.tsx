@@ -2,9 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
+import { Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { SECOND } from '@/domain/time';
 import { mailedAddress } from '@/features/auth/services/notes';
@@ -17,6 +19,7 @@ import { loadNativeStyles } from './nativeStyles';
 
 jest.mock('@/global.css', () => ({}));
 jest.mock('expo-splash-screen');
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock(
   'expo-notifications',
@@ -56,6 +59,7 @@ const [RUN, SWIM, GROUP, GROUP_RULE, ROUTINE] = [1, 4, 20, 21, 25].map(uuid);
 /** Each address, and words that it shows on Ann's phone. */
 const TOUR: [string, ...(string | RegExp)[]][] = [
   ['/', 'Run 5 km', 'Call the dentist', 'Stretch', 'Practise scales'],
+  ['/sign-in-return', 'Run 5 km'],
   ['/feed', 'Cold water'],
   ['/peers', 'Bob Ito', 'Cat Roy'],
   ['/groups', '2 members'],
@@ -88,7 +92,6 @@ const TOUR: [string, ...(string | RegExp)[]][] = [
   ['/support', 'Write to us'],
   ['/delete-account', 'Write to us'],
   ['/nowhere', 'Page not found'],
-  ['/sign-in-return', 'Run 5 km'],
   ['/sign-in', 'Run 5 km'],
   ['/onboarding', 'Run 5 km'],
 ];
@@ -129,7 +132,14 @@ function recordComplaints() {
   return complaints;
 }
 
-async function launchOffline() {
+async function goBack() {
+  act(() => (Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back()));
+  await wait();
+}
+
+async function launchOffline(link: string) {
+  jest.mocked(getLinkingURL).mockReturnValue(link);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
   jest.useFakeTimers({ now: new Date('2027-03-10T14:00Z') });
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => listener({ isConnected: false }));
   globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
@@ -150,7 +160,9 @@ test('the tour leaves out no route', () => {
 
 test('offline, a phone opens what the first release stored, shows every screen and keeps a commitment', async () => {
   const complaints = recordComplaints();
-  await launchOffline();
+  await launchOffline('https://upheld.test/invite/ann');
+  await screen.findByText('This is your own invite link');
+  await goBack();
   expect(SplashScreen.hide).toHaveBeenCalled();
   expect(screen.getByRole('button', { name: 'New commitment' })).toHaveStyle({
     minHeight: 52,
@@ -159,11 +171,9 @@ test('offline, a phone opens what the first release stored, shows every screen a
   });
 
   for (const [path, ...words] of TOUR) {
-    act(() => router.navigate(path));
+    act(() => (router.canDismiss() ? router.replace(path) : router.navigate(path)));
     await wait();
     for (const word of words) await screen.findByText(word);
-    act(() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/')));
-    await wait();
   }
 
   await tap('New commitment');
@@ -171,6 +181,9 @@ test('offline, a phone opens what the first release stored, shows every screen a
   expect(screen.getByText('Enter a title.')).toBeVisible();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Read a chapter');
   await tap('Pick…');
+  const alert = jest.spyOn(Alert, 'alert');
+  await goBack();
+  expect(alert.mock.calls.map(([title]) => title)).toEqual(['Discard changes?']);
   await tap('Save');
   expect([...phone.scheduled.values()].map(({ content }) => content.body)).toContain('Read a chapter');
 
