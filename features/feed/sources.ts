@@ -7,8 +7,8 @@ type Circle = Pick<Access, 'id' | 'peerIds' | 'groupIds'>;
 
 type PageSizes = { people: number; leastShare: number; groups: number };
 
-const FEED: PageSizes = { people: 40, leastShare: 10, groups: 20 };
-const DUE_SOON: PageSizes = { people: 6, leastShare: 3, groups: 10 };
+const FEED: PageSizes = { people: 22, leastShare: 8, groups: 20 };
+const DUE_SOON: PageSizes = { people: 4, leastShare: 3, groups: 10 };
 
 /**
  * Splits the people evenly over the fewest queries, and the page among those. A merged page ends where

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { collectionAt } from '@/domain/paths';
 import type { Cursor, QueryPage, QuerySpec } from '@/domain/query';
 
-import { cursorAt, mergePages, pagesBetween, selectLocally, splitFullPage } from './paging';
+import { mergePages, selectLocally, withNextPage, withoutGaps } from './paging';
 
 type Post = { id: string; source: number; at: number | null };
 
@@ -29,40 +29,65 @@ function serve(posts: Post[], { where, after, through, limit }: QueryPage<Post>)
     .slice(0, limit);
 }
 
-test('pages of several queries merge into an unbroken head of the whole list, ties included', () => {
-  const post = fc.record({ source: fc.nat(2), at: fc.nat(6) });
+const filled = (posts: Post[], pages: QueryPage<Post>[]) =>
+  pages.map((page) => ({ page, docs: serve(posts, page) }));
+
+function mended(posts: Post[], pages: QueryPage<Post>[]): QueryPage<Post>[] {
+  const next = withoutGaps(filled(posts, pages));
+  return next.every((page) => pages.includes(page)) ? pages : mended(posts, next);
+}
+
+const postsOf = (drafts: Omit<Post, 'id'>[]) =>
+  drafts.map((draft, index) => ({ ...draft, id: `${100 + index}` })).sort((a, b) => placeOf(b) - placeOf(a));
+
+const idsOf = (posts: Post[]) => posts.map(({ id }) => id).join();
+
+/** Pages to the end of the list, which must be an unbroken head of the posts at each step. */
+function pageThrough(postsAt: (step: number) => Post[], limit: number) {
+  let queries: QueryPage<Post>[][] = [0, 1, 2].map((source) => [specOf(source, limit)]);
+  for (let step = 0; ; step++) {
+    const posts = postsAt(step);
+    const held = queries.map((pages) => filled(posts, mended(posts, pages)));
+    const { docs, hasMore } = mergePages(held);
+    expect(idsOf(docs)).toBe(idsOf(hasMore ? posts.slice(0, docs.length) : posts));
+    if (!hasMore) return held.flat();
+    queries = held.map((pages) => withNextPage(pages, docs.at(-1)!));
+  }
+}
+
+const drafts = fc.array(fc.record({ source: fc.nat(2), at: fc.nat(6), from: fc.nat(3), lasts: fc.nat(12) }), {
+  maxLength: 80,
+  size: 'max',
+});
+const limits = fc.integer({ min: 1, max: 8 });
+
+test('pages of several queries merge in order, ties included, and no post is read twice', () => {
   fc.assert(
-    fc.property(
-      fc.array(post, { maxLength: 60, size: 'max' }),
-      fc.integer({ min: 1, max: 8 }),
-      (drafts, limit) => {
-        const posts = drafts.map((draft, index) => ({ ...draft, id: `${100 + index}` }));
-        posts.sort((a, b) => placeOf(b) - placeOf(a));
-        const cursors: Cursor[] = [];
-        for (;;) {
-          const pages = [0, 1, 2].flatMap((source) => pagesBetween(specOf(source, limit), cursors));
-          const { docs, hasMore } = mergePages(pages.map((page) => ({ page, docs: serve(posts, page) })));
-          expect(docs).toEqual(hasMore ? posts.slice(0, docs.length) : posts);
-          if (!hasMore) break;
-          cursors.push(cursorAt(docs[docs.length - 1], ['at', 'desc']));
-        }
-      },
-    ),
+    fc.property(drafts, limits, (all, limit) => {
+      const pages = pageThrough(() => postsOf(all), limit);
+      expect(pages.filter(({ page }) => page.through)).toEqual([]);
+      expect(pages.flatMap(({ docs }) => docs)).toHaveLength(all.length);
+    }),
+    { seed: 7 },
+  );
+});
+
+test('posts that come and go between pages leave no gap and no double', () => {
+  fc.assert(
+    fc.property(drafts, limits, (all, limit) => {
+      pageThrough(
+        (step) => postsOf(all).filter(({ from, lasts }) => from <= step && step <= from + lasts),
+        limit,
+      );
+    }),
     { seed: 7 },
   );
 });
 
 test('a page that was scrolled past is split when new posts fill it', () => {
-  const posts = Array.from({ length: 40 }, (_, index) => ({
-    id: `${100 + index}`,
-    source: 0,
-    at: 40 - index,
-  }));
-  const fill = (cursors: Cursor[]) =>
-    pagesBetween(specOf(0, 2), cursors).map((page) => ({ page, docs: serve(posts, page) }));
-  let cursors = [cursorAt(posts[38], ['at', 'desc'])];
-  for (let round = 0; round < 10; round++) cursors = splitFullPage(fill(cursors), cursors) ?? cursors;
-  expect(mergePages(fill(cursors)).docs).toEqual(posts);
+  const posts = postsOf(Array.from({ length: 40 }, (_, at) => ({ source: 0, at })));
+  const pages = pageThrough((step) => (step === 0 ? posts.slice(-3) : posts), 2);
+  expect(pages.flatMap(({ docs }) => docs)).toEqual(posts);
 });
 
 test('a range leaves out null, as in Firestore', () => {

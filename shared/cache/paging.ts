@@ -1,7 +1,7 @@
 import type { Doc } from '@/domain/paths';
 import type { Cursor, Filter, Order, QueryPage, QuerySpec } from '@/domain/query';
 
-/** A page that has been scrolled past is held between two cursors, with room for what lands there later. */
+/** A page that is pinned between two cursors has room for what lands there later. */
 const PINNED_ROOM = 5;
 
 const valueOf = (doc: Doc, field: string) =>
@@ -25,43 +25,54 @@ function passes<T extends Doc>(doc: T, [field, operator, wanted]: Filter<T>) {
   return typeof value === typeof wanted && operator.includes(['<', '=', '>'][sign + 1] ?? '');
 }
 
-export const cursorAt = <T extends Doc>(doc: T, [field]: Order<T>): Cursor => [
+const cursorAt = <T extends Doc>(doc: T, [field]: Order<T>): Cursor => [
   valueOf(doc, field) as Cursor[0],
   doc.id,
 ];
 
-/** Pages meet at fixed cursors, so a new document pushes none into a gap between two of them. */
-export const pagesBetween = <T extends Doc>(spec: QuerySpec<T>, cursors: Cursor[]): QueryPage<T>[] => [
-  ...cursors.map((through, index) => ({
-    ...spec,
-    after: cursors[index - 1],
-    through,
-    limit: spec.limit * PINNED_ROOM,
-  })),
-  { ...spec, after: cursors.at(-1) },
-];
+/** The pages of one query, in order, each with what it holds. */
+type Pages<T extends Doc> = { page: QueryPage<T>; docs: T[] }[];
 
-type FilledPage<T extends Doc> = { page: QueryPage<T>; docs: T[] };
+/**
+ * Each page begins at a fixed cursor, so a new document can push another into the gap before the next.
+ * Only then is a page read again: pinned between two cursors, or halved if it already was.
+ */
+export const withoutGaps = <T extends Doc>(pages: Pages<T>): QueryPage<T>[] =>
+  pages.flatMap(({ page, docs }, index) => {
+    const { orderBy, limit } = page;
+    const [end, middle] = [pages[index + 1]?.page.after, docs[Math.floor(limit / 2)]];
+    if (!end || !orderBy || !middle || docs.length < limit) return page;
+    if (page.through) {
+      const half = cursorAt(middle, orderBy);
+      return [
+        { ...page, through: half },
+        { ...page, after: half },
+      ];
+    }
+    const reachesEnd = docs.some((doc) => doc.id === end[1] && valueOf(doc, orderBy[0]) === end[0]);
+    return reachesEnd ? page : { ...page, through: end, limit: limit * PINNED_ROOM };
+  });
 
-/** Cursors that halve a pinned page that has run out of room, or null if none has. */
-export function splitFullPage<T extends Doc>(pages: FilledPage<T>[], cursors: Cursor[]): Cursor[] | null {
-  for (const { page, docs } of pages) {
-    const middle = docs[Math.floor(docs.length / 2)];
-    if (!page.through || !page.orderBy || !middle || docs.length < page.limit) continue;
-    const index = cursors.indexOf(page.through);
-    return [...cursors.slice(0, index), cursorAt(middle, page.orderBy), ...cursors.slice(index)];
-  }
-  return null;
+/** A query's last page, if more may follow it. */
+function openEnd<T extends Doc>(pages: Pages<T>) {
+  const { page, docs = [] } = pages.at(-1) ?? {};
+  const [middle, last] = [docs[Math.floor(docs.length / 2)], docs.at(-1)];
+  if (!page?.orderBy || !middle || !last || docs.length < page.limit) return undefined;
+  return { middle, last, next: { ...page, after: cursorAt(last, page.orderBy) } };
+}
+
+/** Adds a page, unless the list ends in the first half of this query's last one. */
+export function withNextPage<T extends Doc>(pages: Pages<T>, horizon: T): QueryPage<T>[] {
+  const end = openEnd(pages);
+  const held = pages.map(({ page }) => page);
+  return end && inOrder(end.next.orderBy)(end.middle, horizon) <= 0 ? [...held, end.next] : held;
 }
 
 /** One list from the pages of several queries. It ends where the first of them may have more to give. */
-export function mergePages<T extends Doc>(pages: FilledPage<T>[]) {
-  const order = inOrder(pages[0]?.page.orderBy);
-  const [horizon] = pages
-    .filter(({ page, docs }) => page.orderBy && !page.through && docs.length === page.limit)
-    .flatMap(({ docs }) => docs.slice(-1))
-    .sort(order);
-  const unique = new Map(pages.flatMap(({ docs }) => docs).map((doc) => [doc.id, doc]));
+export function mergePages<T extends Doc>(queries: Pages<T>[]) {
+  const order = inOrder(queries[0]?.[0]?.page.orderBy);
+  const [horizon] = queries.flatMap((pages) => openEnd(pages)?.last ?? []).sort(order);
+  const unique = new Map(queries.flat().flatMap(({ docs }) => docs.map((doc) => [doc.id, doc])));
   return {
     docs: [...unique.values()].filter((doc) => !horizon || order(doc, horizon) <= 0).sort(order),
     hasMore: horizon !== undefined,

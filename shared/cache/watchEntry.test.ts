@@ -20,11 +20,7 @@ test('more that is asked for before the server has answered is loaded once it ha
 
   watch.follow();
   watch.loadMore();
-  ['a', 'a', 'b'].forEach((id, index) => listeners[index]?.[1].onDocs([{ id }]));
+  ['a', 'b'].forEach((id, index) => listeners[index]?.[1].onDocs([{ id }]));
   pool.close();
-  expect(listeners.map(([target]) => target)).toMatchObject([
-    {},
-    { through: ['a', 'a'] },
-    { after: ['a', 'a'] },
-  ]);
+  expect(listeners.map(([target]) => target)).toMatchObject([{}, { after: ['a', 'a'] }]);
 });

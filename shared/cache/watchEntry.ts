@@ -1,5 +1,5 @@
 import type { Doc } from '@/domain/paths';
-import type { Cursor, QuerySpec } from '@/domain/query';
+import type { QueryPage, QuerySpec } from '@/domain/query';
 import { Refusal } from '@/domain/refusals';
 import { SECOND } from '@/domain/time';
 import type { Target } from '@/shared/sync/remote';
@@ -7,7 +7,7 @@ import type { Target } from '@/shared/sync/remote';
 import type { Retention } from './entry';
 import type { ListenerPool } from './listenerPool';
 import type { Cache } from './openCache';
-import { cursorAt, mergePages, pagesBetween, splitFullPage } from './paging';
+import { mergePages, withNextPage, withoutGaps } from './paging';
 
 /** Without `specs`, the key is a document's path. Several specs share one order and are merged. */
 export type Source = Retention & { key: string; specs?: QuerySpec<Doc>[] };
@@ -22,36 +22,34 @@ export function watchEntry(
   { cache, pool }: { cache: Cache; pool: ListenerPool },
   setState: (state: WatchState) => void,
 ) {
-  let cursors: Cursor[] = [];
-  let nextCursor: Cursor | undefined;
+  let queries: QueryPage<Doc>[][] = specs?.map((spec) => [spec]) ?? [];
+  let extended: typeof queries | undefined;
   /** A list that is drawn from the cache can be scrolled to its end before the server has answered. */
   let answered = false;
   let wantsMore = false;
-  let followed: ({ target: Target<Doc> } & ReturnType<ListenerPool['follow']>)[] = [];
+  let followed = new Map<Target<Doc>, ReturnType<ListenerPool['follow']>>();
   let retry: ReturnType<typeof setTimeout> | undefined;
 
+  const docsOf = (target: Target<Doc>) => followed.get(target)?.heard.docs ?? [];
+
   function publish(): void {
-    const error = followed.find(({ heard }) => heard.error)?.heard.error;
+    const answers = [...followed.values()].map(({ heard }) => heard);
+    const error = answers.find((heard) => heard.error)?.error;
     // To a member, a document that the rules deny is one that isn't there.
     const denied = !specs && error instanceof Refusal;
     if (error && !denied) {
       retry ??= setTimeout(follow, RETRY_AFTER);
       return setState('failed');
     }
-    if (!denied && followed.some(({ heard }) => !heard.docs)) return;
+    if (!denied && answers.some(({ docs }) => !docs)) return;
 
-    const pages = followed.flatMap(({ target, heard: { docs = [] } }) =>
-      typeof target === 'string' ? [] : [{ page: target, docs }],
-    );
-    const roomier = splitFullPage(pages, cursors);
-    if (roomier) {
-      cursors = roomier;
-      return follow();
-    }
+    const filled = queries.map((pages) => pages.map((page) => ({ page, docs: docsOf(page) })));
+    queries = filled.map(withoutGaps);
+    if (queries.flat().some((page) => !followed.has(page))) return follow();
 
-    const list = specs ? mergePages(pages) : { docs: followed[0]?.heard.docs ?? [], hasMore: false };
-    const [last, order] = [list.docs.at(-1), specs?.[0]?.orderBy];
-    nextCursor = list.hasMore && last && order ? cursorAt(last, order) : undefined;
+    const list = specs ? mergePages(filled) : { docs: docsOf(key), hasMore: false };
+    const horizon = list.hasMore ? list.docs.at(-1) : undefined;
+    extended = horizon && filled.map((pages) => withNextPage(pages, horizon));
     cache.put(key, { ...list, ...retention });
     setState('live');
     answered = true;
@@ -60,9 +58,9 @@ export function watchEntry(
 
   function loadMore() {
     wantsMore = !answered;
-    if (!nextCursor) return;
-    cursors = [...cursors, nextCursor];
-    nextCursor = undefined;
+    if (!extended) return;
+    queries = extended;
+    extended = undefined;
     setState('paging');
     follow();
   }
@@ -74,8 +72,8 @@ export function watchEntry(
   }
 
   function follow() {
-    const targets = specs?.flatMap((spec) => pagesBetween(spec, cursors)) ?? [key];
-    const next = targets.map((target) => ({ target, ...pool.follow(target, publish) }));
+    const targets = specs ? queries.flat() : [key];
+    const next = new Map(targets.map((target) => [target, pool.follow(target, publish)]));
     stop();
     followed = next;
     publish();
