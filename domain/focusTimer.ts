@@ -53,11 +53,16 @@ export const bestProof = (sessions: FocusSession[], commitment: Commitment) =>
     .filter(({ plannedMinutes }) => plannedMinutes >= (commitment.focusMinutes ?? 0))
     .sort((a, b) => b.plannedMinutes - a.plannedMinutes)[0] ?? null;
 
-/** Reads a typed length. `least` is what the linked commitment asks for. */
-export function readLength(typed: string, least: number | null): { minutes: number | null; error?: string } {
+/** The whole number that was typed, or else 0, which no length may be. */
+export function typedMinutes(typed: string) {
   // Arabic and Persian keypads have digits of their own, each in a row of sixteen that starts at zero.
   const digits = cleanIdentifier(typed).replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
-  const { data: minutes, error } = focusMinutesField.safeParse(/^\d+$/.test(digits) ? Number(digits) : 0);
+  return /^\d+$/.test(digits) ? Number(digits) : 0;
+}
+
+/** Reads a typed length. `least` is what the linked commitment asks for. */
+export function readLength(typed: string, least: number | null): { minutes: number | null; error?: string } {
+  const { data: minutes, error } = focusMinutesField.safeParse(typedMinutes(typed));
   if (error) return { minutes: null, error: error.issues[0]!.message };
   return least !== null && minutes < least
     ? { minutes: null, error: `This commitment needs at least ${least} minutes.` }

@@ -34,11 +34,11 @@ export function formatDate(date: string, today: string): string {
 export const formatDay = (instant: number, now: number, zone: string) =>
   formatDate(localDate(instant, zone), localDate(now, zone));
 
-/** 'HH:mm' as the device shows times: "18:30" or "6:30 PM". */
+/** 'HH:mm' as the device shows times: "18:30" or "6:30 PM", which never breaks across lines. */
 export function formatClock(time: string): string {
   if (uses24HourClock()) return time;
   const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+  return `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** As `formatClock`, for an instant. */

@@ -28,7 +28,11 @@ it('gives the year only when it is another one', () => {
 
 it('shows midnight and noon on a 12-hour device', () => {
   mockCalendar.uses24hourClock = false;
-  expect(['00:05', '12:00', '18:30'].map(formatClock)).toEqual(['12:05 AM', '12:00 PM', '6:30 PM']);
+  expect(['00:05', '12:00', '18:30'].map(formatClock)).toEqual([
+    '12:05\u00a0AM',
+    '12:00\u00a0PM',
+    '6:30\u00a0PM',
+  ]);
 });
 
 it.each([

@@ -68,7 +68,7 @@ test('Repeat makes a routine, and says when it is first due', async ({ live, ope
 
   await page.getByRole('radio', { name: 'Weekly' }).click();
   await page.getByRole('radio', { name: 'Custom' }).click();
-  await page.getByLabel('Focus minutes').fill('an hour');
+  await page.getByLabel('Custom length').fill('an hour');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Pick at least one day.',
@@ -77,7 +77,7 @@ test('Repeat makes a routine, and says when it is first due', async ({ live, ope
 
   await page.getByRole('checkbox', { name: today }).click();
   await page.getByLabel('Due time').fill('20:00');
-  await page.getByLabel('Focus minutes').fill('４０');
+  await page.getByLabel('Custom length').fill('４０');
   await button(page, 'Save').click();
   await expect(shown(page, /^Routine saved. First due: Today, 8:00\sPM$/)).toBeVisible();
   await expect(row(page, 'Deep work')).toContainText(/Routine.*40 min focus/);

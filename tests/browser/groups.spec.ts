@@ -79,7 +79,7 @@ test('three accounts in three zones go from creating a group to its leaderboard'
   for (const name of ['Invite Bo', 'Invite Cy', 'Close']) await pressInDialog(anns, name);
   for (const [title, minutes] of [
     ['Stretch', 'None'],
-    ['Write', '25'],
+    ['Write', '25 min'],
   ] as const) {
     await row(anns, 'Add a commitment').click();
     await anns.getByLabel('Title').fill(title);

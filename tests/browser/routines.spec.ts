@@ -31,7 +31,7 @@ test('journey routines: repeat a commitment, also offline, then edit, pause and 
     await page.getByLabel('Title').fill(title);
     await choose(page, 'Repeat');
     await button(page, 'Save').click();
-    await expect(row(page, title)).toContainText(/Today, 9:00 PM.*Routine/);
+    await expect(row(page, title)).toContainText(/Today, 9:00\sPM.*Routine/);
   }
 
   await repeat('Meditate');
@@ -48,7 +48,7 @@ test('journey routines: repeat a commitment, also offline, then edit, pause and 
   await button(page, 'Save').click();
   await expect(shown(page, 'Pick at least one day.')).toBeVisible();
   for (const name of ['Saturday', 'Sunday']) await page.getByRole('checkbox', { name }).click();
-  await choose(page, '25');
+  await choose(page, '25 min');
   await choose(page, 'Private');
   await button(page, 'Save').click();
   await expect(row(page, 'Sit still')).toHaveAccessibleName(

@@ -42,6 +42,7 @@ export function DeadlineField({ control }: { control: DraftControl }) {
       <ChipRow<DeadlineChoice | 'pick'>
         label="Deadline"
         hideLabel
+        fill
         options={[...presets, { label: 'Pick…', value: 'pick' }]}
         value={picking ? 'pick' : value}
         onChange={choose}

@@ -1,31 +1,43 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/limits';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
+import type { FieldProps } from '@/shared/components/ui/Field';
 import { TextField } from '@/shared/components/ui/TextField';
 
 export const USUAL_MINUTES = 25;
 
 const PRESETS = [USUAL_MINUTES, 50, 90];
 
-type Props = { length: string; least: number | null; error?: string; onChange(length: string): void };
+type Props = FieldProps & {
+  /** The minutes as they were typed, or null for no session. */
+  length: string | null;
+  least?: number | null;
+  onChange(length: string): void;
+  /** Adds the choice of no session. */
+  onClear?(): void;
+};
 
-export function LengthField({ length, least, error, onChange }: Props) {
+export function LengthField({ length, least, error, onChange, onClear, ...field }: Props) {
   const [typing, setTyping] = useState(false);
   const presets = (least ? [least, ...PRESETS.filter((minutes) => minutes > least)] : PRESETS).map(String);
-  const custom = typing || !presets.includes(length);
+  const custom = length !== null && (typing || !presets.includes(length));
 
-  function choose(choice: string) {
+  function choose(choice: string | null) {
     setTyping(choice === 'custom');
-    if (choice !== 'custom') onChange(choice);
+    if (choice === null) onClear?.();
+    else onChange(choice === 'custom' ? (length ?? String(USUAL_MINUTES)) : choice);
   }
 
   return (
-    <>
-      <ChipRow
-        label="Length"
+    <View className="gap-3">
+      <ChipRow<string | null>
+        {...field}
+        fill
         tone="calm"
         options={[
+          ...(onClear ? [{ value: null, label: 'None' }] : []),
           ...presets.map((value) => ({ value, label: `${value} min` })),
           { value: 'custom', label: 'Custom' },
         ]}
@@ -47,6 +59,6 @@ export function LengthField({ length, least, error, onChange }: Props) {
           error={error}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -104,7 +104,7 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
   return (
     <Page title="Focus" footer={footer}>
       <PlannedDial minutes={minutes} />
-      <LengthField length={length} least={least} error={error} onChange={setChosenLength} />
+      <LengthField label="Length" length={length} least={least} error={error} onChange={setChosenLength} />
       <LinkField linked={linked} onChange={link} />
       {linkedId !== null && !linked && !loading && (
         <Notice message="That commitment is closed or unavailable, so this session won’t be linked to it." />

@@ -12,6 +12,7 @@ type Props = {
   tone?: 'flame' | 'calm';
   disabled?: boolean;
   accessibilityLabel?: string;
+  className?: string;
 };
 
 const SELECTED = { flame: 'border-flame bg-flame-tint', calm: 'border-calm bg-calm-tint' };
@@ -25,6 +26,7 @@ export function Chip({
   tone = 'flame',
   disabled = false,
   accessibilityLabel,
+  className = '',
 }: Props) {
   const look = selected ? SELECTED[tone] : 'border-line bg-card';
   return (
@@ -34,7 +36,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-3.5 py-1 ${look} ${disabled ? 'opacity-50' : ''}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-3.5 py-1 ${look} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {icon && <Icon name={icon} size={16} tone={selected ? tone : 'quiet'} />}
       <Text variant="label" tone={selected ? tone : 'ink'} className="shrink">

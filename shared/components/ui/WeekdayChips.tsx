@@ -18,7 +18,12 @@ export function WeekdayChips({ value, onChange, ...field }: Props) {
 
   return (
     <Field {...field}>
-      <View role="group" aria-label={field.label} className="-mx-0.5 max-w-[364px] flex-row">
+      {/* Seven 44 px targets are wider than a small phone's column, so there they reach into its margins. */}
+      <View
+        role="group"
+        aria-label={field.label}
+        className="-mx-2.5 max-w-[364px] flex-row min-[340px]:-mx-0.5"
+      >
         {weekOrder().map((weekday) => {
           const chosen = value.includes(weekday);
           return (
@@ -28,7 +33,7 @@ export function WeekdayChips({ value, onChange, ...field }: Props) {
               aria-checked={chosen}
               aria-label={weekdayName(weekday)}
               onPress={() => toggle(weekday)}
-              className="min-h-11 flex-1 justify-center rounded-full p-0.5"
+              className="min-h-11 flex-1 justify-center rounded-full p-[3px]"
             >
               <View
                 className={`aspect-square w-full items-center justify-center rounded-full border-[1.5px] ${chosen ? 'border-flame bg-flame' : 'border-line bg-card'}`}
