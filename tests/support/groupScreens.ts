@@ -24,10 +24,6 @@ export async function changeRule(page: Page, title: string, action: string) {
   await pressInDialog(page, action);
 }
 
-/** The leaderboard as a screen reader gets it, from the top. A recycling list keeps no order in the page. */
+/** The leaderboard as a screen reader gets it, from the top. */
 export const placesOn = (page: Page) =>
-  button(page, /^Place \d|: No outcomes yet$/).evaluateAll((rows) =>
-    rows
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((place) => place.ariaLabel),
-  );
+  button(page, /^Place \d|: No outcomes yet$/).evaluateAll((rows) => rows.map((place) => place.ariaLabel));

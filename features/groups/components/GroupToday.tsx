@@ -9,6 +9,7 @@ import { Notice } from '@/shared/components/ui/Notice';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { useGutter } from '@/shared/components/ui/useGutter';
 import { NotReadyView } from '@/shared/data/NotReadyView';
 import { useOnline } from '@/shared/device/connection';
 import { useMember } from '@/shared/session/MemberProvider';
@@ -19,6 +20,7 @@ import { SeatRow } from './SeatRow';
 
 export function GroupToday({ group }: { group: Group }) {
   const { id } = useMember();
+  const gutter = useGutter();
   const online = useOnline();
   const { occurrences, status, retry } = useGroupToday(group);
   const schedule = useHeldRules(group.id);
@@ -72,8 +74,8 @@ export function GroupToday({ group }: { group: Group }) {
   }
 
   return (
-    <ScrollView className="-mx-4 flex-1">
-      <View className="gap-3 px-4 pb-6">
+    <ScrollView className="flex-1" style={{ marginHorizontal: -gutter }}>
+      <View className="page-column gap-3 pb-6">
         {ownDay()}
         {!alone && (
           <SectionHeading title="The others" detail={online ? 'In their own day' : 'As last seen online'} />

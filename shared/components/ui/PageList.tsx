@@ -1,8 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Spinner } from './Spinner';
+import { useGutter } from './useGutter';
+import { useReadingOrder } from './useReadingOrder';
 
 type Props<Item> = FlashListProps<Item> & {
   /** Shows a spinner after the last item. */
@@ -10,7 +12,6 @@ type Props<Item> = FlashListProps<Item> & {
   ref?: RefObject<FlashListRef<Item> | null>;
 };
 
-const CONTENT = { paddingHorizontal: 16, paddingBottom: 24 };
 const HEADER = { paddingBottom: 12 };
 const NEAR_TOP = 80;
 // FlashList ignores scrolling for 100 ms after it has made room for an item.
@@ -34,6 +35,9 @@ export function PageList<Item>({
 }: Props<Item>) {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = ref ?? ownRef;
+  const gutter = useGutter();
+  const frame = useRef<View>(null);
+  const readingOrder = useReadingOrder(frame);
   const atTop = useRef(true);
   const first = props.data?.[0];
   const firstKey = first === undefined ? undefined : props.keyExtractor?.(first, 0);
@@ -48,11 +52,12 @@ export function PageList<Item>({
   }, [firstKey, list]);
 
   return (
-    // It reaches over the page's padding, which would clip the cards' shadows.
-    <View className="-mx-4 flex-1">
+    <View ref={frame} className="flex-1" style={{ marginHorizontal: -gutter }}>
       <FlashList
         ref={list}
-        contentContainerStyle={CONTENT}
+        // A list without controls must also scroll from the keyboard.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 24 }}
         ListHeaderComponentStyle={HEADER}
         ItemSeparatorComponent={Gap}
         ListFooterComponent={loadingMore ? LoadingMore : ListFooterComponent}
@@ -62,6 +67,7 @@ export function PageList<Item>({
           onScroll?.(event);
         }}
         onEndReachedThreshold={0.6}
+        {...readingOrder}
         {...props}
       />
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusReturn } from './FocusReturn';
 import { FormScrollView } from './FormScrollView';
 import { HomeBarSpacer } from './HomeBarSpacer';
 import { IconButton } from './IconButton';
@@ -32,6 +33,7 @@ export function Sheet({ visible, title, onClose, onDismiss, children }: Props) {
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
+      <FocusReturn />
       <KeyboardAvoidingView
         behavior="padding"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: top + 24 }}

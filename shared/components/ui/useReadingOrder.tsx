@@ -1,0 +1,8 @@
+import type { FlashListProps } from '@shopify/flash-list';
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+/** A phone's screen reader goes by where the rows are drawn. */
+export const useReadingOrder = (
+  _frame: RefObject<View | null>,
+): Pick<FlashListProps<unknown>, 'CellRendererComponent' | 'onCommitLayoutEffect'> => ({});
