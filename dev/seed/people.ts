@@ -1,3 +1,4 @@
+import { paths } from '@/domain/paths';
 import { DAY, HOUR } from '@/domain/time';
 
 import { type Person, TEST_ACCOUNTS } from './accounts';
@@ -20,6 +21,7 @@ export function tellPeople({ server, members, now, at }: Story) {
       members[person] = await server.addMember({ ...TEST_ACCOUNTS[person], timezone: zoneOf(person) });
     });
     at(now, () => server.command(members[person], 'checkIn', {}));
+    at(now, () => server.update(paths.settings.doc(members[person].id), { activitySeenAt: now - DAY }));
   }
   for (const [one, other] of PEERS) at(now - 24 * DAY, () => server.makePeers(members[one], members[other]));
   at(now - 2 * HOUR, () => server.command(members.sam, 'requestPeer', { personId: members.maya.id }));

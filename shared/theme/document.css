@@ -33,6 +33,11 @@ body .field-box:has([aria-invalid='true']:focus) {
   outline-color: rgb(var(--failed));
 }
 
+/* As on phones, text that may shrink gets narrower than its longest word, which then breaks. */
+:where(.flex-1, .shrink) {
+  min-width: 0;
+}
+
 textarea {
   field-sizing: content;
 }

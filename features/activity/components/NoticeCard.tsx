@@ -49,7 +49,7 @@ export function NoticeCard({ notice, actor, isNew }: Props) {
         <IconTile icon={ICONS[notice.kind]} tone="quiet" size={44} />
       )}
       <View className="flex-1 gap-0.5">
-        <Text>
+        <Text leftToRight>
           {isHappening(notice) && <Text variant="strong">{nameOf(actor)} </Text>}
           {deed}
         </Text>

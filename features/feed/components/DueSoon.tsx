@@ -27,7 +27,7 @@ export function DueSoon() {
     <Card role="region" aria-label="Due soon" className="mb-3 p-0 pb-1">
       <View className="min-h-11 flex-row items-center gap-1.5 pl-4">
         <Icon name="hourglass-outline" size={16} tone="calm" />
-        <Text variant="label" tone="calm" level={2} className="flex-1">
+        <Text variant="label" tone="calm" level={2} maxFontSizeMultiplier={1.5} className="flex-1">
           Due soon
         </Text>
         {expanded ? (

@@ -29,7 +29,7 @@ export function DueSoonRow({ commitment }: { commitment: Commitment }) {
     <Row
       title={title}
       subtitle={`${left} · ${nameOf(owner)}`}
-      lines={1}
+      lines={2}
       leading={<PersonAvatar person={owner} size="sm" />}
       onPress={() => router.push(`/commitments/${commitmentId}`)}
       trailing={

@@ -20,7 +20,7 @@ export function DraftRuleScreen({ ruleId }: { ruleId: unknown }) {
       forGroup
       title="Group commitment"
       terms={draft?.terms}
-      notice="It is due at this time on each member’s own clock."
+      notice="The due time is on each member’s own clock."
       save={save}
       moveOn={() => router.dismissTo('/groups/new')}
     />

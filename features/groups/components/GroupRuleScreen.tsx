@@ -19,7 +19,7 @@ function NewRule({ groupId }: { groupId: string }) {
     <RuleForm
       forGroup
       title={TITLE}
-      notice="It is due at this time on each member’s own clock, from today for those who still have time."
+      notice="The due time is on each member’s own clock. It starts today for those who still have time."
       save={useChangeGroupRule(groupId, ruleId).save}
     />
   );

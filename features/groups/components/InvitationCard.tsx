@@ -21,7 +21,11 @@ export function InvitationCard({ group: { id, name, creatorId, memberIds } }: { 
   return (
     <Card className="gap-3">
       <View>
-        <Text variant="label" tone="flame">{`${nameOf(people.get(creatorId))} invites you to`}</Text>
+        <Text
+          variant="label"
+          tone="flame"
+          leftToRight
+        >{`${nameOf(people.get(creatorId))} invites you to`}</Text>
         <Text variant="heading">{name}</Text>
       </View>
       <View className="flex-row items-center gap-2">

@@ -58,7 +58,7 @@ export function NewGroupScreen() {
       header="close"
       footer={<Button label="Create" busy={isPending || isSuccess} onPress={create} />}
     >
-      <FormTextField {...field} placeholder="Early birds, Thesis club…" />
+      <FormTextField {...field} autoFocus placeholder="Early birds, Thesis club…" />
       <SeatsSection taken={seatIds.length}>
         <SeatRow personId={id} role="Creator" />
         {inviteeIds.map((personId) => (

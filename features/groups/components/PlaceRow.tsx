@@ -45,12 +45,12 @@ export function PlaceRow({
         )}
         <PersonAvatar person={person} size="sm" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <Text variant="strong" numberOfLines={2} className="max-w-full">
+          <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.4} className="max-w-full">
             {nameOf(person)}
           </Text>
           {own && <Tag tone="flame" label="You" />}
         </View>
-        <Text variant="figure" tone={ranked ? 'ink' : 'quiet'}>
+        <Text variant="figure" tone={ranked ? 'ink' : 'quiet'} maxFontSizeMultiplier={1.1}>
           {ranked ? `${percent}%` : '—'}
         </Text>
       </View>

@@ -15,7 +15,7 @@ export function DaySummary({ tally }: { tally: DayTally }) {
   if (open > 0) {
     return (
       <View className="flex-row items-center gap-3">
-        <ProgressBar value={done / total} label="Today’s progress" className="flex-1" />
+        <ProgressBar tone="done" value={done / total} label="Today’s progress" className="flex-1" />
         <Text variant="label" tone="quiet">{`${done} of ${total} kept`}</Text>
       </View>
     );

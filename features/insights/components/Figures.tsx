@@ -65,7 +65,7 @@ export const Figures = memo(function Figures({ days, today }: Props) {
       <Card className="gap-3">
         <Text variant="heading">Last 30 days</Text>
         <View className="flex-row gap-2">
-          <StatPill value={percent === null ? '—' : `${percent}%`} label="kept" />
+          <StatPill tone="calm" value={percent === null ? '—' : `${percent}%`} label="kept" />
           <StatPill tone="done" value={recent.done} label="done" />
           <StatPill tone="quiet" value={recent.failed} label="failed" />
         </View>

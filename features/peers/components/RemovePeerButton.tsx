@@ -1,6 +1,6 @@
 import type { Group } from '@/domain/groups';
 import type { Profile } from '@/domain/people';
-import { Button } from '@/shared/components/ui/Button';
+import { IconButton } from '@/shared/components/ui/IconButton';
 import { useCommand } from '@/shared/data/useCommand';
 import { useGroups } from '@/shared/data/useGroups';
 import { askToConfirm } from '@/shared/feedback/confirm';
@@ -31,12 +31,12 @@ export function RemovePeerButton({ peer }: { peer: Profile }) {
   }
 
   return (
-    <Button
-      compact
-      variant="neutral"
-      label="Remove"
-      accessibilityLabel="Remove peer"
-      busy={isPending}
+    <IconButton
+      variant="card"
+      icon="person-remove-outline"
+      tone="failed"
+      label="Remove peer"
+      disabled={isPending}
       onPress={remove}
     />
   );

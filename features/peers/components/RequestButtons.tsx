@@ -10,11 +10,15 @@ type Props = {
   compact?: boolean;
 };
 
+/** A list has many such buttons, so none of them is the screen's primary one. */
+const agreeing = (compact?: boolean) => (compact ? 'secondary' : 'primary');
+
 export function AskButton({ personId, name, compact }: Props) {
   const { mutate, isPending } = useCommand('requestPeer');
   return (
     <Button
       compact={compact}
+      variant={agreeing(compact)}
       icon="person-add-outline"
       label={compact ? 'Add' : 'Send request'}
       accessibilityLabel={compact ? `Add ${name}` : undefined}
@@ -39,18 +43,19 @@ export function WithdrawButton({ personId, name, compact }: Props) {
 }
 
 const ANSWERS = [
-  { accept: false, label: 'Decline', variant: 'neutral' },
-  { accept: true, label: 'Accept', variant: 'primary' },
-] as const;
+  { accept: false, label: 'Decline' },
+  { accept: true, label: 'Accept' },
+];
 
 export function AnswerButtons({ personId, name, compact }: Props) {
   const { mutate, isPending, variables } = useCommand('answerRequest');
   return (
     <View className="flex-row gap-2">
-      {ANSWERS.map(({ accept, label, variant }) => (
+      {ANSWERS.map(({ accept, label }) => (
         <Button
           key={label}
-          {...{ compact, label, variant }}
+          {...{ compact, label }}
+          variant={accept ? agreeing(compact) : 'neutral'}
           accessibilityLabel={`${label} ${name}`}
           busy={isPending && variables.accept === accept}
           disabled={isPending}

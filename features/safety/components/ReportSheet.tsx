@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod/v3';
 
 import { type CommandInput, commandSchemas } from '@/domain/commands';
 import { TEXT_LIMITS } from '@/domain/limits';
@@ -61,6 +60,7 @@ export function ReportSheet({ target, name, onClose }: Props) {
         render={({ field, fieldState }) => (
           <ChipRow
             label="Reason"
+            fill
             options={REASONS}
             value={field.value}
             onChange={field.onChange}
@@ -71,8 +71,8 @@ export function ReportSheet({ target, name, onClose }: Props) {
       <FormTextField
         control={control}
         name="details"
-        label="Details (optional)"
-        placeholder="What happened?"
+        label="Details"
+        placeholder="Optional: what happened?"
         multiline
         limit={TEXT_LIMITS.reportDetails}
       />

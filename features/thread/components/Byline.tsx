@@ -33,10 +33,10 @@ export function Byline({ personId, at, note, size = 'md' }: Props) {
     >
       <PersonAvatar person={person} size={size} />
       <View className="shrink">
-        <Text variant={size === 'md' ? 'strong' : 'label'} numberOfLines={1}>
+        <Text variant={size === 'md' ? 'strong' : 'label'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {own ? 'You' : nameOf(person)}
         </Text>
-        <Text variant="caption" tone="quiet" numberOfLines={1}>
+        <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {note ? `${ago} · ${note}` : ago}
         </Text>
       </View>

@@ -33,7 +33,7 @@ export function Reactors({ reactors }: { reactors: Reactor[] }) {
             <PersonAvatar key={id} person={people.get(id)} size="xs" />
           ))}
         </View>
-        <Text variant="caption" tone="quiet" className="flex-1">
+        <Text variant="caption" tone="quiet" leftToRight className="flex-1">
           {`${listNames(named.map(nameFor), reactors.length)} reacted`}
         </Text>
         <Icon name="chevron-forward" size={18} tone="edge" />

@@ -22,8 +22,8 @@ export function ZoneOption({ choice: { zone, places }, now, chosen, onPress }: P
       <RowSummary title={cityOf(zone)} subtitle={places} lines={1} />
       {chosen && <Icon name="checkmark" size={20} tone="flame" />}
       <View className="items-end">
-        <Text>{formatTime(now, zone)}</Text>
-        <Text variant="caption" tone="quiet">
+        <Text maxFontSizeMultiplier={1.2}>{formatTime(now, zone)}</Text>
+        <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.2}>
           {formatOffset(zone, now)}
         </Text>
       </View>

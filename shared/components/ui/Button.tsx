@@ -52,7 +52,12 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center py-2 ${size} ${fill} ${className}`}
     >
       {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
-      <Text variant={compact ? 'label' : 'strong'} tone={tone} className="shrink text-center">
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        tone={tone}
+        maxFontSizeMultiplier={1.5}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Tappable>

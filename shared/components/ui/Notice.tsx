@@ -37,7 +37,9 @@ export function Notice({
       <Icon name={icon} size={20} tone={tone} />
       <View className="flex-1 gap-0.5">
         {Boolean(title) && <Text variant="label">{title}</Text>}
-        <Text variant="caption">{message}</Text>
+        <Text variant="caption" leftToRight>
+          {message}
+        </Text>
         {Boolean(action || children) && (
           <View className="mt-2 flex-row flex-wrap gap-2">
             {action && <Button compact variant="neutral" {...action} />}

@@ -11,6 +11,9 @@ const EXITS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
+/** As in the system's own bars, large text leaves the title room beside the buttons. */
+const MAX_TEXT_SCALE = 1.15;
+
 export type PageHeaderProps = {
   title: string;
   subtitle?: string;
@@ -27,11 +30,16 @@ export function PageHeader({ kind, title, subtitle, actions, onBack = goBack }: 
     <View className={`page-column flex-row items-center gap-3 pb-2 ${isTab ? 'min-h-[68px] pt-4' : 'pt-2'}`}>
       {!isTab && <IconButton variant="card" onPress={onBack} {...EXITS[kind]} />}
       <View className="flex-1">
-        <Text variant={isTab ? 'display' : 'heading'} level={1} numberOfLines={isTab ? 1 : 2}>
+        <Text
+          variant={isTab ? 'display' : 'heading'}
+          level={1}
+          numberOfLines={isTab ? 1 : 2}
+          maxFontSizeMultiplier={isTab ? 1 : MAX_TEXT_SCALE}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {subtitle}
           </Text>
         )}

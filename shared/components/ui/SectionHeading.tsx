@@ -13,8 +13,8 @@ type Props = {
 
 export function SectionHeading({ title, detail, action, className = '' }: Props) {
   return (
-    <View className={`flex-row items-center gap-3 pt-2 ${className}`}>
-      <Text variant="heading" className="flex-1">
+    <View className={`flex-row flex-wrap items-center justify-between gap-x-3 pt-2 ${className}`}>
+      <Text variant="heading" className="max-w-full">
         {title}
       </Text>
       {Boolean(detail) && (

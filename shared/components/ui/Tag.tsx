@@ -13,7 +13,7 @@ export function Tag({ label, tone = 'quiet', icon, className = '' }: Props) {
     <View className={`max-w-full flex-row items-center ${className}`}>
       <View className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${TINT_CLASS[tone]}`}>
         {icon && <Icon name={icon} size={13} tone={tone} />}
-        <Text variant="fine" tone={tone} numberOfLines={1} className="shrink">
+        <Text variant="fine" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
           {label}
         </Text>
       </View>

@@ -26,29 +26,38 @@ type Variant = keyof typeof VARIANTS;
 
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { display: 1, title: 2, heading: 2 };
 
+/** These grow less with the device's text size, and still end up larger than the body. */
+const LARGE: Variant[] = ['display', 'title', 'figure'];
+
 type Props = TextProps & {
   variant?: Variant;
   tone?: keyof typeof TONES;
   /** Makes any variant a heading of this level. */
   level?: number;
+  /** For a sentence that starts with a name, which may be in a right-to-left script. */
+  leftToRight?: boolean;
 };
 
 export function Text({
   variant = 'body',
   tone = 'ink',
   level = HEADING_LEVELS[variant],
+  leftToRight = false,
   className = '',
   style,
   ...props
 }: Props) {
-  const isFigure = variant === 'figure';
   return (
     <NativeText
       role={level ? 'heading' : undefined}
       aria-level={level}
-      maxFontSizeMultiplier={level || isFigure ? 1.5 : 2}
+      maxFontSizeMultiplier={LARGE.includes(variant) ? 1.5 : 2}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
-      style={isFigure ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      style={[
+        variant === 'figure' && { fontVariant: ['tabular-nums'] },
+        leftToRight && { writingDirection: 'ltr' },
+        style,
+      ]}
       {...props}
     />
   );

@@ -61,6 +61,7 @@ export function TextField({
   const palette = usePalette();
   const messageId = useId();
   const [focused, setFocused] = useState(false);
+  const prefixTyped = typeof prefix === 'string' && input.value.trimStart().startsWith(prefix);
   const focusBorder = focused ? 'border-flame' : '';
 
   return (
@@ -71,7 +72,7 @@ export function TextField({
       <View
         className={`field-box ${error ? 'border-failed' : focusBorder} ${disabled ? 'border-line bg-quiet-tint' : ''}`}
       >
-        {adornment(prefix)}
+        {!prefixTyped && adornment(prefix)}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
