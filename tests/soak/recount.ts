@@ -1,0 +1,108 @@
+import type { Commitment } from '@/domain/commitment';
+import { rankMembers } from '@/domain/leaderboard';
+import { paths } from '@/domain/paths';
+import { sharedStreakAt, streakOn } from '@/domain/streak';
+import { DAY } from '@/domain/time';
+
+import type { Compare, Records } from './records';
+import type { World } from './world';
+
+// The expected figures are worked out from the outcomes alone, with none of domain/'s arithmetic.
+
+const dateIn = (timeZone: string, instant: number) =>
+  new Date(instant).toLocaleDateString('sv', { timeZone });
+
+const dayBefore = (date: string) => new Date(Date.parse(date) - DAY).toISOString().slice(0, 10);
+
+function totals(amounts: [key: string, amount: number][]) {
+  const sums: Record<string, number> = {};
+  for (const [key, amount] of amounts) if (amount !== 0) sums[key] = (sums[key] ?? 0) + amount;
+  return sums;
+}
+
+export function recountMembers({ people }: Records, now: number, compare: Compare) {
+  for (const { id, timezone, commitments, sessions, ...stored } of people.values()) {
+    const on = (instant: number | null, amount = 1): [string, number] => [
+      dateIn(timezone, instant ?? 0),
+      amount,
+    ];
+    const expected = {
+      done: totals(commitments.flatMap(({ completion }) => (completion ? [on(completion.completedAt)] : []))),
+      failed: totals(
+        commitments.filter(({ state }) => state === 'failed').map(({ deadline }) => on(deadline)),
+      ),
+      focusMinutes: totals(
+        sessions
+          .filter(({ state }) => state === 'finished')
+          .map((one) => on(one.endedAt, one.plannedMinutes)),
+      ),
+    };
+    const days = stored.ledger.flatMap((year) => Object.entries(year.days));
+    for (const figure of ['done', 'failed', 'focusMinutes'] as const) {
+      const found = totals(days.map(([date, tally]) => [date, tally[figure] ?? 0]));
+      compare(`The ledger's ${figure} of ${id}`, found, expected[figure]);
+    }
+    compare(
+      `Streak days of ${id}`,
+      totals(stored.streakDays.map((day) => [day.date, day.completions])),
+      expected.done,
+    );
+
+    const runTo = (date: string): number => (expected.done[date] ? 1 + runTo(dayBefore(date)) : 0);
+    const today = dateIn(timezone, now);
+    const current = runTo(today) || runTo(dayBefore(today));
+    const best = Math.max(0, ...Object.keys(expected.done).map(runTo));
+    const { account, streak } = stored;
+    compare(`The streak of ${id}`, account && streakOn(account.streak, today), { current, best });
+    compare(`The shared streak of ${id}`, streak && [sharedStreakAt(streak, now), streak.best], [
+      current,
+      best,
+    ]);
+  }
+}
+
+export function recountCommitments(records: Records, jobRanAt: number, compare: Compare) {
+  for (const { id, state, deadline, completion, reactions, commentCount } of records.commitments.values()) {
+    const emoji = Object.fromEntries(
+      records.reactionsTo(id).map((reaction) => [reaction.userId, reaction.emoji]),
+    );
+    compare(`Reactions to ${id}`, reactions, emoji);
+    compare(`Comments on ${id}`, commentCount, records.commentsOn(id).length);
+    compare(`Completions of ${id}`, records.completionsOf(id), state === 'done' ? [completion] : []);
+    if (deadline <= jobRanAt) compare(`The outcome of ${id}`, state, completion ? 'done' : 'failed');
+    if (deadline > Date.now()) compare(`The state of ${id}`, state, completion ? 'done' : 'open');
+  }
+}
+
+function scoreOf(id: string, occurrences: Commitment[]) {
+  const [kept, missed] = ['done', 'failed'].map((state) => occurrences.filter((one) => one.state === state));
+  const lastMiss = Math.max(0, ...missed.map(({ deadline }) => deadline));
+  const streak = kept.filter(({ deadline }) => deadline > lastMiss).length;
+  return { id, done: kept.length, failed: missed.length, streak };
+}
+
+export async function recountGroups(world: World, records: Records, compare: Compare) {
+  const { groups, server, start, daysOfHistory } = world;
+  for (const { id: groupId, creator, others, ruleIds } of groups) {
+    const occurrences = [...records.commitments.values()].filter((one) => one.groupId === groupId);
+    const ownedBy = (id: string) => occurrences.filter(({ ownerId }) => ownerId === id);
+    // Those who were removed keep their standing.
+    const ids = [...new Set(occurrences.map(({ ownerId }) => ownerId))];
+    const places = rankMembers(ids, await server.all(paths.standings(groupId)), Date.now());
+    compare(
+      `The leaderboard of ${groupId}`,
+      places.map(({ id, done, failed, streak }) => ({ id, done, failed, streak })),
+      ids
+        .map((id) => scoreOf(id, ownedBy(id)))
+        .sort((a, b) => b.done * a.failed - a.done * b.failed || b.streak - a.streak),
+    );
+
+    for (const { id, timezone } of [creator, ...others]) {
+      const joinedOn = dateIn(timezone, start - daysOfHistory * DAY);
+      for (let date = dateIn(timezone, start); date > joinedOn; date = dayBefore(date)) {
+        const due = ownedBy(id).filter(({ deadline }) => dateIn(timezone, deadline) === date);
+        compare(`Occurrences of ${id} in ${groupId} on ${date}`, due.length, ruleIds.length);
+      }
+    }
+  }
+}
