@@ -1,4 +1,6 @@
 const expo = require('eslint-config-expo/flat');
+const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
+const importX = require('eslint-plugin-import-x');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** What each part of the repository may import, besides itself. */
@@ -23,14 +25,22 @@ function layerRule(alsoAllowed = []) {
   return ['error', { basePath: __dirname, zones }];
 }
 
+const typescript = { project: `${__dirname}/tsconfig.json` };
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/lib', 'test-results', 'expo-env.d.ts']),
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
-    settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+    // Its cycle check takes a fraction of the time of the one in Expo's own import plugin.
+    plugins: { 'import-x': importX },
+    settings: {
+      'import/resolver': { typescript },
+      'import-x/resolver-next': [createTypeScriptImportResolver(typescript)],
+      'import-x/extensions': ['.ts', '.tsx', '.js'],
+    },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': layerRule(),
       // TypeScript checks these, and here they would parse every package that is imported.
       'import/namespace': 'off',

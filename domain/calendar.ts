@@ -1,4 +1,7 @@
-import { addDays, daysBetween, type LocalDate, weekdayOf } from './time';
+import { addMonths } from 'date-fns/addMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { addDays, type LocalDate, onCalendar, weekdayOf } from './time';
 
 /** 'YYYY-MM'. */
 export type Month = string;
@@ -7,17 +10,14 @@ export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
 
 export const firstDateOf = (month: Month): LocalDate => `${month}-01`;
 
-export function shiftMonth(month: Month, by: number): Month {
-  const first = new Date(firstDateOf(month));
-  first.setUTCMonth(first.getUTCMonth() + by);
-  return monthOf(first.toISOString());
-}
+export const shiftMonth = (month: Month, by: number): Month =>
+  monthOf(addMonths(onCalendar(firstDateOf(month)), by).toISOString());
 
 export const datesFrom = (first: LocalDate, count: number) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
 export const datesOf = (month: Month) =>
-  datesFrom(firstDateOf(month), daysBetween(firstDateOf(month), firstDateOf(shiftMonth(month, 1))));
+  datesFrom(firstDateOf(month), getDaysInMonth(onCalendar(firstDateOf(month))));
 
 export const weekStart = (date: LocalDate, firstWeekday: number) =>
   addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));

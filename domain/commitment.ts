@@ -51,7 +51,7 @@ export type Commitment = {
   nudgerIds: string[];
 };
 
-export const titleField = requiredText('title', TEXT_LIMITS.title);
+const titleField = requiredText('title', TEXT_LIMITS.title);
 
 export const commitmentTermsSchema = z.object({
   title: titleField,
@@ -65,7 +65,7 @@ export const commitmentTermsSchema = z.object({
 export type CommitmentTerms = z.infer<typeof commitmentTermsSchema>;
 
 /** The longest lead that a member can choose. */
-export const earliestWarning = (deadline: number) => deadline - 3 * HOUR;
+const earliestWarning = (deadline: number) => deadline - 3 * HOUR;
 
 export function openCommitment(
   fields: Pick<Commitment, 'id' | 'ownerId' | 'createdAt' | keyof CommitmentTerms>,

@@ -2,7 +2,7 @@
 import { z } from 'zod/v3';
 
 import { characterCount, cleanText } from './text';
-import { isLocalDate, isLocalTime, isZone } from './time';
+import { isLocalTime, isZone } from './time';
 import { currentZoneName } from './zoneNames';
 
 /** A string that is cleaned first and checked afterwards. */
@@ -29,8 +29,6 @@ export const uuidField = z.string().regex(new RegExp(`^${UUID_PATTERN}$`));
 export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 
 export const instantField = z.number().int().min(0).max(Date.UTC(2200, 0));
-
-export const dateField = z.string().refine(isLocalDate, 'Pick a date.');
 
 export const timeField = z.string().refine(isLocalTime, 'Pick a time.');
 

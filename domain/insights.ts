@@ -8,7 +8,7 @@ import { addDays, type LocalDate, weekdayOf } from './time';
 export type Days = LedgerYear['days'];
 export type Totals = Required<DayTally>;
 export type Week = Totals & { start: LocalDate };
-export type Weekday = Totals & { weekday: number };
+type Weekday = Totals & { weekday: number };
 
 /**
  * The ledger's years as one. A day has at least the outcomes that the device holds for it, so those

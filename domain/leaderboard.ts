@@ -24,7 +24,7 @@ export type LeaderboardPlace = {
   percent: number | null;
 };
 
-export const outcomeOf = ({ deadline, state }: Pick<Commitment, 'deadline' | 'state'>): Outcome => ({
+const outcomeOf = ({ deadline, state }: Pick<Commitment, 'deadline' | 'state'>): Outcome => ({
   deadline,
   done: state === 'done',
 });
@@ -36,7 +36,7 @@ const streakThrough = (outcomes: Outcome[], carried = 0) =>
     .reduce((streak, { done }) => (done ? streak + 1 : 0), carried);
 
 /** Folds the outcomes that have left the window into the carried streak. */
-export function compactStanding({ id, outcomes, carried }: Standing, now: number): Required<Standing> {
+function compactStanding({ id, outcomes, carried }: Standing, now: number): Required<Standing> {
   const isRecent = ({ deadline }: Outcome) => deadline > now - WINDOW;
   return {
     id,

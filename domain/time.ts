@@ -1,3 +1,7 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+
 import { engineZoneName } from './zoneNames';
 
 export const SECOND = 1000;
@@ -55,7 +59,10 @@ export const localDate = (instant: number, zone: string): LocalDate => wallClock
 
 export const localTime = (instant: number, zone: string): LocalTime => wallClock(instant, zone).slice(11, 16);
 
-/** A time that a clock change skips moves forward by the gap. One that occurs twice means the first. */
+/**
+ * A time that a clock change skips moves forward by the gap. One that occurs twice means the first.
+ * Neither of date-fns's zone packages does both.
+ */
 export function zonedInstant(date: LocalDate, time: LocalTime, zone: string): number {
   const wall = Date.parse(`${date}T${time}:00Z`);
   const beforeChange = wall - zoneOffset(wall - DAY, zone);
@@ -64,13 +71,16 @@ export function zonedInstant(date: LocalDate, time: LocalTime, zone: string): nu
   return !occurs(beforeChange) && occurs(afterChange) ? afterChange : beforeChange;
 }
 
+/** A date for date-fns that the device's own zone, which can change under a running app, has no part in. */
+export const onCalendar = (date: LocalDate) => new UTCDateMini(date);
+
 export const addDays = (date: LocalDate, days: number): LocalDate =>
-  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+  addCalendarDays(onCalendar(date), days).toISOString().slice(0, 10);
 
 export const daysBetween = (from: LocalDate, to: LocalDate) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = (date: LocalDate) => new Date(date).getUTCDay() || 7;
+export const weekdayOf = (date: LocalDate) => getISODay(onCalendar(date));
 
 export const dayStart = (date: LocalDate, zone: string) => zonedInstant(date, '00:00', zone);
 

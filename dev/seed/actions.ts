@@ -13,7 +13,7 @@ export type Identified = { id: string };
 export type Member = Identified & { email: string; handle: string; displayName: string; timezone: string };
 
 /** A way to reach the server: in this process or over HTTP, at the real time or a chosen one. */
-export type ServerLink = Pick<ServerContext, 'db' | 'auth'> & {
+type ServerLink = Pick<ServerContext, 'db' | 'auth'> & {
   now(): number;
   command<Name extends CommandName>(
     caller: Identified,

@@ -23,9 +23,9 @@ export type JobStep = (ctx: ServerContext) => Promise<void>;
 
 /** What one folder of the server adds to the command function and the scheduled jobs. */
 export type Subject = {
-  commands: Partial<Handlers>;
+  commands?: Partial<Handlers>;
   /** Run every minute. Each costs a read even when nothing is due. */
-  steps: Record<string, JobStep>;
+  steps?: Record<string, JobStep>;
   /** Housekeeping that no member waits for, run every hour. */
   chores?: Record<string, JobStep>;
 };

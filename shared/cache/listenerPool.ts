@@ -6,7 +6,7 @@ import type { Remote, Target } from '@/shared/sync/remote';
 const LINGER = 2 * MINUTE;
 const MAX_LINGERING = 20;
 
-export type Heard = { docs?: Doc[]; error?: Error };
+type Heard = { docs?: Doc[]; error?: Error };
 
 type Listener = Heard & { current: boolean; mayLinger: boolean; followers: Set<() => void>; stop(): void };
 

@@ -1,8 +1,8 @@
 import type { Shelf } from '@/shared/device/shelf';
 
-export type ClockMemory = { offset: number; floor: number };
+type ClockMemory = { offset: number; floor: number };
 
-export type TimeSource = { wall(): number; steady(): number };
+type TimeSource = { wall(): number; steady(): number };
 
 const DEVICE: TimeSource = { wall: () => Date.now(), steady: () => performance.now() };
 

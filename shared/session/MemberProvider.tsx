@@ -12,7 +12,7 @@ import type { Sync } from '@/shared/sync/openSync';
 
 import type { MemberDocs } from './sessionStore';
 
-export type Member = MemberDocs & { id: string; zone: string; today: LocalDate };
+type Member = MemberDocs & { id: string; zone: string; today: LocalDate };
 
 const SyncContext = createContext<Sync | null>(null);
 const MemberContext = createContext<Member | null>(null);

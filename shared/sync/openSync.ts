@@ -12,7 +12,7 @@ import type { Remote } from './remote';
 
 export const QUEUE_SHELF = 'queue';
 
-export type SyncOptions = Pick<QueueOptions, 'now' | 'newId' | 'onRefusal' | 'onStorageFault'> & {
+type SyncOptions = Pick<QueueOptions, 'now' | 'newId' | 'onRefusal' | 'onStorageFault'> & {
   memberId: string;
   storage: DeviceStorage;
   remote: Remote;

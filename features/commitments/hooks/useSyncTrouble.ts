@@ -9,7 +9,7 @@ import { useSync } from '@/shared/session/MemberProvider';
 const ATTEMPTS_WHEN_FAILING = 3;
 const ORDINARY_WAIT = 15 * SECOND;
 
-export type SyncTrouble = 'offline' | 'failing' | 'slow';
+type SyncTrouble = 'offline' | 'failing' | 'slow';
 
 /** The action that is being sent, and holds up all the others. */
 export const useHeadAction = () =>

@@ -7,7 +7,7 @@ import type { Shelf } from '@/shared/device/shelf';
 import { inTurn } from '@/shared/sync/inTurn';
 
 /** This device's session, from its start until the member has seen how it ended. */
-export type Sitting = {
+type Sitting = {
   session: FocusSession;
   /** The last moment at which the member counts as being in the app. */
   presentUntil: number;

@@ -5,5 +5,4 @@ import { setTimezone } from './setTimezone';
 
 export const accountsSubject = {
   commands: { checkHandle, onboard, checkIn, setReminders, setTimezone },
-  steps: {},
 } satisfies Subject;

@@ -1,4 +1,4 @@
 import type { Subject } from '../subject';
 import { exportPage } from './exportPage';
 
-export const exportsSubject = { commands: { exportPage }, steps: {} } satisfies Subject;
+export const exportsSubject = { commands: { exportPage } } satisfies Subject;

@@ -20,5 +20,4 @@ export const groupsSubject = {
     removeFromGroup: (ctx, { groupId, personId }) => unseat(ctx, groupId, personId, ctx.uid),
     leaveGroup: (ctx, { groupId }) => unseat(ctx, groupId, ctx.uid),
   },
-  steps: {},
 } satisfies Subject;

@@ -1,4 +1,4 @@
 import type { Subject } from '../subject';
 import { nudge } from './nudge';
 
-export const nudgesSubject = { commands: { nudge }, steps: {} } satisfies Subject;
+export const nudgesSubject = { commands: { nudge } } satisfies Subject;

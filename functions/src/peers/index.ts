@@ -4,5 +4,4 @@ import { searchPeople } from './searchPeople';
 
 export const peersSubject = {
   commands: { searchPeople, requestPeer, answerRequest, removePeer },
-  steps: {},
 } satisfies Subject;

@@ -5,6 +5,5 @@ import { setAvatar } from './setAvatar';
 
 export const photosSubject = {
   commands: { setAvatar, attachSessionPhoto },
-  steps: {},
   chores: { clearExpiredUploads, clearAbandonedPhotos },
 } satisfies Subject;

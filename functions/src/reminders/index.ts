@@ -3,7 +3,6 @@ import { clearOldNotices } from './clearOldNotices';
 import { deadlineWarnings, inactivityReminders, morningReminders } from './steps';
 
 export const remindersSubject = {
-  commands: {},
   steps: { morningReminders, deadlineWarnings, inactivityReminders },
   chores: { clearOldNotices },
 } satisfies Subject;

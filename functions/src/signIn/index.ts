@@ -12,4 +12,4 @@ const clearStaleCodes: JobStep = (ctx) =>
     }),
   );
 
-export const signInSubject = { commands: {}, steps: {}, chores: { clearStaleCodes } } satisfies Subject;
+export const signInSubject = { chores: { clearStaleCodes } } satisfies Subject;

@@ -9,11 +9,10 @@ export function writer(db: Firestore, target: Transaction | WriteBatch) {
   // The two have the same writing methods, which TypeScript can't call through their union.
   const writes = target as WriteBatch;
   return {
-    set: <T extends object>(path: DocPath<T>, data: NoInfer<T>) =>
-      void writes.set(db.doc(path), data as object),
+    set: <T extends object>(path: DocPath<T>, data: NoInfer<T>) => void writes.set(db.doc(path), data),
     /** Merges nested maps, and creates the document if it is missing. */
     merge: <T extends object>(path: DocPath<T>, data: PartialWithFieldValue<NoInfer<T>> & object) =>
-      void writes.set(db.doc(path), data, { merge: true }),
+      void writes.set(db.doc(path), data as object, { merge: true }),
     /** Replaces the named fields of a document that must exist. */
     update: <T extends object>(path: DocPath<T>, data: PartialWithFieldValue<NoInfer<T>> & object) =>
       void writes.update(db.doc(path), data as object),

@@ -16,6 +16,5 @@ const resetStreak = ({ db, now }: ServerContext, uid: string) =>
   });
 
 export const streaksSubject = {
-  commands: {},
   steps: { midnight: (ctx) => forEachDue(ctx, lapsedStreaks(ctx.now), ({ id }) => resetStreak(ctx, id)) },
 } satisfies Subject;
