@@ -56,6 +56,8 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
     const first = actions().find(concerned);
     const create = first && (await latest(first.id));
     if (create?.kind !== 'create' || create.attempts > 0) return false;
+    // Another tab may have completed it while this one still showed it open.
+    if (actions().some((action) => action.kind === 'complete' && concerned(action))) return false;
 
     if (kind === 'delete') {
       await remove(concerned);

@@ -150,6 +150,15 @@ test.each([
   expect(second.sent).toMatchObject(expected);
 });
 
+test("a delete in one tab does not take another tab's completion with it", async () => {
+  const first = await start();
+  await first.queue.add(create);
+  const second = await start({}, first.storage);
+  await first.queue.add({ kind: 'complete', payload: { commitment, completion: { id: 'done' } as never } });
+  await second.queue.add({ kind: 'delete', payload: { commitment } });
+  expect(second.held().map(({ kind }) => kind)).toEqual(['create', 'complete', 'delete']);
+});
+
 test('two tabs keep one order, and neither repeats what the other has delivered', async () => {
   const first = await start();
   const second = await start({}, first.storage);
