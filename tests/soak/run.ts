@@ -13,7 +13,7 @@ const FULL_RUN = {
   actions: 5000,
   troubles: 10,
   movesAVisit: 60,
-  fates: { fine: 920, 'lost request': 25, 'lost reply': 52, 'late request': 1.5, 'late commit': 1.5 },
+  fates: { fine: 920, 'lost request': 25, 'lost reply': 52, 'late request': 2, 'late commit': 2 },
 };
 
 const addresses = addressesFrom(Number(process.env.UPHELD_SOAK_PORT ?? 7600));

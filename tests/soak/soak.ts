@@ -18,7 +18,7 @@ import { sendAll, until, visit } from './visit';
 import { buildWorld, type Plan, type World } from './world';
 
 /** Few, because the emulators start a process for each overlapping call and slow down with each listener. */
-const OPEN_AT_ONCE = 6;
+const OPEN_AT_ONCE = 8;
 const TIME_TO_PLAY = 20 * MINUTE;
 
 async function play(world: World) {
