@@ -19,7 +19,8 @@ export function startFirestoreRelay(lifetime: Lifetime, addresses: Addresses) {
     const channel =
       pathname === LISTEN_PATH && method !== 'OPTIONS' && (await channels.onRequest(query, body));
 
-    const onward = httpRequest(emulatorUrl, { method, headers, path }, (reply) => {
+    // No pooled socket, which the emulator may have just closed.
+    const onward = httpRequest(emulatorUrl, { method, headers, path, agent: false }, (reply) => {
       response.writeHead(reply.statusCode ?? 502, reply.headers).flushHeaders();
       if (channel) reply.on('data', (chunk) => channel.onReply(String(chunk)));
       pipeline(reply, response, () => {});
