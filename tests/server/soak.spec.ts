@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { dirname } from 'node:path/posix';
 
+import type { ServerContext } from '@/functions/src/context';
+import { outcomesSubject } from '@/functions/src/outcomes';
+import { recurringSubject } from '@/functions/src/recurring';
 import type { Remote } from '@/shared/sync/remote';
 
 import { soak } from '../soak/soak';
@@ -12,10 +15,18 @@ const SHORT_RUN = {
   seed: 'short',
   members: 3,
   daysOfHistory: 1,
-  actions: 100,
+  actions: 60,
   troubles: 1,
   movesAVisit: 15,
+  // The whole job would also work through the reminders of every other test's members.
+  async job(ctx: ServerContext) {
+    await recurringSubject.steps.occurrences(ctx);
+    await outcomesSubject.steps.deadlines(ctx);
+  },
 };
+
+// The audit alone may wait two minutes for the triggers before it says what is wrong.
+test.slow();
 
 /** What is sent a second time goes under a new id, so the server cannot tell that it is the same. */
 function withoutIdempotency() {

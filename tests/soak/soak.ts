@@ -13,7 +13,7 @@ import { leaksOn } from './checkDevice';
 import { diceFrom } from './dice';
 import { type Compare, readRecords, type Records } from './records';
 import { recountCommitments, recountGroups, recountMembers } from './recount';
-import { runDeployedJob, TROUBLES } from './troubles';
+import { runJobToTheEnd, TROUBLES } from './troubles';
 import { sendAll, until, visit } from './visit';
 import { buildWorld, type Plan, type World } from './world';
 
@@ -99,8 +99,8 @@ async function audit(world: World, compare: Compare) {
 
   // One run makes the occurrences that are missing, and the next fails those that are overdue.
   const jobRanAt = Date.now();
-  await runDeployedJob(world);
-  await runDeployedJob(world);
+  await runJobToTheEnd(world);
+  await runJobToTheEnd(world);
 
   function recount(records: Records, note: Compare) {
     recountCommitments(records, jobRanAt, note);

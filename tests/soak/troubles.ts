@@ -7,7 +7,8 @@ import { runMinuteJob } from '@/functions/src/job/jobs';
 import type { Dice } from './dice';
 import type { World } from './world';
 
-export const runDeployedJob = ({ addresses }: World) =>
+export const runJobToTheEnd = ({ job, server, addresses }: World) =>
+  job?.({ ...server.context(), now: Date.now() }) ??
   callFunction(`${addresses.functionsUrl}/runMinuteJob`, null);
 
 /** Requests under way go on, and new ones wait. In the emulator a steady flow of writes starves a transaction's query. */
@@ -20,7 +21,7 @@ async function runJobs(world: World, runs: number, transactions: number) {
     const db: Firestore = Object.create(world.db);
     db.runTransaction = (work) =>
       transactions-- > 0 ? inALull(world, () => world.db.runTransaction(work)) : new Promise(ended);
-    const run = () => runMinuteJob({ ...world.server.context(), db });
+    const run = () => (world.job ?? runMinuteJob)({ ...world.server.context(), db });
     Promise.all(Array.from({ length: runs }, run)).then(ended);
   });
   await world.exclusively(async () => undefined);

@@ -10,6 +10,7 @@ import { occurrenceId } from '@/domain/occurrences';
 import type { Refusal } from '@/domain/refusals';
 import { DAY, localDate, localTime, MINUTE } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/context';
+import type { JobStep } from '@/functions/src/subject';
 import { inTurn } from '@/shared/sync/inTurn';
 import type { Remote } from '@/shared/sync/remote';
 
@@ -39,6 +40,8 @@ export type Plan = Pick<ServerContext, 'db' | 'auth'> & {
   movesAVisit: number;
   /** How often a request meets each fate. */
   fates: Partial<Record<Fate, number>>;
+  /** Runs in place of the whole minute job. */
+  job?: JobStep;
   /** Stands between the queue and the server, for a run that is meant to fail. */
   tamper?(remote: Remote): Remote;
 };
