@@ -56,16 +56,16 @@ export const withoutGaps = <T extends Doc>(pages: Pages<T>): QueryPage<T>[] =>
 /** A query's last page, if more may follow it. */
 function openEnd<T extends Doc>(pages: Pages<T>) {
   const { page, docs = [] } = pages.at(-1) ?? {};
-  const [middle, last] = [docs[Math.floor(docs.length / 2)], docs.at(-1)];
-  if (!page?.orderBy || !middle || !last || docs.length < page.limit) return undefined;
-  return { middle, last, next: { ...page, after: cursorAt(last, page.orderBy) } };
+  const [first, last] = [docs[0], docs.at(-1)];
+  if (!page?.orderBy || !first || !last || docs.length < page.limit) return undefined;
+  return { first, last, next: { ...page, after: cursorAt(last, page.orderBy) } };
 }
 
-/** Adds a page, unless the list ends in the first half of this query's last one. */
+/** Adds a page, unless the list has yet to reach this query's last one. */
 export function withNextPage<T extends Doc>(pages: Pages<T>, horizon: T): QueryPage<T>[] {
   const end = openEnd(pages);
   const held = pages.map(({ page }) => page);
-  return end && inOrder(end.next.orderBy)(end.middle, horizon) <= 0 ? [...held, end.next] : held;
+  return end && inOrder(end.next.orderBy)(end.first, horizon) <= 0 ? [...held, end.next] : held;
 }
 
 /** One list from the pages of several queries. It ends where the first of them may have more to give. */
