@@ -96,3 +96,11 @@ test('a full disk is reported, and the screen still gets its data', async () => 
   expect(onStorageFault).toHaveBeenCalled();
   expect(cache.get('feed')?.docs).toHaveLength(1);
 });
+
+test('a snapshot that repeats what is cached is announced to nobody', async () => {
+  const cache = await open(memoryStorage());
+  const changed = jest.fn();
+  cache.onChange(changed);
+  for (const peerIds of [['bo'], ['bo'], []]) cache.put('access/ann', access(peerIds, []));
+  expect(changed).toHaveBeenCalledTimes(2);
+});

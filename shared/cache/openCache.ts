@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Access } from '@/domain/access';
 import { type Doc, type DocPath, paths } from '@/domain/paths';
@@ -41,10 +41,10 @@ export async function openCache({ memberId, shelf, now, onStorageFault }: CacheO
   function put(key: string, offered: Entry) {
     if (closed) return;
     const held = get(key);
-    queryClient.setQueryData(entryKey(key), visiblePart(offered, getDoc<Access>(accessPath)) ?? NOTHING);
-    // The client keeps the same object when nothing has changed.
-    const entry = get(key);
-    if (!entry || entry === held) return;
+    const entry = replaceEqualDeep(held, visiblePart(offered, getDoc<Access>(accessPath)) ?? NOTHING);
+    // At launch the server mostly repeats what was cached, which must redraw nothing.
+    if (entry === held) return;
+    queryClient.setQueryData(entryKey(key), entry);
     if (entry.keep) disk.save(key, entry).catch(onStorageFault);
     else if (held?.keep) disk.remove(key).catch(onStorageFault);
     if (key === accessPath) dropWhatIsHidden();
