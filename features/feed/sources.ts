@@ -3,6 +3,8 @@ import { chunksOf, inChunks } from '@/domain/query';
 
 import { dueFromPeople, dueInGroups, outcomesOfGroups, outcomesOfPeople } from './queries';
 
+export const FEED_KEY = 'feed';
+
 type Circle = Pick<Access, 'id' | 'peerIds' | 'groupIds'>;
 
 type PageSizes = { people: number; leastShare: number; groups: number };

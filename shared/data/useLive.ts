@@ -10,6 +10,8 @@ import type { Source } from '@/shared/cache/watchEntry';
 import { useOnline } from '@/shared/device/connection';
 import { useSync } from '@/shared/session/MemberProvider';
 
+import { useIsLive } from './LiveOnceSeen';
+
 /** 'ready' as soon as there is something to show, from the cache or the server. */
 export type LoadStatus = 'ready' | 'loading' | 'offline' | 'failed';
 
@@ -48,7 +50,8 @@ function useSource<T extends Doc>({ audience, ...rest }: Source): LiveList<T> {
   const entry = useEntry<T>(key);
   const state = useStore(watches.states, (states) => states[key]);
   const online = useOnline();
-  useEffect(() => watches.watch(source), [watches, source]);
+  const live = useIsLive();
+  useEffect(() => (live ? watches.watch(source) : undefined), [watches, source, live]);
 
   const waitingStatus = state === 'failed' ? 'failed' : 'loading';
   return {

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import type { Profile } from '@/domain/people';
 import { SECOND } from '@/domain/time';
+import { useIsLive } from '@/shared/data/LiveOnceSeen';
 import { useEntry } from '@/shared/data/useLive';
 import { useOnline } from '@/shared/device/connection';
 import { useMember, useSync } from '@/shared/session/MemberProvider';
@@ -16,6 +17,7 @@ export function usePeople(ids: string[]): Map<string, Profile | null> {
   const { profile: own } = useMember();
   const known = useEntry<KnownPerson>(PEOPLE_KEY)?.docs;
   const online = useOnline();
+  const live = useIsLive();
   const signature = [...new Set(ids)].join(' ');
   const wanted = useMemo(() => new Set(signature.split(' ').filter(Boolean)), [signature]);
 
@@ -26,12 +28,12 @@ export function usePeople(ids: string[]): Map<string, Profile | null> {
   const complete = people.size === wanted.size;
 
   useEffect(() => {
-    if (!online) return;
+    if (!online || !live) return;
     loadPeople([...wanted]);
     if (complete) return;
     const timer = setInterval(() => loadPeople([...wanted]), ASK_AGAIN_EVERY);
     return () => clearInterval(timer);
-  }, [loadPeople, wanted, online, complete]);
+  }, [loadPeople, wanted, online, live, complete]);
 
   return people;
 }

@@ -159,3 +159,31 @@ test('removing a peer clears both sides’ feed, open commitment and device', as
   await boPage.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(boPage.getByRole('article')).toHaveText([/Bake bread/]);
 });
+
+test('a saved feed is drawn behind Home, and asks for newer posts only once it is opened', async ({
+  live,
+  openApp,
+}) => {
+  const { ann, bo } = await addPeerPair(live);
+  await addDone(live, bo, { title: 'Swim 1 km' });
+  const page = await openApp({ as: ann, path: '/feed' });
+  await expect(post(page, 'Swim 1 km')).toBeVisible();
+
+  await page.goto('/');
+  await expect(page.getByText('Swim 1 km')).toBeAttached();
+  await expect(page.getByText('Swim 1 km')).toBeHidden();
+  await addDone(live, bo, { title: 'Row 2 km' });
+  await live.addCommitment(ann, { title: 'Call home' });
+  await expect(page.getByText('Call home')).toBeVisible();
+  expect(await storedOn(page)).not.toContain('Row 2 km');
+
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await expect(post(page, 'Row 2 km')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Call home')).toBeVisible();
+
+  await page.goto('/streak');
+  await expect(page.getByText('Row 2 km')).toBeAttached();
+  await expect(page).toHaveURL('/streak');
+  await expect(page.getByRole('heading', { name: 'Streak', exact: true })).toBeVisible();
+});

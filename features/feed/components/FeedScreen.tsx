@@ -1,6 +1,7 @@
 import type { Commitment } from '@/domain/commitment';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
+import { LiveOnceSeen } from '@/shared/data/LiveOnceSeen';
 import { NotReadyView } from '@/shared/data/NotReadyView';
 
 import { useFeed } from '../hooks/useFeed';
@@ -13,7 +14,7 @@ const renderCard = ({ item }: { item: Commitment }) => <OutcomeCard commitment={
 /** A row is recycled only for a card of the same build. */
 const buildOf = ({ state, completion }: Commitment) => (completion?.photo ? 'photo' : state);
 
-export function FeedScreen() {
+function FeedPage() {
   const { outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
 
   return (
@@ -39,3 +40,9 @@ export function FeedScreen() {
     </Page>
   );
 }
+
+export const FeedScreen = () => (
+  <LiveOnceSeen>
+    <FeedPage />
+  </LiveOnceSeen>
+);

@@ -4,12 +4,12 @@ import { useCommitments } from '@/shared/data/useCommitments';
 import { usePeople } from '@/shared/people/usePeople';
 import { useMember } from '@/shared/session/MemberProvider';
 
-import { feedSources } from '../sources';
+import { FEED_KEY, feedSources } from '../sources';
 
 /** The outcomes of the member, their peers and their groups, newest first. */
 export function useFeed() {
   const { access } = useMember();
-  const { docs, ...list } = useCommitments('feed', feedSources(access), { keep: 'always' });
+  const { docs, ...list } = useCommitments(FEED_KEY, feedSources(access), { keep: 'always' });
   // A block ends the link between peers, but not a shared group.
   const outcomes = useMemo(
     () => docs.filter(({ ownerId }) => !access.blockedIds.includes(ownerId)),

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform, View } from 'react-native';
 
 import { CountDot, labelWithCount } from '../ui/CountDot';
@@ -17,9 +18,26 @@ const TABS = [
 /** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export type TabCounts = Partial<Record<(typeof TABS)[number]['name'], number>>;
+/** By then the first tab has drawn, and is still being read. */
+const DRAW_AHEAD_AFTER_MS = 1000;
 
-export function TabBar({ state, navigation, insets, badges }: BottomTabBarProps & { badges?: TabCounts }) {
+type TabName = (typeof TABS)[number]['name'];
+
+export type TabOptions = {
+  badges?: Partial<Record<TabName, number>>;
+  /** This tab mounts out of sight, so that its first opening takes no longer than a return to it. */
+  drawAhead?: TabName;
+};
+
+export function TabBar({ state, navigation, insets, badges, drawAhead }: BottomTabBarProps & TabOptions) {
+  const preload = useEffectEvent((name: TabName) => {
+    if (state.routes[state.index]?.name !== name) navigation.preload(name);
+  });
+  useEffect(() => {
+    const timer = drawAhead && setTimeout(() => preload(drawAhead), DRAW_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [drawAhead]);
+
   if (useKeyboardOpen()) return null;
 
   return (
