@@ -5,6 +5,19 @@ module.exports = {
   content: ['./{app,features,shared}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Used or not, these set variables on every element of the web build, which slows each style pass.
+  corePlugins: {
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+  },
   theme: {
     extend: {
       colors: Object.fromEntries(

@@ -4,18 +4,23 @@ import { create } from 'zustand';
 import { LaunchScreen } from '@/shared/components/shell/LaunchScreen';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
 import { Page } from '@/shared/components/ui/Page';
+import { useSession } from '@/shared/session/sessionStore';
 
 type Screens = typeof import('./memberScreens');
 
 const useScreens = create<{ screens?: Screens; failed?: boolean }>(() => ({}));
 
-export function loadMemberScreens() {
+function loadMemberScreens() {
   useScreens.setState({ failed: false });
   import('./memberScreens').then(
     (screens) => useScreens.setState({ screens }),
     () => useScreens.setState({ failed: true }),
   );
 }
+
+// The download runs beside the router's start, or beside the loading of the account after a sign-in.
+if (useSession.getState().sync) loadMemberScreens();
+useSession.subscribe(({ sync }, before) => sync && !before.sync && loadMemberScreens());
 
 function Loading() {
   const failed = useScreens((state) => state.failed);
