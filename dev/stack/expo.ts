@@ -4,7 +4,7 @@ import { isOpenToLan } from './network';
 import { fromRoot } from './paths';
 import { keepRunning, type Program, runToEnd } from './processes';
 
-function expo(args: string[], env: Program['env'] = {}): Program {
+export function expo(args: string[], env: Program['env'] = {}): Program {
   return {
     name: 'Expo',
     command: process.execPath,
