@@ -1,7 +1,9 @@
 import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 
-import { addDays, type LocalDate, onCalendar, weekdayOf } from './time';
+import { addDays, type LocalDate, weekdayOf } from './time';
 
 /** 'YYYY-MM'. */
 export type Month = string;
@@ -11,13 +13,12 @@ export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
 export const firstDateOf = (month: Month): LocalDate => `${month}-01`;
 
 export const shiftMonth = (month: Month, by: number): Month =>
-  monthOf(addMonths(onCalendar(firstDateOf(month)), by).toISOString());
+  monthOf(formatISO(addMonths(parseISO(month), by)));
 
 export const datesFrom = (first: LocalDate, count: number) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
-export const datesOf = (month: Month) =>
-  datesFrom(firstDateOf(month), getDaysInMonth(onCalendar(firstDateOf(month))));
+export const datesOf = (month: Month) => datesFrom(firstDateOf(month), getDaysInMonth(parseISO(month)));
 
 export const weekStart = (date: LocalDate, firstWeekday: number) =>
   addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));

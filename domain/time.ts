@@ -1,7 +1,3 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { addDays as addCalendarDays } from 'date-fns/addDays';
-import { getISODay } from 'date-fns/getISODay';
-
 import { engineZoneName } from './zoneNames';
 
 export const SECOND = 1000;
@@ -71,16 +67,14 @@ export function zonedInstant(date: LocalDate, time: LocalTime, zone: string): nu
   return !occurs(beforeChange) && occurs(afterChange) ? afterChange : beforeChange;
 }
 
-/** A date for date-fns that the device's own zone, which can change under a running app, has no part in. */
-export const onCalendar = (date: LocalDate) => new UTCDateMini(date);
-
+/** In UTC, so that the device's own zone has no part in counting days. */
 export const addDays = (date: LocalDate, days: number): LocalDate =>
-  addCalendarDays(onCalendar(date), days).toISOString().slice(0, 10);
+  new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 
 export const daysBetween = (from: LocalDate, to: LocalDate) => (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** 1 is Monday and 7 is Sunday. */
-export const weekdayOf = (date: LocalDate) => getISODay(onCalendar(date));
+export const weekdayOf = (date: LocalDate) => new Date(date).getUTCDay() || 7;
 
 export const dayStart = (date: LocalDate, zone: string) => zonedInstant(date, '00:00', zone);
 

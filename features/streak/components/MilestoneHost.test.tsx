@@ -13,10 +13,11 @@ import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
 
 import { MilestoneHost } from './MilestoneHost';
+import * as mockMotion from './motion';
 
 jest.mock('expo-haptics');
-// Jest can't run `import()`.
-jest.mock('../hooks/useMotion', () => ({ useMotion: () => jest.requireActual('./motion') }));
+// Loaded ahead, so that no test waits for Reanimated to compile.
+jest.mock('../hooks/useMotion', () => ({ useMotion: () => mockMotion }));
 jest.useFakeTimers();
 
 const today = localDate(clock.now(), 'UTC');
