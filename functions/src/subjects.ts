@@ -26,12 +26,13 @@ export const handlers: Handlers = {
   ...exportsSubject.commands,
 };
 
+/** The most urgent first. */
 export const jobSteps: Record<string, JobStep> = {
-  ...safetySubject.steps,
   ...outcomesSubject.steps,
   ...streaksSubject.steps,
   ...recurringSubject.steps,
   ...remindersSubject.steps,
+  ...safetySubject.steps,
   ...deletionSubject.steps,
 };
 

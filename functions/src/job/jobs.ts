@@ -4,13 +4,11 @@ import type { ServerContext } from '../context';
 import type { JobStep } from '../subject';
 import { chores, jobSteps } from '../subjects';
 
-/** The steps run side by side, so a slow or failing one holds up no other. */
+/** In turn, since side by side they would fight over the same accounts. A failing step stops no other. */
 async function runSteps(steps: Record<string, JobStep>, ctx: ServerContext) {
-  await Promise.all(
-    Object.entries(steps).map(([name, step]) =>
-      step(ctx).catch((error: unknown) => logger.error(`The job step ${name} failed`, error)),
-    ),
-  );
+  for (const [name, step] of Object.entries(steps)) {
+    await step(ctx).catch((error: unknown) => logger.error(`The job step ${name} failed`, error));
+  }
 }
 
 export const runMinuteJob = (ctx: ServerContext) => runSteps(jobSteps, ctx);
