@@ -84,10 +84,16 @@ test('posts that come and go between pages leave no gap and no double', () => {
   );
 });
 
-test('a page that was scrolled past is split when new posts fill it', () => {
+test('a flood of new posts loses none that it pushes out of a page', () => {
   const posts = postsOf(Array.from({ length: 40 }, (_, at) => ({ source: 0, at })));
   const pages = pageThrough((step) => (step === 0 ? posts.slice(-3) : posts), 2);
   expect(pages.flatMap(({ docs }) => docs)).toEqual(posts);
+});
+
+test('a new post costs one more read, of the post that it pushed out', () => {
+  const posts = postsOf(Array.from({ length: 20 }, (_, at) => ({ source: 0, at })));
+  const pages = pageThrough((step) => (step === 0 ? posts.slice(1) : posts), 8);
+  expect(pages.filter(({ page }) => page.through)).toMatchObject([{ docs: [posts[8]] }]);
 });
 
 test('a range leaves out null, as in Firestore', () => {

@@ -1,19 +1,25 @@
 import type { Doc } from '@/domain/paths';
 import type { Cursor, Filter, Order, QueryPage, QuerySpec } from '@/domain/query';
 
-/** A page that is pinned between two cursors has room for what lands there later. */
-const PINNED_ROOM = 5;
+/** Reading this many documents again is better than one more listener. */
+const FEW = 8;
 
 const valueOf = (doc: Doc, field: string) =>
   field.split('.').reduce<unknown>((value, name) => (value as Record<string, unknown> | null)?.[name], doc);
 
 const compare = <Value>(a: Value, b: Value) => Number(a > b) - Number(a < b);
 
+const cursorAt = <T extends Doc>(doc: T, [field]: Order<T>): Cursor => [
+  valueOf(doc, field) as Cursor[0],
+  doc.id,
+];
+
 /** Firestore's order: the field, then the id. */
-function inOrder<T extends Doc>(order: Order<T> | undefined) {
-  const [field, direction] = order ?? ['id', 'asc'];
-  return (a: T, b: T) =>
-    (compare(valueOf(a, field), valueOf(b, field)) || compare(a.id, b.id)) * (direction === 'asc' ? 1 : -1);
+const compareCursors = <T>(a: Cursor, b: Cursor, [, direction]: Order<T>) =>
+  (compare(a[0], b[0]) || compare(a[1], b[1])) * (direction === 'asc' ? 1 : -1);
+
+function inOrder<T extends Doc>(order = ['id', 'asc'] as Order<T>) {
+  return (a: T, b: T) => compareCursors(cursorAt(a, order), cursorAt(b, order), order);
 }
 
 function passes<T extends Doc>(doc: T, [field, operator, wanted]: Filter<T>) {
@@ -25,41 +31,29 @@ function passes<T extends Doc>(doc: T, [field, operator, wanted]: Filter<T>) {
   return typeof value === typeof wanted && operator.includes(['<', '=', '>'][sign + 1] ?? '');
 }
 
-const cursorAt = <T extends Doc>(doc: T, [field]: Order<T>): Cursor => [
-  valueOf(doc, field) as Cursor[0],
-  doc.id,
-];
-
 /** The pages of one query, in order, each with what it holds. */
 type Pages<T extends Doc> = { page: QueryPage<T>; docs: T[] }[];
 
-/**
- * Each page begins at a fixed cursor, so a new document can push another into the gap before the next.
- * Only then is a page read again: pinned between two cursors, or halved if it already was.
- */
-export const withoutGaps = <T extends Doc>(pages: Pages<T>): QueryPage<T>[] =>
-  pages.flatMap(({ page, docs }, index) => {
-    const { orderBy, limit } = page;
-    const [end, middle] = [pages[index + 1]?.page.after, docs[Math.floor(limit / 2)]];
-    if (!end || !orderBy || !middle || docs.length < limit) return page;
-    if (page.through) {
-      const half = cursorAt(middle, orderBy);
-      return [
-        { ...page, through: half },
-        { ...page, after: half },
-      ];
-    }
-    const reachesEnd = docs.some((doc) => doc.id === end[1] && valueOf(doc, orderBy[0]) === end[0]);
-    return reachesEnd ? page : { ...page, through: end, limit: limit * PINNED_ROOM };
-  });
-
-/** A query's last page, if more may follow it. */
+/** The last of the pages, if more may follow it. */
 function openEnd<T extends Doc>(pages: Pages<T>) {
   const { page, docs = [] } = pages.at(-1) ?? {};
   const [first, last] = [docs[0], docs.at(-1)];
   if (!page?.orderBy || !first || !last || docs.length < page.limit) return undefined;
   return { first, last, next: { ...page, after: cursorAt(last, page.orderBy) } };
 }
+
+/**
+ * Each page begins at a fixed cursor, so a new document can push another into the gap before the next.
+ * A gap gets a page of its own, and the pages around it are not read again.
+ */
+export const withoutGaps = <T extends Doc>(pages: Pages<T>): QueryPage<T>[] =>
+  pages.flatMap(({ page, docs }, index) => {
+    const after = openEnd(pages.slice(0, index))?.next.after;
+    if (!after || !page.after || !page.orderBy || compareCursors(after, page.after, page.orderBy) >= 0)
+      return page;
+    const isSmallGap = page.through && docs.length <= FEW;
+    return isSmallGap ? { ...page, after } : [{ ...page, after, through: page.after }, page];
+  });
 
 /** Adds a page, unless the list has yet to reach this query's last one. */
 export function withNextPage<T extends Doc>(pages: Pages<T>, horizon: T): QueryPage<T>[] {
