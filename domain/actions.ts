@@ -7,7 +7,8 @@ import type { Comment, Emoji } from './thread';
 
 /** The queue outlasts a removed peer, so a payload names other people's items by id alone. */
 type Payloads = {
-  create: { commitment: Commitment };
+  /** `folded` holds the edits that are already in `commitment`, in case the server has it without them. */
+  create: { commitment: Commitment; folded?: Partial<CommitmentTerms> };
   edit: { commitment: Commitment; changes: Partial<CommitmentTerms> };
   delete: { commitment: Commitment };
   complete: { commitment: Commitment; completion: Completion };

@@ -23,6 +23,8 @@ export const MAX_ROUTINES = 20;
 export const MIN_DEADLINE_LEAD = 10 * MINUTE;
 export const MAX_DEADLINE_LEAD = 365 * DAY;
 export const EDIT_WINDOW = HOUR;
+/** How far ahead a device's timestamp may be. */
+export const CLOCK_TOLERANCE = 5 * MINUTE;
 /** How long a device's timestamp is believed. */
 export const SYNC_WINDOW = DAY;
 

@@ -25,6 +25,7 @@ const MESSAGES = {
   'deadline-passed': 'Deadline passed — outcome is final.',
   'deadline-too-soon': 'Pick a deadline more than 10 minutes from now.',
   'deadline-too-far': 'Pick a deadline within 365 days.',
+  'clock-ahead': "This device's clock was set ahead, so that commitment wasn't saved.",
   'edit-window-closed': 'After the first hour only the note can change.',
   'already-done': 'That commitment was already completed on another device.',
   'occurrence-fixed': "A repeating commitment's occurrence can't be edited or deleted.",

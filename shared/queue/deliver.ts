@@ -1,5 +1,12 @@
 import { type Action, photoOf } from '@/domain/actions';
-import { changedTerms, editedFields, editRefusal } from '@/domain/commitment';
+import {
+  changedTerms,
+  type Commitment,
+  type CommitmentTerms,
+  editedFields,
+  editRefusal,
+} from '@/domain/commitment';
+import { CLOCK_TOLERANCE } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusals';
 import type { Remote } from '@/shared/sync/remote';
@@ -11,19 +18,29 @@ const ifMissing =
   (stored: unknown) =>
     stored ? null : { set: doc };
 
+function editOf(stored: Commitment, terms: Partial<CommitmentTerms>, now: number) {
+  const changes = changedTerms(stored, terms);
+  if (Object.keys(changes).length === 0) return null;
+  // The rules would refuse it too, but could not say why.
+  const refusal = editRefusal(stored, changes, now);
+  if (refusal) throw new Refusal(refusal);
+  return { update: editedFields(changes) };
+}
+
 async function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Promise<void> {
   switch (kind) {
-    case 'create':
-      return remote.write(paths.commitments.doc(payload.commitment.id), ifMissing(payload.commitment));
+    case 'create': {
+      const { commitment, folded = {} } = payload;
+      return remote.write(paths.commitments.doc(commitment.id), (stored) => {
+        if (stored) return editOf(stored, folded, now());
+        if (commitment.createdAt > now() + CLOCK_TOLERANCE) throw new Refusal('clock-ahead');
+        return { set: commitment };
+      });
+    }
     case 'edit':
       return remote.write(paths.commitments.doc(payload.commitment.id), (stored) => {
         if (!stored) throw new Refusal('commitment-gone');
-        const changes = changedTerms(stored, payload.changes);
-        if (Object.keys(changes).length === 0) return null;
-        // The rules would refuse it too, but could not say why.
-        const refusal = editRefusal(stored, changes, now());
-        if (refusal) throw new Refusal(refusal);
-        return { update: editedFields(changes) };
+        return editOf(stored, payload.changes, now());
       });
     case 'delete':
       return remote.command('deleteCommitment', { commitmentId: payload.commitment.id });

@@ -22,6 +22,9 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
   /** Those whose latest change storage refused. */
   const unsaved = new Set<string>();
 
+  /** Of any other, an attempt that storage refused to record may have been forgotten. */
+  const addedHere = new Set<string>();
+
   const latest = async (id: string) =>
     unsaved.has(id) ? actions().find((action) => action.id === id) : shelf.get(id);
 
@@ -50,7 +53,7 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
     gone.forEach(onGone);
   }
 
-  /** An edit or a delete of what has never been sent changes the create itself. */
+  /** An edit or a delete of what has never been sent changes the create itself. True if that is all it takes. */
   async function fold({ kind, payload }: Action<'edit' | 'delete'>) {
     const concerned = (action: Action) => commitmentIdOf(action) === payload.commitment.id;
     const first = actions().find(concerned);
@@ -61,12 +64,15 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
 
     if (kind === 'delete') {
       await remove(concerned);
-    } else {
-      const commitment = { ...create.payload.commitment, ...editedFields(payload.changes) };
-      const folded = { ...create, payload: { commitment } };
-      await shelf.put(folded.id, folded);
-      show(folded);
+      return addedHere.has(create.id);
     }
+    const commitment = { ...create.payload.commitment, ...editedFields(payload.changes) };
+    const edited = {
+      ...create,
+      payload: { commitment, folded: { ...create.payload.folded, ...payload.changes } },
+    };
+    await shelf.put(edited.id, edited);
+    show(edited);
     return true;
   }
 
@@ -85,6 +91,7 @@ export async function openJournal({ shelf, now, newId, onGone, onStorageFault }:
         const createdAt = Math.max(now(), (actions().at(-1)?.createdAt ?? 0) + 1);
         const pending = { ...action, id: newId(), createdAt, attempts: 0, delivered: false };
         await shelf.put(pending.id, pending);
+        addedHere.add(pending.id);
         store.setState({ actions: [...actions(), pending] });
       }),
     /** Resolves to undefined if the action has left the queue. */

@@ -186,6 +186,24 @@ test('what was delivered while storage was full is not taken for unsent after a 
   expect(restarted.held()).toMatchObject([{ kind: 'delete' }]);
 });
 
+test('a delete is still sent when a restart may have hidden an attempt at its create', async () => {
+  const { queue, storage } = await start({ deliver: () => Promise.reject(new Error('reply lost')) });
+  await queue.add(create);
+  storage.full = true;
+  queue.setOnline(true);
+  await wait();
+  queue.close();
+
+  storage.full = false;
+  const restarted = await start({}, storage);
+  await restarted.queue.add({ kind: 'edit', payload: { commitment, changes: { visibility: 'private' } } });
+  expect(restarted.held()).toMatchObject([
+    { kind: 'create', payload: { folded: { visibility: 'private' } } },
+  ]);
+  await restarted.queue.add({ kind: 'delete', payload: { commitment } });
+  expect(restarted.held()).toMatchObject([{ kind: 'delete' }]);
+});
+
 test('a queue in the first format opens whole beside a damaged entry', async () => {
   const storage = memoryStorage();
   storage.items.set('upheld/queue/a', '{"version":1,"val');
