@@ -38,6 +38,11 @@ body .field-box:has([aria-invalid='true']:focus) {
   min-width: 0;
 }
 
+/* In an export, Tailwind's pale default outranks the colour that the field asks for. */
+body :is(input, textarea)::placeholder {
+  color: rgb(var(--quiet));
+}
+
 textarea {
   field-sizing: content;
 }
