@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { DAY } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
-import { commitFromHome } from '../support/commitments';
-import { button, setUpProfile, signInByMail } from '../support/entry';
+import { button, commitFromHome } from '../support/commitments';
+import { setUpProfile, signInByMail } from '../support/entry';
 
 const handleInput = (page: Page) => page.getByLabel('Type your handle to confirm');
 

@@ -5,7 +5,8 @@ import { peerLinkId } from '@/domain/people';
 
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';
-import { askForCode, button, codeInput, heading, peersTab, setUpProfile, visitor } from '../support/entry';
+import { button } from '../support/commitments';
+import { askForCode, codeInput, heading, peersTab, setUpProfile, visitor } from '../support/entry';
 
 /** The modules of a QR code for https://example.com/invite/ann, a row to a number. */
 const FOREIGN_CODE = [

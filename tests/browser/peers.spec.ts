@@ -5,7 +5,8 @@ import { paths } from '@/domain/paths';
 import { DAY, HOUR } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
-import { button, heading, peersTab } from '../support/entry';
+import { button } from '../support/commitments';
+import { heading, peersTab } from '../support/entry';
 
 test('acceptance 11: a private commitment is not listed on its owner’s profile for a peer', async ({
   live,

@@ -1,9 +1,9 @@
 import { paths } from '@/domain/paths';
 
 import { expect, test } from '../support/browser';
+import { button } from '../support/commitments';
 import {
   askForCode,
-  button,
   codeInput,
   heading,
   peersTab,

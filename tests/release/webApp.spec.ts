@@ -9,8 +9,8 @@ import { paths } from '@/domain/paths';
 import { writeServiceWorker } from '@/scripts/writeServiceWorker';
 
 import { chromiumLaunchOptions } from '../support/chromium';
-import { commitFromHome, daytimeZone, row, storedCommitments } from '../support/commitments';
-import { button, peersTab, setUpProfile, signInByMail, visitor } from '../support/entry';
+import { button, commitFromHome, daytimeZone, row, storedCommitments } from '../support/commitments';
+import { peersTab, setUpProfile, signInByMail, visitor } from '../support/entry';
 import { greyJpeg } from '../support/jpeg';
 import { pickPhoto } from '../support/proof';
 import { test as base, expect } from '../support/server';

@@ -2,9 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { button } from './commitments';
 import type { Live } from './live';
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
