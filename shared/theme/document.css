@@ -38,7 +38,8 @@ body .field-box:has([aria-invalid='true']:focus) {
   min-width: 0;
 }
 
-/* In an export, Tailwind's pale default outranks the colour that the field asks for. */
+/* Tailwind's pale placeholder colour must not win. An export also gives it to the empty field itself. */
+body :is(input, textarea):placeholder-shown,
 body :is(input, textarea)::placeholder {
   color: rgb(var(--quiet));
 }
