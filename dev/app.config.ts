@@ -7,4 +7,5 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/favicon.png' },
 } satisfies ExpoConfig;
