@@ -9,6 +9,15 @@ export type Access = {
   blockedIds: string[];
 };
 
+export const newAccess = (id: string): Access => ({
+  id,
+  active: true,
+  peerIds: [],
+  groupIds: [],
+  joinedAt: {},
+  blockedIds: [],
+});
+
 export type Visibility = 'peers' | 'group' | 'private';
 
 export type Audience = { ownerId: string | null; visibility: Visibility; groupId: string | null };

@@ -15,7 +15,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import type { Access } from '@/domain/access';
+import { type Access, newAccess } from '@/domain/access';
 import { paths } from '@/domain/paths';
 
 import { test as base } from '../support/server';
@@ -24,15 +24,7 @@ export { expect } from '../support/server';
 
 export const GROUP_ID = '99999999-9999-4999-8999-999999999999';
 
-const accessOf = (id: string, fields?: Partial<Access>): Access => ({
-  id,
-  active: true,
-  peerIds: [],
-  groupIds: [],
-  joinedAt: {},
-  blockedIds: [],
-  ...fields,
-});
+const accessOf = (id: string, fields?: Partial<Access>): Access => ({ ...newAccess(id), ...fields });
 
 /** Each is named for what they are to the owner, and their name is their id. */
 export const ACCESS = {

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayButton } from './OverlayButton';
+import { WindowModal } from '@/shared/components/ui/WindowModal';
 
 type Props = { visible: boolean; label: string; onClose(): void; children: ReactNode };
 
@@ -11,15 +12,7 @@ type Props = { visible: boolean; label: string; onClose(): void; children: React
 export function Darkroom({ visible, label, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={label}
-      visible={visible}
-      onRequestClose={onClose}
-    >
+    <WindowModal aria-label={label} visible={visible} onRequestClose={onClose}>
       <StatusBar style="light" />
       <View
         onAccessibilityEscape={onClose}
@@ -36,6 +29,6 @@ export function Darkroom({ visible, label, onClose, children }: Props) {
           {children}
         </View>
       </View>
-    </Modal>
+    </WindowModal>
   );
 }

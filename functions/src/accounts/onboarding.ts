@@ -1,3 +1,4 @@
+import { newAccess } from '@/domain/access';
 import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/account';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusals';
@@ -35,14 +36,7 @@ export const onboard: Handler<'onboard'> = async (
 
     tx.set(handleClaims.doc(claimId), { id: claimId, userId: id });
     tx.set(paths.profiles.doc(id), { id, handle, displayName, avatarKey: null });
-    tx.set(paths.access.doc(id), {
-      id,
-      active: true,
-      peerIds: [],
-      groupIds: [],
-      joinedAt: {},
-      blockedIds: [],
-    });
+    tx.set(paths.access.doc(id), newAccess(id));
     tx.set(paths.settings.doc(id), { id, ...DEFAULT_PREFERENCES });
     tx.set(paths.streaks.doc(id), { id, current: 0, best: 0, lapsesAt: null });
     tx.set(paths.accounts.doc(id), {

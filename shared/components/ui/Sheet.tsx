@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusReturn } from './FocusReturn';
@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Scrim } from './Scrim';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
+import { WindowModal } from './WindowModal';
 
 type Props = {
   visible: boolean;
@@ -22,17 +23,7 @@ type Props = {
 export function Sheet({ visible, title, onClose, onDismiss, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // On the web a modal is no dialog, and traps no focus, until its own animation has ended.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={title}
-      visible={visible}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
+    <WindowModal aria-label={title} visible={visible} onRequestClose={onClose} onDismiss={onDismiss}>
       <FocusReturn />
       <KeyboardAvoidingView
         behavior="padding"
@@ -55,6 +46,6 @@ export function Sheet({ visible, title, onClose, onDismiss, children }: Props) {
           </View>
         </SlideIn>
       </KeyboardAvoidingView>
-    </Modal>
+    </WindowModal>
   );
 }
