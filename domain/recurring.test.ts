@@ -71,7 +71,7 @@ test('a group has room for 10 rules and a member for 20, besides a bounded numbe
   expect(roomForRuleRefusal(rules(10), 'club')?.code).toBe('too-many-rules');
   expect(roomForRuleRefusal(rules(19), null)).toBeNull();
   expect(roomForRuleRefusal(rules(20), null)?.code).toBe('too-many-routines');
-  expect(roomForRuleRefusal(rules(MAX_STORED_RULES, MADE), null)?.code).toBe('too-frequent');
+  expect(roomForRuleRefusal(rules(MAX_STORED_RULES, MADE), null)?.code).toBe('too-many-routines');
 });
 
 test("a routine starts at the device's time but no more than 24 hours back, and never ahead", () => {

@@ -59,11 +59,12 @@ export const termsAt = ({ versions }: RecurringRule, instant: number) =>
 
 /** Why a holder with these rules can't have another. */
 export function roomForRuleRefusal(held: RecurringRule[], groupId: string | null): Refusal | null {
+  const code = groupId ? 'too-many-rules' : 'too-many-routines';
   if (held.filter(({ endedAt }) => endedAt === null).length >= (groupId ? MAX_GROUP_RULES : MAX_ROUTINES)) {
-    return new Refusal(groupId ? 'too-many-rules' : 'too-many-routines');
+    return new Refusal(code);
   }
   return held.length >= MAX_STORED_RULES
-    ? new Refusal('too-frequent', 'Many repeating commitments were ended this week. Try again in a few days.')
+    ? new Refusal(code, 'Many repeating commitments were ended this week. Try again in a few days.')
     : null;
 }
 

@@ -11,6 +11,7 @@ const MESSAGES = {
   'invalid-input': "That doesn't look right. Check it and try again.",
   'not-allowed': "You can't do that any more.",
   'no-account': 'This account is no longer active.',
+  // The queue waits this one out, and all behind it wait too. So it is only for limits that lift within the hour.
   'too-frequent': "That's a lot at once. Wait a little and try again.",
 
   'code-invalid': 'Code invalid or expired.',

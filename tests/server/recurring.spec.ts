@@ -1,8 +1,9 @@
 import { occurrenceId } from '@/domain/occurrences';
 import { paths } from '@/domain/paths';
+import { MAX_STORED_RULES } from '@/domain/recurring';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
-import { at } from '../support/domainSamples';
+import { at, sampleRule } from '../support/domainSamples';
 import { addGroup, addRule, catchUp, occurrenceStates, ruleVersion } from '../support/groups';
 import { expect, test } from '../support/server';
 
@@ -205,6 +206,20 @@ for (const { holder, limit, code } of [
     expect(await sandbox.all(paths.commitments)).toHaveLength(limit + 1);
   });
 }
+
+test('a routine beyond the remembered ones is refused for good, so the queue moves past it', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const ended = { ...sampleRule(0), holderId: ann.id, groupId: null, endedAt: sandbox.now() };
+  const ids = Array.from({ length: MAX_STORED_RULES }, (_, index) => `rule${index}`);
+  await Promise.all(ids.map((id) => sandbox.set(routinesOf(ann.id).doc(id), { ...ended, id })));
+
+  await expect(addRule(sandbox, ann, null)).rejects.toMatchObject({
+    code: 'too-many-routines',
+    message: expect.stringContaining('ended this week'),
+  });
+});
 
 test("a routine can't take the id of a group's rule, and so can't stand in for its occurrences", async ({
   sandbox,
