@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { overlayRules } from '@/domain/overlay';
+import { rulesHeldBy } from '@/domain/queries';
 import { dayEnd } from '@/domain/time';
 import { usePendingActions } from '@/shared/queue/useQueue';
 import { useMember } from '@/shared/session/MemberProvider';
 
-import { rulesHeldBy } from './queries';
 import { useLiveList } from './useLive';
 
 /** The member's routines and their groups' recurring commitments, lately ended ones included. */

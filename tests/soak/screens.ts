@@ -2,6 +2,7 @@ import { membersOf, peersOf } from '@/domain/access';
 import { asOf, type Commitment } from '@/domain/commitment';
 import { overlayCommitments, overlayRules } from '@/domain/overlay';
 import { type Doc, paths } from '@/domain/paths';
+import { rulesHeldBy } from '@/domain/queries';
 import type { RecurringRule } from '@/domain/recurring';
 import { dayEnd, localDate } from '@/domain/time';
 import { unmadeOccurrences } from '@/domain/unmadeOccurrences';
@@ -13,7 +14,7 @@ import { latestComments } from '@/features/thread/queries';
 import type { Retention } from '@/shared/cache/entry';
 import type { Source } from '@/shared/cache/watchEntry';
 import type { Clock } from '@/shared/clock/createClock';
-import { ownOpenCommitments, rulesHeldBy } from '@/shared/data/queries';
+import { ownOpenCommitments } from '@/shared/data/queries';
 import type { Sync } from '@/shared/sync/openSync';
 
 import type { Dice } from './dice';

@@ -1,8 +1,9 @@
 import { AppState } from 'react-native';
 
 import { paths } from '@/domain/paths';
+import { rulesHeldBy } from '@/domain/queries';
 import { clock } from '@/shared/clock/clock';
-import { ownOpenCommitments, ownOutcomesSince, rulesHeldBy } from '@/shared/data/queries';
+import { ownOpenCommitments, ownOutcomesSince } from '@/shared/data/queries';
 import { withTimeLimit } from '@/shared/firebase/timeLimit';
 import { services } from '@/shared/services/current';
 import type { Sync } from '@/shared/sync/openSync';

@@ -1,10 +1,10 @@
 import { creatorsGroup } from '@/domain/groupRoles';
 import { GROUP_SEATS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
+import { rulesHeldBy } from '@/domain/queries';
 import { Refusal } from '@/domain/refusals';
 
 import { activeCaller } from '../recurring/members';
-import { rulesHeldBy } from '../recurring/queries';
 import { transact } from '../store/transact';
 import type { Handler } from '../subject';
 import { vacateSeat } from './leaving';
@@ -33,7 +33,7 @@ export const answerInvite: Handler<'answerInvite'> = ({ db, uid, now }, { groupI
     }
     if (!accept) return vacateSeat(tx, group, uid);
 
-    const [member, rules] = await Promise.all([activeCaller(tx, uid), tx.list(rulesHeldBy([groupId]))]);
+    const [member, rules] = await Promise.all([activeCaller(tx, uid), tx.list(rulesHeldBy(groupId))]);
     await takeSeat(tx, member, { groupId, role: 'member', rules }, now);
     tx.update(paths.groups.doc(groupId), { memberIds: [...group.memberIds, uid] });
   });

@@ -2,12 +2,12 @@ import type { Access } from '@/domain/access';
 import { creatorsGroup } from '@/domain/groupRoles';
 import type { Group } from '@/domain/groups';
 import { paths } from '@/domain/paths';
+import { rulesHeldBy } from '@/domain/queries';
 
 import type { ServerContext } from '../context';
 import { dropCommitment, sweepThread } from '../outcomes/dropCommitment';
 import { recordMisses } from '../outcomes/recordMisses';
 import { openDays } from '../recurring/openDays';
-import { rulesHeldBy } from '../recurring/queries';
 import { transact, type Tx, type Writer } from '../store/transact';
 import { openOccurrencesIn, standingsIn } from './queries';
 import { clearSeat } from './seats';
@@ -37,7 +37,7 @@ function withdrawAccess(write: Writer, { id, groupIds, joinedAt }: Access, group
 /** The rules and standings that go when the last member does. */
 async function remainsOf(tx: Tx, groupId: string, lastMemberId: string): Promise<string[]> {
   const [rules, standings] = await Promise.all([
-    tx.list(rulesHeldBy([groupId])),
+    tx.list(rulesHeldBy(groupId)),
     tx.list(standingsIn(groupId)),
   ]);
   return [

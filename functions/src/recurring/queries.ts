@@ -1,17 +1,10 @@
 import type { Account } from '@/domain/account';
-import { MAX_GROUP_RULES, MAX_GROUPS } from '@/domain/limits';
+import { MAX_GROUP_RULES } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
-import { MAX_STORED_RULES, type RecurringRule } from '@/domain/recurring';
+import type { RecurringRule } from '@/domain/recurring';
 
-const everyRule = { from: paths.recurring({ holderId: 'any', groupId: null }), everywhere: true } as const;
-
-/** The holders are a member and their groups. */
-export const rulesHeldBy = (holderIds: string[]): QuerySpec<RecurringRule> => ({
-  ...everyRule,
-  where: [['holderId', 'in', holderIds]],
-  limit: (MAX_GROUPS + 1) * MAX_STORED_RULES,
-});
+const everyRule = { from: paths.recurring({ holderId: '*', groupId: null }), everywhere: true } as const;
 
 export const rulesWithIds = (ruleIds: string[]): QuerySpec<RecurringRule> => ({
   ...everyRule,

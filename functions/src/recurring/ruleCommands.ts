@@ -1,5 +1,6 @@
 import { creatorsGroup } from '@/domain/groupRoles';
 import { paths } from '@/domain/paths';
+import { rulesHeldBy } from '@/domain/queries';
 import { newRule, roomForRuleRefusal, routineStart, withVersion } from '@/domain/recurring';
 import { Refusal } from '@/domain/refusals';
 
@@ -7,7 +8,7 @@ import { transact, type Tx } from '../store/transact';
 import type { Handler } from '../subject';
 import { startRules } from './makeOccurrences';
 import { activeCaller, activeMembers } from './members';
-import { rulesHeldBy, rulesWithIds } from './queries';
+import { rulesWithIds } from './queries';
 
 /** Occurrences are named after their rule, so no two rules may share an id, whoever holds them. */
 export async function requireFreeRuleIds(tx: Tx, ruleIds: string[]) {
@@ -39,7 +40,7 @@ export const saveRule: Handler<'saveRule'> = ({ db, uid, now }, input) =>
       return tx.set(path, withVersion(rule, version));
     }
 
-    const refusal = roomForRuleRefusal(await tx.list(rulesHeldBy([holder.holderId])), holder.groupId);
+    const refusal = roomForRuleRefusal(await tx.list(rulesHeldBy(holder.holderId)), holder.groupId);
     if (refusal) throw refusal;
     await requireFreeRuleIds(tx, [holder.id]);
 

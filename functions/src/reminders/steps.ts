@@ -1,10 +1,10 @@
 import { occurrencesBetween } from '@/domain/occurrences';
 import { paths } from '@/domain/paths';
+import { rulesHeldBy } from '@/domain/queries';
 import { latestWarning, nextInactivity, nextMorning } from '@/domain/reminderTimes';
 import { dayEnd, localDate } from '@/domain/time';
 
 import type { ActiveMember } from '../recurring/members';
-import { rulesHeldBy } from '../recurring/queries';
 import type { Reader } from '../store/reader';
 import {
   accountsWithInactivityDue,
@@ -20,7 +20,7 @@ async function gatherToday(read: Reader, member: ActiveMember, now: number) {
   if (dayDueAt === null || dayDueAt > now) return { commitments: open };
 
   // Today's occurrences are yet to be made, but for those that their completion has made.
-  const rules = await read.list(rulesHeldBy([id, ...groupIds]));
+  const rules = await read.list(rulesHeldBy(id, groupIds));
   const todays = occurrencesBetween(rules, member, now, now);
   const stored = await read.getAll(...todays.map((occurrence) => paths.commitments.doc(occurrence.id)));
   const finished = stored.flatMap((found) => (found && found.state !== 'open' ? found : []));

@@ -8,7 +8,7 @@ import type { QuerySpec } from '@/domain/query';
 
 export type AnyQuery = QuerySpec<Doc & Record<string, unknown>>;
 
-const SOURCE_FOLDERS = ['features', 'shared', 'functions/src'];
+const SOURCE_FOLDERS = ['features', 'shared', 'domain', 'functions/src'];
 
 /** A builder only places its arguments in its query, and this passes for an id, a number and a list. */
 export const DUMMY = [1];

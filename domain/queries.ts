@@ -1,0 +1,12 @@
+import { MAX_GROUPS } from './limits';
+import { paths } from './paths';
+import type { QuerySpec } from './query';
+import { MAX_STORED_RULES, type RecurringRule } from './recurring';
+
+/** The rules of one member or group, and of any further groups. */
+export const rulesHeldBy = (holderId: string, groupIds: string[] = []): QuerySpec<RecurringRule> => ({
+  from: paths.recurring({ holderId, groupId: null }),
+  everywhere: true,
+  where: [['holderId', 'in', [holderId, ...groupIds]]],
+  limit: (1 + MAX_GROUPS) * MAX_STORED_RULES,
+});
