@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Identified } from '@/dev/seed/actions';
 import type { CommandInput } from '@/domain/commands';
-import { MAX_BLOCKED } from '@/domain/limits';
+import { MAX_BLOCKED, MAX_GROUPS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import { refusalMessage } from '@/domain/refusals';
 import { HOUR } from '@/domain/time';
@@ -50,6 +51,22 @@ test('a block ends invitations between the two, and leaves a group that both are
   expect(await sandbox.get(paths.groups.doc(shared))).toMatchObject({ seatIds: [ann.id, bob.id] });
   expect(await sandbox.get(paths.groups.doc(hers))).toMatchObject({ seatIds: [ann.id] });
   expect(await sandbox.get(paths.groups.doc(his))).toMatchObject({ seatIds: [bob.id] });
+});
+
+test('a block also ends an invitation for someone with more seats than groups', async ({ sandbox }) => {
+  const [ann, bob, cat] = [await sandbox.addMember(), await sandbox.addMember(), await sandbox.addMember()];
+  await sandbox.makePeers(ann, bob, cat);
+  // Groups are found in the order of their ids.
+  const create = (creator: Identified, place: number, inviteeIds: string[] = []) => {
+    const groupId = `00000000-0000-4000-8000-${String(place).padStart(12, '0')}`;
+    return sandbox.command(creator, 'createGroup', { groupId, name: 'Club', inviteeIds, rules: [] });
+  };
+  await create(cat, 0, [ann.id]);
+  for (let place = 1; place < MAX_GROUPS; place++) await create(ann, place);
+  await create(ann, MAX_GROUPS, [bob.id]);
+  await sandbox.command(ann, 'block', { personId: bob.id });
+
+  expect((await sandbox.all(paths.groups)).at(-1)?.seatIds).toEqual([ann.id]);
 });
 
 test('blocking oneself, nobody or too many is refused', async ({ sandbox }) => {

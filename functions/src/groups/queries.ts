@@ -5,11 +5,11 @@ import { MAX_GROUPS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
 
-/** A person's groups and invitations. */
+/** A person's groups and invitations. One who is invited first can still make a full number of groups. */
 export const groupsSeating = (personId: string): QuerySpec<Group> => ({
   from: paths.groups,
   where: [['seatIds', 'array-contains', personId]],
-  limit: MAX_GROUPS,
+  limit: 2 * MAX_GROUPS,
 });
 
 export const anOccurrenceIn = (groupId: string): QuerySpec<Commitment> => ({
