@@ -3,9 +3,12 @@ import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { SECOND } from '@/domain/time';
+
 import { commandEndpoints } from './commands/endpoints';
 import type { Deployment } from './context';
 import { runHourlyJob, runMinuteJob } from './job/jobs';
+import { JOB_TIME_LIMIT } from './job/timeLimit';
 import { openIdEndpoints } from './openId/endpoints';
 import { photoEndpoints } from './photos/endpoints';
 import type { ServerServices } from './services';
@@ -30,7 +33,7 @@ export function buildServer(
   };
 
   const scheduled = (schedule: string, job: typeof runMinuteJob) =>
-    onSchedule({ ...options, schedule, timeoutSeconds: 300, memory: '512MiB' }, () =>
+    onSchedule({ ...options, schedule, timeoutSeconds: JOB_TIME_LIMIT / SECOND, memory: '512MiB' }, () =>
       job(deployment.context()),
     );
 

@@ -101,6 +101,26 @@ test('a run that dies while sending leaves the reminder to a later one, unless t
   expect(sandbox.notices).toMatchObject([{ notice: { kind: 'deadline', commitmentId: open.id } }]);
 });
 
+test('a run that is killed between the inbox and the mail leaves the mail to a later one', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-10T09:00Z', { emailReminders: true });
+  await sandbox.addCommitment(ann, { deadline: EVENING });
+  const { mailer } = sandbox.services;
+  const { send } = mailer;
+  await new Promise((killed) => {
+    mailer.send = () => new Promise(killed);
+    void runAt(sandbox, '10T17:00');
+  });
+  mailer.send = send;
+
+  await runAt(sandbox, '10T17:04');
+  expect(sandbox.mails).toEqual([]);
+  await runAt(sandbox, '10T17:05', '10T17:10');
+  expect(sandbox.mails).toMatchObject([{ to: ann.email }]);
+  expect(await sandbox.all(paths.inbox(ann.id))).toMatchObject([{ createdAt: EVENING - HOUR }]);
+});
+
 test('the morning reminder counts today’s occurrences before they are made, but not a finished one', async ({
   sandbox,
 }) => {

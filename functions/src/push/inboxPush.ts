@@ -1,8 +1,11 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { isHappening, type Notice } from '@/domain/notices';
 import { type DocPath, paths } from '@/domain/paths';
 import { HOUR } from '@/domain/time';
 
 import type { ServerContext } from '../context';
+import { JOB_TIME_LIMIT } from '../job/timeLimit';
 import type { Mailer, PushService } from '../services';
 import { findAuthUser } from '../signIn/authUsers';
 import { transact } from '../store/transact';
@@ -13,29 +16,33 @@ const MAIL_PATIENCE = HOUR;
 
 type Parts = Pick<ServerContext, 'db' | 'auth'> & { mailer: Mailer; webUrl: string };
 
-/** Stores a notice once. A reminder is also mailed if the member chose so; when that fails, `send` rejects and may be repeated. */
+/** `mailRetryAt` stays until the mail has gone. Before that instant, whoever wrote it may still be sending. */
+type StoredNotice = Notice & { mailRetryAt?: number };
+
+/**
+ * Stores a notice once. A reminder is also mailed if the member chose so. When that fails, or the server
+ * dies first, a later `send` mails it.
+ */
 export function createInboxPush({ db, auth, mailer, webUrl }: Parts): PushService {
   return {
     async send(userId, notice) {
-      const path: DocPath<Notice & { mailFailed?: boolean }> = paths.inbox(userId).doc(notice.id);
+      const path: DocPath<StoredNotice> = paths.inbox(userId).doc(notice.id);
+      const now = notice.createdAt;
 
       const toMail = await transact(db, async (tx) => {
         const [access, earlier] = await tx.getAll(paths.access.doc(userId), path);
-        if (!access?.active || (earlier && !earlier.mailFailed)) return null;
+        if (!access?.active || (earlier && now < (earlier.mailRetryAt ?? Infinity))) return null;
         const wanted = !isHappening(notice) && (await tx.get(paths.accounts.doc(userId)))?.emailReminders;
-        const createdAt = earlier?.createdAt ?? notice.createdAt;
-        tx.set(path, { ...notice, createdAt });
-        return wanted && notice.createdAt - createdAt < MAIL_PATIENCE ? notice : null;
+        const createdAt = earlier?.createdAt ?? now;
+        const reminder = wanted && now - createdAt < MAIL_PATIENCE ? notice : null;
+        tx.set(path, { ...notice, createdAt, ...(reminder && { mailRetryAt: now + JOB_TIME_LIMIT }) });
+        return reminder;
       });
       if (!toMail) return;
 
-      try {
-        const to = (await findAuthUser(auth, userId))?.email;
-        if (to) await mailer.send({ to, ...reminderMail(toMail, webUrl) });
-      } catch (error) {
-        await db.doc(path).update({ mailFailed: true });
-        throw error;
-      }
+      const to = (await findAuthUser(auth, userId))?.email;
+      if (to) await mailer.send({ to, ...reminderMail(toMail, webUrl) });
+      await db.doc(path).update({ mailRetryAt: FieldValue.delete() });
     },
   };
 }

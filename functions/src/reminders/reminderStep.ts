@@ -2,17 +2,14 @@ import type { ReminderKind } from '@/domain/notices';
 import type { Doc } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
 import { planReminders, type Situation } from '@/domain/reminders';
-import { MINUTE } from '@/domain/time';
 
 import type { ServerContext } from '../context';
 import { forEachDue } from '../job/forEachDue';
+import { JOB_TIME_LIMIT } from '../job/timeLimit';
 import { type ActiveMember, activeMember } from '../recurring/members';
 import type { Reader } from '../store/reader';
 import { transact } from '../store/transact';
 import type { JobStep } from '../subject';
-
-/** As long as one run of the job may last. */
-const RETRY_AFTER = 5 * MINUTE;
 
 type Plan<Field extends string, T extends Doc> = {
   kind: ReminderKind;
@@ -39,7 +36,7 @@ export function reminderStep<Field extends string, T extends Doc & Record<Field,
 }: Plan<Field, T>): JobStep {
   async function handle({ db, services, now }: ServerContext, found: T) {
     const path = due(now).from.doc(found.id);
-    const retryAt = now + RETRY_AFTER;
+    const retryAt = now + JOB_TIME_LIMIT;
     const dueAt = (instant: number | null): object => ({ [field]: instant });
 
     const claim = await transact(db, async (tx) => {
