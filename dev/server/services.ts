@@ -56,6 +56,8 @@ export function productionServices(
     push: createInboxPush({ db, auth, mailer, webUrl: addresses.webUrl }),
     openId: { apple: localOpenIdClient('apple', addresses), google: localOpenIdClient('google', addresses) },
     hashKey: 'a-key-for-development-only',
+    // Nothing here names a caller's address, so all devices and tests share one allowance.
+    codesPerNetwork: 2000,
     operatorEmail: 'operator@upheld.test',
     webUrl: addresses.webUrl,
     // The second is Expo Go's.

@@ -28,6 +28,8 @@ module.exports = buildServer(
       push: createInboxPush({ db, auth, mailer, webUrl: given.WEB_URL }),
       openId: openIdClients(given.PROVIDER_KEYS),
       hashKey: given.HASH_KEY,
+      // As many as the sign-ups that Firebase Authentication allows one IP address.
+      codesPerNetwork: 100,
       operatorEmail: given.OPERATOR_EMAIL,
       webUrl: given.WEB_URL,
       appLinkStarts: ['upheld://'],

@@ -30,6 +30,8 @@ export type ServerServices = {
   openId: Partial<Record<SignInProvider, OpenIdClient>>;
   /** Keys the hashes of sign-in codes and addresses. */
   hashKey: string;
+  /** How many sign-in codes one IP address, or IPv6 network, may ask for in an hour. */
+  codesPerNetwork: number;
   /** Receives members' reports. */
   operatorEmail: string;
   webUrl: string;

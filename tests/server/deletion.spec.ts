@@ -5,9 +5,10 @@ import { runCommand } from '@/functions/src/commands/runCommand';
 import type { ServerContext } from '@/functions/src/context';
 import { deletions } from '@/functions/src/deletion/deletions';
 import { purge, resumePurges } from '@/functions/src/deletion/purge';
-import { codeRecords } from '@/functions/src/signIn/codeRecords';
+import { codeRecordId, codeRecords } from '@/functions/src/signIn/codeRecords';
 import { requestCode } from '@/functions/src/signIn/requestCode';
 
+import { NETWORK } from '../support/addresses';
 import { addFullAccount } from '../support/fullAccount';
 import { everyDocument, pathsMentioning } from '../support/mentions';
 import type { Sandbox } from '../support/sandbox';
@@ -38,7 +39,7 @@ test("a deleted account leaves nothing behind, and takes nothing of anyone else'
 
   expect(await tracesOf(sandbox, ann)).toEqual(bookkeeping(ann));
   expect(await verdictOf(sandbox.auth.getUserByEmail(ann.email))).toBe('auth/user-not-found');
-  expect(await sandbox.all(codeRecords)).toEqual([]);
+  expect(await sandbox.all(codeRecords)).toMatchObject([{ id: codeRecordId(sandbox.context(), NETWORK) }]);
   const his = { creatorId: bob.id, seatIds: [bob.id] };
   expect(await sandbox.all(paths.groups)).toMatchObject([his, his]);
   expect(await sandbox.all(paths.commitments)).toHaveLength(3);
@@ -102,7 +103,7 @@ test('an old token brings nothing back, and a new account with the same names st
   await sandbox.command(old, 'deleteAccount', { handle });
   expect(await revive()).toBe('no-account');
 
-  await requestCode(sandbox.context(), { email });
+  await requestCode(sandbox.context(), { email }, NETWORK);
   await sandbox.complete(await sandbox.addCommitment(await sandbox.addMember({ email, handle })));
   const expected = await everyDocument(sandbox.db);
   for (const path of bookkeeping(old)) delete expected[path];

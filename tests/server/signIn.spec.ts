@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { HOUR, MINUTE } from '@/domain/time';
 import { userWithProvenAddress } from '@/functions/src/signIn/authUsers';
-import { codeRecords } from '@/functions/src/signIn/codeRecords';
+import { codeRecordId, codeRecords } from '@/functions/src/signIn/codeRecords';
 import { requestCode } from '@/functions/src/signIn/requestCode';
 import { verifyCode } from '@/functions/src/signIn/verifyCode';
 
+import { addresses, NETWORK } from '../support/addresses';
 import { pathsMentioning } from '../support/mentions';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
@@ -18,8 +19,8 @@ const uidIn = (token: string): string =>
 
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
-async function askForCode(sandbox: Sandbox, email = EMAIL) {
-  await requestCode(sandbox.context(), { email });
+async function askForCode(sandbox: Sandbox, email = EMAIL, network = NETWORK) {
+  await requestCode(sandbox.context(), { email }, network);
   return sandbox.mails.at(-1)?.text.match(/\d{6}/)?.[0] ?? '';
 }
 
@@ -44,10 +45,10 @@ test('every spelling of an address and of its code reaches one account', async (
   expect(sandbox.mails.map(({ to }) => to)).toEqual([EMAIL, EMAIL]);
 });
 
-test('neither the code nor the address is stored, and the hashes depend on the key', async ({ sandbox }) => {
+test('no code, address or network is stored, and the hashes depend on the key', async ({ sandbox }) => {
   const code = await askForCode(sandbox);
-  expect(await sandbox.all(codeRecords)).toHaveLength(1);
-  expect(await pathsMentioning(sandbox.db, [`"${code}"`, 'example.com'])).toEqual([]);
+  expect(await sandbox.all(codeRecords)).toHaveLength(2);
+  expect(await pathsMentioning(sandbox.db, [`"${code}"`, 'example.com', NETWORK])).toEqual([]);
 
   sandbox.services.hashKey = 'another-key';
   expect(await verdictOf(signIn(sandbox, code))).toBe('code-invalid');
@@ -116,6 +117,37 @@ test('an address gets five codes in any hour', async ({ sandbox }) => {
   expect(sandbox.mails).toHaveLength(6);
 });
 
+test("a network gets only so many codes in an hour, and beyond them uses up no address's", async ({
+  sandbox,
+}) => {
+  sandbox.services.codesPerNetwork = 3;
+  const requests = [...'abcd'].map((name) => askForCode(sandbox, `${name}@example.com`));
+  expect(await verdictCounts(requests)).toEqual({ ok: 3, 'too-many-codes': 1 });
+
+  sandbox.advance(HOUR - 1);
+  for (let tries = 0; tries < 5; tries += 1) {
+    await expect(askForCode(sandbox)).rejects.toThrow('from this network');
+  }
+  expect(sandbox.mails).toHaveLength(3);
+  const code = await askForCode(sandbox, EMAIL, '198.51.100.1');
+  expect(await verdictOf(signIn(sandbox, code))).toBe('ok');
+
+  sandbox.advance(1);
+  expect(await verdictOf(askForCode(sandbox))).toBe('ok');
+});
+
+test('a request counts against the last address that it was forwarded for', async ({ live, sandbox }) => {
+  const forwardedFor = ['198.51.100.1', NETWORK];
+  await fetch(`${addresses.functionsUrl}/requestCode`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': forwardedFor.join(', ') },
+    body: JSON.stringify({ data: { email: `${randomUUID()}@upheld.test` } }),
+  });
+
+  const recordOf = (network: string) => live.get(codeRecords.doc(codeRecordId(sandbox.context(), network)));
+  expect((await Promise.all(forwardedFor.map(recordOf))).map(Boolean)).toEqual([false, true]);
+});
+
 test('a failed send keeps the allowance and the earlier code', async ({ sandbox }) => {
   const code = await askForCode(sandbox);
   const { mailer } = sandbox.services;
@@ -160,10 +192,12 @@ test('two first sign-ins at once make one user', async ({ sandbox: { auth } }) =
   expect((await auth.listUsers()).users).toHaveLength(1);
 });
 
-test("an address's record is cleared an hour after its last use", async ({ sandbox }) => {
+test('the records of an address and a network are cleared an hour after their last use', async ({
+  sandbox,
+}) => {
   await askForCode(sandbox);
   await sandbox.runJob(sandbox.now() + HOUR - 1);
-  expect(await sandbox.all(codeRecords)).toHaveLength(1);
+  expect(await sandbox.all(codeRecords)).toHaveLength(2);
   await sandbox.runJob(sandbox.now() + 1);
   expect(await sandbox.all(codeRecords)).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { photoKey } from '@/domain/photo';
 import { DAY, HOUR } from '@/domain/time';
 import { requestCode } from '@/functions/src/signIn/requestCode';
 
+import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
 import { addGroup, addRule } from './groups';
 import type { Sandbox } from './sandbox';
@@ -26,7 +27,7 @@ async function addOwnHistory(sandbox: Sandbox, owner: Member) {
     return id;
   }
 
-  await requestCode(sandbox.context(), { email: owner.email });
+  await requestCode(sandbox.context(), { email: owner.email }, NETWORK);
   await sandbox.command(owner, 'setAvatar', { photoKey: await upload() });
   await addRule(sandbox, owner, null);
   const dropped = await sandbox.addCommitment(owner);

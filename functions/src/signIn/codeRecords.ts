@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { transact } from '../store/transact';
 import { keyedHash } from './keyedHash';
 
-/** The last hour's sign-in attempts for one address, whose hash is the id. */
+/** The last hour's sign-in attempts for one e-mail or network address, whose hash is the id. */
 export type CodeRecord = {
   id: string;
   code: { hash: string; expiresAt: number } | null;
@@ -18,7 +18,7 @@ export type CodeRecord = {
 
 export const codeRecords = collectionAt<CodeRecord>('codes');
 
-export const codeRecordId = (ctx: ServerContext, email: string) => keyedHash(ctx, 'address', email);
+export const codeRecordId = (ctx: ServerContext, address: string) => keyedHash(ctx, 'address', address);
 
 export const codeHash = (ctx: ServerContext, email: string, code: string) =>
   keyedHash(ctx, 'code', email, code);
@@ -30,10 +30,10 @@ export function refuseIfLocked({ lockedUntil }: CodeRecord, now: number) {
 /** Attempts on one address take turns here, however many arrive at once. */
 export function withCodeRecord<Result>(
   ctx: ServerContext,
-  email: string,
+  address: string,
   work: (record: CodeRecord, save: (changes: Partial<CodeRecord>) => void) => Result,
 ) {
-  const id = codeRecordId(ctx, email);
+  const id = codeRecordId(ctx, address);
   return transact(ctx.db, async (tx) => {
     const blank = { id, code: null, sends: [], wrongCodes: 0, lockedUntil: 0, staleAt: 0 };
     const record = (await tx.get(codeRecords.doc(id))) ?? blank;

@@ -14,6 +14,9 @@ import { codeHash, refuseIfLocked, withCodeRecord } from './codeRecords';
 const CODES_PER_HOUR = 5;
 const CODE_MINUTES = 10;
 
+const BUSY_NETWORK =
+  'Too many codes were requested from this network. Try again later, or on another network.';
+
 const codeMail = (to: string, code: string): Mail => ({
   to,
   subject: `${code} is your Upheld code`,
@@ -25,17 +28,21 @@ const codeMail = (to: string, code: string): Mail => ({
 });
 
 /** It never looks at accounts, so neither its reply nor its timing tells whether the address has one. */
-export async function requestCode(ctx: ServerContext, input: unknown): Promise<void> {
+export async function requestCode(ctx: ServerContext, input: unknown, network: string): Promise<void> {
   const { email } = parseInput(codeRequestSchema, input);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const send = { id: randomUUID(), at: ctx.now };
 
-  await withCodeRecord(ctx, email, (record, save) => {
-    refuseIfLocked(record, ctx.now);
-    const sends = record.sends.filter(({ at }) => ctx.now - at < HOUR);
-    if (sends.length >= CODES_PER_HOUR) throw new Refusal('too-many-codes');
-    save({ sends: [...sends, send] });
-  });
+  const countAgainst = (address: string, limit: number, message?: string) =>
+    withCodeRecord(ctx, address, (record, save) => {
+      refuseIfLocked(record, ctx.now);
+      const sends = record.sends.filter(({ at }) => ctx.now - at < HOUR);
+      if (sends.length >= limit) throw new Refusal('too-many-codes', message);
+      save({ sends: [...sends, send] });
+    });
+  // The network first, so that a caller over its limit uses up no address's codes.
+  await countAgainst(network, ctx.services.codesPerNetwork, BUSY_NETWORK);
+  await countAgainst(email, CODES_PER_HOUR);
 
   try {
     await ctx.services.mailer.send(codeMail(email, code));
