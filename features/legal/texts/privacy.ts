@@ -10,7 +10,7 @@ export const privacy: Article = {
       paragraphs: [
         'Your account: e-mail address, handle, display name, profile photo, timezone, settings, and when you last opened the app.',
         'What you do: commitments and their outcomes, routines, photos, focus sessions, streaks, comments, reactions, nudges, peers, groups, blocks and reports.',
-        'A sign-in code is stored only as a hash, and works for 10 minutes. If you sign in with Apple or Google, we also keep what links your account to theirs.',
+        'A sign-in code is stored only as a hash, and works for 10 minutes. To limit misuse, a hash of the IP address that asked for it is kept for up to two hours after its last request. If you sign in with Apple or Google, we also keep what links your account to theirs.',
         'Photos are re-encoded on your device, which removes their location and other metadata. Upheld never reads your contacts or your location.',
       ],
     },
