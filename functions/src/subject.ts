@@ -6,13 +6,13 @@ import type { ServerContext } from './context';
 /** The commands that are open to someone who has signed in but has no profile yet. */
 export const NEWCOMER_COMMANDS = ['checkHandle', 'onboard'] as const;
 
-export type NewcomerContext = ServerContext & { uid: string };
+export type CallerContext = ServerContext & { uid: string };
 
 /** `access` is as the request found it. A transaction that depends on it reads it again. */
-export type MemberContext = NewcomerContext & { access: Access };
+export type MemberContext = CallerContext & { access: Access };
 
 export type Handler<Name extends CommandName> = (
-  ctx: Name extends (typeof NEWCOMER_COMMANDS)[number] ? NewcomerContext : MemberContext,
+  ctx: Name extends (typeof NEWCOMER_COMMANDS)[number] ? CallerContext : MemberContext,
   input: CommandInput<Name>,
 ) => Promise<CommandResult<Name>>;
 

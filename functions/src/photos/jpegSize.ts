@@ -1,3 +1,5 @@
+import type { Size } from '@/domain/photoSize';
+
 const START_OF_IMAGE = Buffer.from([0xff, 0xd8]);
 const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
 const MARKER_PREFIX = 0xff;
@@ -7,13 +9,11 @@ const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 /** A frame header's marker, length, precision, height and width. */
 const FRAME_BYTES = 9;
 
-export type PixelSize = { width: number; height: number };
-
 /** The size that a JPEG's header declares. Null for any other file, and for a JPEG that is cut short. */
-export function jpegSize(bytes: Buffer): PixelSize | null {
+export function jpegSize(bytes: Buffer): Size | null {
   if (!bytes.subarray(0, START_OF_IMAGE.length).equals(START_OF_IMAGE)) return null;
 
-  let size: PixelSize | null = null;
+  let size: Size | null = null;
   let at = START_OF_IMAGE.length;
   while (at + FRAME_BYTES <= bytes.length && bytes[at] === MARKER_PREFIX) {
     const marker = bytes.readUInt8(at + 1);

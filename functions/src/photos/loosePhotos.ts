@@ -5,7 +5,7 @@ import type { Writer } from '../store/transact';
 
 /**
  * The media store can't join a transaction, yet a photo's record promises that its bytes are there.
- * So bytes on their way in or out are noted here instead, and the minute job clears what a crash leaves.
+ * So bytes on their way in or out are noted here instead, and the hourly job clears what a crash leaves.
  */
 export type LoosePhoto = {
   id: string;

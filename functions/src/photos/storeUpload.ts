@@ -3,18 +3,17 @@ import { createHash } from 'node:crypto';
 import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import { type Photo, photoKeyField, photoOwner } from '@/domain/photo';
+import type { Size } from '@/domain/photoSize';
 import { Refusal } from '@/domain/refusals';
 import { DAY, HOUR } from '@/domain/time';
 
 import { parseInput } from '../commands/parseInput';
 import { limitRate, type Rate } from '../commands/rateLimits';
-import type { ServerContext } from '../context';
 import { transact } from '../store/transact';
-import { jpegSize, type PixelSize } from './jpegSize';
+import type { CallerContext } from '../subject';
+import { jpegSize } from './jpegSize';
 import { loosePhotos, noteLoose, withdrawPhoto } from './loosePhotos';
 import { removePhoto } from './removePhoto';
-
-type UploadContext = ServerContext & { uid: string };
 
 /** More than a photo for each of a day's occurrences at every limit, all sent on one reconnect. */
 export const UPLOAD_RATE: Rate = { calls: 300, per: HOUR };
@@ -24,7 +23,7 @@ export const UPLOAD_LIFETIME = 3 * DAY;
 
 const keyTaken = () => new Refusal('not-allowed', 'Another photo was already uploaded in its place.');
 
-function measure(bytes: Buffer): PixelSize {
+function measure(bytes: Buffer): Size {
   const size = bytes.length <= PHOTO_MAX_BYTES && jpegSize(bytes);
   const fits = (edge: number) => edge > 0 && edge <= PHOTO_LONG_EDGE;
   if (!size || !fits(size.width) || !fits(size.height)) throw new Refusal('photo-invalid');
@@ -32,7 +31,7 @@ function measure(bytes: Buffer): PixelSize {
 }
 
 /** Holds the key for these bytes, so that two uploads at once can't store different ones. */
-function reserve({ db, now }: UploadContext, key: string, bytes: Buffer) {
+function reserve({ db, now }: CallerContext, key: string, bytes: Buffer) {
   const digest = createHash('sha256').update(bytes).digest('hex');
   return transact(db, async (tx) => {
     const [record, loose] = await tx.getAll(paths.photos.doc(key), loosePhotos.doc(key));
@@ -48,7 +47,7 @@ function reserve({ db, now }: UploadContext, key: string, bytes: Buffer) {
   });
 }
 
-function register({ db, now, uid }: UploadContext, key: string, size: PixelSize) {
+function register({ db, now, uid }: CallerContext, key: string, size: Size) {
   return transact(db, async (tx) => {
     const path = paths.photos.doc(key);
     const [access, record, loose] = await tx.getAll(paths.access.doc(uid), path, loosePhotos.doc(key));
@@ -65,7 +64,7 @@ function register({ db, now, uid }: UploadContext, key: string, size: PixelSize)
 }
 
 /** A key names one photo for good. Sending that photo again only gives it longer to be attached. */
-export async function storeUpload(ctx: UploadContext, key: string, bytes: Buffer): Promise<Photo> {
+export async function storeUpload(ctx: CallerContext, key: string, bytes: Buffer): Promise<Photo> {
   const { media } = ctx.services;
   if (photoOwner(parseInput(photoKeyField, key)) !== ctx.uid) throw new Refusal('not-allowed');
   const size = measure(bytes);
