@@ -1,22 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Identified } from '@/dev/seed/actions';
 import type { Commitment } from '@/domain/commitment';
 import type { FocusSession } from '@/domain/focus';
 import { paths } from '@/domain/paths';
-import { photoKey } from '@/domain/photo';
-import { DAY, MINUTE } from '@/domain/time';
+import { MINUTE } from '@/domain/time';
 
 import { sampleSession } from '../support/domainSamples';
+import { addPhoto, newPhotoKey } from '../support/photos';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
-
-async function addUpload(sandbox: Sandbox, { id: ownerId }: Identified) {
-  const id = photoKey(ownerId, randomUUID());
-  const times = { createdAt: sandbox.now(), expiresAt: sandbox.now() + DAY };
-  await sandbox.set(paths.photos.doc(id), { id, ownerId, width: 1200, height: 1600, use: null, ...times });
-  return id;
-}
 
 async function addSession(sandbox: Sandbox, commitment: Commitment, fields?: Partial<FocusSession>) {
   const id = randomUUID();
@@ -31,16 +23,16 @@ test("a photo proves a commitment only if it is the caller's own upload, and not
   const first = await sandbox.addCommitment(ann, { requiresProof: true });
   await expect(sandbox.complete(first)).rejects.toMatchObject({ code: 'proof-missing' });
 
-  const key = await addUpload(sandbox, ann);
+  const key = await addPhoto(sandbox, ann);
   await sandbox.complete(first, { photoKey: key });
   expect(await sandbox.all(paths.completions(first.id))).toMatchObject([
-    { photo: { key, width: 1200, height: 1600 } },
+    { photo: { key, width: 40, height: 30 } },
   ]);
 
-  const avatar = await addUpload(sandbox, ann);
+  const avatar = await addPhoto(sandbox, ann);
   await sandbox.command(ann, 'setAvatar', { photoKey: avatar });
   const second = await sandbox.addCommitment(ann, { requiresProof: true });
-  for (const unfit of [key, avatar, await addUpload(sandbox, ben), photoKey(ann.id, randomUUID())]) {
+  for (const unfit of [key, avatar, await addPhoto(sandbox, ben), newPhotoKey(ann)]) {
     await expect(sandbox.complete(second, { photoKey: unfit })).rejects.toMatchObject({
       code: 'photo-missing',
     });
@@ -58,7 +50,7 @@ test('a finished session proves its commitment, and brings its minutes and its p
   const essay = await sandbox.addCommitment(ann, { requiresProof: true });
   const focusSessionId = await addSession(sandbox, essay);
   sandbox.advance(25 * MINUTE);
-  const key = await addUpload(sandbox, ann);
+  const key = await addPhoto(sandbox, ann);
   await sandbox.command(ann, 'attachSessionPhoto', { sessionId: focusSessionId, photoKey: key });
   await sandbox.complete(essay, { focusSessionId, photoKey: key });
 
@@ -121,7 +113,7 @@ test('a session-based commitment takes only a session of its full length', async
   const study = await sandbox.addCommitment(ann, { focusMinutes: 50 });
   sandbox.advance(55 * MINUTE);
   const tooLittle = {
-    photoKey: await addUpload(sandbox, ann),
+    photoKey: await addPhoto(sandbox, ann),
     focusSessionId: await addSession(sandbox, study, { plannedMinutes: 49 }),
   };
   await expect(sandbox.complete(study, tooLittle)).rejects.toMatchObject({ code: 'session-missing' });
@@ -132,7 +124,7 @@ test('a session-based commitment takes only a session of its full length', async
 
 test('proof that is not needed never costs the completion', async ({ sandbox }) => {
   const ann = await sandbox.addMember();
-  const lost = { photoKey: photoKey(ann.id, randomUUID()), focusSessionId: randomUUID(), caption: 'Kept' };
+  const lost = { photoKey: newPhotoKey(ann), focusSessionId: randomUUID(), caption: 'Kept' };
   const plain = await sandbox.addCommitment(ann);
   await sandbox.complete(plain, lost);
   expect(await sandbox.all(paths.completions(plain.id))).toMatchObject([
@@ -140,7 +132,7 @@ test('proof that is not needed never costs the completion', async ({ sandbox }) 
   ]);
 
   const proven = await sandbox.addCommitment(ann, { requiresProof: true });
-  const key = await addUpload(sandbox, ann);
+  const key = await addPhoto(sandbox, ann);
   await sandbox.complete(proven, { ...lost, photoKey: key });
   expect(await sandbox.all(paths.completions(proven.id))).toMatchObject([
     { photo: { key }, focusSessionId: null },

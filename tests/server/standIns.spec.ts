@@ -13,6 +13,14 @@ test('the production mailer delivers to the local mailbox over TLS', async ({ li
   expect(await live.lastCodeFor(mail.to)).toBe('042517');
 });
 
+test('the push stand-in records what the deployed functions send', async ({ live }) => {
+  const [ann, bob] = [await live.addMember(), await live.addMember()];
+  await live.command(ann, 'requestPeer', { personId: bob.id });
+
+  expect(await live.noticesTo(bob)).toMatchObject([{ kind: 'peerRequest', actorId: ann.id }]);
+  expect(await live.noticesTo(ann)).toEqual([]);
+});
+
 test('the stand-ins answer the app and refuse every other site', async () => {
   const statusFor = async (origin: string) => {
     const headers = { Origin: origin, 'Content-Type': 'application/json' };

@@ -2,33 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import type { Member } from '@/dev/seed/actions';
 import { paths } from '@/domain/paths';
-import { photoKey } from '@/domain/photo';
-import { DAY, HOUR } from '@/domain/time';
+import { HOUR } from '@/domain/time';
 import { requestCode } from '@/functions/src/signIn/requestCode';
 
 import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
 import { addGroup, addRule } from './groups';
+import { addPhoto } from './photos';
 import type { Sandbox } from './sandbox';
 
 async function addOwnHistory(sandbox: Sandbox, owner: Member) {
-  async function upload() {
-    const id = photoKey(owner.id, randomUUID());
-    const times = { createdAt: sandbox.now(), expiresAt: sandbox.now() + DAY };
-    await sandbox.services.media.put(id, Buffer.from('photo'));
-    await sandbox.set(paths.photos.doc(id), {
-      id,
-      ownerId: owner.id,
-      width: 8,
-      height: 8,
-      use: null,
-      ...times,
-    });
-    return id;
-  }
-
   await requestCode(sandbox.context(), { email: owner.email }, NETWORK);
-  await sandbox.command(owner, 'setAvatar', { photoKey: await upload() });
+  await sandbox.command(owner, 'setAvatar', { photoKey: await addPhoto(sandbox, owner) });
   await addRule(sandbox, owner, null);
   const dropped = await sandbox.addCommitment(owner);
   await sandbox.command(owner, 'deleteCommitment', { commitmentId: dropped.id });
@@ -36,7 +21,7 @@ async function addOwnHistory(sandbox: Sandbox, owner: Member) {
   const post = await sandbox.addCommitment(owner, { createdAt: sandbox.now() - HOUR });
   const session = sampleSession(post, { id: randomUUID() });
   await sandbox.set(paths.focusSessions.doc(session.id), session);
-  await sandbox.complete(post, { photoKey: await upload(), focusSessionId: session.id });
+  await sandbox.complete(post, { photoKey: await addPhoto(sandbox, owner), focusSessionId: session.id });
   return post;
 }
 

@@ -6,22 +6,17 @@ import type { Member } from '@/dev/seed/actions';
 import { type Completion, doneFields } from '@/domain/commitment';
 import type { Days } from '@/domain/insights';
 import { latestMilestone } from '@/domain/milestones';
-import { type Collection, type Doc, paths } from '@/domain/paths';
+import { paths } from '@/domain/paths';
 import { NO_STREAK, sharedStreak, withCountedDate } from '@/domain/streak';
 import { dayStart, HOUR, localDate, type LocalDate, MINUTE } from '@/domain/time';
 
 import { sampleCommitment } from './domainSamples';
+import { storeAll } from './feed';
 import { greyJpeg } from './jpeg';
 import type { Live } from './live';
 import { mediaAs, newPhotoKey } from './photos';
 
 // The live server believes no date more than a day back, so a member's past is stored directly.
-
-function storeAll<T extends Doc>({ db }: Live, collection: Collection<T>, docs: T[]) {
-  const batch = db.batch();
-  for (const doc of docs) batch.set(db.doc(collection.doc(doc.id)), doc);
-  return batch.commit();
-}
 
 export const todayOf = ({ timezone }: Member) => localDate(Date.now(), timezone);
 
