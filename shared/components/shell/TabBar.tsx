@@ -9,10 +9,10 @@ import { Text } from '../ui/Text';
 import { useKeyboardOpen } from '../ui/useKeyboardOpen';
 
 const TABS = [
-  { name: 'index', label: 'Home', icon: 'home' },
-  { name: 'feed', label: 'Feed', icon: 'albums' },
-  { name: 'peers', label: 'Peers', icon: 'people' },
-  { name: 'groups', label: 'Groups', icon: 'trophy' },
+  { name: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
+  { name: 'feed', label: 'Feed', icon: 'albums-outline', activeIcon: 'albums' },
+  { name: 'peers', label: 'Peers', icon: 'people-outline', activeIcon: 'people' },
+  { name: 'groups', label: 'Groups', icon: 'trophy-outline', activeIcon: 'trophy' },
 ] as const;
 
 /** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets, badges, drawAhead }: BottomT
   return (
     <View role="navigation" className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="page-column flex-row px-2">
-        {TABS.map(({ name, label, icon }) => {
+        {TABS.map(({ name, label, icon, activeIcon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const active = route === state.routes[state.index];
@@ -63,7 +63,7 @@ export function TabBar({ state, navigation, insets, badges, drawAhead }: BottomT
               <View
                 className={`h-8 w-14 items-center justify-center rounded-2xl ${active ? 'bg-flame-tint' : 'bg-card'}`}
               >
-                <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
+                <Icon name={active ? activeIcon : icon} tone={tone} />
                 <CountDot count={badges?.[name]} className="absolute -top-1 left-8" />
               </View>
               <Text variant="fine" tone={tone} maxFontSizeMultiplier={1.3}>

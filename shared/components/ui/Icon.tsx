@@ -1,10 +1,16 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
 
+import glyphs from '@/assets/glyphs.json';
 import { usePalette } from '@/shared/theme/palette';
 import type { ColorToken } from '@/shared/theme/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another of Ionicons' names, write it in the code and run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Glyph = createIconSet(glyphs, 'glyphs', require('../../../assets/glyphs.ttf'));
+// Otherwise every icon of the first screen asks for the font by itself, and draws twice.
+Glyph.loadFont().catch(() => undefined);
 
 type Props = { name: IconName; size?: number; tone?: ColorToken; color?: string };
 
@@ -13,7 +19,7 @@ export function Icon({ name, size = 22, tone = 'ink', color }: Props) {
   const palette = usePalette();
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={color ?? palette[tone]} />
+      <Glyph name={name} size={size} color={color ?? palette[tone]} />
     </View>
   );
 }
