@@ -1,11 +1,9 @@
 import { useState } from 'react';
 
-import { memberScreen } from '@/features/shell/memberScreen';
+import { MemberFrame } from '@/features/shell/components/MemberFrame';
 import { SessionLoadingScreen } from '@/features/shell/components/SessionLoadingScreen';
 import { SendToSignIn } from '@/features/shell/components/SignInDetour';
 import { useSession } from '@/shared/session/sessionStore';
-
-const MemberFrame = memberScreen('MemberFrame');
 
 // A link straight to any screen still has the tabs to go back to.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -10,7 +10,7 @@ type Screens = typeof import('./memberScreens');
 
 const useScreens = create<{ screens?: Screens; failed?: boolean }>(() => ({}));
 
-function loadMemberScreens() {
+export function loadMemberScreens() {
   useScreens.setState({ failed: false });
   import('./memberScreens').then(
     (screens) => useScreens.setState({ screens }),
@@ -18,8 +18,7 @@ function loadMemberScreens() {
   );
 }
 
-// The download runs beside the router's start, or beside the loading of the account after a sign-in.
-if (useSession.getState().sync) loadMemberScreens();
+// After a sign-in, the download runs beside the loading of the account.
 useSession.subscribe(({ sync }, before) => sync && !before.sync && loadMemberScreens());
 
 function Loading() {
@@ -34,8 +33,8 @@ function Loading() {
 }
 
 /**
- * All screens behind sign-in are one download on the web. The router's own splitting, route by route,
- * would put everything that two of them share into the first download.
+ * On the web, the members' screens other than Home are one download. The router's own splitting, route by
+ * route, would put everything that two of them share into the first download.
  */
 export function memberScreen<Name extends keyof Screens>(name: Name) {
   return function MemberScreen(props: object) {

@@ -1,3 +1,1 @@
-import { memberScreen } from '@/features/shell/memberScreen';
-
-export default memberScreen('MainTabs');
+export { MainTabs as default } from '@/features/shell/components/MainTabs';

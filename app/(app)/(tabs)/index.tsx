@@ -1,3 +1,1 @@
-import { memberScreen } from '@/features/shell/memberScreen';
-
-export default memberScreen('HomeScreen');
+export { HomeScreen as default } from '@/features/home/components/HomeScreen';

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 
 import { FocusHost } from '@/features/focus/components/FocusHost';
 import { SyncBanner } from '@/features/pending/components/SyncBanner';
@@ -9,8 +10,11 @@ import { MemberProvider } from '@/shared/session/MemberProvider';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
 
+import { loadMemberScreens } from '../memberScreen';
+
 /** Everything behind sign-in: the member's data, their screens, and what runs beside every screen. */
 export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
+  useEffect(loadMemberScreens, []);
   return (
     <MemberProvider sync={sync} docs={docs}>
       <OwnCommitmentsProvider>
