@@ -57,7 +57,7 @@ export function watchEntry(
   }
 
   function loadMore() {
-    wantsMore = !answered;
+    wantsMore = !answered && Boolean(cache.get(key)?.hasMore);
     if (!extended) return;
     queries = extended;
     extended = undefined;
