@@ -1,3 +1,4 @@
+import type { Group } from './groups';
 import { MAX_GROUPS } from './limits';
 import { paths } from './paths';
 import type { QuerySpec } from './query';
@@ -9,4 +10,11 @@ export const rulesHeldBy = (holderId: string, groupIds: string[] = []): QuerySpe
   everywhere: true,
   where: [['holderId', 'in', [holderId, ...groupIds]]],
   limit: (1 + MAX_GROUPS) * MAX_STORED_RULES,
+});
+
+/** A person's groups and invitations. One who is invited first can still make a full number of groups. */
+export const groupsSeating = (personId: string): QuerySpec<Group> => ({
+  from: paths.groups,
+  where: [['seatIds', 'array-contains', personId]],
+  limit: 2 * MAX_GROUPS,
 });

@@ -1,6 +1,4 @@
 import type { Commitment } from '@/domain/commitment';
-import type { Group } from '@/domain/groups';
-import { MAX_GROUPS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
 
@@ -22,10 +20,4 @@ export const ownOutcomesSince = (memberId: string, since: number, limit: number)
   ],
   orderBy: ['resolvedAt', 'desc'],
   limit,
-});
-
-export const groupsWithSeatFor = (memberId: string): QuerySpec<Group> => ({
-  from: paths.groups,
-  where: [['seatIds', 'array-contains', memberId]],
-  limit: 2 * MAX_GROUPS,
 });

@@ -1,8 +1,8 @@
 import { type Collection, type Doc, paths } from '@/domain/paths';
+import { groupsSeating } from '@/domain/queries';
 import type { QuerySpec } from '@/domain/query';
 
 import * as own from '../accounts/queries';
-import { groupsSeating } from '../groups/queries';
 import { reader, toQuery } from '../store/reader';
 import type { MemberContext } from '../subject';
 

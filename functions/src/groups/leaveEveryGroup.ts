@@ -1,7 +1,8 @@
+import { groupsSeating } from '@/domain/queries';
+
 import type { ServerContext } from '../context';
 import { pagesOf } from '../store/pages';
 import { unseat } from './leaving';
-import { groupsSeating } from './queries';
 
 /** Gives up all of a person's memberships and invitations, also when their account is no longer active. */
 export async function leaveEveryGroup(ctx: ServerContext, uid: string) {

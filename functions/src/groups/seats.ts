@@ -2,6 +2,7 @@ import type { Access } from '@/domain/access';
 import type { GroupMember } from '@/domain/groups';
 import { MAX_GROUPS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
+import { groupsSeating } from '@/domain/queries';
 import type { RecurringRule } from '@/domain/recurring';
 import { Refusal } from '@/domain/refusals';
 
@@ -11,7 +12,6 @@ import type { ActiveMember } from '../recurring/members';
 import type { Reader } from '../store/reader';
 import type { Tx, Writer } from '../store/transact';
 import { keepNoticeTrue } from '../tallies/keepNoticeTrue';
-import { groupsSeating } from './queries';
 
 const inviteNoticeId = (groupId: string) => `groupInvite_${groupId}`;
 

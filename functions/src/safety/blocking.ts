@@ -3,10 +3,10 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Group } from '@/domain/groups';
 import { MAX_BLOCKED } from '@/domain/limits';
 import { paths } from '@/domain/paths';
+import { groupsSeating } from '@/domain/queries';
 import { Refusal } from '@/domain/refusals';
 
 import { vacateSeat } from '../groups/leaving';
-import { groupsSeating } from '../groups/queries';
 import { endLink, readPair } from '../peers/pair';
 import { transact } from '../store/transact';
 import type { Handler } from '../subject';
