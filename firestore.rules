@@ -259,8 +259,12 @@ service cloud.firestore {
           : ['note'];
       }
 
+      function stored() {
+        return get(/databases/$(database)/documents/commitments/$(commitmentId)).data;
+      }
+
       function canSeeThread() {
-        return canSee(get(/databases/$(database)/documents/commitments/$(commitmentId)).data);
+        return canSee(stored());
       }
 
       // A device looks before it creates, so that sending twice is the same as sending once.
@@ -285,8 +289,15 @@ service cloud.firestore {
 
       // Authors can take a reaction or a comment back even after they lose sight of the commitment.
       match /reactions/{userId} {
+        function isAddressed(reaction) {
+          return hasExactly(reaction, ['id', 'userId', 'emoji', 'commitmentId', 'ownerId', 'sentAt'])
+            && reaction.commitmentId == commitmentId
+            && reaction.ownerId == stored().ownerId
+            && reaction.sentAt is int;
+        }
+
         function isReaction(reaction) {
-          return hasExactly(reaction, ['id', 'userId', 'emoji'])
+          return (hasExactly(reaction, ['id', 'userId', 'emoji']) || isAddressed(reaction))
             && reaction.id == userId
             && reaction.userId == userId
             && reaction.emoji in ['🔥', '👏', '💪', '😬', '❤️'];
@@ -314,6 +325,11 @@ service cloud.firestore {
           && !hasTombstone(commentId)
           && canSeeThread();
       }
+    }
+
+    // One query finds the new reactions to all of a member's commitments.
+    match /{thread=**}/reactions/{userId} {
+      allow list: if isSelf(resource.data.ownerId);
     }
 
     // ---- Groups

@@ -12,7 +12,7 @@ type Payloads = {
   edit: { commitment: Commitment; changes: Partial<CommitmentTerms> };
   delete: { commitment: Commitment };
   complete: { commitment: Commitment; completion: Completion };
-  react: { commitmentId: string; emoji: Emoji | null };
+  react: { commitmentId: string; ownerId?: string; emoji: Emoji | null };
   /** `countAfter` is the number on the card once this is done, as adding one could not be applied twice. */
   comment: { commitmentId: string; comment: Comment; countAfter: number };
   uncomment: { commitmentId: string; commentId: string; countAfter: number };

@@ -62,11 +62,14 @@ export function withNextPage<T extends Doc>(pages: Pages<T>, horizon: T): QueryP
   return end && inOrder(end.next.orderBy)(end.first, horizon) <= 0 ? [...held, end.next] : held;
 }
 
+/** A reaction's id is its author's, and so is unique only beneath its commitment. */
+const keyOf = ({ id, commitmentId = '' }: Doc & { commitmentId?: unknown }) => `${commitmentId}/${id}`;
+
 /** One list from the pages of several queries. It ends where the first of them may have more to give. */
 export function mergePages<T extends Doc>(queries: Pages<T>[]) {
   const order = inOrder(queries[0]?.[0]?.page.orderBy);
   const [horizon] = queries.flatMap((pages) => openEnd(pages)?.last ?? []).sort(order);
-  const unique = new Map(queries.flat().flatMap(({ docs }) => docs.map((doc) => [doc.id, doc])));
+  const unique = new Map(queries.flat().flatMap(({ docs }) => docs.map((doc) => [keyOf(doc), doc])));
   return {
     docs: [...unique.values()].filter((doc) => !horizon || order(doc, horizon) <= 0).sort(order),
     hasMore: horizon !== undefined,

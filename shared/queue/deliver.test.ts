@@ -1,3 +1,4 @@
+import type { Action } from '@/domain/actions';
 import { HOUR } from '@/domain/time';
 import { sampleCommitment } from '@/tests/support/domainSamples';
 
@@ -5,14 +6,17 @@ import { deliverer } from './deliver';
 
 const commitment = sampleCommitment({ visibility: 'private' });
 
-/** What the create would write, given what is stored. */
-async function decision(stored: unknown, { now = commitment.createdAt, folded = {} }) {
+/** What the action would write, given what is stored. */
+async function changeBy(action: Action, stored: unknown, now: number) {
   let change;
   const remote = { write: async (_, decide) => void (change = await decide(stored)) } as never;
   const deliver = deliverer({ memberId: 'ann', remote, now: () => now, uploadPhoto: async () => {} });
-  await deliver({ kind: 'create', payload: { commitment, folded } }, async () => true);
+  await deliver(action, async () => true);
   return change;
 }
+
+const decision = (stored: unknown, { now = commitment.createdAt, folded = {} }) =>
+  changeBy({ kind: 'create', payload: { commitment, folded } }, stored, now);
 
 test('a create that the server already has carries only the edits that were folded into it', async () => {
   const stored = { ...commitment, visibility: 'peers', note: 'From another device' };
@@ -25,4 +29,13 @@ test('a create that the server already has carries only the edits that were fold
 test('a create from a clock that was set ahead is refused by that name', async () => {
   expect(await decision(undefined, {})).toEqual({ set: commitment });
   await expect(decision(undefined, { now: commitment.createdAt - HOUR })).rejects.toThrow('clock');
+});
+
+test('a reaction is addressed to the owner, unless a release that named none has queued it', async () => {
+  const payload = { commitmentId: 'run', emoji: '🔥' } as const;
+  const plain = { id: 'ann', userId: 'ann', emoji: '🔥' };
+  expect(await changeBy({ kind: 'react', payload }, undefined, 5)).toStrictEqual({ set: plain });
+  expect(await changeBy({ kind: 'react', payload: { ...payload, ownerId: 'bo' } }, undefined, 5)).toEqual({
+    set: { ...plain, commitmentId: 'run', ownerId: 'bo', sentAt: 5 },
+  });
 });

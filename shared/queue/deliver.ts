@@ -57,10 +57,13 @@ async function send({ kind, payload }: Action, { memberId, remote, now }: Sender
       });
     }
     case 'react': {
-      const { commitmentId, emoji } = payload;
+      const { commitmentId, ownerId, emoji } = payload;
+      const address = ownerId && { commitmentId, ownerId, sentAt: now() };
       return remote.write(paths.reactions(commitmentId).doc(memberId), (stored) => {
         if (!emoji) return 'delete';
-        return stored?.emoji === emoji ? null : { set: { id: memberId, userId: memberId, emoji } };
+        return stored?.emoji === emoji
+          ? null
+          : { set: { id: memberId, userId: memberId, emoji, ...address } };
       });
     }
     case 'comment':

@@ -19,6 +19,32 @@ test("a reaction is one of the five, under its author's id", async ({ sandbox, a
   for (const emoji of EMOJI) expect(await write({ ...reaction, emoji }), emoji).toBe(true);
 });
 
+test("a reaction is addressed to its commitment's owner, who alone can listen for it", async ({
+  sandbox,
+  as,
+}) => {
+  const { id: commitmentId } = await sandbox.addCommitment(ACCESS.owner, { state: 'done' });
+  const reaction = {
+    id: 'peer',
+    userId: 'peer',
+    emoji: '🔥',
+    commitmentId,
+    ownerId: 'owner',
+    sentAt: Date.now(),
+  };
+  const write = (data: object) => as.peer.set(paths.reactions(commitmentId).doc('peer'), data);
+  const forged = { commitmentId: randomUUID(), ownerId: 'stranger', sentAt: 'now', userId: 'owner' };
+
+  expect(await allowedAmong(forged, (value, field) => write({ ...reaction, [field]: value }))).toEqual([]);
+  expect(await allowedAmong(misshapen(reaction), write)).toEqual([]);
+  expect(await write(reaction)).toBe(true);
+
+  const whoFinds = (ownerId: string) =>
+    allowedAmong(as, (device) => device.listEverywhere('reactions', ['ownerId', '==', ownerId]));
+  expect(await whoFinds('owner')).toEqual(['owner']);
+  expect(await whoFinds('deleted')).toEqual([]);
+});
+
 test('a comment is refused with any field forged, missing or added', async ({ sandbox, as: { peer } }) => {
   const { id } = await sandbox.addCommitment(ACCESS.owner, { state: 'done' });
   const comment = sampleComment(id, { userId: 'peer', createdAt: Date.now() - DAY });

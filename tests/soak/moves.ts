@@ -105,10 +105,10 @@ export function nextMove(world: World, { device, clock, screens }: App, dice: Di
     remove: () => oneOff && [{ kind: 'delete', payload: { commitment: oneOff } }],
     complete: () => (open.length > 0 ? complete(dice.pick(open), now) : []),
     react() {
-      const commitmentId = dice.pick(shown)?.id;
+      const { id: commitmentId, ownerId } = dice.pick(shown) ?? {};
       const emoji = () => dice.pick([...EMOJI, null, null]);
       return commitmentId
-        ? onceOrTwice(() => ({ kind: 'react', payload: { commitmentId, emoji: emoji() } }))
+        ? onceOrTwice(() => ({ kind: 'react', payload: { commitmentId, ownerId, emoji: emoji() } }))
         : [];
     },
     comment() {

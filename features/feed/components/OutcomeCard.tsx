@@ -24,7 +24,7 @@ const sameContent = (before: Props, after: Props) => replaceEqualDeep(before, af
 
 /** A commitment that was kept or missed, as a post in a feed. */
 export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = false }: Props) {
-  const { id, ownerId, groupId, title, state, deadline, resolvedAt, reactions, commentCount } = commitment;
+  const { id, ownerId, groupId, title, state, deadline, resolvedAt, commentCount } = commitment;
   const own = useMember().id === ownerId;
   const group = useGroups().docs.find((known) => known.id === groupId);
   const open = () => router.push(`/commitments/${id}`);
@@ -63,7 +63,7 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
       </Pressable>
 
       <View className="-mr-2 pt-2">
-        <ReactionPills commitmentId={id} reactions={reactions}>
+        <ReactionPills commitment={commitment}>
           <Tappable
             aria-label={commentCount > 0 ? plural(commentCount, 'comment') : 'Add a comment'}
             onPress={open}

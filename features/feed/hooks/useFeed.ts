@@ -5,6 +5,7 @@ import { usePeople } from '@/shared/people/usePeople';
 import { useMember } from '@/shared/session/MemberProvider';
 
 import { FEED_KEY, feedSources } from '../sources';
+import { useWithNewReactions } from './useWithNewReactions';
 
 /** The outcomes of the member, their peers and their groups, newest first. */
 export function useFeed() {
@@ -17,5 +18,5 @@ export function useFeed() {
   );
   // One request for a page's people, where each card would ask as it scrolled into view.
   usePeople(outcomes.map(({ ownerId }) => ownerId));
-  return { ...list, outcomes };
+  return { ...list, outcomes: useWithNewReactions(outcomes) };
 }

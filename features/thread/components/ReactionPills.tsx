@@ -12,14 +12,13 @@ import { useMember } from '@/shared/session/MemberProvider';
 import { EMOJI_NAMES, reactorsSeenBy } from '../reactions';
 
 type Props = {
-  commitmentId: string;
-  reactions: Commitment['reactions'];
+  commitment: Pick<Commitment, 'id' | 'ownerId' | 'reactions'>;
   /** Ends the row. */
   children?: ReactNode;
 };
 
 /** The five reactions with their counts. A tap sets the member's own, and a tap on their own clears it. */
-export function ReactionPills({ commitmentId, reactions, children }: Props) {
+export function ReactionPills({ commitment: { id: commitmentId, ownerId, reactions }, children }: Props) {
   const { id, access } = useMember();
   const enqueue = useEnqueue();
   const haptics = useHaptics();
@@ -27,7 +26,7 @@ export function ReactionPills({ commitmentId, reactions, children }: Props) {
 
   function choose(emoji: Emoji | null) {
     haptics.tap();
-    void enqueue({ kind: 'react', payload: { commitmentId, emoji } });
+    void enqueue({ kind: 'react', payload: { commitmentId, ownerId, emoji } });
   }
 
   return (

@@ -13,7 +13,7 @@ export function ReactionsCard({ commitment, onServer }: { commitment: Commitment
 
   return (
     <Card role="group" aria-label="Reactions" className="py-2">
-      <ReactionPills commitmentId={commitment.id} reactions={reactions} />
+      <ReactionPills commitment={{ ...commitment, reactions }} />
       {reactors.length > 0 && <Reactors reactors={reactors} />}
     </Card>
   );

@@ -1,4 +1,4 @@
-/** Bytes, long text, and maps and lists that grow. Indexing them would cost every write, and serve no query. */
+/** Bytes, long text, maps and lists that grow, and rising times. An index of their own would serve no query. */
 export const EXEMPT_FIELDS: Record<string, string[]> = {
   access: ['groupIds', 'joinedAt', 'peerIds'],
   accounts: ['formerZones', 'streak'],
@@ -9,6 +9,7 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   inbox: ['body', 'subject', 'title'],
   ledger: ['days'],
   mediaChunks: ['bytes'],
+  reactions: ['sentAt'],
   recurring: ['versions'],
   reports: ['content', 'details'],
   standings: ['outcomes'],
