@@ -13,7 +13,7 @@ export function createSentryReporter(dsn: string | undefined): CrashReporter {
   }
 
   return {
-    start: () => afterLaunch(() => void sentry()),
+    start: () => void afterLaunch().then(sentry),
     report: (error) => void sentry().then((capture) => capture?.(error)),
   };
 }

@@ -1,11 +1,15 @@
 import type { CommandInput, CommandName, CommandResult } from '@/domain/commands';
 import { Refusal } from '@/domain/refusals';
+import { afterFirstFrame } from '@/shared/device/afterLaunch';
 import { OfflineError, useOnline } from '@/shared/device/connection';
 
 import { TimeLimitError, withTimeLimit } from './timeLimit';
 
 /** Firebase loads on first use: the first screen draws without it. */
-export const loadClient = async () => (await import('./appClient')).appClient;
+export async function loadClient() {
+  await afterFirstFrame();
+  return (await import('./appClient')).appClient;
+}
 
 export async function callServer<Result>(functionName: string, input: unknown): Promise<Result> {
   if (!useOnline.getState()) throw new OfflineError();

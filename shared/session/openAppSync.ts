@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { clock } from '@/shared/clock/clock';
+import { afterFirstFrame } from '@/shared/device/afterLaunch';
 import { newId } from '@/shared/device/newId';
 import { showToast } from '@/shared/feedback/toast';
 import { loadClient } from '@/shared/firebase/callServer';
@@ -14,6 +15,7 @@ import type { Database } from '@/shared/sync/remote';
 let database: Database | undefined;
 
 async function loadFirebase(): Promise<[Client, Database]> {
+  await afterFirstFrame();
   const [client, { createDatabase }] = await Promise.all([
     loadClient(),
     import('@/shared/firebase/createDatabase'),

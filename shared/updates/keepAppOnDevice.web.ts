@@ -18,5 +18,7 @@ async function registerWorker() {
 
 /** Lets the web app start offline. Where the browser refuses a service worker, it needs the network to start. */
 export function keepAppOnDevice() {
-  afterLaunch(() => void registerWorker().catch(() => undefined));
+  afterLaunch()
+    .then(registerWorker)
+    .catch(() => undefined);
 }

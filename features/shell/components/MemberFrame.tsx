@@ -6,6 +6,7 @@ import { SyncBanner } from '@/features/pending/components/SyncBanner';
 import { RemindersHost } from '@/features/reminders/components/RemindersHost';
 import { MilestoneHost } from '@/features/streak/components/MilestoneHost';
 import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
+import { afterFirstFrame } from '@/shared/device/afterLaunch';
 import { MemberProvider } from '@/shared/session/MemberProvider';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
@@ -14,7 +15,7 @@ import { loadMemberScreens } from '../memberScreen';
 
 /** Everything behind sign-in: the member's data, their screens, and what runs beside every screen. */
 export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
-  useEffect(loadMemberScreens, []);
+  useEffect(() => void afterFirstFrame().then(loadMemberScreens), []);
   return (
     <MemberProvider sync={sync} docs={docs}>
       <OwnCommitmentsProvider>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { afterFirstFrame } from '@/shared/device/afterLaunch';
 import { useOnline } from '@/shared/device/connection';
 
 import type * as Motion from '../components/motion';
@@ -12,10 +13,12 @@ export function useMotion(wanted: boolean) {
   const online = useOnline();
   useEffect(() => {
     if (!wanted) return;
-    import('../components/motion').then(
-      (motion) => useLoaded.setState({ motion }),
-      () => undefined,
-    );
+    afterFirstFrame()
+      .then(() => import('../components/motion'))
+      .then(
+        (motion) => useLoaded.setState({ motion }),
+        () => undefined,
+      );
   }, [wanted, online]);
   return useLoaded(({ motion }) => motion);
 }
