@@ -5,9 +5,11 @@ module.exports = {
   content: ['./{app,features,shared}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Used or not, these set variables on every element of the web build, which slows each style pass.
+  // These set variables on most elements of the web build, which slows each style pass.
   corePlugins: {
     backdropFilter: false,
+    backgroundOpacity: false,
+    borderOpacity: false,
     borderSpacing: false,
     boxShadow: false,
     contain: false,
@@ -16,7 +18,9 @@ module.exports = {
     gradientColorStops: false,
     ringWidth: false,
     scrollSnapType: false,
+    textOpacity: false,
     touchAction: false,
+    transform: false,
   },
   theme: {
     extend: {

@@ -5,7 +5,8 @@ export function SwitchKnob({ on }: { on: boolean }) {
   return (
     <View className={`w-[50px] rounded-full p-[3px] transition-colors ${on ? 'bg-flame' : 'bg-edge'}`}>
       <View
-        className={`h-6 w-6 rounded-full bg-white motion-safe:transition-transform ${on ? 'translate-x-5' : ''}`}
+        className="h-6 w-6 rounded-full bg-white motion-safe:transition-transform"
+        style={{ transform: [{ translateX: on ? 20 : 0 }] }}
       />
     </View>
   );
