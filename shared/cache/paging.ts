@@ -4,6 +4,9 @@ import type { Cursor, Filter, Order, QueryPage, QuerySpec } from '@/domain/query
 /** Reading this many documents again is better than one more listener. */
 const FEW = 8;
 
+/** How many documents above and below a reader's place are kept live. */
+const REACH = 60;
+
 const valueOf = (doc: Doc, field: string) =>
   field.split('.').reduce<unknown>((value, name) => (value as Record<string, unknown> | null)?.[name], doc);
 
@@ -74,6 +77,15 @@ export function mergePages<T extends Doc>(queries: Pages<T>[]) {
     docs: [...unique.values()].filter((doc) => !horizon || order(doc, horizon) <= 0).sort(order),
     hasMore: horizon !== undefined,
   };
+}
+
+/** The pages that hold nothing near the reader's place. A query's first and last are where its list grows. */
+export function pagesOutOfReach<T extends Doc>(queries: Pages<T>[], list: T[], placeId: string): Pages<T> {
+  const place = list.findIndex(({ id }) => id === placeId);
+  const near = new Set(list.slice(Math.max(0, place - REACH), place + REACH).map(({ id }) => id));
+  return queries
+    .flatMap((pages) => pages.slice(1, -1))
+    .filter(({ docs }) => docs.length > 0 && !docs.some(({ id }) => near.has(id)));
 }
 
 /** Those of the documents that the queries would return, as far as `horizon`. */

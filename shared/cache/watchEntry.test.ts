@@ -1,4 +1,5 @@
 import { collectionAt, type Doc } from '@/domain/paths';
+import type { QueryPage } from '@/domain/query';
 import type { Observer, Target } from '@/shared/sync/remote';
 
 import type { Entry } from './entry';
@@ -34,4 +35,34 @@ test('a cached list that is scrolled to its end before the server answers gets o
 
 test('a list that is at its end because nothing has arrived yet reads only its first page', () => {
   expect(pagesAfterEarlyRequest()).toHaveLength(1);
+});
+
+test('a long list listens only near the reader, keeps every item, and catches up on the way back', () => {
+  const stored = Array.from({ length: 1000 }, (_, index) => ({ id: String(1000 + index), likes: 0 }));
+  let entry: Entry | undefined;
+  let listening = 0;
+  function follow({ after, limit }: QueryPage<Doc>) {
+    listening++;
+    const docs = stored.filter(({ id }) => !after || id > after[1]).slice(0, limit);
+    return { heard: { docs }, leave: () => listening-- };
+  }
+  const watch = watchEntry(
+    { key: 'list', specs: [{ from: collectionAt('items'), orderBy: ['id', 'asc'], limit: 20 }] },
+    { pool: { follow }, cache: { get: () => entry, put: (_, latest) => (entry = latest) } } as never,
+    jest.fn(),
+  );
+
+  watch.follow();
+  while (entry?.hasMore) {
+    watch.readAt(entry.docs.at(-1)!.id);
+    watch.loadMore();
+  }
+  expect(entry?.docs).toEqual(stored);
+  expect(listening).toBe(6);
+
+  stored[500] = { id: '1500', likes: 1 };
+  watch.readAt('1900');
+  expect(entry?.docs[500]).toEqual({ id: '1500', likes: 0 });
+  watch.readAt('1550');
+  expect(entry?.docs).toEqual(stored);
 });

@@ -7,7 +7,7 @@ import type { Target } from '@/shared/sync/remote';
 import type { Retention } from './entry';
 import type { ListenerPool } from './listenerPool';
 import type { Cache } from './openCache';
-import { mergePages, withNextPage, withoutGaps } from './paging';
+import { mergePages, pagesOutOfReach, withNextPage, withoutGaps } from './paging';
 
 /** Without `specs`, the key is a document's path. Several specs share one order and are merged. */
 export type Source = Retention & { key: string; specs?: QuerySpec<Doc>[] };
@@ -28,9 +28,13 @@ export function watchEntry(
   let answered = false;
   let wantsMore = false;
   let followed = new Map<Target<Doc>, ReturnType<ListenerPool['follow']>>();
+  /** Pages that keep their documents and have no listener. */
+  let resting = new Map<Target<Doc>, Doc[]>();
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const docsOf = (target: Target<Doc>) => followed.get(target)?.heard.docs ?? [];
+  const docsOf = (target: Target<Doc>) => followed.get(target)?.heard.docs ?? resting.get(target) ?? [];
+  const filledPages = () => queries.map((pages) => pages.map((page) => ({ page, docs: docsOf(page) })));
+  const livePages = () => queries.flat().filter((page) => !resting.has(page));
 
   function publish(): void {
     const answers = [...followed.values()].map(({ heard }) => heard);
@@ -43,9 +47,9 @@ export function watchEntry(
     }
     if (!denied && answers.some(({ docs }) => !docs)) return;
 
-    const filled = queries.map((pages) => pages.map((page) => ({ page, docs: docsOf(page) })));
+    const filled = filledPages();
     queries = filled.map(withoutGaps);
-    if (queries.flat().some((page) => !followed.has(page))) return follow();
+    if (livePages().some((page) => !followed.has(page))) return follow();
 
     const list = specs ? mergePages(filled) : { docs: docsOf(key), hasMore: false };
     const horizon = list.hasMore ? list.docs.at(-1) : undefined;
@@ -65,6 +69,13 @@ export function watchEntry(
     follow();
   }
 
+  function readAt(id: string) {
+    const far = pagesOutOfReach(filledPages(), cache.get(key)?.docs ?? [], id);
+    if (far.length === resting.size && far.every(({ page }) => resting.has(page))) return;
+    resting = new Map(far.map(({ page, docs }) => [page, docs]));
+    follow();
+  }
+
   function stop() {
     clearTimeout(retry);
     retry = undefined;
@@ -72,12 +83,12 @@ export function watchEntry(
   }
 
   function follow() {
-    const targets = specs ? queries.flat() : [key];
+    const targets = specs ? livePages() : [key];
     const next = new Map(targets.map((target) => [target, pool.follow(target, publish)]));
     stop();
     followed = next;
     publish();
   }
 
-  return { follow, stop, loadMore };
+  return { follow, stop, loadMore, readAt };
 }

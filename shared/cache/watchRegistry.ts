@@ -45,6 +45,7 @@ export function watchRegistry(parts: { cache: Cache; pool: ListenerPool }) {
       };
     },
     loadMore: (key: string) => under(key).forEach((watch) => watch.loadMore()),
+    readAt: (key: string, id: string) => under(key).forEach((watch) => watch.readAt(id)),
     retry(key: string) {
       setState(key, 'waiting');
       under(key).forEach((watch) => watch.follow());

@@ -14,6 +14,8 @@ import {
   getDocsFromServer,
   initializeFirestore,
   limit,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   onSnapshot,
   orderBy,
   query,
@@ -40,7 +42,9 @@ const denialAsRefusal = (error: FirestoreError) =>
 
 /** The one module that imports Firestore, which keeps it out of the first download. */
 export function createDatabase(app: FirebaseApp, settings: FirestoreSettings = {}): Database {
-  const db = initializeFirestore(app, settings);
+  // By default the SDK would keep up to 40 MB of documents that nobody listens to any more.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const db = initializeFirestore(app, { ...settings, localCache });
 
   const toQuery = <T extends Doc>(page: QueryPage<T>) =>
     query(

@@ -3,8 +3,10 @@ import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
 import { LiveOnceSeen } from '@/shared/data/LiveOnceSeen';
 import { NotReadyView } from '@/shared/data/NotReadyView';
+import { useReadingPlace } from '@/shared/data/useReadingPlace';
 
 import { useFeed } from '../hooks/useFeed';
+import { FEED_KEY } from '../sources';
 import { DueSoon } from './DueSoon';
 import { FeedEnd } from './FeedEnd';
 import { OutcomeCard } from './OutcomeCard';
@@ -16,6 +18,7 @@ const buildOf = ({ state, completion }: Commitment) => (completion?.photo ? 'pho
 
 function FeedPage() {
   const { outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
+  const readingPlace = useReadingPlace(FEED_KEY);
 
   return (
     <Page title="Feed" header="tab" scroll={false}>
@@ -25,6 +28,7 @@ function FeedPage() {
         getItemType={buildOf}
         renderItem={renderCard}
         onEndReached={loadMore}
+        {...readingPlace}
         loadingMore={loadingMore}
         ListHeaderComponent={DueSoon}
         // It is often empty, and brings its own margin when it is not.
