@@ -1,12 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { nextMilestone } from '@/domain/milestones';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { WindowModal } from '@/shared/components/ui/WindowModal';
 import { PALETTES } from '@/shared/theme/tokens';
 
 import { usePlayOnce } from '../hooks/usePlayOnce';
@@ -17,7 +18,9 @@ const EMBERS = [PALETTES.light.flame, PALETTES.dark['flame-tint']] as const;
 
 const SPANS: Record<number, string> = { 7: 'A whole week', 30: 'A whole month' };
 
-export function Celebration({ days, onClose }: { days: number; onClose(): void }) {
+type Props = { days: number; onShow(): void; onClose(): void };
+
+export function Celebration({ days, onShow, onClose }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const progress = usePlayOnce(1800);
   const rising = useAnimatedStyle(() => {
@@ -26,13 +29,7 @@ export function Celebration({ days, onClose }: { days: number; onClose(): void }
   });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={`${days}-day streak`}
-      onRequestClose={onClose}
-    >
+    <WindowModal onShow={onShow} aria-label={`${days}-day streak`} onRequestClose={onClose}>
       <StatusBar style="light" />
       <LinearGradient colors={EMBERS} style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}>
         <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-4">
@@ -65,6 +62,6 @@ export function Celebration({ days, onClose }: { days: number; onClose(): void }
           </Tappable>
         </View>
       </LinearGradient>
-    </Modal>
+    </WindowModal>
   );
 }

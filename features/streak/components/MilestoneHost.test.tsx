@@ -25,6 +25,8 @@ const seventh = { milestone: 7, date: today };
 
 const pass = (time: number) => act(() => jest.advanceTimersByTimeAsync(time));
 const celebration = () => screen.queryByText('day streak');
+/** The system says that the modal is on screen. */
+const appear = () => act(async () => fireEvent(screen.getByText('day streak'), 'show'));
 
 /** Ann's phone, whose cache holds a streak of 6 through yesterday. */
 function openPhone() {
@@ -64,6 +66,7 @@ test('a milestone earned offline plays at once, with one haptic, and is recorded
   const phone = openPhone();
   await phone.complete();
   await pass(SECOND);
+  await appear();
   expect(screen.getByText('7')).toBeOnTheScreen();
   expect(phone.queued()[1]).toEqual({ kind: 'prefer', payload: { changes: { celebrated: seventh } } });
 
@@ -72,6 +75,24 @@ test('a milestone earned offline plays at once, with one haptic, and is recorded
   await pass(MINUTE);
   expect(celebration()).toBeNull();
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a celebration that the system drops is not counted as played, and is tried until it appears', async () => {
+  const phone = openPhone();
+  await phone.complete();
+  await pass(SECOND);
+  const dropped = celebration();
+  await pass(5 * SECOND);
+  expect(phone.queued()).toHaveLength(1);
+  expect(dropped).not.toBeOnTheScreen();
+
+  await appear();
+  const shown = celebration();
+  await pass(MINUTE);
+  expect(shown).toBeOnTheScreen();
+  expect(phone.queued().slice(1)).toEqual([
+    { kind: 'prefer', payload: { changes: { celebrated: seventh } } },
+  ]);
 });
 
 test('a second device that hears of the streak before the celebration does not play it again', async () => {

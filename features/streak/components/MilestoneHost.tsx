@@ -1,6 +1,7 @@
 import { useCelebration } from '../hooks/useCelebration';
 
 export function MilestoneHost() {
-  const { motion, days, close } = useCelebration();
-  return motion && days !== null ? <motion.Celebration days={days} onClose={close} /> : null;
+  const { motion, attempt, ...events } = useCelebration();
+  if (!motion || !attempt) return null;
+  return <motion.Celebration key={attempt.count} days={attempt.due.milestone} {...events} />;
 }

@@ -12,6 +12,9 @@ import { useMotion } from './useMotion';
 
 const SCREEN_CHANGE = 0.4 * SECOND;
 const WORD_FROM_OTHER_DEVICE = 8 * SECOND;
+const TIME_TO_APPEAR = 2 * SECOND;
+
+type Attempt = { due: Milestone; count: number; appeared: boolean };
 
 /** A milestone belongs to the device that earned it. Any other first waits to hear whether it has played. */
 function useWait() {
@@ -30,7 +33,7 @@ export function useCelebration() {
   const enqueue = useEnqueue();
   const haptics = useHaptics();
   const wait = useWait();
-  const [days, setDays] = useState<number | null>(null);
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
   const due = milestoneToCelebrate(streak, today, celebrated);
   const motion = useMotion(due !== null);
   const ready = Boolean(due && motion);
@@ -39,16 +42,27 @@ export function useCelebration() {
     void enqueue({ kind: 'prefer', payload: { changes: { celebrated: milestone } } });
 
   const play = useEffectEvent(() => {
-    if (!due) return;
-    setDays(due.milestone);
-    haptics.success();
-    record(due);
+    if (!attempt?.appeared) setAttempt(due && { due, count: (attempt?.count ?? 0) + 1, appeared: false });
   });
   useEffect(() => {
     if (!ready || wait === null) return;
     const timer = setTimeout(() => play(), wait);
     return () => clearTimeout(timer);
   }, [ready, wait]);
+
+  // While a sheet or picker is up, iOS drops a second modal without a word, and never tries it again.
+  useEffect(() => {
+    if (!attempt || attempt.appeared) return;
+    const timer = setTimeout(() => play(), TIME_TO_APPEAR);
+    return () => clearTimeout(timer);
+  }, [attempt]);
+
+  function onShow() {
+    if (!attempt || attempt.appeared) return;
+    setAttempt({ ...attempt, appeared: true });
+    haptics.success();
+    record(attempt.due);
+  }
 
   const before = useRef(streak);
   const giveBackIfReverted = useEffectEvent(() => {
@@ -60,5 +74,5 @@ export function useCelebration() {
     before.current = streak;
   }, [streak]);
 
-  return { motion, days, close: () => setDays(null) };
+  return { motion, attempt, onShow, onClose: () => setAttempt(null) };
 }
