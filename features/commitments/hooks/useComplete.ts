@@ -5,9 +5,7 @@ import type { PhotoDraft } from '@/features/proof/hooks/usePhotoDraft';
 import { clock } from '@/shared/clock/clock';
 import { newId } from '@/shared/device/newId';
 import { useHaptics } from '@/shared/device/useHaptics';
-import { queuedPhotos } from '@/shared/media/queuedPhotos';
 import { useEnqueue } from '@/shared/queue/useQueue';
-import { services } from '@/shared/services/current';
 import { useMember } from '@/shared/session/MemberProvider';
 
 export type CompletionWords = Pick<Completion, 'caption' | 'context'>;
@@ -22,22 +20,21 @@ export function useComplete(commitment: Commitment, photoDraft: PhotoDraft, sess
     // The tap is what counts, however long the photo then takes to store.
     const completedAt = clock.now();
     if (completedAt >= commitment.deadline) return false;
-    const photo = await photoDraft.keep();
-    if (photo === 'failed') return false;
 
-    const completion: Completion = {
-      ...words,
-      id: newId(),
-      photo,
-      focusSessionId: session?.id ?? null,
-      focusMinutes: session?.plannedMinutes ?? null,
-      completedAt,
-      date: dateAt(account, completedAt),
-      syncedLate: false,
-    };
-    const queued = await enqueue({ kind: 'complete', payload: { commitment, completion } });
+    const queued = await photoDraft.queueWith((photo) => {
+      const completion: Completion = {
+        ...words,
+        id: newId(),
+        photo,
+        focusSessionId: session?.id ?? null,
+        focusMinutes: session?.plannedMinutes ?? null,
+        completedAt,
+        date: dateAt(account, completedAt),
+        syncedLate: false,
+      };
+      return enqueue({ kind: 'complete', payload: { commitment, completion } });
+    });
     if (queued) haptics.success();
-    else if (photo) queuedPhotos.release(photo.key).catch(services().crashes.report);
     return queued;
   };
 }

@@ -24,12 +24,12 @@ export function SessionPhotoOffer({
   const enqueue = useEnqueue();
   const leave = useDiscardGuard(draft.hasPhoto);
   const save = useMutation({
-    async mutationFn() {
-      const photo = await draft.keep();
-      if (photo === 'failed') return;
-      if (!photo || (await enqueue({ kind: 'sessionPhoto', payload: { sessionId: session.id, photo } })))
-        leave();
-    },
+    mutationFn: () =>
+      draft.queueWith(
+        async (photo) =>
+          !photo || enqueue({ kind: 'sessionPhoto', payload: { sessionId: session.id, photo } }),
+      ),
+    onSuccess: (saved) => saved && leave(),
   });
 
   return (

@@ -5,6 +5,7 @@ import { newId } from '@/shared/device/newId';
 import { showToast } from '@/shared/feedback/toast';
 import { dropWorkingCopy } from '@/shared/media/photoFolder';
 import { queuedPhotos } from '@/shared/media/queuedPhotos';
+import { services } from '@/shared/services/current';
 import { useSync } from '@/shared/session/MemberProvider';
 
 import type { LocalPhoto } from '../services/deviceImages';
@@ -30,17 +31,19 @@ export function usePhotoDraft() {
     hasPhoto: photo !== null,
     problem,
     remove: () => show(null),
-    /** Stores the photo for the queue. After 'failed' the member has been told. */
-    async keep(): Promise<Photo | null | 'failed'> {
-      if (!photo) return null;
+    /** Stores the photo, then queues the action that names it. After false the member has been told. */
+    async queueWith(queue: (photo: Photo | null) => Promise<boolean>) {
+      if (!photo) return queue(null);
       const { uri, ...stored } = photo;
       try {
         await queuedPhotos.keep(uri, stored.key);
-        return stored;
       } catch {
         showToast('This device couldn’t save the photo. Free up some space and try again.', 'error');
-        return 'failed';
+        return false;
       }
+      const queued = await queue(stored);
+      if (!queued) await queuedPhotos.release(stored.key).catch(services().crashes.report);
+      return queued;
     },
   };
 }
