@@ -38,17 +38,19 @@ function SafetySheets({ personId, target, step, goTo }: Subject & { step: Step; 
 export function SafetyMenu({ variant = 'plain', ...subject }: Subject & { variant?: 'plain' | 'card' }) {
   // The subject is held from the tap on, since a list may recycle this row for another while a sheet is open.
   const [opened, setOpened] = useState<Subject & { step: Step }>();
-  if (useMember().id === subject.personId) return null;
+  const own = useMember().id === subject.personId;
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`Options for this ${subject.target.kind}`}
-        variant={variant}
-        tone={variant === 'plain' ? 'quiet' : 'ink'}
-        onPress={() => setOpened({ ...subject, step: 'menu' })}
-      />
+      {!own && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for this ${subject.target.kind}`}
+          variant={variant}
+          tone={variant === 'plain' ? 'quiet' : 'ink'}
+          onPress={() => setOpened({ ...subject, step: 'menu' })}
+        />
+      )}
       {opened && <SafetySheets {...opened} goTo={(step) => setOpened({ ...opened, step })} />}
     </>
   );
