@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 import { formatAgo, formatClock, formatDate, formatDeadline } from './dates';
 import { formatCountdown, formatTimer } from './durations';
 import { initialsOf } from './initials';
+import { listNames } from './listNames';
 import { formatWeekdays, weekOrder } from './weekdays';
 
 const mockCalendar = { uses24hourClock: true, firstWeekday: 2 };
@@ -86,4 +87,13 @@ it.each([
   ['', ''],
 ])('takes the initials of "%s" as "%s"', (name, initials) => {
   expect(initialsOf(name)).toBe(initials);
+});
+
+test.each([
+  [['Ann'], 1, 'Ann'],
+  [['You', 'Ann'], 2, 'You and Ann'],
+  [['You', 'Ann'], 3, 'You, Ann and 1 other'],
+  [['You', 'Ann'], 150, 'You, Ann and 148 others'],
+])('%j of %i read "%s"', (names, total, sentence) => {
+  expect(listNames(names, total)).toBe(sentence);
 });

@@ -1,6 +1,6 @@
 import type { Commitment } from '@/domain/commitment';
 import { Notice } from '@/shared/components/ui/Notice';
-import { plural } from '@/shared/format/plural';
+import { listNames } from '@/shared/format/listNames';
 import { nameOf, usePeople } from '@/shared/people/usePeople';
 
 import { useNudgerIds } from '../hooks/useNudgerIds';
@@ -14,7 +14,7 @@ export function NudgesNotice({ commitment }: { commitment: Commitment }) {
   if (ids.length === 0) return null;
 
   const names = named.map((id) => nameOf(people.get(id)));
-  if (ids.length > MOST_NAMES) names.push(plural(ids.length - MOST_NAMES, 'other'));
-  const everyone = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-  return <Notice tone="flame" icon="hand-right-outline" message={`${everyone} nudged you.`} />;
+  return (
+    <Notice tone="flame" icon="hand-right-outline" message={`${listNames(names, ids.length)} nudged you.`} />
+  );
 }

@@ -76,5 +76,3 @@ export async function writeArchive(job: ArchiveJob) {
   zip.end();
   return { records, photos: photos.length - missing.length, missing: missing.length };
 }
-
-export type ArchiveContents = Awaited<ReturnType<typeof writeArchive>>;

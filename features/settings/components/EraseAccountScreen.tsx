@@ -63,7 +63,7 @@ export function EraseAccountScreen() {
       <TextField
         label={`Type your handle to confirm: @${profile.handle}`}
         error={profile.handle.startsWith(handle) ? undefined : refusalMessage('handle-mismatch')}
-        prefix={typed.includes('@') ? undefined : '@'}
+        prefix="@"
         value={typed}
         onChangeText={setTyped}
         autoCapitalize="none"

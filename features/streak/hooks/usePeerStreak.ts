@@ -1,3 +1,4 @@
+import { peersOf } from '@/domain/access';
 import { paths } from '@/domain/paths';
 import { sharedStreakAt } from '@/domain/streak';
 import { useClock } from '@/shared/clock/clock';
@@ -7,7 +8,7 @@ import { useLiveDoc } from '@/shared/data/useLive';
 export function usePeerStreak(peerId: string) {
   const { doc, status } = useLiveDoc(paths.streaks.doc(peerId), {
     keep: 'recent',
-    audience: { ownerId: peerId, visibility: 'peers', groupId: null },
+    audience: peersOf(peerId),
   });
   const current = useClock((now) => (doc ? sharedStreakAt(doc, now) : 0));
   return status === 'ready' ? { current, best: doc?.best ?? 0 } : undefined;

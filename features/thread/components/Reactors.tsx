@@ -6,11 +6,12 @@ import { Row } from '@/shared/components/ui/Row';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { listNames } from '@/shared/format/listNames';
 import { PersonAvatar } from '@/shared/people/PersonAvatar';
 import { nameOf, usePeople } from '@/shared/people/usePeople';
 import { useMember } from '@/shared/session/MemberProvider';
 
-import { listNames, type Reactor } from '../reactions';
+import type { Reactor } from '../reactions';
 
 const NAMED = 2;
 

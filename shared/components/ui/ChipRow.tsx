@@ -16,7 +16,6 @@ export function ChipRow<Value>({ options, value, onChange, disabled, tone, fill,
   const chips = options.map((option) => (
     <Chip
       key={String(option.value)}
-      role="radio"
       label={option.label}
       icon={option.icon}
       tone={tone}

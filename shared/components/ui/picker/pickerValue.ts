@@ -1,4 +1,4 @@
-export type PickerMode = 'date' | 'time';
+type PickerMode = 'date' | 'time';
 
 export type PickerProps = {
   mode: PickerMode;
