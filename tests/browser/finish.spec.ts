@@ -260,3 +260,17 @@ test('the browser’s Back asks before it drops typed text', async ({ live, open
   await expect(heading(page, 'Today')).toBeVisible();
   await expect(page).toHaveURL('/');
 });
+
+test('a double tap in the feed opens one screen', async ({ live, openApp }) => {
+  const { ann, bo } = await addPeerPair(live);
+  await live.addCommitment(bo, { title: 'Swim' });
+  await storeAll(live, paths.commitments, [missBy(bo, { title: 'Bake', deadline: Date.now() - HOUR })]);
+  const page = await openApp({ as: ann, path: '/feed' });
+
+  for (const opener of [row(page, 'Swim'), post(page, 'Bake').getByRole('link', { name: bo.displayName })]) {
+    // As on a phone, both taps land before the next screen covers this one.
+    await opener.evaluate((element: HTMLElement) => [element.click(), element.click()]);
+    await button(page, 'Back').click();
+    await expect(heading(page, 'Feed')).toBeVisible();
+  }
+});

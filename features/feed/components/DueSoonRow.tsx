@@ -31,7 +31,7 @@ export function DueSoonRow({ commitment }: { commitment: Commitment }) {
       subtitle={`${left} · ${nameOf(owner)}`}
       lines={2}
       leading={<PersonAvatar person={owner} size="sm" />}
-      onPress={() => router.push(`/commitments/${commitmentId}`)}
+      onPress={() => router.navigate(`/commitments/${commitmentId}`)}
       trailing={
         <Button
           compact

@@ -43,7 +43,7 @@ export function FeedEnd({ empty, hasMore, loadMore }: Props) {
       icon="sparkles-outline"
       title="Nothing to cheer yet"
       message="When you or a peer keeps or misses a commitment, it shows up here. You could go first."
-      action={{ label: 'New commitment', icon: 'add', onPress: () => router.push('/commitments/new') }}
+      action={{ label: 'New commitment', icon: 'add', onPress: () => router.navigate('/commitments/new') }}
     />
   );
 }

@@ -28,7 +28,7 @@ export function Byline({ personId, at, note, size = 'md' }: Props) {
   return (
     <Tappable
       role="link"
-      onPress={() => router.push(own ? '/profile' : `/people/${personId}`)}
+      onPress={() => router.navigate(own ? '/profile' : `/people/${personId}`)}
       className="min-h-11 shrink flex-row items-center gap-3 rounded-xl"
     >
       <PersonAvatar person={person} size={size} />
