@@ -1,18 +1,13 @@
 import { View } from 'react-native';
 
 import type { Group } from '@/domain/groups';
-import { Button } from '@/shared/components/ui/Button';
+import { AcceptOrDecline } from '@/shared/components/ui/AcceptOrDecline';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
 import { useCommand } from '@/shared/data/useCommand';
 import { nameOf, usePeople } from '@/shared/people/usePeople';
 
 import { Faces } from './Faces';
-
-const ANSWERS = [
-  { accept: false, label: 'Decline', variant: 'neutral' },
-  { accept: true, label: 'Accept', variant: 'secondary' },
-] as const;
 
 export function InvitationCard({ group: { id, name, creatorId, memberIds } }: { group: Group }) {
   const people = usePeople(memberIds);
@@ -37,21 +32,12 @@ export function InvitationCard({ group: { id, name, creatorId, memberIds } }: { 
       <Text variant="caption" tone="quiet">
         Its commitments become yours too, and its members see how they end.
       </Text>
-      <View className="flex-row gap-2">
-        {ANSWERS.map(({ accept, label, variant }) => (
-          <Button
-            key={label}
-            compact
-            label={label}
-            accessibilityLabel={`${label} ${name}`}
-            variant={variant}
-            disabled={isPending}
-            busy={isPending && variables.accept === accept}
-            onPress={() => mutate({ groupId: id, accept })}
-            className="flex-1"
-          />
-        ))}
-      </View>
+      <AcceptOrDecline
+        compact
+        name={name}
+        sending={isPending ? variables.accept : undefined}
+        onAnswer={(accept) => mutate({ groupId: id, accept })}
+      />
     </Card>
   );
 }

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { AcceptOrDecline } from '@/shared/components/ui/AcceptOrDecline';
 import { Button } from '@/shared/components/ui/Button';
 import { useCommand } from '@/shared/data/useCommand';
 
@@ -10,15 +9,12 @@ type Props = {
   compact?: boolean;
 };
 
-/** A list has many such buttons, so none of them is the screen's primary one. */
-const agreeing = (compact?: boolean) => (compact ? 'secondary' : 'primary');
-
 export function AskButton({ personId, name, compact }: Props) {
   const { mutate, isPending } = useCommand('requestPeer');
   return (
     <Button
       compact={compact}
-      variant={agreeing(compact)}
+      variant={compact ? 'secondary' : 'primary'}
       icon="person-add-outline"
       label={compact ? 'Add' : 'Send request'}
       accessibilityLabel={compact ? `Add ${name}` : undefined}
@@ -42,27 +38,14 @@ export function WithdrawButton({ personId, name, compact }: Props) {
   );
 }
 
-const ANSWERS = [
-  { accept: false, label: 'Decline' },
-  { accept: true, label: 'Accept' },
-];
-
 export function AnswerButtons({ personId, name, compact }: Props) {
   const { mutate, isPending, variables } = useCommand('answerRequest');
   return (
-    <View className="flex-row gap-2">
-      {ANSWERS.map(({ accept, label }) => (
-        <Button
-          key={label}
-          {...{ compact, label }}
-          variant={accept ? agreeing(compact) : 'neutral'}
-          accessibilityLabel={`${label} ${name}`}
-          busy={isPending && variables.accept === accept}
-          disabled={isPending}
-          onPress={() => mutate({ personId, accept })}
-          className="flex-1"
-        />
-      ))}
-    </View>
+    <AcceptOrDecline
+      name={name}
+      compact={compact}
+      sending={isPending ? variables.accept : undefined}
+      onAnswer={(accept) => mutate({ personId, accept })}
+    />
   );
 }
