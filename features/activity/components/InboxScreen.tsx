@@ -8,39 +8,42 @@ import { usePeople } from '@/shared/people/usePeople';
 import { useActivity } from '../hooks/useActivity';
 import { NoticeCard } from './NoticeCard';
 
-function Inbox() {
+const TITLE = 'Activity';
+
+export function InboxScreen() {
   const { notices, newAfter, status, retry, loadMore, loadingMore } = useActivity();
   const people = usePeople(notices.filter(isHappening).map(({ actorId }) => actorId));
 
   if (notices.length > 0) {
     return (
-      <PageList
-        data={notices}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <NoticeCard
-            notice={item}
-            actor={isHappening(item) ? people.get(item.actorId) : undefined}
-            isNew={isHappening(item) && item.createdAt > newAfter}
-          />
-        )}
-        onEndReached={loadMore}
-        loadingMore={loadingMore}
-      />
+      <Page title={TITLE} scroll={false}>
+        <PageList
+          data={notices}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <NoticeCard
+              notice={item}
+              actor={isHappening(item) ? people.get(item.actorId) : undefined}
+              isNew={isHappening(item) && item.createdAt > newAfter}
+            />
+          )}
+          onEndReached={loadMore}
+          loadingMore={loadingMore}
+        />
+      </Page>
     );
   }
-  if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;
   return (
-    <EmptyView
-      icon="notifications-outline"
-      title="All quiet"
-      message="Reactions, comments, nudges, requests and invitations show up here, along with your reminders."
-    />
+    <Page title={TITLE} centered={status !== 'loading'}>
+      {status === 'ready' ? (
+        <EmptyView
+          icon="notifications-outline"
+          title="All quiet"
+          message="Reactions, comments, nudges, requests and invitations show up here, along with your reminders."
+        />
+      ) : (
+        <NotReadyView status={status} retry={retry} />
+      )}
+    </Page>
   );
 }
-
-export const InboxScreen = () => (
-  <Page title="Activity" scroll={false}>
-    <Inbox />
-  </Page>
-);
