@@ -58,9 +58,9 @@ function CompleteForm({ commitment }: { commitment: Commitment }) {
   const footer = (
     <>
       {obstacle ? (
-        <Notice tone={commitment.state === 'failed' ? 'failed' : 'flame'} message={obstacle} />
+        <Notice pinned tone={commitment.state === 'failed' ? 'failed' : 'flame'} message={obstacle} />
       ) : (
-        <Text variant="caption" tone="quiet" className="text-center">
+        <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.2} className="text-center">
           {WHO_SEES[commitment.visibility]}
         </Text>
       )}

@@ -7,6 +7,7 @@ import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { DateField } from '@/shared/components/ui/DateField';
 import { Field } from '@/shared/components/ui/Field';
 import { TimeField } from '@/shared/components/ui/TimeField';
+import { useCramped } from '@/shared/components/ui/useCramped';
 import { useMember } from '@/shared/session/MemberProvider';
 
 import { useDayAndTime } from '../hooks/useDayAndTime';
@@ -20,6 +21,7 @@ export function DeadlineField({ control }: { control: DraftControl }) {
   const { zone, today } = useMember();
   const dayAndTime = useDayAndTime();
   const now = useMinute();
+  const cramped = useCramped();
   const [askedToPick, setAskedToPick] = useState(false);
 
   const presets = deadlinePresets(now, zone);
@@ -55,13 +57,13 @@ export function DeadlineField({ control }: { control: DraftControl }) {
             min={today}
             max={localDate(now + MAX_DEADLINE_LEAD, zone)}
             onChange={(newDate) => pick(newDate, time)}
-            className="min-w-[146px] flex-1"
+            className={cramped ? 'w-full' : 'min-w-[146px] flex-1'}
           />
           <TimeField
             label="Time"
             value={time}
             onChange={(newTime) => pick(date, newTime)}
-            className="min-w-[132px] flex-1"
+            className={cramped ? 'w-full' : 'min-w-[132px] flex-1'}
           />
         </View>
       )}

@@ -2,8 +2,13 @@ import { AWAY_LIMIT } from '@/domain/focusTimer';
 import { SECOND } from '@/domain/time';
 import { Text } from '@/shared/components/ui/Text';
 
-export const LeavingRule = () => (
-  <Text variant="caption" tone="quiet" className="text-center web:text-balance">
+export const LeavingRule = ({ pinned = false }) => (
+  <Text
+    variant="caption"
+    tone="quiet"
+    maxFontSizeMultiplier={pinned ? 1.2 : 2}
+    className="text-center web:text-balance"
+  >
     {`Leaving Upheld or locking your screen for more than ${AWAY_LIMIT / SECOND} seconds interrupts the session.`}
   </Text>
 );

@@ -46,7 +46,7 @@ export function RunningSession({ timer, session }: { timer: Timer; session: Focu
 
   const footer = (
     <>
-      <LeavingRule />
+      <LeavingRule pinned />
       <Button variant="neutral" label="End early" onPress={endEarly} />
     </>
   );

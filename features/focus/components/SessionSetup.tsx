@@ -42,6 +42,7 @@ function DeadlineWarning({ commitment: { deadline }, minutes }: { commitment: Co
   if (useClock((now) => now + minutes * MINUTE < deadline)) return null;
   return (
     <Notice
+      pinned
       tone="failed"
       message={`This would end after the ${formatTime(deadline, zone)} deadline, too late to be proof.`}
     />

@@ -33,7 +33,11 @@ export function GroupCard({ group }: { group: Group }) {
   return (
     <Card onPress={() => router.navigate(`/groups/${group.id}`)} className="gap-3">
       <View className="flex-row items-center gap-2">
-        <Text variant="strong" className="flex-1 text-[18px] font-bold leading-[24px]">
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={1.7}
+          className="flex-1 text-[18px] font-bold leading-[24px]"
+        >
           {group.name}
         </Text>
         <Icon name="chevron-forward" size={18} tone="edge" />

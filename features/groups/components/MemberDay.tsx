@@ -49,7 +49,7 @@ export function MemberDay({ memberId, occurrences }: { memberId: string; occurre
       <View className="min-h-12 flex-row items-center gap-3">
         <PersonAvatar person={person} size="sm" />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {nameOf(person)}
           </Text>
           {total === 0 && (

@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
+import { useCramped } from '@/shared/components/ui/useCramped';
 import { PersonAvatar } from '@/shared/people/PersonAvatar';
 import { nameOf, usePerson } from '@/shared/people/usePeople';
 import { useMember } from '@/shared/session/MemberProvider';
@@ -20,6 +21,7 @@ export function PlaceRow({
 }) {
   const person = usePerson(id);
   const own = useMember().id === id;
+  const cramped = useCramped();
   const ranked = percent !== null;
   const medal = done > 0 ? MEDALS[rank - 1] : undefined;
   const who = own ? `${nameOf(person)} (you)` : nameOf(person);
@@ -43,7 +45,7 @@ export function PlaceRow({
             {medal ?? rank}
           </Text>
         )}
-        <PersonAvatar person={person} size="sm" />
+        {!cramped && <PersonAvatar person={person} size="sm" />}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.4} className="max-w-full">
             {nameOf(person)}

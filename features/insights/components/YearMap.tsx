@@ -48,13 +48,13 @@ function MonthStrip({ month, days, today }: Props & { month: Month }) {
 
 const Legend = () => (
   <View aria-hidden className="flex-row items-center justify-end gap-1">
-    <Text variant="fine" tone="quiet" className="mr-0.5 text-[11px]">
+    <Text variant="fine" tone="quiet" maxFontSizeMultiplier={1.4} className="mr-0.5 text-[11px]">
       0
     </Text>
     {SHADES.map((shade) => (
       <View key={shade} className={`h-[11px] w-[11px] rounded-[2px] ${shade}`} />
     ))}
-    <Text variant="fine" tone="quiet" className="ml-0.5 text-[11px]">
+    <Text variant="fine" tone="quiet" maxFontSizeMultiplier={1.4} className="ml-0.5 text-[11px]">
       3 or more a day
     </Text>
   </View>

@@ -40,7 +40,7 @@ export const RosterRow = memo(function RosterRow({ id, profile, tie, first, last
     <View
       className={`border-x border-line bg-card ${first ? 'rounded-t-card border-t' : ''} ${last ? 'rounded-b-card border-b' : ''}`}
     >
-      {!first && <View className="ml-[72px] mr-4 h-px bg-line" />}
+      {!first && <View className="mx-4 h-px bg-line" />}
       <Row
         leading={<PersonAvatar person={profile} />}
         title={name}

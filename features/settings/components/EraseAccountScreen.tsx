@@ -27,7 +27,7 @@ export function EraseAccountScreen() {
       title="Delete my account"
       footer={
         <>
-          {error && <Notice tone="failed" message={failureMessage(error)} />}
+          {error && <Notice pinned tone="failed" message={failureMessage(error)} />}
           <Button
             variant="danger"
             icon="trash-outline"

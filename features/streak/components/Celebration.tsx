@@ -56,7 +56,7 @@ export function Celebration({ days, onShow, onClose }: Props) {
             onPress={onClose}
             className="min-h-[52px] items-center justify-center rounded-2xl bg-white"
           >
-            <Text variant="strong" style={{ color: PALETTES.light.flame }}>
+            <Text variant="strong" maxFontSizeMultiplier={1.5} style={{ color: PALETTES.light.flame }}>
               Keep going
             </Text>
           </Tappable>

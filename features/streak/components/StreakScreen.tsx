@@ -17,13 +17,13 @@ function CurrentStreak() {
   const invitation = `Complete a commitment today to ${current > 0 ? 'keep it going' : 'start a streak'}.`;
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row flex-wrap items-center gap-4">
         <View
           className={`h-[104px] w-[104px] items-center justify-center rounded-full ${current > 0 ? 'bg-flame-tint' : 'bg-quiet-tint'}`}
         >
           <Flame size={60} />
         </View>
-        <View className="flex-1 gap-2">
+        <View className="gap-2">
           <View accessible role="img" aria-label={`Current streak: ${plural(current, 'day')}`}>
             <Text variant="figure" maxFontSizeMultiplier={1.1} className="text-[52px] leading-[56px]">
               {current}

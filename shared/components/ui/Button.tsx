@@ -2,6 +2,7 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 const VARIANTS = {
   primary: { fill: 'bg-flame', tone: 'on-flame' },
@@ -39,6 +40,7 @@ export function Button({
   accessibilityLabel,
   className = '',
 }: Props) {
+  const showsIcon = !useCramped() && icon !== undefined;
   const disabledLook = variant === 'quiet' ? DISABLED_QUIET : DISABLED;
   const { fill, tone } = disabled && !busy ? disabledLook : VARIANTS[variant];
   const size = compact ? 'min-h-11 gap-1.5 rounded-[14px] px-4' : 'min-h-[52px] gap-2 rounded-2xl px-5';
@@ -51,7 +53,11 @@ export function Button({
       onPress={onPress}
       className={`max-w-full flex-row items-center justify-center py-2 ${size} ${fill} ${className}`}
     >
-      {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}
+      {busy ? (
+        <Spinner tone={tone} />
+      ) : (
+        showsIcon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />
+      )}
       <Text
         variant={compact ? 'label' : 'strong'}
         tone={tone}

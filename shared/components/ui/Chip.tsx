@@ -34,7 +34,7 @@ export function Chip({
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-3.5 py-1 ${look} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {icon && <Icon name={icon} size={16} tone={selected ? tone : 'quiet'} />}
-      <Text variant="label" tone={selected ? tone : 'ink'} className="shrink">
+      <Text variant="label" tone={selected ? tone : 'ink'} className="shrink text-center">
         {label}
       </Text>
     </Tappable>

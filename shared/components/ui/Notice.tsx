@@ -16,6 +16,8 @@ type Props = {
   action?: { label: string; onPress: () => void; busy?: boolean };
   /** Further buttons, beside the action. */
   children?: ReactNode;
+  /** For a page's footer, where large text would leave no room for the page. */
+  pinned?: boolean;
   className?: string;
 };
 
@@ -26,6 +28,7 @@ export function Notice({
   icon = tone === 'failed' ? 'alert-circle-outline' : 'information-circle-outline',
   action,
   children,
+  pinned = false,
   className = '',
 }: Props) {
   useAnnouncement(tone === 'failed' ? (title ?? message) : undefined);
@@ -37,7 +40,7 @@ export function Notice({
       <Icon name={icon} size={20} tone={tone} />
       <View className="flex-1 gap-0.5">
         {Boolean(title) && <Text variant="label">{title}</Text>}
-        <Text variant="caption" leftToRight>
+        <Text variant="caption" leftToRight maxFontSizeMultiplier={pinned ? 1.2 : 2}>
           {message}
         </Text>
         {Boolean(action || children) && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { RowSummary, type RowSummaryProps } from './RowSummary';
 import { Tappable } from './Tappable';
+import { useCramped } from './useCramped';
 
 type Props = RowSummaryProps & {
   /** Sits beside the pressable part and not inside it, so it may hold buttons. */
@@ -20,7 +21,8 @@ export function Row({
   accessibilityLabel,
   ...summary
 }: Props) {
-  const layout = `row-box flex-1 ${trailing ? 'pr-2' : ''}`;
+  // Beside large text there is room for an icon or a tag, and a button goes beneath.
+  const layout = `row-box ${useCramped() ? 'w-[70%] grow' : 'flex-1'} ${trailing ? 'pr-2' : ''}`;
   const content = (
     <>
       <RowSummary {...summary} />
@@ -29,7 +31,7 @@ export function Row({
   );
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       {onPress ? (
         <Tappable aria-label={accessibilityLabel} onPress={onPress} className={`ring-inside ${layout}`}>
           {content}

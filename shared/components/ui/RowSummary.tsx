@@ -6,6 +6,7 @@ import type { Tone } from '@/shared/theme/tones';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useCramped } from './useCramped';
 
 export type RowSummaryProps = {
   title: string;
@@ -17,21 +18,35 @@ export type RowSummaryProps = {
   tone?: Tone;
   /** In place of an icon, such as an avatar. Never a control. */
   leading?: ReactNode;
-  /** Ends the title and the subtitle with an ellipsis after this many lines. */
+  /** Ends the title and the subtitle with an ellipsis after this many lines, unless the text is large. */
   lines?: number;
+  /** Beneath the subtitle. Never a control. */
+  children?: ReactNode;
 };
 
 /** The picture and words that every kind of row starts with. */
-export function RowSummary({ title, subtitle, value, icon, tone, leading, lines }: RowSummaryProps) {
+export function RowSummary({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  lines,
+  children,
+}: RowSummaryProps) {
+  const cramped = useCramped();
+  const mostLines = cramped ? undefined : lines;
+
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!cramped && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text
             variant="strong"
             tone={tone === 'failed' ? 'failed' : 'ink'}
-            numberOfLines={lines}
+            numberOfLines={mostLines}
             className="max-w-full"
           >
             {title}
@@ -43,10 +58,11 @@ export function RowSummary({ title, subtitle, value, icon, tone, leading, lines 
           )}
         </View>
         {Boolean(subtitle) && (
-          <Text variant="caption" tone="quiet" numberOfLines={lines}>
+          <Text variant="caption" tone="quiet" numberOfLines={mostLines}>
             {subtitle}
           </Text>
         )}
+        {children}
       </View>
     </>
   );

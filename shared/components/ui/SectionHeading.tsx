@@ -15,7 +15,7 @@ export function SectionHeading({ title, detail }: Props) {
         {title}
       </Text>
       {Boolean(detail) && (
-        <Text variant="caption" tone="quiet">
+        <Text variant="caption" tone="quiet" className="max-w-full">
           {detail}
         </Text>
       )}

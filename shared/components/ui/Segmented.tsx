@@ -11,7 +11,7 @@ export function Segmented<Value>({ label, options, value, onChange, disabled }: 
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-2xl bg-quiet-tint p-0.5 ${disabled ? 'opacity-50' : ''}`}
+      className={`flex-row flex-wrap rounded-2xl bg-quiet-tint p-0.5 ${disabled ? 'opacity-50' : ''}`}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -23,7 +23,7 @@ export function Segmented<Value>({ label, options, value, onChange, disabled }: 
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 shrink grow flex-row items-center justify-center gap-1.5 rounded-[14px] border px-2 py-1 ${chosen ? 'border-edge/50 bg-card' : 'border-transparent'}`}
+            className={`min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-[14px] border px-2 py-1 ${chosen ? 'border-edge/50 bg-card' : 'border-transparent'}`}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
             <Text variant="label" tone={tone} maxFontSizeMultiplier={1.4} className="shrink text-center">

@@ -36,7 +36,7 @@ export function Sheet({ visible, title, onClose, onDismiss, children }: Props) {
             className="page-column shrink rounded-t-[28px] border border-b-0 border-line bg-card px-0"
           >
             <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-              <Text variant="heading" numberOfLines={2} className="flex-1">
+              <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5} className="flex-1">
                 {title}
               </Text>
               <IconButton icon="close" label="Close" tone="quiet" onPress={onClose} />
