@@ -11,6 +11,8 @@ import { DueSoon } from './DueSoon';
 import { FeedEnd } from './FeedEnd';
 import { OutcomeCard } from './OutcomeCard';
 
+const CENTERED = { flexGrow: 1, justifyContent: 'center' } as const;
+
 const idOf = ({ id }: Commitment) => id;
 const renderCard = ({ item }: { item: Commitment }) => <OutcomeCard commitment={item} />;
 /** A row is recycled only for a card of the same build. */
@@ -19,6 +21,7 @@ const buildOf = ({ state, completion }: Commitment) => (completion?.photo ? 'pho
 function FeedPage() {
   const { outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
   const readingPlace = useReadingPlace(FEED_KEY);
+  const empty = outcomes.length === 0;
 
   return (
     <Page title="Feed" header="tab" scroll={false}>
@@ -33,9 +36,10 @@ function FeedPage() {
         ListHeaderComponent={DueSoon}
         // It is often empty, and brings its own margin when it is not.
         ListHeaderComponentStyle={null}
+        ListFooterComponentStyle={empty && status !== 'loading' && CENTERED}
         ListFooterComponent={
           status === 'ready' ? (
-            <FeedEnd empty={outcomes.length === 0} hasMore={hasMore} loadMore={loadMore} />
+            <FeedEnd empty={empty} hasMore={hasMore} loadMore={loadMore} />
           ) : (
             <NotReadyView status={status} retry={retry} />
           )

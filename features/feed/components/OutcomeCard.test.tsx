@@ -16,7 +16,7 @@ import { memoryStorage } from '@/tests/support/memoryStorage';
 import { useFeed } from '../hooks/useFeed';
 import { OutcomeCard } from './OutcomeCard';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
 const BO: MemberDocs = {
   access: { id: 'bo', active: true, peerIds: ['ann'], groupIds: [], joinedAt: {}, blockedIds: ['rex'] },

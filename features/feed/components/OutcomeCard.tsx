@@ -13,6 +13,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { useCramped } from '@/shared/components/ui/useCramped';
 import { useGroups } from '@/shared/data/useGroups';
 import { plural } from '@/shared/format/plural';
 import { useMember } from '@/shared/session/MemberProvider';
@@ -27,7 +28,8 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
   const { id, ownerId, groupId, title, state, deadline, resolvedAt, commentCount } = commitment;
   const own = useMember().id === ownerId;
   const group = useGroups().docs.find((known) => known.id === groupId);
-  const open = () => router.push(`/commitments/${id}`);
+  const cramped = useCramped();
+  const open = () => router.navigate(`/commitments/${id}`);
 
   return (
     <Card role="article" aria-label={title} className="px-4 pb-2 pt-3">
@@ -39,9 +41,9 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
       <Tappable
         role="link"
         onPress={open}
-        className="min-h-11 flex-row items-start gap-3 rounded-xl pb-2 pt-3"
+        className={`min-h-11 items-start rounded-xl pb-2 pt-3 ${cramped ? 'gap-2' : 'flex-row gap-3'}`}
       >
-        <Text variant="strong" className="flex-1 text-[18px] leading-[24px]">
+        <Text variant="strong" className={`text-[18px] leading-[24px] ${cramped ? 'w-full' : 'flex-1'}`}>
           {title}
         </Text>
         {state === 'done' ? (

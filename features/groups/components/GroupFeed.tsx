@@ -1,18 +1,23 @@
 import type { Commitment } from '@/domain/commitment';
 import { FeedEnd } from '@/features/feed/components/FeedEnd';
 import { OutcomeCard } from '@/features/feed/components/OutcomeCard';
+import { useWithNewReactions } from '@/features/feed/hooks/useWithNewReactions';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { PageList } from '@/shared/components/ui/PageList';
 import { NotReadyView } from '@/shared/data/NotReadyView';
 import type { LiveList } from '@/shared/data/useLive';
+import { useReadingPlace } from '@/shared/data/useReadingPlace';
 import { useMember } from '@/shared/session/MemberProvider';
+
+import { groupFeedKey } from '../hooks/useGroupHistory';
 
 const renderPost = ({ item }: { item: Commitment }) => <OutcomeCard commitment={item} hideGroup />;
 
-export function GroupFeed({ feed }: { feed: LiveList<Commitment> }) {
+export function GroupFeed({ groupId, feed }: { groupId: string; feed: LiveList<Commitment> }) {
   const { docs, status, retry, hasMore, loadingMore, loadMore } = feed;
   const { blockedIds } = useMember().access;
-  const posts = docs.filter(({ ownerId }) => !blockedIds.includes(ownerId));
+  const posts = useWithNewReactions(docs.filter(({ ownerId }) => !blockedIds.includes(ownerId)));
+  const readingPlace = useReadingPlace(groupFeedKey(groupId));
 
   function beneathPosts() {
     if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;
@@ -33,6 +38,7 @@ export function GroupFeed({ feed }: { feed: LiveList<Commitment> }) {
       getItemType={({ state }) => state}
       renderItem={renderPost}
       onEndReached={loadMore}
+      {...readingPlace}
       loadingMore={loadingMore}
       ListFooterComponent={beneathPosts()}
     />

@@ -38,7 +38,7 @@ function GroupPage({ group }: { group: Group }) {
     >
       <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
       {view === 'Today' && <GroupToday group={group} />}
-      {view === 'Feed' && <GroupFeed feed={feed} />}
+      {view === 'Feed' && <GroupFeed groupId={group.id} feed={feed} />}
       {view === 'Leaderboard' && <Ranking group={group} standings={standings} />}
     </Page>
   );

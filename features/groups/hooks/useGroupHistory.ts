@@ -8,11 +8,13 @@ import { standingsOf } from '../queries';
 
 const FEED_PAGE = 15;
 
+export const groupFeedKey = (groupId: string) => `group:${groupId}:feed`;
+
 /** A page of the feed, and one standing for each member, however long the group has run. */
 export function useGroupHistory({ id, memberIds }: Group) {
   const retention = { keep: 'recent', audience: membersOf(id) } as const;
   return {
-    feed: useCommitments(`group:${id}:feed`, [outcomesOfGroups([id], FEED_PAGE)], retention),
+    feed: useCommitments(groupFeedKey(id), [outcomesOfGroups([id], FEED_PAGE)], retention),
     standings: useLiveList(`group:${id}:standings`, [standingsOf(id, memberIds)], retention),
   };
 }

@@ -57,7 +57,7 @@ export function PageList<Item>({
         ref={list}
         // A list without controls must also scroll from the keyboard.
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 24 }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: 24 }}
         ListHeaderComponentStyle={HEADER}
         ItemSeparatorComponent={Gap}
         ListFooterComponent={loadingMore ? LoadingMore : ListFooterComponent}
