@@ -1,8 +1,9 @@
 const { getConfig } = require('expo/config');
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const config = getDefaultConfig(__dirname);
+const baseConfig = require('./metro.base');
+
+const config = baseConfig(__dirname);
 // The web build has the app's config compiled in, and Metro's cache would not notice a change to it.
 const { version, extra } = getConfig(__dirname).exp;
 config.cacheVersion = JSON.stringify([version, extra.settings]);

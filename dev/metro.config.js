@@ -1,9 +1,10 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const config = getDefaultConfig(__dirname);
+const baseConfig = require('../metro.base');
+
+const config = baseConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = withNativeWind(config, {
