@@ -1,13 +1,12 @@
 import type { Commitment } from '@/domain/commitment';
 import { FeedEnd } from '@/features/feed/components/FeedEnd';
 import { OutcomeCard } from '@/features/feed/components/OutcomeCard';
-import { useWithNewReactions } from '@/features/feed/hooks/useWithNewReactions';
+import { usePosts } from '@/features/feed/hooks/usePosts';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { PageList } from '@/shared/components/ui/PageList';
 import { NotReadyView } from '@/shared/data/NotReadyView';
 import type { LiveList } from '@/shared/data/useLive';
 import { useReadingPlace } from '@/shared/data/useReadingPlace';
-import { useMember } from '@/shared/session/MemberProvider';
 
 import { groupFeedKey } from '../hooks/useGroupHistory';
 
@@ -15,8 +14,7 @@ const renderPost = ({ item }: { item: Commitment }) => <OutcomeCard commitment={
 
 export function GroupFeed({ groupId, feed }: { groupId: string; feed: LiveList<Commitment> }) {
   const { docs, status, retry, hasMore, loadingMore, loadMore } = feed;
-  const { blockedIds } = useMember().access;
-  const posts = useWithNewReactions(docs.filter(({ ownerId }) => !blockedIds.includes(ownerId)));
+  const posts = usePosts(docs);
   const readingPlace = useReadingPlace(groupFeedKey(groupId));
 
   function beneathPosts() {

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OverlayButton } from './OverlayButton';
 import { WindowModal } from '@/shared/components/ui/WindowModal';
+
+import { OverlayButton } from './OverlayButton';
 
 type Props = { visible: boolean; label: string; onClose(): void; children: ReactNode };
 
