@@ -277,6 +277,11 @@ service cloud.firestore {
         && hasHappened(request.resource.data.createdAt)
         && hasSoundDeadline(request.resource.data, request.resource.data.createdAt)
         && !wasDeleted();
+      // A change to Private stands however late it arrives.
+      allow update: if isSelf(resource.data.ownerId)
+        && resource.data.recurringId == null
+        && changedFields().hasOnly(['visibility'])
+        && request.resource.data.visibility == 'private';
       allow update: if isSelf(resource.data.ownerId)
         && isChangeable(resource.data)
         && changedFields().hasOnly(editableFields(resource.data))

@@ -42,6 +42,8 @@ export const commandSchemas = {
     commitmentId: idField,
     completionId: uuidField,
     completedAt: instantField,
+    /** Whom the form said that the post would reach. */
+    audience: z.enum(['peers', 'group', 'private']).optional(),
     photoKey: photoKeyField.nullable(),
     focusSessionId: uuidField.nullable(),
   }),

@@ -39,3 +39,18 @@ test('a reaction is addressed to the owner, unless a release that named none has
     set: { ...plain, commitmentId: 'run', ownerId: 'bo', sentAt: 5 },
   });
 });
+
+test('a note that was written as private makes its commitment private first, also after the first hour', async () => {
+  let stored = { ...commitment, visibility: 'peers' };
+  const states = [];
+  async function write(_, decide) {
+    states.push((stored = { ...stored, ...(await decide(stored))?.update }));
+  }
+  const now = () => commitment.createdAt + 2 * HOUR;
+  const deliver = deliverer({ memberId: 'ann', remote: { write } as never, now, async uploadPhoto() {} });
+  await deliver({ kind: 'edit', payload: { commitment, changes: { note: 'Secret' } } }, async () => true);
+  expect(states).toMatchObject([
+    { visibility: 'private', note: '' },
+    { visibility: 'private', note: 'Secret' },
+  ]);
+});

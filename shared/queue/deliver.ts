@@ -27,10 +27,19 @@ function editOf(stored: Commitment, terms: Partial<CommitmentTerms>, now: number
   return { update: editedFields(changes) };
 }
 
+/** A write of its own, so that it stands even when the rest of the edit comes too late. */
+async function keepPrivate(shown: Commitment, remote: Remote) {
+  if (shown.visibility !== 'private') return;
+  await remote.write(paths.commitments.doc(shown.id), (stored) =>
+    stored?.visibility === 'peers' ? { update: { visibility: 'private' } } : null,
+  );
+}
+
 async function send({ kind, payload }: Action, { memberId, remote, now }: Sender): Promise<void> {
   switch (kind) {
     case 'create': {
       const { commitment, folded = {} } = payload;
+      if (folded.visibility) await keepPrivate(commitment, remote);
       return remote.write(paths.commitments.doc(commitment.id), (stored) => {
         if (stored) return editOf(stored, folded, now());
         if (commitment.createdAt > now() + CLOCK_TOLERANCE) throw new Refusal('clock-ahead');
@@ -38,6 +47,7 @@ async function send({ kind, payload }: Action, { memberId, remote, now }: Sender
       });
     }
     case 'edit':
+      await keepPrivate({ ...payload.commitment, ...payload.changes }, remote);
       return remote.write(paths.commitments.doc(payload.commitment.id), (stored) => {
         if (!stored) throw new Refusal('commitment-gone');
         return editOf(stored, payload.changes, now());
@@ -49,6 +59,7 @@ async function send({ kind, payload }: Action, { memberId, remote, now }: Sender
       return remote.command('complete', {
         commitmentId: payload.commitment.id,
         completionId: id,
+        audience: payload.commitment.visibility,
         photoKey: photo?.key ?? null,
         caption,
         context,

@@ -118,7 +118,10 @@ test("nobody can take a deleted commitment's id while its thread is still there"
   expect(await create(stranger, sampleCommitment({ ownerId: 'stranger' }))).toBe(true);
 });
 
-test('an edit is allowed exactly where editRefusal allows it', async ({ sandbox, as: { owner } }) => {
+test('an edit is allowed exactly where editRefusal allows it, and a change to Private always', async ({
+  sandbox,
+  as: { owner },
+}) => {
   const states: Record<string, (now: number) => Partial<Commitment>> = {
     fresh: () => ({}),
     'with a thread and a warning sent': () => ({ reactions: { peer: '🔥' }, commentCount: 2, warnAt: null }),
@@ -148,7 +151,7 @@ test('an edit is allowed exactly where editRefusal allows it', async ({ sandbox,
       const allowed = await owner.update(paths.commitments.doc(commitment.id), editedFields(changes));
       expect
         .soft(allowed, `${name}: ${JSON.stringify(changes)}`)
-        .toBe(!editRefusal(commitment, changes, now));
+        .toBe(changes.visibility ? !commitment.recurringId : !editRefusal(commitment, changes, now));
     }
   }
 });

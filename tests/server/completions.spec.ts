@@ -138,3 +138,11 @@ test('a caption takes 280 characters of any kind, and a longer one is refused wh
   await sandbox.complete(run, { caption: '🔥'.repeat(280) });
   expect(await sandbox.all(paths.completions(run.id))).toMatchObject([{ caption: '🔥'.repeat(280) }]);
 });
+
+test('a completion that was written as private stays private, though the switch never arrived', async ({
+  sandbox,
+}) => {
+  const run = await sandbox.addCommitment(await sandbox.addMember(), { visibility: 'peers' });
+  await sandbox.complete(run, { caption: 'For my eyes', audience: 'private' });
+  expect(await sandbox.all(paths.commitments)).toMatchObject([{ state: 'done', visibility: 'private' }]);
+});

@@ -56,7 +56,9 @@ export const complete: Handler<'complete'> = ({ db, uid, now }, input) =>
       date: dateAt(member, completedAt),
       syncedLate: repairs || now >= commitment.deadline,
     };
-    const done = { ...commitment, ...doneFields(completion) };
+    const keptPrivate = input.audience === 'private' && commitment.groupId === null;
+    const visibility = keptPrivate ? 'private' : commitment.visibility;
+    const done = { ...commitment, ...doneFields(completion), visibility };
 
     await recordInStanding(tx, member, done, now);
     tx.set(path, done);
