@@ -27,7 +27,10 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Upheld saves a photo that could not be sent, when you ask it to.',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     associatedDomains: webHost ? [`applinks:${webHost}`] : [],
   },
   android: {

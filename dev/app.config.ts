@@ -1,9 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from '../package.json';
+
 export default {
   name: 'Upheld',
   slug: 'upheld',
   scheme: 'upheld',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],

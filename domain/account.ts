@@ -1,3 +1,4 @@
+import type { Access } from './access';
 import type { StreakRecord } from './streak';
 import type { LocalTime } from './time';
 
@@ -27,6 +28,12 @@ export type Account = ZoneHistory &
     inactivityDueAt: number | null;
   };
 
+export type ActiveMember = Account & Access;
+
+/** Undefined for a deleted account, for which nothing may be written. */
+export const asActiveMember = (access?: Access, account?: Account): ActiveMember | undefined =>
+  account && access?.active ? { ...account, ...access } : undefined;
+
 export const DEFAULT_REMINDERS: ReminderChoices = {
   reminderTime: '08:00',
   warnLeadMinutes: 60,
@@ -34,7 +41,7 @@ export const DEFAULT_REMINDERS: ReminderChoices = {
   emailReminders: false,
 };
 
-/** The private choices that a member writes directly. */
+/** The private choices that the minute job has no use for. */
 export type Preferences = {
   haptics: boolean;
   nudgesOn: boolean;

@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
 
-import { completionWordsSchema } from './completion';
-import { idField, instantField, optionalText, timeField, uuidField, zoneField } from './fields';
+import { type ActionResult, batchSchema } from './actions/batch';
+import { idField, optionalText, timeField, uuidField, zoneField } from './fields';
 import { groupNameField } from './groups';
 import { TEXT_LIMITS } from './limits';
 import type { Doc } from './paths';
 import { handleField, newMemberSchema, type Profile } from './people';
 import { photoKeyField } from './photo';
-import { ruleTermsSchema } from './recurring';
+import { ruleEditSchema } from './recurring';
 
 /** Far above every list's own limit, which has a message of its own. */
 const SANE_LENGTH = 100;
@@ -16,9 +16,6 @@ const person = z.object({ personId: idField });
 const commitment = z.object({ commitmentId: idField });
 const group = z.object({ groupId: uuidField });
 const seat = group.extend(person.shape);
-const ruleVersion = z.object({ ruleId: uuidField, versionId: uuidField, terms: ruleTermsSchema });
-/** With no group, the rule is the caller's own routine. */
-const ruleHolder = { groupId: uuidField.nullable() };
 
 /** All that a signed-in member can ask of the server. Asking twice is the same as asking once. */
 export const commandSchemas = {
@@ -38,17 +35,7 @@ export const commandSchemas = {
   exportPage: z.object({ cursor: z.string().max(1000).nullable() }),
   deleteAccount: z.object({ handle: handleField }),
 
-  complete: completionWordsSchema.extend({
-    commitmentId: idField,
-    completionId: uuidField,
-    completedAt: instantField,
-    /** Whom the form said that the post would reach. */
-    audience: z.enum(['peers', 'group', 'private']).optional(),
-    photoKey: photoKeyField.nullable(),
-    focusSessionId: uuidField.nullable(),
-  }),
-  deleteCommitment: commitment,
-  attachSessionPhoto: z.object({ sessionId: uuidField, photoKey: photoKeyField }),
+  sendActions: batchSchema,
   nudge: commitment,
 
   searchPeople: z.object({ prefix: handleField }),
@@ -72,7 +59,7 @@ export const commandSchemas = {
   createGroup: group.extend({
     name: groupNameField,
     inviteeIds: z.array(idField).max(SANE_LENGTH),
-    rules: z.array(ruleVersion).max(SANE_LENGTH),
+    rules: z.array(ruleEditSchema.omit({ shown: true })).max(SANE_LENGTH),
   }),
   renameGroup: group.extend({ name: groupNameField }),
   inviteToGroup: seat,
@@ -81,9 +68,8 @@ export const commandSchemas = {
   removeFromGroup: seat,
   leaveGroup: group,
 
-  /** `savedAt` is the device's time, which dates a routine that was made offline. */
-  saveRule: ruleVersion.extend({ ...ruleHolder, savedAt: instantField }),
-  endRule: z.object({ ruleId: uuidField, ...ruleHolder }),
+  saveRule: ruleEditSchema.extend(group.shape),
+  endRule: group.extend({ ruleId: uuidField }),
 };
 
 export type CommandName = keyof typeof commandSchemas;
@@ -91,6 +77,8 @@ export type CommandName = keyof typeof commandSchemas;
 export type CommandInput<Name extends CommandName> = z.infer<(typeof commandSchemas)[Name]>;
 
 type Results = {
+  /** One for each action, in their order. */
+  sendActions: ActionResult[];
   checkHandle: { available: boolean };
   searchPeople: Profile[];
   requestPeer: { status: 'pending' | 'accepted' };

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { Visibility } from './access';
-import { optionalText, requiredText } from './fields';
+import { idField, instantField, optionalText, requiredText } from './fields';
 import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from './limits';
 import type { Photo } from './photo';
 import type { RefusalCode } from './refusals';
@@ -48,6 +48,8 @@ export type Commitment = {
   completion: Completion | null;
   reactions: Record<string, Emoji>;
   commentCount: number;
+  /** Each comment's author, by the comment's id. Comments stored in format 1 are counted but not listed. */
+  commentAuthors?: Record<string, string>;
   nudgerIds: string[];
 };
 
@@ -63,6 +65,21 @@ export const commitmentTermsSchema = z.object({
 
 /** What the owner chooses in the editor. */
 export type CommitmentTerms = z.infer<typeof commitmentTermsSchema>;
+
+export const visibilityField = z.enum(['peers', 'group', 'private']);
+
+/** A commitment as the member saw it when they acted on it. */
+export const shownCommitmentSchema = commitmentTermsSchema.extend({
+  id: idField,
+  createdAt: instantField,
+  deadline: instantField,
+  visibility: visibilityField,
+  groupId: idField.nullable(),
+  focusMinutes: z.number().nullable(),
+  commentCount: z.number(),
+});
+
+export type ShownCommitment = z.infer<typeof shownCommitmentSchema>;
 
 /** The longest lead that a member can choose. */
 const earliestWarning = (deadline: number) => deadline - 3 * HOUR;
@@ -112,6 +129,14 @@ export const asOf = (commitment: Commitment, now: number): Commitment =>
 export function deadlineRefusal(deadline: number, now: number): RefusalCode | null {
   if (deadline - now <= MIN_DEADLINE_LEAD) return 'deadline-too-soon';
   return deadline - now > MAX_DEADLINE_LEAD ? 'deadline-too-far' : null;
+}
+
+/** A deadline that was chosen on a wrong clock stands if it can, and else moves with the clock. */
+export function shiftDeadline<Terms extends { deadline?: number }>(terms: Terms, by: number, madeAt: number) {
+  const { deadline } = terms;
+  return deadline !== undefined && deadlineRefusal(deadline, madeAt)
+    ? { ...terms, deadline: deadline + by }
+    : terms;
 }
 
 /** Why the commitment can be neither edited nor deleted. */

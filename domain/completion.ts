@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { Commitment } from './commitment';
 import { optionalText } from './fields';
 import type { FocusSession } from './focus';
-import { SYNC_WINDOW, TEXT_LIMITS } from './limits';
+import { TEXT_LIMITS } from './limits';
 import type { RefusalCode } from './refusals';
 import { MINUTE } from './time';
 
@@ -12,18 +12,12 @@ export const completionWordsSchema = z.object({
   context: optionalText('context', TEXT_LIMITS.context),
 });
 
-/** When a completion happened. The commitment is done if this is before its deadline. */
-export function completionMoment({ createdAt }: Commitment, deviceTime: number, arrival: number): number {
-  const claimed = arrival - deviceTime <= SYNC_WINDOW ? deviceTime : arrival;
-  return Math.min(Math.max(claimed, createdAt), arrival);
-}
-
 export const sessionEnd = ({
   startedAt,
   plannedMinutes,
 }: Pick<FocusSession, 'startedAt' | 'plannedMinutes'>) => startedAt + plannedMinutes * MINUTE;
 
-/** The server also checks that it overlaps no other session used as proof. */
+/** It must also overlap no other session used as proof. */
 export const sessionProves = (session: FocusSession, commitment: Commitment, completedAt: number) =>
   session.state === 'finished' &&
   session.ownerId === commitment.ownerId &&
@@ -31,8 +25,11 @@ export const sessionProves = (session: FocusSession, commitment: Commitment, com
   session.startedAt >= commitment.createdAt &&
   sessionEnd(session) <= completedAt;
 
+export const sessionsOverlap = (one: FocusSession, other: FocusSession) =>
+  one.startedAt < sessionEnd(other) && other.startedAt < sessionEnd(one);
+
 export function proofRefusal(
-  { requiresProof, focusMinutes }: Commitment,
+  { requiresProof, focusMinutes }: Pick<Commitment, 'requiresProof' | 'focusMinutes'>,
   proof: { hasPhoto: boolean; sessionMinutes: number | null },
 ): RefusalCode | null {
   if (focusMinutes !== null && (proof.sessionMinutes ?? 0) < focusMinutes) return 'session-missing';

@@ -1,21 +1,8 @@
 import { z } from 'zod/v3';
 
+import { idField, instantField, uuidField } from './fields';
 import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from './limits';
 import type { Photo } from './photo';
-
-export type FocusSession = {
-  id: string;
-  ownerId: string;
-  commitmentId: string | null;
-  plannedMinutes: number;
-  startedAt: number;
-  /** For a finished session, exactly its planned minutes after the start. */
-  endedAt: number | null;
-  state: 'running' | 'finished' | 'interrupted' | 'abandoned';
-};
-
-/** With the fields that only the server adds. */
-export type StoredFocusSession = FocusSession & { photo?: Photo; usedAsProof?: true; tallied?: true };
 
 const LENGTH_HINT = `Choose ${MIN_FOCUS_MINUTES} to ${MAX_FOCUS_MINUTES} whole minutes.`;
 
@@ -24,3 +11,25 @@ export const focusMinutesField = z
   .int(LENGTH_HINT)
   .min(MIN_FOCUS_MINUTES, LENGTH_HINT)
   .max(MAX_FOCUS_MINUTES, LENGTH_HINT);
+
+export const focusSessionSchema = z.object({
+  id: uuidField,
+  ownerId: idField,
+  commitmentId: idField.nullable(),
+  plannedMinutes: focusMinutesField,
+  startedAt: instantField,
+  /** For a finished session, exactly its planned minutes after the start. */
+  endedAt: instantField.nullable(),
+  state: z.enum(['running', 'finished', 'interrupted', 'abandoned']),
+});
+
+export type FocusSession = z.infer<typeof focusSessionSchema>;
+
+/** With what is added once it has ended. `tallied` says that its minutes are in the ledger. */
+export type StoredFocusSession = FocusSession & { photo?: Photo; usedAsProof?: true; tallied?: true };
+
+export const shiftSession = (session: FocusSession, by: number): FocusSession => ({
+  ...session,
+  startedAt: session.startedAt + by,
+  endedAt: session.endedAt === null ? null : session.endedAt + by,
+});

@@ -1,8 +1,6 @@
 import { at, sampleCommitment, sampleSession } from '@/tests/support/domainSamples';
 
-import type { Action } from './actions';
-import type { FocusSession } from './focus';
-import { abandoned, bestProof, minutesFocused, overlaySessions, readLength, sessionAsOf } from './focusTimer';
+import { abandoned, bestProof, minutesFocused, readLength, sessionAsOf } from './focusTimer';
 
 const time = (clock: string) => at(`2027-02-10T${clock}Z`);
 const commitment = sampleCommitment();
@@ -39,24 +37,6 @@ describe('a 25-minute session that starts at 10:00', () => {
   });
 });
 
-test('pending actions add sessions, end them and give them a photo, and never change an end', () => {
-  const focus = (session: FocusSession): Action => ({ kind: 'focus', payload: { session } });
-  const finished = sessionAsOf(running, time('10:25'), time('10:25'));
-  const photo = { key: 'ann_1', width: 4, height: 3 };
-  const actions: Action[] = [
-    focus(running),
-    focus(finished),
-    { kind: 'sessionPhoto', payload: { sessionId: running.id, photo } },
-  ];
-  const earlier = sampleSession(commitment, { id: 'earlier' });
-
-  const shown = overlaySessions([earlier], actions);
-  expect(shown).toEqual([{ ...finished, photo }, earlier]);
-  expect(overlaySessions(shown, actions)).toEqual(shown);
-  const endedElsewhere = abandoned(running, time('10:10'));
-  expect(overlaySessions([endedElsewhere], [focus(finished)])).toEqual([endedElsewhere]);
-});
-
 test('the proof is the longest finished session that is linked, long enough and in time', () => {
   const long = sampleSession(commitment, { plannedMinutes: 50 });
   const sessions = [
@@ -68,6 +48,12 @@ test('the proof is the longest finished session that is linked, long enough and 
   ];
   expect(bestProof(sessions, commitment)).toBe(long);
   expect(bestProof(sessions, { ...commitment, focusMinutes: 51 })).toBeNull();
+});
+
+test('a session that overlaps one used as proof gives way to a shorter one', () => {
+  const used = { ...sampleSession(commitment, { commitmentId: 'another' }), usedAsProof: true as const };
+  const short = sampleSession(commitment, { startedAt: time('09:25'), plannedMinutes: 5 });
+  expect(bestProof([used, sampleSession(commitment), short], commitment)).toBe(short);
 });
 
 test.each(['25', ' 25 ', '025', '２５', '٢٥', '۲۵'])('%j is read as 25 minutes', (typed) => {

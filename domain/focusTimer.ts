@@ -1,6 +1,5 @@
-import type { Action } from './actions';
 import type { Commitment } from './commitment';
-import { sessionEnd, sessionProves } from './completion';
+import { sessionEnd, sessionProves, sessionsOverlap } from './completion';
 import { type FocusSession, focusMinutesField, type StoredFocusSession } from './focus';
 import { cleanIdentifier } from './text';
 import { MINUTE, SECOND } from './time';
@@ -31,26 +30,12 @@ export const isUnderWay = (session: FocusSession, now: number) =>
 export const abandoned = (session: FocusSession, now: number): FocusSession =>
   isUnderWay(session, now) ? endedEarly(session, 'abandoned', now) : session;
 
-/** Sessions with the pending actions laid over them, newest first. The first end of a session is final. */
-export function overlaySessions(sessions: StoredFocusSession[], actions: Action[]): StoredFocusSession[] {
-  const byId = new Map(sessions.map((session) => [session.id, session]));
-  for (const { kind, payload } of actions) {
-    if (kind === 'focus') {
-      const { state = 'running' } = byId.get(payload.session.id) ?? {};
-      if (state === 'running') byId.set(payload.session.id, payload.session);
-    } else if (kind === 'sessionPhoto') {
-      const held = byId.get(payload.sessionId);
-      if (held) byId.set(held.id, { photo: payload.photo, ...held });
-    }
-  }
-  return [...byId.values()].sort((a, b) => b.startedAt - a.startedAt);
-}
-
-/** The longest of the sessions that are proof enough for the commitment. */
-export const bestProof = (sessions: FocusSession[], commitment: Commitment) =>
+/** The longest of the sessions that are proof enough for the commitment, and overlap none used as proof. */
+export const bestProof = (sessions: StoredFocusSession[], commitment: Commitment) =>
   sessions
     .filter((session) => sessionProves(session, commitment, commitment.deadline))
     .filter(({ plannedMinutes }) => plannedMinutes >= (commitment.focusMinutes ?? 0))
+    .filter((session) => !sessions.some((other) => other.usedAsProof && sessionsOverlap(session, other)))
     .sort((a, b) => b.plannedMinutes - a.plannedMinutes)[0] ?? null;
 
 /** The whole number that was typed, or else 0, which no length may be. */

@@ -5,3 +5,5 @@ export type DayTally = { done?: number; failed?: number; focusMinutes?: number }
 
 /** A member's year in one document, so totals and insights cost a read a year. Its id is the year. */
 export type LedgerYear = { id: string; days: Record<LocalDate, DayTally> };
+
+export type LedgerEntry = { memberId: string; date: LocalDate; figure: keyof DayTally; amount: number };

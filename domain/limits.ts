@@ -1,6 +1,6 @@
-import { DAY, HOUR, MINUTE } from './time';
+import { DAY, HOUR, MINUTE, SECOND } from './time';
 
-/** In code points. firestore.rules repeats those that devices write directly. */
+/** In code points. */
 export const TEXT_LIMITS = {
   title: 80,
   note: 500,
@@ -19,12 +19,13 @@ export const MAX_GROUPS = 20;
 export const GROUP_SEATS = 5;
 export const MAX_GROUP_RULES = 10;
 export const MAX_ROUTINES = 20;
+export const MAX_COMMENTS = 1000;
 
 export const MIN_DEADLINE_LEAD = 10 * MINUTE;
 export const MAX_DEADLINE_LEAD = 365 * DAY;
 export const EDIT_WINDOW = HOUR;
-/** How far ahead a device's timestamp may be. */
-export const CLOCK_TOLERANCE = 5 * MINUTE;
+/** How far a device's time may be from the server's. A request's time limit fits within it. */
+export const CLOCK_TOLERANCE = 30 * SECOND;
 /** How long a device's timestamp is believed. */
 export const SYNC_WINDOW = DAY;
 

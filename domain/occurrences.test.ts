@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { at, sampleRule, sampleTerms } from '@/tests/support/domainSamples';
+import { at, sampleRule } from '@/tests/support/domainSamples';
 
 import {
   dateAt,
@@ -10,7 +10,7 @@ import {
   parseOccurrenceId,
   type Participant,
 } from './occurrences';
-import { type RecurringRule, type RuleTerms, withVersion } from './recurring';
+import { type RecurringRule, type RuleTerms, withChange } from './recurring';
 import { DAY, HOUR, MINUTE } from './time';
 
 const LONG_AGO = at('2027-01-01T00:00Z');
@@ -33,7 +33,7 @@ const movedTo = (timezone: string, until: number, member = ann): Participant => 
 });
 
 const changedOnWednesday = (rule: RecurringRule, terms: Partial<RuleTerms>) =>
-  withVersion(rule, { ...sampleTerms(terms), id: 'second', savedAt: at('2027-02-10T08:00Z') });
+  withChange(rule, terms, { id: 'second', savedAt: at('2027-02-10T08:00Z') });
 
 const on = (date: string, rule = daily, member = ann) => occurrenceOn(date, rule, member, MUCH_LATER);
 

@@ -19,7 +19,7 @@ export type Participant = ZoneHistory & Pick<Access, 'id' | 'joinedAt'>;
 
 type Stay = { zone: string; from: number; until: number };
 
-/** No device can take this id first: the rules accept only UUIDs from them. */
+/** No device can take this id first: it can create only under a UUID. */
 export const occurrenceId = (ruleId: string, memberId: string, date: LocalDate) =>
   `${ruleId}_${memberId}_${date}`;
 

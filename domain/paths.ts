@@ -10,7 +10,7 @@ import type { PeerLink, Profile } from './people';
 import type { PhotoRecord } from './photo';
 import type { RecurringRule } from './recurring';
 import type { SharedStreak } from './streak';
-import type { Comment, Reaction } from './thread';
+import type { Comment, Reaction, ThreadSweep } from './thread';
 import type { LocalDate } from './time';
 
 /** Every stored document repeats its own id. */
@@ -40,6 +40,7 @@ export const paths = {
   ledger: (userId: string) => collectionAt<LedgerYear>(`accounts/${userId}/ledger`),
   /** Ids of deleted commitments and comments, which keep a create that is sent again from bringing one back. */
   tombstones: (userId: string) => collectionAt<Doc>(`accounts/${userId}/tombstones`),
+  threadSweeps: collectionAt<ThreadSweep>('threadSweeps'),
   peerLinks: collectionAt<PeerLink>('peerLinks'),
   commitments: collectionAt<Commitment>('commitments'),
   completions: (commitmentId: string) => collectionAt<Completion>(`commitments/${commitmentId}/completions`),

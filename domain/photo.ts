@@ -12,6 +12,8 @@ export const photoOwner = (key: string) => key.slice(0, key.lastIndexOf('_'));
 
 export const photoKeyField = z.string().regex(new RegExp(`^[A-Za-z0-9][\\w-]{0,127}_${UUID_PATTERN}$`));
 
+export const photoSchema = z.object({ key: photoKeyField, width: z.number(), height: z.number() });
+
 export type PhotoUse = { kind: 'proof'; commitmentId: string } | { kind: 'avatar' } | { kind: 'session' };
 
 /** The server's note of an upload. What the photo is used for decides who may see it. */

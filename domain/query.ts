@@ -37,3 +37,43 @@ export function chunksOf<T>(items: T[], size: number): T[][] {
 
 /** An `in` filter takes at most 30 values. */
 export const inChunks = (ids: string[]) => chunksOf(ids, 30);
+
+const fieldOf = (doc: Doc, field: string) =>
+  field.split('.').reduce<unknown>((value, name) => (value as Record<string, unknown> | null)?.[name], doc);
+
+const compare = <Value>(a: Value, b: Value) => Number(a > b) - Number(a < b);
+
+export const cursorAt = <T extends Doc>(doc: T, [field]: Order<T>): Cursor => [
+  fieldOf(doc, field) as Cursor[0],
+  doc.id,
+];
+
+/** Firestore's order: the field, then the id. */
+export const compareCursors = <T>(a: Cursor, b: Cursor, [, direction]: Order<T>) =>
+  (compare(a[0], b[0]) || compare(a[1], b[1])) * (direction === 'asc' ? 1 : -1);
+
+export function inOrder<T extends Doc>(order = ['id', 'asc'] as Order<T>) {
+  return (a: T, b: T) => compareCursors(cursorAt(a, order), cursorAt(b, order), order);
+}
+
+function passes<T extends Doc>(doc: T, [field, operator, wanted]: Filter<T>) {
+  const value = fieldOf(doc, field);
+  if (operator === '==') return value === wanted;
+  if (operator === 'in') return (wanted as unknown[]).includes(value);
+  if (operator === 'array-contains') return (value as unknown[]).includes(wanted);
+
+  // A range holds values of one type, so it leaves out null.
+  if (typeof value !== typeof wanted) return false;
+  if (value === wanted) return operator === '<=' || operator === '>=';
+  const wantsLess = operator === '<' || operator === '<=';
+  return wantsLess === compare(value, wanted) < 0;
+}
+
+/** Those of the documents that the queries would return, as far as `horizon`. */
+export function selectLocally<T extends Doc>(docs: T[], specs: QuerySpec<T>[], horizon?: T): T[] {
+  const order = inOrder(specs[0]?.orderBy);
+  return docs
+    .filter((doc) => specs.some(({ where = [] }) => where.every((filter) => passes(doc, filter))))
+    .filter((doc) => !horizon || order(doc, horizon) <= 0)
+    .sort(order);
+}

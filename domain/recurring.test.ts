@@ -1,22 +1,22 @@
 import { at, sampleRule, sampleTerms } from '@/tests/support/domainSamples';
 
 import {
+  changedRuleTerms,
   latestTerms,
   MAX_STORED_RULES,
   type RecurringRule,
   roomForRuleRefusal,
-  routineStart,
   type RuleTerms,
   ruleTermsSchema,
   termsAt,
-  withVersion,
+  withChange,
 } from './recurring';
 import { DAY, HOUR, SECOND } from './time';
 
 const MADE = at('2027-02-01T09:00Z');
 
 const edited = (rule: RecurringRule, savedAt: number, id = `saved-${savedAt}`) =>
-  withVersion(rule, { ...sampleTerms(), id, savedAt });
+  withChange(rule, {}, { id, savedAt });
 
 test.each<[Partial<RuleTerms>, string | undefined]>([
   [{ cadence: 'weekly', weekdays: [1, 7], dueTime: '00:11', focusMinutes: 5 }, undefined],
@@ -43,9 +43,15 @@ test('a version holds from the instant it is saved', () => {
   expect(latestTerms(rule).id).toBe('second');
 });
 
-test('a version that is sent again does not undo a later one', () => {
-  const rule = edited(edited(sampleRule(MADE), MADE + HOUR, 'second'), MADE + 2 * HOUR, 'third');
-  expect(edited(rule, MADE + 3 * HOUR, 'second')).toBe(rule);
+test('a change that arrives late takes its place in time, and undoes no other term', () => {
+  const renamed = withChange(sampleRule(MADE), { title: 'Write' }, { id: 'later', savedAt: MADE + DAY });
+  expect(
+    withChange(renamed, { active: false }, { id: 'earlier', savedAt: MADE + HOUR }).versions,
+  ).toMatchObject([
+    { id: 'first', title: 'Read ten pages', active: true },
+    { id: 'earlier', title: 'Read ten pages', active: false },
+    { id: 'later', title: 'Write', active: false },
+  ]);
 });
 
 test('versions that ended over a week ago are forgotten', () => {
@@ -74,7 +80,11 @@ test('a group has room for 10 rules and a member for 20, besides a bounded numbe
   expect(roomForRuleRefusal(rules(MAX_STORED_RULES, MADE), null)?.code).toBe('too-many-routines');
 });
 
-test("a routine starts at the device's time but no more than 24 hours back, and never ahead", () => {
-  const starts = [MADE - DAY, MADE - DAY - 1, MADE + 1].map((deviceTime) => routineStart(deviceTime, MADE));
-  expect(starts).toEqual([MADE - DAY, MADE - DAY, MADE]);
+test('a change names only the terms that differ, and the cadence goes with its weekdays', () => {
+  const weekly = sampleTerms({ cadence: 'weekly', weekdays: [1, 3] });
+  expect(changedRuleTerms(weekly, { ...weekly, weekdays: [3, 1], note: 'Aloud' })).toEqual({ note: 'Aloud' });
+  expect(changedRuleTerms(weekly, { ...weekly, weekdays: [1] })).toEqual({
+    cadence: 'weekly',
+    weekdays: [1],
+  });
 });

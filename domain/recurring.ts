@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
 import { commitmentTermsSchema } from './commitment';
-import { timeField } from './fields';
+import { timeField, uuidField } from './fields';
 import { focusMinutesField } from './focus';
-import { MAX_GROUP_RULES, MAX_ROUTINES, SYNC_WINDOW } from './limits';
+import { MAX_GROUP_RULES, MAX_ROUTINES } from './limits';
 import { Refusal } from './refusals';
 import { DAY } from './time';
 
@@ -28,6 +28,16 @@ export const ruleTermsSchema = ruleFields.refine(
 /** A group's rule ignores `visibility`: its occurrences are the group's. */
 export type RuleTerms = z.infer<typeof ruleTermsSchema>;
 
+/** A form's terms, with those that it opened on. Only the difference is saved. A new rule was `shown` none. */
+export const ruleEditSchema = z.object({
+  ruleId: uuidField,
+  versionId: uuidField,
+  shown: ruleTermsSchema.nullable(),
+  terms: ruleTermsSchema,
+});
+
+export type RuleEdit = z.infer<typeof ruleEditSchema>;
+
 export type RuleVersion = RuleTerms & { id: string; savedAt: number };
 
 /** A group's recurring commitment, or a member's own routine. */
@@ -45,6 +55,9 @@ export type RecurringRule = {
 
 /** How far back occurrences can still be worked out: rules and zones are remembered for this long. */
 export const RECURRENCE_MEMORY = 7 * DAY;
+
+/** A fast clock can show a later day's occurrence. One that is commented on is stored, up to this early. */
+export const EARLIEST_STORED = 2 * DAY;
 
 /** For one holder, counting the ended rules that are still remembered. */
 export const MAX_STORED_RULES = 50;
@@ -68,10 +81,6 @@ export function roomForRuleRefusal(held: RecurringRule[], groupId: string | null
     : null;
 }
 
-/** A routine that was made offline begins when it was made, as far back as a completion can still count. */
-export const routineStart = (deviceTime: number, arrival: number) =>
-  Math.min(arrival, Math.max(deviceTime, arrival - SYNC_WINDOW));
-
 export function newRule(
   holder: Pick<RecurringRule, 'id' | 'holderId' | 'groupId'>,
   version: RuleVersion,
@@ -88,10 +97,41 @@ function withoutBriefest(versions: RuleVersion[]) {
   return versions.filter((_, index) => index !== briefest);
 }
 
-/** Saving the same version twice changes nothing. */
-export function withVersion(rule: RecurringRule, version: RuleVersion): RecurringRule {
-  if (rule.versions.some(({ id }) => id === version.id)) return rule;
-  const oldestNeeded = rule.versions.indexOf(termsAt(rule, version.savedAt - RECURRENCE_MEMORY));
-  const versions = [...rule.versions.slice(oldestNeeded), version];
+/** The rule with some of its terms changed from an instant on, also in any version that was saved since. */
+export function withChange(
+  rule: RecurringRule,
+  changes: Partial<RuleTerms>,
+  { id, savedAt }: Pick<RuleVersion, 'id' | 'savedAt'>,
+): RecurringRule {
+  const oldestNeeded = rule.versions.indexOf(termsAt(rule, savedAt - RECURRENCE_MEMORY));
+  const needed = rule.versions.slice(oldestNeeded);
+  const versions = [
+    ...needed.filter((version) => version.savedAt <= savedAt),
+    { ...termsAt(rule, savedAt), ...changes, id, savedAt },
+    ...needed.filter((version) => version.savedAt > savedAt).map((version) => ({ ...version, ...changes })),
+  ];
   return { ...rule, versions: versions.length > MAX_VERSIONS ? withoutBriefest(versions) : versions };
 }
+
+/** The rule as if it had always had these terms. */
+export const withTermsThroughout = (rule: RecurringRule, changes: Partial<RuleTerms>): RecurringRule => ({
+  ...rule,
+  versions: rule.versions.map((version) => ({ ...version, ...changes })),
+});
+
+const daysOf = ({ cadence, weekdays }: RuleTerms) =>
+  cadence === 'weekly' ? [...weekdays].sort().join() : cadence;
+
+const SIMPLE_TERMS = ruleFields.omit({ cadence: true, weekdays: true }).keyof().options;
+
+/** Those of the new terms that differ. The cadence and its weekdays are one term. */
+export function changedRuleTerms(before: RuleTerms, after: RuleTerms): Partial<RuleTerms> {
+  const changed = SIMPLE_TERMS.filter((name) => before[name] !== after[name]);
+  return {
+    ...Object.fromEntries(changed.map((name) => [name, after[name]])),
+    ...(daysOf(before) !== daysOf(after) && { cadence: after.cadence, weekdays: after.weekdays }),
+  };
+}
+
+export const sameTerms = (one: RuleTerms, other: RuleTerms) =>
+  Object.keys(changedRuleTerms(one, other)).length === 0;

@@ -11,7 +11,8 @@ const MESSAGES = {
   'invalid-input': "That doesn't look right. Check it and try again.",
   'not-allowed': "You can't do that any more.",
   'no-account': 'This account is no longer active.',
-  // The queue waits this one out, and all behind it wait too. So it is only for limits that lift within the hour.
+  'app-outdated': 'Update Upheld to go on. What you have done is saved on this device.',
+  'quota-reached': 'That is all for today. Try again tomorrow.',
   'too-frequent': "That's a lot at once. Wait a little and try again.",
 
   'code-invalid': 'Code invalid or expired.',
@@ -23,16 +24,20 @@ const MESSAGES = {
   'handle-mismatch': "That isn't your handle.",
 
   'commitment-gone': 'That commitment is no longer available.',
+  'commitment-deleted': 'That commitment was deleted on another device.',
+  'changed-elsewhere': 'It was changed on another device in the meantime, so it stays private.',
+  'no-longer-private': 'You wrote this as private, and the commitment has been shared since.',
+  'thread-closed': "That post isn't taking comments or reactions.",
   'deadline-passed': 'Deadline passed — outcome is final.',
   'deadline-too-soon': 'Pick a deadline more than 10 minutes from now.',
   'deadline-too-far': 'Pick a deadline within 365 days.',
-  'clock-ahead': "This device's clock was set ahead, so that commitment wasn't saved.",
   'edit-window-closed': 'After the first hour only the note can change.',
   'already-done': 'That commitment was already completed on another device.',
   'occurrence-fixed': "A repeating commitment's occurrence can't be edited or deleted.",
   'proof-missing': 'This commitment needs a photo or a finished focus session.',
   'session-missing': 'This commitment needs a finished focus session of the full length.',
   'session-unfit': "That focus session can't prove this commitment.",
+  'session-unfinished': 'That focus session had not run its full length.',
   'photo-missing': "The photo didn't reach the server.",
   'photo-invalid': 'Photos must be JPEGs of at most 1600 pixels and 2 MB.',
 

@@ -1,13 +1,13 @@
 import { at, sampleRule, sampleTerms } from '@/tests/support/domainSamples';
 
-import { type RecurringRule, type RuleTerms, withVersion } from './recurring';
-import { ruleStatus, sameTerms } from './ruleStatus';
+import { type RecurringRule, type RuleTerms, sameTerms, withChange } from './recurring';
+import { ruleStatus } from './ruleStatus';
 
 const START = at('2027-02-01T09:00Z');
 const EVENING = at('2027-02-10T19:00Z');
 
 const changed = (rule: RecurringRule, terms: Partial<RuleTerms>) =>
-  withVersion(rule, { ...sampleTerms(terms), id: `v${rule.versions.length}`, savedAt: EVENING });
+  withChange(rule, terms, { id: `v${rule.versions.length}`, savedAt: EVENING });
 
 const todayAndTomorrow = (rule: RecurringRule, joined = START) =>
   ['2027-02-10', '2027-02-11'].map((date) =>
@@ -19,8 +19,12 @@ const running = sampleRule(START);
 test.each([
   ['an edit', changed(running, { dueTime: '22:00' }), ['changing', 'running']],
   ['a pause', changed(running, { active: false }), ['pausing', 'paused']],
-  ['resuming', changed(sampleRule(START, { active: false }), {}), ['resuming', 'running']],
-  ['a pause that is taken back', changed(changed(running, { active: false }), {}), ['running', 'running']],
+  ['resuming', changed(sampleRule(START, { active: false }), { active: true }), ['resuming', 'running']],
+  [
+    'a pause that is taken back',
+    changed(changed(running, { active: false }), { active: true }),
+    ['running', 'running'],
+  ],
   ['a new rule with time left', sampleRule(EVENING, { dueTime: '22:00' }), ['running', 'running']],
   ['a new rule past its time', sampleRule(EVENING), ['starting', 'running']],
 ])('%s is told as it stands today and tomorrow', (_, rule, statuses) => {

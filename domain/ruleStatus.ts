@@ -1,17 +1,9 @@
 import { occurrenceOn, type Participant } from './occurrences';
-import { latestTerms, type RecurringRule, type RuleTerms, ruleFields, termsAt } from './recurring';
+import { latestTerms, type RecurringRule, sameTerms, termsAt } from './recurring';
 import { dayStart, type LocalDate } from './time';
 
 /** All but the first two take effect with the member's next day. */
 export type RuleStatus = 'running' | 'paused' | 'starting' | 'changing' | 'pausing' | 'resuming';
-
-const fingerprint = (terms: RuleTerms) =>
-  JSON.stringify(
-    { ...terms, weekdays: terms.cadence === 'weekly' && [...terms.weekdays].sort() },
-    Object.keys(ruleFields.shape),
-  );
-
-export const sameTerms = (one: RuleTerms, other: RuleTerms) => fingerprint(one) === fingerprint(other);
 
 /** How a rule's latest terms stand to those that hold for the member today. */
 export function ruleStatus(rule: RecurringRule, member: Participant, today: LocalDate): RuleStatus {

@@ -6,11 +6,14 @@ export const EMOJI = ['🔥', '👏', '💪', '😬', '❤️'] as const;
 export type Emoji = (typeof EMOJI)[number];
 
 /** Its id is its author's, so each member has one at most. */
-export type Reaction = { id: string; userId: string; emoji: Emoji } & Partial<ReactionAddress>;
-
-/** Lets a commitment's owner listen for new reactions to all their posts at once. Release 1.0 stored none. */
-type ReactionAddress = { commitmentId: string; ownerId: string; sentAt: number };
+export type Reaction = { id: string; userId: string; emoji: Emoji };
 
 export type Comment = { id: string; commitmentId: string; userId: string; body: string; createdAt: number };
 
 export const commentField = requiredText('comment', TEXT_LIMITS.comment);
+
+/** A deleted commitment whose thread and notices are yet to be cleared away. Its id is the commitment's. */
+export type ThreadSweep = { id: string; ownerId: string; dueAt: number };
+
+export const commentNoticeId = (commitmentId: string, commentId: string) =>
+  `comment_${commitmentId}_${commentId}`;

@@ -31,13 +31,25 @@ function formatterFor(zone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** How far the zone's clocks are ahead of UTC at that instant. */
-export function zoneOffset(instant: number, zone: string): number {
+function readOffset(instant: number, zone: string): number {
   const text = formatterFor(zone).format(instant);
   const [month = NaN, day, year = NaN, shown = NaN, minute, second] = (text.match(/\d+/g) ?? []).map(Number);
   // Some engines write midnight as hour 24, and an iPhone's own clock setting can overrule `hour12`.
   const hour = /[ap]m/i.test(text) ? (shown % 12) + (/pm/i.test(text) ? 12 : 0) : shown % 24;
   return Date.UTC(year, month - 1, day, hour, minute, second) - Math.floor(instant / SECOND) * SECOND;
+}
+
+/** Clocks change only on the quarter hour, and asking Intl is slow. */
+const QUARTER_HOUR = 15 * MINUTE;
+const MAX_OFFSETS = 5000;
+const offsets = new Map<string, number>();
+
+/** How far the zone's clocks are ahead of UTC at that instant. */
+export function zoneOffset(instant: number, zone: string): number {
+  const key = `${zone} ${Math.floor(instant / QUARTER_HOUR)}`;
+  if (offsets.size > MAX_OFFSETS) offsets.clear();
+  if (!offsets.has(key)) offsets.set(key, readOffset(instant, zone));
+  return offsets.get(key)!;
 }
 
 export function isZone(name: string): boolean {
@@ -84,3 +96,6 @@ export const isLocalDate = (text: string) =>
   /^2\d{3}-\d\d-\d\d$/.test(text) && Number.isFinite(Date.parse(text)) && addDays(text, 0) === text;
 
 export const isLocalTime = (text: string) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+export const clamp = (instant: number, earliest: number, latest: number) =>
+  Math.min(Math.max(instant, earliest), latest);

@@ -1,7 +1,5 @@
-import { at, sampleRule, sampleTerms } from '@/tests/support/domainSamples';
+import { at, sampleRule } from '@/tests/support/domainSamples';
 
-import type { Action } from './actions';
-import { newRule } from './recurring';
 import { unmadeOccurrences } from './unmadeOccurrences';
 
 const START = at('2027-02-01T09:00Z');
@@ -10,9 +8,9 @@ const rule = sampleRule(START);
 
 test("a day that the server has not opened has its occurrences worked out, and an opened one hasn't", () => {
   const member = { ...ann, dayDueAt: at('2027-02-10T00:00Z') };
-  expect(unmadeOccurrences('2027-02-09', [rule], member, [])).toEqual([]);
+  expect(unmadeOccurrences('2027-02-09', [rule], member)).toEqual([]);
   for (const date of ['2027-02-10', '2027-02-13']) {
-    expect(unmadeOccurrences(date, [rule], member, [])).toMatchObject([
+    expect(unmadeOccurrences(date, [rule], member)).toMatchObject([
       { id: `read_ann_${date}`, deadline: at(`${date}T18:00Z`), state: 'open' },
     ]);
   }
@@ -25,21 +23,10 @@ test('a date that is met again after flying west does not ask for its occurrence
     formerZones: [{ zone: 'Asia/Tokyo', until: at('2027-02-10T02:00Z') }],
     dayDueAt: at('2027-02-10T08:00Z'),
   };
-  expect(unmadeOccurrences('2027-02-10', [rule], member, [])).toEqual([]);
-  expect(unmadeOccurrences('2027-02-11', [rule], member, [])).toHaveLength(1);
+  expect(unmadeOccurrences('2027-02-10', [rule], member)).toEqual([]);
+  expect(unmadeOccurrences('2027-02-11', [rule], member)).toHaveLength(1);
 });
 
 test('a group that the member has left gives none', () => {
-  expect(unmadeOccurrences('2027-02-10', [rule], { ...ann, joinedAt: {}, dayDueAt: START }, [])).toEqual([]);
-});
-
-test('a routine on its way has an occurrence, and a change on its way adds none', () => {
-  const version = { ...sampleTerms(), id: 'first', savedAt: START };
-  const routine = newRule({ id: 'own', holderId: 'ann', groupId: null }, version);
-  const whileSaving = (id: string) => {
-    const action: Action = { kind: 'saveRoutine', payload: { ruleId: 'own', version: { ...version, id } } };
-    return unmadeOccurrences('2027-02-01', [routine], { ...ann, dayDueAt: null }, [action]);
-  };
-  expect(whileSaving('first')).toMatchObject([{ id: 'own_ann_2027-02-01' }]);
-  expect(whileSaving('second')).toEqual([]);
+  expect(unmadeOccurrences('2027-02-10', [rule], { ...ann, joinedAt: {}, dayDueAt: START })).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
 
 import { createMediaStore } from '@/shared/media/createMediaStore';
@@ -19,6 +20,7 @@ export const devServices: Services = {
   backend: {
     options: { projectId: PROJECT_ID, apiKey: 'demo-key' },
     functionsUrl: addresses.functionsUrl,
+    appVersion: Constants.expoConfig!.version!,
     firestoreSettings: { host: addresses.firestoreHost, ssl: false },
     prepareAuth: (auth) => connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true }),
   },

@@ -1,11 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import type { Action, Intent } from '@/domain/actions';
 import type { CommandInput, CommandName, CommandResult } from '@/domain/commands';
-import { type Commitment, openCommitment } from '@/domain/commitment';
+import { type Commitment, type Completion, openCommitment } from '@/domain/commitment';
+import { occurrenceOn, parseOccurrenceId } from '@/domain/occurrences';
 import { type Collection, type DocPath, paths } from '@/domain/paths';
-import type { Comment, Emoji } from '@/domain/thread';
+import { rulesWithIds } from '@/domain/queries';
+import { Refusal } from '@/domain/refusals';
+import type { Emoji } from '@/domain/thread';
 import { HOUR } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/context';
+import { activeCaller } from '@/functions/src/recurring/members';
 import { reader } from '@/functions/src/store/reader';
 
 export type Identified = { id: string };
@@ -22,12 +27,44 @@ type ServerLink = Pick<ServerContext, 'db' | 'auth'> & {
   ): Promise<CommandResult<Name>>;
 };
 
-/**
- * What members do, for the seed and the tests. What only the server may write goes through its
- * commands. What a device writes by itself is stored directly, past the rules.
- */
+type CompletionFields = Pick<Completion, 'caption' | 'context' | 'completedAt' | 'focusSessionId'> & {
+  completionId: string;
+  photoKey: string | null;
+  /** Where the device showed something other than what the server has. */
+  shown: Partial<Commitment>;
+};
+
+const USUAL_TERMS = { title: 'Run 5 km', note: '', visibility: 'peers', requiresProof: false } as const;
+
+/** What members do, for the seed and the tests. Only `addCommitment`, `set` and `update` go past the server. */
 export function actionsOn(link: ServerLink) {
   const { db, auth, now, command } = link;
+  const read = reader(db);
+
+  /** Sends actions in one batch, and gives each one's result. They were made just now unless they say otherwise. */
+  function send(member: Identified, ...intents: (Intent & Partial<Pick<Action, 'id' | 'madeAt'>>)[]) {
+    const actions = intents.map((intent) => ({ id: randomUUID(), madeAt: now(), ...intent }));
+    return command(member, 'sendActions', { actions, deviceTime: now() });
+  }
+
+  /** Sends one action, and rejects unless it is applied. */
+  async function act(member: Identified, intent: Intent, madeAt = now()) {
+    const [result] = await send(member, { ...intent, madeAt });
+    if (result?.status === 'refused') throw new Refusal(result.code, result.message);
+    if (result?.status === 'needsPhoto') throw new Refusal('photo-missing');
+    if (result?.status !== 'applied') throw new Error(`The action came back ${result?.status}.`);
+  }
+
+  async function asShown(id: string, ownerId: string): Promise<Commitment> {
+    const stored = await read.get(paths.commitments.doc(id));
+    if (stored) return stored;
+    const { ruleId, date } = parseOccurrenceId(id) ?? {};
+    const [rule] = ruleId ? await read.list(rulesWithIds([ruleId])) : [];
+    const unmade = rule && date && occurrenceOn(date, rule, await activeCaller(read, ownerId), Infinity);
+    return (
+      unmade || openCommitment({ ...USUAL_TERMS, id, ownerId, createdAt: now(), deadline: now() + HOUR })
+    );
+  }
 
   async function set<T extends object>(path: DocPath<T>, data: NoInfer<T>) {
     await db.doc(path).set(data);
@@ -45,7 +82,7 @@ export function actionsOn(link: ServerLink) {
 
   return {
     ...link,
-    get: reader(db).get,
+    get: read.get,
     set,
     update: <T>(path: DocPath<T>, fields: Partial<NoInfer<T>>) => db.doc(path).update(fields as object),
     all: async <T>({ path }: Collection<T>) =>
@@ -70,32 +107,41 @@ export function actionsOn(link: ServerLink) {
     addCommitment(owner: Identified, fields: Partial<Commitment> = {}) {
       const { id = randomUUID(), deadline = now() + HOUR } = fields;
       const { createdAt = Math.min(now(), deadline - HOUR) } = fields;
-      const terms = { title: 'Run 5 km', note: '', visibility: 'peers', requiresProof: false } as const;
-      const open = openCommitment({ ...terms, id, ownerId: owner.id, createdAt, deadline });
+      const open = openCommitment({ ...USUAL_TERMS, id, ownerId: owner.id, createdAt, deadline });
       return set(paths.commitments.doc(id), { ...open, ...fields });
     },
 
-    complete: (
+    send,
+    act,
+
+    /** It was shown the commitment as stored or, if that is an occurrence yet to be made, as its rule gives it. */
+    async complete(
       { id, ownerId }: Pick<Commitment, 'id' | 'ownerId'>,
-      fields?: Partial<CommandInput<'complete'>>,
-    ) =>
-      command({ id: ownerId }, 'complete', {
-        commitmentId: id,
+      fields: Partial<CompletionFields> = {},
+    ) {
+      const { completedAt, photoKey, focusSessionId, shown, ...words } = fields;
+      const payload = {
+        commitment: { ...(await asShown(id, ownerId)), ...shown },
         completionId: randomUUID(),
-        completedAt: now(),
         caption: '',
         context: '',
-        photoKey: null,
-        focusSessionId: null,
-        ...fields,
-      }),
+        photo: photoKey ? { key: photoKey, width: 1, height: 1 } : null,
+        session: focusSessionId ? ((await read.get(paths.focusSessions.doc(focusSessionId))) ?? null) : null,
+        ...words,
+      };
+      await act({ id: ownerId }, { kind: 'complete', payload }, completedAt);
+    },
 
-    react: ({ id }: Identified, commitment: Identified, emoji: Emoji) =>
-      set(paths.reactions(commitment.id).doc(id), { id, userId: id, emoji }),
+    react: async (author: Identified, { id }: Identified, emoji: Emoji | null) =>
+      act(author, { kind: 'react', payload: { post: await asShown(id, author.id), emoji } }),
 
-    comment(author: Identified, { id: commitmentId }: Identified, body: string) {
-      const comment: Comment = { id: randomUUID(), commitmentId, userId: author.id, body, createdAt: now() };
-      return set(paths.comments(commitmentId).doc(comment.id), comment);
+    async comment(author: Identified, { id }: Identified, body: string) {
+      const commentId = randomUUID();
+      await act(author, {
+        kind: 'comment',
+        payload: { post: await asShown(id, author.id), commentId, body },
+      });
+      return (await read.get(paths.comments(id).doc(commentId)))!;
     },
   };
 }

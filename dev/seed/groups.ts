@@ -67,14 +67,11 @@ function tellRule({ server, members, when, at }: Story, groupId: string | null, 
   const ruleId = randomUUID();
   const terms = { ...USUAL, ...rule.terms };
   const savedAt = when(rule.author, rule.daysAgo, '06:00');
+  const edit = { ruleId, versionId: randomUUID(), shown: null, terms };
   at(savedAt, () =>
-    server.command(members[rule.author], 'saveRule', {
-      groupId,
-      ruleId,
-      versionId: randomUUID(),
-      terms,
-      savedAt,
-    }),
+    groupId
+      ? server.command(members[rule.author], 'saveRule', { ...edit, groupId })
+      : server.act(members[rule.author], { kind: 'saveRoutine', payload: edit }),
   );
 
   for (const { person, time, skips, lastCaption = '' } of rule.habits) {

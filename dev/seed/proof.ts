@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { FocusSession } from '@/domain/focus';
-import { paths } from '@/domain/paths';
 import { photoKey } from '@/domain/photo';
 import { DAY, MINUTE } from '@/domain/time';
 import { storeUpload } from '@/functions/src/photos/storeUpload';
@@ -34,7 +33,7 @@ async function addSession(
   fields?: Partial<FocusSession>,
 ) {
   const id = randomUUID();
-  await server.set(paths.focusSessions.doc(id), {
+  const session: FocusSession = {
     id,
     ownerId: owner.id,
     commitmentId: null,
@@ -43,7 +42,8 @@ async function addSession(
     endedAt: server.now(),
     state: 'finished',
     ...fields,
-  });
+  };
+  await server.act(owner, { kind: 'focus', payload: { session } });
   return id;
 }
 

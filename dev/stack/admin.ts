@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { type Addresses, LOOPBACK, PROJECT_ID } from '../addresses';
+import { retryAborted } from '../server/retryAborted';
 
 /** Keeps Google's client libraries from looking for a cloud metadata server. */
 export const withoutCloudMetadata = ({ ports }: Addresses) => ({
@@ -17,7 +18,7 @@ export function connectAdmin(addresses: Addresses, projectId = PROJECT_ID) {
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.auth}`,
   });
   const app = initializeApp({ projectId }, projectId);
-  const db = getFirestore(app);
+  const db = retryAborted(getFirestore(app));
   return {
     db,
     auth: getAuth(app),

@@ -14,6 +14,6 @@ export async function startStack(lifetime: Lifetime, addresses: Addresses) {
   await startStandIns(lifetime, addresses, auth);
   await startEmulators(lifetime, addresses);
   await startFirestoreRelay(lifetime, addresses);
-  await warmUp(addressesFrom(addresses.ports.web), db);
+  await warmUp(addressesFrom(addresses.ports.web));
   return { db, auth, serverBundler };
 }

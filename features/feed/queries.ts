@@ -1,7 +1,6 @@
 import type { Commitment } from '@/domain/commitment';
 import { paths } from '@/domain/paths';
 import type { Filter, QuerySpec } from '@/domain/query';
-import type { Reaction } from '@/domain/thread';
 
 type Audience = Filter<Commitment>[];
 
@@ -39,15 +38,3 @@ export const outcomesOfGroups = (groupIds: string[], limit: number) =>
 export const dueFromPeople = (ownerIds: string[], limit: number) => soonestDue(sharedBy(ownerIds), limit);
 
 export const dueInGroups = (groupIds: string[], limit: number) => soonestDue(sharedIn(groupIds), limit);
-
-/** Any before the newest few have been tallied long since. */
-export const reactionsReceivedSince = (memberId: string, since: number): QuerySpec<Reaction> => ({
-  from: paths.reactions('*'),
-  everywhere: true,
-  where: [
-    ['ownerId', '==', memberId],
-    ['sentAt', '>=', since],
-  ],
-  orderBy: ['sentAt', 'desc'],
-  limit: 10,
-});

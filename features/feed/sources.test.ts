@@ -1,6 +1,6 @@
 import { type Commitment, failedFields } from '@/domain/commitment';
 import { MAX_PEERS } from '@/domain/limits';
-import { selectLocally } from '@/shared/cache/paging';
+import { selectLocally } from '@/domain/query';
 import { sampleCommitment } from '@/tests/support/domainSamples';
 
 import { dueSoonSources, feedSources } from './sources';

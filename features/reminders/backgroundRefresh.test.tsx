@@ -7,7 +7,7 @@ import { createRecordingPush } from '@/dev/client/recordingPush';
 import type { Notice } from '@/domain/notices';
 import type { Doc } from '@/domain/paths';
 import { HOUR } from '@/domain/time';
-import { selectLocally } from '@/shared/cache/paging';
+import { selectLocally } from '@/domain/query';
 import { clock } from '@/shared/clock/clock';
 import type { Services } from '@/shared/services/types';
 import { setSession, useSession } from '@/shared/session/sessionStore';
@@ -62,15 +62,15 @@ async function closedApp(systemClockLead = 0) {
   const sync = await openSync({
     memberId: 'ann',
     storage: AsyncStorage,
-    remote: { read, command, listen: () => jest.fn() } as unknown as Remote,
-    now: clock.now,
+    remote: { read, command, listen: () => jest.fn(), reconnect: async () => undefined } as unknown as Remote,
+    clock,
     newId: () => 'action',
     uploadPhoto: jest.fn(),
     releasePhoto: jest.fn(),
-    onRefusal: jest.fn(),
+    onError: jest.fn(),
     onStorageFault: jest.fn(),
   });
-  sync.setOnline(true);
+  sync.setNetwork(true);
   setSession({ stage: 'loading', sync });
 
   const { service, record } = createRecordingPush({ permission: 'granted' });
@@ -134,9 +134,12 @@ test('it announces unseen activity once, and never a reminder or a blocked perso
 
 test('it sends what is waiting first, so the server’s older word brings no reminder back', async () => {
   const { stored, command, sync, record, wake } = await closedApp();
-  command
-    .mockRejectedValueOnce(new Error('No signal'))
-    .mockImplementation(async () => (stored.commitments = []));
+  command.mockRejectedValueOnce(new Error('No signal')).mockImplementation(async () => {
+    stored.commitments = [];
+    return [{ status: 'applied', arrivedAt: NOW }];
+  });
+  for (const key of ['access/ann', 'accounts/ann'])
+    sync.cache.put(key, { docs: stored[key], hasMore: false });
   await sync.queue.add({ kind: 'delete', payload: { commitment: RUN } });
   await wake();
   expect([record.calls, record.scheduled]).toEqual([['schedule'], []]);

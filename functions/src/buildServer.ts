@@ -13,7 +13,6 @@ import { openIdEndpoints } from './openId/endpoints';
 import { photoEndpoints } from './photos/endpoints';
 import type { ServerServices } from './services';
 import { signInEndpoints } from './signIn/endpoints';
-import { tallyEndpoints } from './tallies/endpoints';
 
 /** Every Cloud Function, on the services that an entry point hands in. */
 export function buildServer(
@@ -42,7 +41,6 @@ export function buildServer(
     ...openIdEndpoints(deployment),
     ...commandEndpoints(deployment),
     ...photoEndpoints(deployment),
-    ...tallyEndpoints(deployment),
     minuteJob: scheduled('* * * * *', runMinuteJob),
     hourlyJob: scheduled('17 * * * *', runHourlyJob),
   };

@@ -1,4 +1,5 @@
 import { accountsSubject } from './accounts';
+import { actionsSubject } from './actions';
 import { deletionSubject } from './deletion';
 import { exportsSubject } from './exports';
 import { groupsSubject } from './groups';
@@ -18,7 +19,7 @@ export const handlers: Handlers = {
   ...peersSubject.commands,
   ...safetySubject.commands,
   ...nudgesSubject.commands,
-  ...outcomesSubject.commands,
+  ...actionsSubject.commands,
   ...photosSubject.commands,
   ...groupsSubject.commands,
   ...recurringSubject.commands,

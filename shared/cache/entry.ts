@@ -1,4 +1,5 @@
 import { type Access, type Audience, canSee } from '@/domain/access';
+import type { Commitment } from '@/domain/commitment';
 import type { Doc } from '@/domain/paths';
 
 export type Retention = {
@@ -14,6 +15,8 @@ export type Retention = {
 
 /** The last that the server said of one document or list. */
 export type Entry<T extends Doc = Doc> = Retention & { docs: T[]; hasMore: boolean };
+
+export const isCommitment = (doc: Doc): doc is Commitment => 'deadline' in doc && 'ownerId' in doc;
 
 const hasAudience = (doc: Doc): doc is Doc & Audience => 'visibility' in doc;
 

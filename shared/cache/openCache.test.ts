@@ -1,8 +1,10 @@
+import { QueryObserver, skipToken } from '@tanstack/react-query';
+
 import { membersOf, peersOf } from '@/domain/access';
 import { shelf } from '@/shared/device/shelf';
 import { memoryStorage } from '@/tests/support/memoryStorage';
 
-import { openCache } from './openCache';
+import { type Cache, entryKey, openCache } from './openCache';
 
 const kept = (docs: object[], more = {}) => ({ docs, hasMore: false, keep: 'always', ...more }) as never;
 const access = (peerIds: string[], groupIds: string[]) =>
@@ -18,6 +20,10 @@ let time = 0;
 const open = (storage: ReturnType<typeof memoryStorage>, onStorageFault = () => {}) =>
   openCache({ memberId: 'ann', shelf: shelf(storage, 'cache'), now: () => time++, onStorageFault });
 
+/** Shows an entry as a screen does, until the returned function is called. */
+const putOnScreen = ({ queryClient }: Cache, key: string) =>
+  new QueryObserver(queryClient, { queryKey: entryKey(key), queryFn: skipToken }).subscribe(() => {});
+
 test("losing a peer drops their items and threads from memory and disk, and keeps a shared group's", async () => {
   const storage = memoryStorage();
   const cache = await open(storage);
@@ -32,9 +38,56 @@ test("losing a peer drops their items and threads from memory and disk, and keep
   cache.put('feed', feed);
 
   expect(cache.get('feed')?.docs.map(({ id }) => id)).toEqual(['own', 'shared']);
-  expect(cache.get('thread')?.docs).toEqual([]);
+  expect(cache.get('thread')).toBeUndefined();
   expect(cache.get('board')?.docs).toHaveLength(1);
   expect([...storage.items.values()].join()).not.toContain('secret');
+});
+
+describe("a lost peer's saved thread", () => {
+  const THREAD = 'commitments/secret-post/comments';
+  const thread = kept([{ id: 'secret-comment' }], { keep: 'recent', audience: peersOf('bo') });
+
+  async function withThread(storage = memoryStorage()) {
+    const cache = await open(storage);
+    cache.put('access/ann', access(['bo'], []));
+    cache.put(THREAD, thread);
+    cache.release(THREAD);
+    return cache;
+  }
+
+  test('leaves not even its key, which names the post', async () => {
+    const cache = await withThread();
+    cache.put('access/ann', access([], []));
+    expect(JSON.stringify(cache.entries())).not.toContain('secret');
+  });
+
+  test('leaves nothing when the app was killed between hearing of the loss and acting on it', async () => {
+    const [storage, other] = [memoryStorage(), memoryStorage()];
+    await withThread(storage);
+    (await open(other)).put('access/ann', access([], []));
+    other.items.forEach((value, key) => storage.items.set(key, value));
+
+    expect(JSON.stringify([(await open(storage)).entries(), [...storage.items]])).not.toContain('secret');
+  });
+
+  test('is emptied on screen, and goes when the screen does', async () => {
+    const cache = await withThread();
+    const leave = putOnScreen(cache, THREAD);
+    cache.put('access/ann', access([], []));
+    expect(cache.get(THREAD)?.docs).toEqual([]);
+    leave();
+    expect(cache.get(THREAD)).toBeUndefined();
+  });
+});
+
+test('an entry that is not kept goes with its screen, also if the listening stopped first', async () => {
+  const cache = await open(memoryStorage());
+  const leave = putOnScreen(cache, 'thread');
+  cache.put('thread', { docs: [{ id: 'comment' }], hasMore: false });
+  cache.release('thread');
+  expect(cache.get('thread')?.docs).toHaveLength(1);
+  leave();
+  expect(cache.entries()).toEqual([]);
 });
 
 test("leaving a group drops its rules and one's own open occurrences, and keeps one's outcomes", async () => {

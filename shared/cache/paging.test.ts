@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { collectionAt } from '@/domain/paths';
-import type { Cursor, QueryPage, QuerySpec } from '@/domain/query';
+import { type Cursor, type QueryPage, type QuerySpec, selectLocally } from '@/domain/query';
 
-import { mergePages, selectLocally, withNextPage, withoutGaps } from './paging';
+import { mergePages, withNextPage, withoutGaps } from './paging';
 
 type Post = { id: string; source: number; at: number | null };
 

@@ -24,6 +24,15 @@ export function watchRegistry(parts: { cache: Cache; pool: ListenerPool }) {
     parts.cache.release(key);
   }
 
+  /** One commit reaches the watches in turn, so a commitment is gone only once none of them has it. */
+  function dropMissing(ids: string[]) {
+    for (const id of new Set(ids)) {
+      if ([...watches.values()].some((watch) => watch.hears(id))) continue;
+      watches.forEach((watch) => watch.forget(id));
+      parts.cache.dropCommitment(id);
+    }
+  }
+
   return {
     states,
     anyFailed: () => Object.values(states.getState()).includes('failed'),
@@ -33,7 +42,7 @@ export function watchRegistry(parts: { cache: Cache; pool: ListenerPool }) {
       const watch = watches.get(id) ?? {
         key,
         users: 0,
-        ...watchEntry(source, parts, (state) => setState(key, state)),
+        ...watchEntry(source, parts, (state) => setState(key, state), dropMissing),
       };
       watches.set(id, watch);
       if (++watch.users === 1) watch.follow();

@@ -3,14 +3,14 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { SECOND } from '@/domain/time';
-import { shelf } from '@/shared/device/shelf';
 
-import { createClock } from './createClock';
+import { createClock, timeOf } from './createClock';
 
 const SAVE_EVERY = 10 * SECOND;
+const JUMP = 5 * SECOND;
 
 /** The app reads the time here, and never from `Date`. */
-export const clock = createClock(shelf(AsyncStorage, 'clock'));
+export const clock = createClock(AsyncStorage);
 
 const useTick = create(() => clock.now());
 
@@ -18,12 +18,18 @@ const useTick = create(() => clock.now());
 export const useClock = <Value extends string | number | boolean | null>(select: (now: number) => Value) =>
   useTick(select);
 
-export async function startClock() {
+/** `onJump` is told when the wall clock has been set, or the device has slept. */
+export async function startClock(onJump: () => void) {
   await clock.restore();
   let savedAt = 0;
+  let last = clock.read();
 
   function tick(saveEvery: number) {
-    const now = clock.now();
+    const before = last;
+    last = clock.read();
+    if (Math.abs(last.wall - before.wall - (last.steady - before.steady)) > JUMP) onJump();
+
+    const now = timeOf(last);
     useTick.setState(now);
     if (Math.abs(now - savedAt) < saveEvery) return;
     savedAt = now;

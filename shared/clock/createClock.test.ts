@@ -1,5 +1,4 @@
 import { DAY, HOUR, MINUTE } from '@/domain/time';
-import { shelf } from '@/shared/device/shelf';
 import { memoryStorage } from '@/tests/support/memoryStorage';
 
 import { createClock } from './createClock';
@@ -17,7 +16,7 @@ function phone(wall: number) {
     },
     async launch() {
       device.steady = 0;
-      const clock = createClock(shelf(storage, 'clock'), {
+      const clock = createClock(storage, {
         wall: () => device.wall,
         steady: () => device.steady,
       });
@@ -42,9 +41,26 @@ test.each([3 * HOUR, -2 * DAY])(
   },
 );
 
+test.each([-7 * MINUTE, -HOUR, 12 * HOUR])(
+  'putting right a clock that was off by %i ms does not move the time, also after a restart',
+  async (error) => {
+    const device = phone(NOON + error);
+    const clock = await device.launch();
+    clock.expectReply()(NOON);
+    device.wall += DAY;
+    expect(clock.now()).toBe(NOON + DAY);
+    device.wall -= error;
+    expect(clock.now()).toBe(NOON + DAY);
+    await clock.save();
+    expect((await device.launch()).now()).toBe(NOON + DAY);
+  },
+);
+
 test('setting the clock back offline does not turn time back or stop it', async () => {
   const device = phone(NOON);
-  await (await device.launch()).save();
+  const first = await device.launch();
+  first.expectReply()(NOON);
+  await first.save();
   device.wall -= 5 * HOUR;
   const clock = await device.launch();
   device.pass(MINUTE);

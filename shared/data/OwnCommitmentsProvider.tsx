@@ -2,7 +2,7 @@ import { createContext, type ReactNode, useMemo } from 'react';
 
 import type { Commitment } from '@/domain/commitment';
 import { dayStart } from '@/domain/time';
-import { selectLocally } from '@/shared/cache/paging';
+import { selectLocally } from '@/domain/query';
 import { useProvided } from '@/shared/providers/useProvided';
 import { useMember } from '@/shared/session/MemberProvider';
 

@@ -1,19 +1,17 @@
 import { useMemo } from 'react';
 
 import { asOf, type Commitment } from '@/domain/commitment';
-import { overlayCommitments } from '@/domain/overlay';
+import { paths } from '@/domain/paths';
 import { useClock } from '@/shared/clock/clock';
-import { usePendingActions } from '@/shared/queue/useQueue';
-import { useSync } from '@/shared/session/MemberProvider';
+import { useOverlaid } from '@/shared/queue/useQueue';
+
+const COMMITMENTS = { from: paths.commitments };
 
 /** Commitments with the pending actions laid over them, each turning failed as its deadline passes. */
 export function useAsShown(commitments: Commitment[]): Commitment[] {
-  const { memberId } = useSync();
-  const actions = usePendingActions();
-  const overlaid = useMemo(
-    () => overlayCommitments(commitments, actions, memberId),
-    [commitments, actions, memberId],
-  );
+  // Of two with one id, the later stands.
+  const unique = useMemo(() => [...new Map(commitments.map((one) => [one.id, one])).values()], [commitments]);
+  const overlaid = useOverlaid(unique, COMMITMENTS);
   const lastMissed = useClock((now) =>
     overlaid.reduce(
       (last, { state, deadline }) => (state === 'open' && deadline <= now ? Math.max(last, deadline) : last),

@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { canSee } from '@/domain/access';
 import type { Commitment } from '@/domain/commitment';
 import { paths } from '@/domain/paths';
-import type { QuerySpec } from '@/domain/query';
+import { type QuerySpec, selectLocally } from '@/domain/query';
 import type { Retention } from '@/shared/cache/entry';
-import { selectLocally } from '@/shared/cache/paging';
 import { useMember, useSync } from '@/shared/session/MemberProvider';
 
 import { useOwnCommitments } from './OwnCommitmentsProvider';

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import { unmadeOccurrences } from '@/domain/unmadeOccurrences';
-import { usePendingActions } from '@/shared/queue/useQueue';
 import { useMember } from '@/shared/session/MemberProvider';
 
 import { useRules } from './useRules';
@@ -10,9 +9,8 @@ import { useRules } from './useRules';
 export function useExpectedOccurrences() {
   const { account, access, today } = useMember();
   const rules = useRules().docs;
-  const actions = usePendingActions();
   return useMemo(
-    () => unmadeOccurrences(today, rules, { ...account, ...access }, actions),
-    [today, rules, account, access, actions],
+    () => unmadeOccurrences(today, rules, { ...account, ...access }),
+    [today, rules, account, access],
   );
 }

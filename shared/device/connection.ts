@@ -1,9 +1,4 @@
 import { create } from 'zustand';
 
+/** False with no network, and on one where nothing gets through. */
 export const useOnline = create(() => true);
-
-export class OfflineError extends Error {
-  constructor() {
-    super("You're offline. This needs a connection.");
-  }
-}

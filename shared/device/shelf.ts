@@ -2,21 +2,23 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 
 export type DeviceStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'setItem' | 'multiRemove'>;
 
-/** Stored with every value. Raising it takes a migration here, as members' queues are in the old format. */
-const FORMAT_VERSION = 1;
+/** The steps from format 1 to the present one, in order. A change of shape adds one. */
+export type Migrations = ((older: never) => unknown)[];
 
 /** A value that is damaged, or from a later release, stays where it is and hides no other. */
-function unpack<T>(stored: string | null): T | undefined {
+function unpack<T>(stored: string | null, migrations: Migrations): T | undefined {
   try {
-    const { version, value } = JSON.parse(stored ?? '{}') as { version?: number; value: T };
-    return version === FORMAT_VERSION ? value : undefined;
+    const { version, value } = JSON.parse(stored ?? '{}') as { version: number; value: unknown };
+    if (!(version >= 1 && version <= migrations.length + 1)) return undefined;
+    return migrations.slice(version - 1).reduce((older, migrate) => migrate(older as never), value) as T;
   } catch {
     return undefined;
   }
 }
 
 /** Versioned values under one prefix. Each has its own key, so two browser tabs overwrite nothing of each other's. */
-export function shelf<T>(storage: DeviceStorage, name: string) {
+export function shelf<T>(storage: DeviceStorage, name: string, migrations: Migrations = []) {
+  const version = migrations.length + 1;
   const prefix = `upheld/${name}/`;
 
   const keys = async () =>
@@ -27,7 +29,7 @@ export function shelf<T>(storage: DeviceStorage, name: string) {
   async function read(wanted: string[]) {
     const found = new Map<string, T>();
     for (const [key, stored] of await storage.multiGet(wanted.map((key) => prefix + key))) {
-      const value = unpack<T>(stored);
+      const value = unpack<T>(stored, migrations);
       if (value !== undefined) found.set(key.slice(prefix.length), value);
     }
     return found;
@@ -38,8 +40,7 @@ export function shelf<T>(storage: DeviceStorage, name: string) {
     read,
     all: async () => read(await keys()),
     get: async (key: string) => (await read([key])).get(key),
-    put: (key: string, value: T) =>
-      storage.setItem(prefix + key, JSON.stringify({ version: FORMAT_VERSION, value })),
+    put: (key: string, value: T) => storage.setItem(prefix + key, JSON.stringify({ version, value })),
     remove: (...unwanted: string[]) => storage.multiRemove(unwanted.map((key) => prefix + key)),
   };
 }
@@ -47,5 +48,9 @@ export function shelf<T>(storage: DeviceStorage, name: string) {
 export type Shelf<T> = ReturnType<typeof shelf<T>>;
 
 /** Sign-out clears all of an account's shelves but the queue. */
-export const accountShelf = <T>(storage: DeviceStorage, memberId: string, name?: string) =>
-  shelf<T>(storage, name ? `accounts/${memberId}/${name}` : `accounts/${memberId}`);
+export const accountShelf = <T>(
+  storage: DeviceStorage,
+  memberId: string,
+  name?: string,
+  migrations?: Migrations,
+) => shelf<T>(storage, name ? `accounts/${memberId}/${name}` : `accounts/${memberId}`, migrations);

@@ -17,7 +17,7 @@ export function FeedbackHost() {
     <>
       <View className="page-column pointer-events-none absolute top-2 z-50 gap-2 px-2">
         {toasts.slice(0, TOASTS_AT_ONCE).map((toast) => (
-          <ToastCard key={toast.message} toast={toast} />
+          <ToastCard key={toast.key} toast={toast} />
         ))}
       </View>
       {question && <QuestionDialog question={question} />}

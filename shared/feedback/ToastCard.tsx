@@ -18,8 +18,8 @@ export function ToastCard({ toast }: { toast: Toast }) {
   const { icon, fill, visibleMs } = LOOKS[toast.tone];
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => dismissToast(toast.message), visibleMs);
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join('. '));
+    const timer = setTimeout(() => dismissToast(toast.key), visibleMs);
     return () => clearTimeout(timer);
   }, [toast, visibleMs]);
 
@@ -31,9 +31,16 @@ export function ToastCard({ toast }: { toast: Toast }) {
         style={FLOATING_SHADOW}
       >
         <Icon name={icon} size={20} tone="card" />
-        <Text variant="label" className="shrink text-card">
-          {toast.message}
-        </Text>
+        <View className="shrink">
+          {toast.title !== undefined && (
+            <Text variant="caption" numberOfLines={2} className="text-card">
+              {toast.title}
+            </Text>
+          )}
+          <Text variant="label" className="text-card">
+            {toast.message}
+          </Text>
+        </View>
       </View>
     </SlideIn>
   );

@@ -1,17 +1,20 @@
 import { create } from 'zustand';
 
 export type ToastTone = 'info' | 'error' | 'success';
-export type Toast = { message: string; tone: ToastTone };
+
+/** `title` names what the message is about. */
+export type Toast = { key: string; message: string; tone: ToastTone; title?: string };
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
-const without = (toasts: Toast[], message: string) => toasts.filter((toast) => toast.message !== message);
+const without = (toasts: Toast[], key: string) => toasts.filter((toast) => toast.key !== key);
 
-/** A message that is already showing starts its time again and is not shown twice. */
-export function showToast(message: string, tone: ToastTone = 'info') {
-  useToasts.setState(({ toasts }) => ({ toasts: [...without(toasts, message), { message, tone }] }));
+/** A toast that is already showing starts its time again and is not shown twice. */
+export function showToast(message: string, tone: ToastTone = 'info', title?: string) {
+  const key = title ? `${title}\n${message}` : message;
+  useToasts.setState(({ toasts }) => ({ toasts: [...without(toasts, key), { key, message, tone, title }] }));
 }
 
-export function dismissToast(message: string) {
-  useToasts.setState(({ toasts }) => ({ toasts: without(toasts, message) }));
+export function dismissToast(key: string) {
+  useToasts.setState(({ toasts }) => ({ toasts: without(toasts, key) }));
 }

@@ -9,15 +9,16 @@ import {
 } from 'firebase/auth';
 import { type FunctionsError, getFunctions, httpsCallableFromURL } from 'firebase/functions';
 
-import type { Reply } from '@/domain/commands';
+import type { CommandInput, CommandName, CommandResult, Reply } from '@/domain/commands';
 import { isRefusalCode, Refusal } from '@/domain/refusals';
 import type { SignInProvider } from '@/domain/signIn';
 import type { Clock } from '@/shared/clock/createClock';
 import type { Backend } from '@/shared/services/types';
+import { rejectAsUnanswered } from '@/shared/sync/failures';
 
-function asRefusal(error: unknown) {
-  const { code, message } = ((error as FunctionsError).details ?? {}) as Partial<Refusal>;
-  return isRefusalCode(code) ? new Refusal(code, message) : null;
+function rejectAsRefusalOrFault(error: FunctionsError) {
+  const { code, message } = (error.details ?? {}) as Partial<Refusal>;
+  return isRefusalCode(code) ? Promise.reject(new Refusal(code, message)) : rejectAsUnanswered(error);
 }
 
 /** Firebase Authentication and the callable functions. */
@@ -26,22 +27,24 @@ export function createClient(backend: Backend, clock: Clock, persistence: Persis
   const auth = initializeAuth(app, { persistence });
   backend.prepareAuth?.(auth);
 
+  async function call<Result>(name: string, input: unknown): Promise<Result> {
+    const url = `${backend.functionsUrl}/${name}`;
+    const send = httpsCallableFromURL<unknown, Reply<Result>>(getFunctions(app), url);
+    const learnTime = clock.expectReply();
+    const { data } = await send(input).catch(rejectAsRefusalOrFault);
+    learnTime(data.serverTime);
+    return data.result;
+  }
+
   return {
     app,
     auth,
     signInWithToken: (token: string) => signInWithCustomToken(auth, token),
     signInWithProvider: (provider: SignInProvider, proof: OAuthCredentialOptions) =>
       signInWithCredential(auth, new OAuthProvider(`${provider}.com`).credential(proof)),
-    async call<Result>(name: string, input: unknown): Promise<Result> {
-      const send = httpsCallableFromURL<unknown, Reply<Result>>(
-        getFunctions(app),
-        `${backend.functionsUrl}/${name}`,
-      );
-      const learnTime = clock.expectReply();
-      const { data } = await send(input).catch((error: unknown) => Promise.reject(asRefusal(error) ?? error));
-      learnTime(data.serverTime);
-      return data.result;
-    },
+    call,
+    command: <Name extends CommandName>(name: Name, input: CommandInput<Name>) =>
+      call<CommandResult<Name>>('api', { appVersion: backend.appVersion, name, input }),
   };
 }
 

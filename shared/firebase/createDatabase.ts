@@ -20,7 +20,6 @@ import {
   orderBy,
   query,
   type QuerySnapshot,
-  runTransaction,
   startAfter,
   where,
 } from 'firebase/firestore';
@@ -56,20 +55,6 @@ export function createDatabase(app: FirebaseApp, settings: FirestoreSettings = {
       limit(page.limit),
     );
 
-  // A plain write would wait in the SDK's own queue while offline, and be sent out of turn.
-  const transact: Database['write'] = (path, decide) =>
-    runTransaction(
-      db,
-      async (transaction) => {
-        const ref = doc(db, path);
-        const change = await decide((await transaction.get(ref)).data() as never);
-        if (change === 'delete') transaction.delete(ref);
-        else if (change && 'set' in change) transaction.set(ref, change.set);
-        else if (change) transaction.update(ref, change.update as object);
-      },
-      { maxAttempts: 1 },
-    ).catch((error: FirestoreError) => Promise.reject(denialAsRefusal(error)));
-
   return {
     listen(target, { onDocs, onBehind, onError }) {
       const options = { includeMetadataChanges: true };
@@ -88,12 +73,6 @@ export function createDatabase(app: FirebaseApp, settings: FirestoreSettings = {
         await (typeof target === 'string'
           ? getDocFromServer(doc(db, target))
           : getDocsFromServer(toQuery(target))),
-      ),
-
-    // The rules also deny a write that has lost a race, say with its own copy. A second look tells which it was.
-    write: (path, decide) =>
-      transact(path, decide).catch((error: unknown) =>
-        error instanceof Refusal ? transact(path, decide) : Promise.reject(error),
       ),
 
     async reconnect() {

@@ -25,6 +25,7 @@ const reply = (bytes = BYTES, status = 200) => ({
   status,
   ok: status === 200,
   headers: new Map([['Content-Length', bytes.length]]),
+  json: async () => ({}),
   arrayBuffer: async () => bytes.buffer,
 });
 

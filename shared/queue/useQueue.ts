@@ -1,29 +1,55 @@
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { Action } from '@/domain/actions';
+import type { ActionKind, Intent } from '@/domain/actions';
+import type { Doc } from '@/domain/paths';
+import { collectionName, type QuerySpec } from '@/domain/query';
+import { Refusal } from '@/domain/refusals';
+import type { ClockReading } from '@/shared/clock/createClock';
 import { showToast } from '@/shared/feedback/toast';
 import { useSync } from '@/shared/session/MemberProvider';
+import { laidOver } from '@/shared/sync/openOverlay';
 
-/** All that is to be laid over the server's data. */
-export const usePendingActions = () => useStore(useSync().queue.store, ({ actions }) => actions);
+import { isRefused, isWaiting } from './queuedAction';
 
-/** What the member would count as waiting to sync. Preferences are left out: the app also sets them by itself. */
-export function useWaitingActions() {
-  const actions = usePendingActions();
-  return useMemo(() => actions.filter(({ delivered, kind }) => !delivered && kind !== 'prefer'), [actions]);
+/** Documents with what the queue will do to their collection, in no order. `source` must keep its identity. */
+export function useOverlaid<T extends Doc>(docs: T[], source: Pick<QuerySpec<T>, 'from' | 'everywhere'>) {
+  const changes = useStore(useSync().overlay, ({ expected }) => expected[collectionName(source.from)]);
+  return useMemo(() => laidOver(docs, changes, source), [docs, changes, source]);
 }
 
-/** The function resolves to false, and tells the member, if the device could not store the action. */
+/** What the member would count as waiting to sync. Preferences are left out: the app also sets them by itself. */
+export const useWaitingActions = () =>
+  useStore(
+    useSync().queue.store,
+    useShallow(({ actions }) => actions.filter((action) => isWaiting(action) && action.kind !== 'prefer')),
+  );
+
+export const useRefusedActions = () =>
+  useStore(
+    useSync().queue.store,
+    useShallow(({ actions }) => actions.filter(isRefused)),
+  );
+
+/** Whether the member has lately done one of these on this device. */
+export const useHasQueued = (...kinds: ActionKind[]) =>
+  useStore(useSync().queue.store, ({ actions }) =>
+    actions.some((action) => kinds.includes(action.kind) && !isRefused(action)),
+  );
+
+const NO_ROOM = "This device couldn't save that. Free up some space and try again.";
+
+/** The function resolves to false, and says why, if the action would be refused or could not be stored. */
 export function useEnqueue() {
   const { queue } = useSync();
   return useCallback(
-    async (action: Action) => {
+    async (intent: Intent, reading?: ClockReading) => {
       try {
-        await queue.add(action);
+        await queue.add(intent, reading);
         return true;
-      } catch {
-        showToast("This device couldn't save that. Free up some space and try again.", 'error');
+      } catch (error) {
+        showToast(error instanceof Refusal ? error.message : NO_ROOM, 'error');
         return false;
       }
     },

@@ -13,6 +13,7 @@ export function productionServices(): Services {
     backend: {
       options: { projectId: settings.UPHELD_FIREBASE_PROJECT_ID, apiKey: settings.UPHELD_FIREBASE_API_KEY },
       functionsUrl: settings.UPHELD_FUNCTIONS_URL,
+      appVersion: Constants.expoConfig!.version!,
     },
     media: createMediaStore(),
     push: createDevicePush(),

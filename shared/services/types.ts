@@ -8,6 +8,8 @@ export type Backend = {
   options: FirebaseOptions;
   /** The address under which each Cloud Function answers by name, with no trailing slash. */
   functionsUrl: string;
+  /** The server refuses an app that is older than it can serve. */
+  appVersion: string;
   firestoreSettings?: FirestoreSettings;
   /** Runs once, in the tick that creates the Auth client. */
   prepareAuth?: (auth: Auth) => void;

@@ -3,8 +3,7 @@ import { createContext, type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type Action, type ActionKind, payloadsOf } from '@/domain/actions';
-import { overlayStreak } from '@/domain/overlay';
+import { paths } from '@/domain/paths';
 import { localDate, type LocalDate } from '@/domain/time';
 import { useClock } from '@/shared/clock/clock';
 import { useProvided } from '@/shared/providers/useProvided';
@@ -17,21 +16,6 @@ type Member = MemberDocs & { id: string; zone: string; today: LocalDate };
 const SyncContext = createContext<Sync | null>(null);
 const MemberContext = createContext<Member | null>(null);
 
-const CHANGE_THE_MEMBER: ActionKind[] = ['complete', 'rename', 'prefer'];
-
-const overlayMember = (
-  { access, account, profile, preferences }: MemberDocs,
-  actions: Action[],
-): MemberDocs => ({
-  access,
-  account: { ...account, streak: overlayStreak(account.streak, actions) },
-  profile: { ...profile, ...payloadsOf(actions, 'rename').at(-1) },
-  preferences: payloadsOf(actions, 'prefer').reduce(
-    (held, { changes }) => ({ ...held, ...changes }),
-    preferences,
-  ),
-});
-
 export function MemberProvider({
   sync,
   docs,
@@ -43,14 +27,17 @@ export function MemberProvider({
 }) {
   const zone = docs.account.timezone;
   const today = useClock((now) => localDate(now, zone));
-  const actions = useStore(
-    sync.queue.store,
-    useShallow((queue) => queue.actions.filter(({ kind }) => CHANGE_THE_MEMBER.includes(kind))),
-  );
-  const member = useMemo(
-    () => ({ ...overlayMember(docs, actions), id: sync.memberId, zone, today }),
-    [docs, actions, sync, zone, today],
-  );
+  const id = sync.memberId;
+  const shown = useStore(
+    sync.overlay,
+    useShallow(({ expected }) => ({
+      access: docs.access,
+      account: expected.accounts?.[paths.accounts.doc(id)] ?? docs.account,
+      profile: expected.profiles?.[paths.profiles.doc(id)] ?? docs.profile,
+      preferences: expected.settings?.[paths.settings.doc(id)] ?? docs.preferences,
+    })),
+  ) as MemberDocs;
+  const member = useMemo(() => ({ ...shown, id, zone, today }), [shown, id, zone, today]);
 
   return (
     <SyncContext value={sync}>

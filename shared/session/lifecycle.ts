@@ -21,6 +21,9 @@ const remembered = shelf<string>(AsyncStorage, 'session');
 const exclusively = inTurn();
 const report = (error: unknown) => services().crashes.report(error);
 
+/** The system's word. A session also finds out whether anything gets through. */
+let hasNetwork = true;
+
 /** Also how the clock learns the server's time. */
 function checkIn() {
   const { stage, sync } = useSession.getState();
@@ -36,6 +39,7 @@ export const endSession = (memberId: string, cause: 'signedOut' | 'deleted') =>
     if (sync?.memberId === memberId) {
       setSession({ stage: 'signedOut' });
       sync.close();
+      useOnline.setState(hasNetwork);
       if (cause === 'deleted') showToast('Your account is deleted.');
       loadClient()
         .then(({ auth }) => auth.signOut())
@@ -66,7 +70,8 @@ export const beginSession = (memberId: string) =>
     if (useSession.getState().sync) return;
     await remembered.put('member', memberId).catch(report);
     const sync = await openAppSync(memberId);
-    sync.setOnline(useOnline.getState());
+    sync.setNetwork(hasNetwork);
+    sync.connection.subscribe(({ online }) => useOnline.setState(online));
     followMember(sync, {
       onSession: setSession,
       onSightLost: () => void services().media.forget().catch(report),
@@ -76,11 +81,13 @@ export const beginSession = (memberId: string) =>
   });
 
 async function launch() {
-  watchConnection((online) => useOnline.setState(online));
-  useOnline.subscribe((online) => {
-    useSession.getState().sync?.setOnline(online);
-    checkIn();
+  watchConnection((isUp) => {
+    hasNetwork = isUp;
+    const { sync } = useSession.getState();
+    if (sync) sync.setNetwork(isUp);
+    else useOnline.setState(isUp);
   });
+  useOnline.subscribe(checkIn);
   useSession.subscribe(({ stage }, before) => stage !== before.stage && checkIn());
   AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
@@ -89,7 +96,7 @@ async function launch() {
   });
 
   try {
-    const [memberId] = await Promise.all([remembered.get('member'), startClock()]);
+    const [memberId] = await Promise.all([remembered.get('member'), startClock(checkIn)]);
     if (memberId) return await beginSession(memberId);
   } catch (error) {
     report(error);

@@ -33,11 +33,11 @@ export function openAppSync(memberId: string) {
     memberId,
     storage: AsyncStorage,
     remote: connectAs(memberId, loadFirebase),
-    now: clock.now,
+    clock,
     newId,
     uploadPhoto: async (key) => media.upload(await queuedPhotos.uriOf(key), key),
     releasePhoto: (key) => void queuedPhotos.release(key).catch(crashes.report),
-    onRefusal: ({ message }) => showToast(message, 'error'),
+    onError: crashes.report,
     onStorageFault() {
       if (!toldOfStorage)
         showToast("This device's storage is full, so Upheld may not work offline.", 'error');

@@ -2,7 +2,7 @@ import type { UserCredential } from 'firebase/auth';
 
 import { loadClient } from '@/shared/firebase/callServer';
 import type { Client } from '@/shared/firebase/createClient';
-import { withTimeLimit } from '@/shared/firebase/timeLimit';
+import { withTimeLimit } from '@/shared/sync/failures';
 
 import { beginSession, endSession } from './lifecycle';
 import { useSession } from './sessionStore';

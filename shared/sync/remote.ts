@@ -13,16 +13,9 @@ export type Observer<T> = {
   onError(error: Error): void;
 };
 
-export type Change<T> = { set: T } | { update: Partial<T> } | 'delete' | null;
-
 export type Database = {
   listen<T extends Doc>(target: Target<T>, observer: Observer<T>): () => void;
   read<T extends Doc>(target: Target<T>): Promise<T[]>;
-  /** One transaction, which fails if the document changes after `decide` has seen it. */
-  write<T extends Doc>(
-    path: DocPath<T>,
-    decide: (stored: T | undefined) => Change<NoInfer<T>> | Promise<Change<NoInfer<T>>>,
-  ): Promise<void>;
   /** Cuts short the SDK's wait after an outage, which can last 90 seconds. */
   reconnect(): Promise<void>;
 };

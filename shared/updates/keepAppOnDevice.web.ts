@@ -22,3 +22,5 @@ export function keepAppOnDevice() {
     .then(registerWorker)
     .catch(() => undefined);
 }
+
+export const HOW_TO_UPDATE = 'Reload this page, and choose Update when it is offered.';

@@ -24,7 +24,7 @@ test('acceptance 12: deleting the account signs every device out, and signing in
   const other = await openApp({ as: ann, push });
   await commitFromHome(other, 'Half done');
   // A completion that can't get through stays in the queue, which a mere sign-out would keep.
-  await other.route('**/command', (route) =>
+  await other.route('**/api', (route) =>
     route.request().postData()?.includes('"complete"') ? route.abort() : route.fallback(),
   );
   await button(other, 'Complete Half done').click();
@@ -57,11 +57,11 @@ test('a deletion that never arrives can be tried again, and one whose reply is l
   const page = await openApp({ as: ann, path: '/settings/delete' });
   await handleInput(page).fill(ann.handle);
 
-  await page.route('**/command', (route) => route.abort());
+  await page.route('**/api', (route) => route.abort());
   await button(page, 'Delete for good').click();
   await expect(page.getByText("We couldn't reach Upheld. Try again.")).toBeVisible();
 
-  await page.route('**/command', (route) => route.fetch().then(() => route.abort()));
+  await page.route('**/api', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Delete for good').click();
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await expectWiped(page, ann.id);

@@ -81,7 +81,9 @@ test('an export warns of unsynced actions, can be cancelled, and leaves a photo 
   const page = await openApp({ as: ann });
   const downloads: Download[] = [];
   page.on('download', (download) => downloads.push(download));
-  await page.route(/documents:commit/, (route) => route.abort());
+  await page.route('**/api', (route) =>
+    route.request().postDataJSON().data.name === 'sendActions' ? route.abort() : route.fallback(),
+  );
   await commitFromHome(page, 'Not synced');
   await page.goto('/settings');
   async function start() {

@@ -5,8 +5,9 @@ import { paths } from '@/domain/paths';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { expect, type OpenApp, test } from '../support/browser';
-import { button, daytimeZone, row, shown } from '../support/commitments';
+import { button, row, shown } from '../support/commitments';
 import { storedOn } from '../support/feed';
+import { addOldMember, openInThePast, type PastPage } from '../support/past';
 import {
   drawnSize,
   enterAirplaneMode,
@@ -22,27 +23,13 @@ const heading = (page: Page, name: string) => page.getByRole('heading', { name, 
 
 const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true });
 
-/**
- * The server accepts no session that ends in its future. So this device starts an hour behind, and its
- * check-ins, from which it would learn the time, are lost.
- */
+/** The server accepts no session that ends in its future. */
 const openAnHourAgo = (openApp: OpenApp, as: Member, path: string) =>
-  openApp({
-    as,
-    path,
-    async prepare(page) {
-      await page.clock.install({ time: Date.now() - HOUR });
-      await page
-        .context()
-        .route('**/command', (route) =>
-          route.request().postData()?.includes('"checkIn"') ? route.abort() : route.fallback(),
-        );
-    },
-  });
+  openInThePast(openApp, HOUR, { as, path });
 
-async function stayAway(page: Page, duration: number) {
+async function stayAway(page: PastPage, duration: number) {
   await setTabHidden(page, true);
-  await page.clock.fastForward(duration);
+  await page.letPass(duration);
   await setTabHidden(page, false);
 }
 
@@ -55,7 +42,7 @@ test('acceptance 10: a session is marked interrupted after two minutes in the ba
   live,
   openApp,
 }) => {
-  const ann = await live.addMember({ timezone: daytimeZone() });
+  const ann = await addOldMember(live);
   const { id } = await live.addCommitment(ann, {
     title: 'Revise',
     requiresProof: true,
@@ -67,7 +54,7 @@ test('acceptance 10: a session is marked interrupted after two minutes in the ba
   await start(page);
 
   await stayAway(page, 40 * SECOND);
-  await page.clock.fastForward(5 * MINUTE);
+  await page.letPass(5 * MINUTE);
   await page.reload();
   await expect(page.getByRole('timer')).toContainText(/^1[89]:\d\d/);
   await button(page, 'Back').click();
@@ -89,7 +76,7 @@ test('acceptance 10: a session is marked interrupted after two minutes in the ba
 });
 
 test('a session that runs offline completes a commitment that requires proof', async ({ live, openApp }) => {
-  const ann = await live.addMember({ timezone: daytimeZone() });
+  const ann = await addOldMember(live);
   const { id } = await live.addCommitment(ann, {
     title: 'Write',
     requiresProof: true,
@@ -109,7 +96,7 @@ test('a session that runs offline completes a commitment that requires proof', a
   await expect(shown(page, /^This would end after the .* deadline/)).toBeVisible();
   await page.getByLabel('Custom length').fill('30');
   await start(page);
-  await page.clock.fastForward(30 * MINUTE);
+  await page.letPass(30 * MINUTE);
 
   await button(page, 'Complete commitment').click();
   await expect(shown(page, 'Your 30-minute focus session counts as proof.')).toBeVisible();
@@ -129,7 +116,7 @@ test('a finished session stays proof after an offline restart, and on another de
   live,
   openApp,
 }) => {
-  const ann = await live.addMember({ timezone: daytimeZone() });
+  const ann = await addOldMember(live);
   const { id } = await live.addCommitment(ann, {
     title: 'Study',
     focusMinutes: 40,
@@ -141,7 +128,7 @@ test('a finished session stays proof after an offline restart, and on another de
   await start(page);
   await button(page, 'Back').click();
   await expect(row(page, 'Study')).toBeVisible();
-  await page.clock.fastForward(40 * MINUTE);
+  await page.letPass(40 * MINUTE);
   await expect(button(page, 'Focus session finished')).toBeVisible();
   await expect.poll(() => storedOn(page), PATIENTLY).not.toContain('/queue/');
 
@@ -163,7 +150,7 @@ test('ending early abandons a session, and a finished one with no commitment tak
   live,
   openApp,
 }) => {
-  const ann = await live.addMember({ timezone: daytimeZone() });
+  const ann = await addOldMember(live);
   const page = await openAnHourAgo(openApp, ann, '/focus?commitment=../nothing');
   await start(page);
   await button(page, 'End early').click();
@@ -173,7 +160,7 @@ test('ending early abandons a session, and a finished one with no commitment tak
   await button(page, 'Start again').click();
   await choice(page, '50 min').click();
   await start(page);
-  await page.clock.fastForward(50 * MINUTE);
+  await page.letPass(50 * MINUTE);
   await pickPhoto(page);
   await button(page, 'Save photo').click();
   await expect

@@ -251,7 +251,7 @@ test("a phone offline since yesterday shows today's occurrence and completes it,
       async prepare(device) {
         await device.clock.setSystemTime(yesterday.now() + MINUTE);
         // Any reply would tell the phone the real time.
-        await device.route('**/command', (route) => route.abort());
+        await device.route('**/api', (route) => route.abort());
       },
     });
     await expect(row(page, READ).first()).toContainText('Done');

@@ -48,7 +48,7 @@ for (const { title, restart, productionServices } of [
     const sent: string[] = [];
     page.on('requestfinished', (request) => {
       if (/media\//i.test(request.url())) sent.push(request.method());
-      else if (request.postData()?.includes('"name":"complete"')) sent.push('complete');
+      else if (request.postData()?.includes('"kind":"complete"')) sent.push('complete');
     });
     await expect(row(page, 'Paint the gate')).toBeVisible();
 
@@ -67,7 +67,7 @@ for (const { title, restart, productionServices } of [
     await expect.poll(() => photosIn(page, 'queued-photos'), PATIENTLY).toBe(0);
     await page.goto('/feed');
     await expect.poll(() => drawnSize(photo)).toBe('400×300');
-    expect(sent).toEqual(['PUT', 'complete']);
+    expect(sent).toEqual(['complete', 'PUT', 'complete']);
 
     const peer = await openApp({ as: bo, path: '/feed', productionServices });
     await expect.poll(() => drawnSize(post(peer, 'Paint the gate'))).toBe('400×300');

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_ROUTINES } from '@/domain/limits';
 import { paths } from '@/domain/paths';
+import { rulePath } from '@/domain/ruleChanges';
 import { HOUR, MINUTE } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
 import { button, completeFromHome, daytimeZone, row, shown, storedCommitments } from '../support/commitments';
 import { sampleRule } from '../support/domainSamples';
-import { storeAll } from '../support/feed';
+import { storeAll, storedOn } from '../support/feed';
 import { changeRule, choose, pressInDialog } from '../support/groupScreens';
 
 test('journey routines: repeat a commitment, also offline, then edit, pause and end it, and commit again', async ({
@@ -36,6 +37,14 @@ test('journey routines: repeat a commitment, also offline, then edit, pause and 
 
   await repeat('Meditate');
   await expect.poll(routines).toHaveLength(1);
+  // Once its first hour is over, a routine's changes leave today's occurrence alone.
+  const meditate = (await routines())[0]!;
+  const createdAt = meditate.createdAt - 2 * HOUR;
+  await live.update(rulePath(meditate), {
+    createdAt,
+    versions: [{ ...meditate.versions[0]!, savedAt: createdAt }],
+  });
+  await expect.poll(() => storedOn(page)).toContain(String(createdAt));
   await page.context().setOffline(true);
   await repeat('Floss');
   await completeFromHome(page, 'Floss');

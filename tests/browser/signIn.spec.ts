@@ -11,6 +11,7 @@ import {
   signInByMail,
   visitor,
 } from '../support/entry';
+import { storedOn } from '../support/feed';
 
 test('two new people sign up by mailed code and become peers', async ({ live, openApp }) => {
   const [ann, ben] = [visitor('Ann Lee'), visitor('Ben 李 🔥')];
@@ -107,13 +108,13 @@ test('a waiting action outlasts sign-out, hidden from the next account, and is s
     await button(page, 'Sign out').click();
   }
 
-  await page.route('**/command', (route) => route.abort());
+  await page.route('**/api', (route) => route.abort());
   await complete(secret.title);
   await chooseSignOut();
   const question = page.getByRole('dialog', { name: '1 action still waiting to sync' });
   await question.getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/sign-in');
-  await page.unroute('**/command');
+  await page.unroute('**/api');
 
   const sentAsBen: string[] = [];
   page.on('request', (request) => sentAsBen.push(request.postData() ?? ''));
@@ -124,6 +125,7 @@ test('a waiting action outlasts sign-out, hidden from the next account, and is s
   expect(sentAsBen.join()).not.toContain(secret.id);
   expect(await stateOf(secret)).toBe('open');
 
+  await expect.poll(() => storedOn(page)).not.toContain(`${ben.id}/queue/`);
   await chooseSignOut();
   await signInByMail(page, live, ann);
   await expect.poll(() => stateOf(secret)).toBe('done');

@@ -10,6 +10,7 @@ import { expect, test } from '../support/browser';
 import { button, completeFromHome, daytimeZone, row, shown } from '../support/commitments';
 import { storedOn } from '../support/feed';
 import { giveStreak, todayOf } from '../support/history';
+import { remove } from '../support/intents';
 
 const flame = (page: Page) => button(page, /^Streak: /);
 const figure = (page: Page, name: string | RegExp) => page.getByRole('img', { name });
@@ -77,7 +78,7 @@ test('acceptance 5: after a skipped day the streak shows 0, and the best stays a
     as: ann,
     async prepare(page) {
       await installClock(page);
-      await page.route('**/command', async (route) => {
+      await page.route('**/api', async (route) => {
         const response = await route.fetch();
         const json = await response.json();
         json.result.serverTime -= setBack;
@@ -152,9 +153,9 @@ test('a completion that is reverted does not use up its celebration', async ({ l
   const page = await openApp({ as: ann, reducedMotion: 'reduce' });
   await expect(row(page, 'Run')).toBeVisible();
 
-  await page.route('**/command', (route) => route.abort());
+  await page.route('**/api', (route) => route.abort());
   await completeAndCelebrate(page, 'Run');
-  await live.command(ann, 'deleteCommitment', { commitmentId: run.id });
+  await live.act(ann, remove(run));
   await page.unrouteAll();
   await expectFlame(page, '6 days, today not counted yet');
 

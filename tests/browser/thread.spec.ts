@@ -3,6 +3,7 @@ import { paths } from '@/domain/paths';
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';
 import { addDone, addPeerPair, comment, post, storedOn, writeComment } from '../support/feed';
+import { remove } from '../support/intents';
 
 test('a commitment that is made private or deleted leaves a peer’s screen with its thread', async ({
   live,
@@ -11,7 +12,7 @@ test('a commitment that is made private or deleted leaves a peer’s screen with
   const { ann, bo } = await addPeerPair(live);
   const withdrawals = {
     'Book therapy': (id: string) => live.update(paths.commitments.doc(id), { visibility: 'private' }),
-    'Sell the bike': (id: string) => live.command(ann, 'deleteCommitment', { commitmentId: id }),
+    'Sell the bike': (id: string) => live.act(ann, remove({ id })),
   };
   const page = await openApp({ as: bo, path: '/feed' });
 
@@ -34,11 +35,8 @@ test('a long thread opens at its latest page, and a draft is never lost', async 
   const run = await addDone(live, ann, { title: 'Run 5 km' });
   const comments = paths.comments(run.id);
   const tally = async () => (await live.get(paths.commitments.doc(run.id)))?.commentCount;
-  // One at a time, as a burst of triggers would hold up other tests' tallies in the emulator.
-  for (let lap = 0; lap < 21; lap++) {
-    await live.comment(ann, run, `Lap ${lap}.`);
-    await expect.poll(tally, { intervals: [100] }).toBe(lap + 1);
-  }
+  for (let lap = 0; lap < 21; lap++) await live.comment(ann, run, `Lap ${lap}.`);
+  expect(await tally()).toBe(21);
   const page = await openApp({ as: bo, path: `/commitments/${run.id}` });
   const draft = page.getByRole('textbox', { name: 'Comment' });
   const send = page.getByRole('button', { name: 'Send comment' });

@@ -32,6 +32,7 @@ jest.mock('expo-constants', () => ({
     executionEnvironment: 'bare',
     expoConfig: {
       scheme: 'upheld',
+      version: '2.0.0',
       extra: {
         settings: {
           UPHELD_FIREBASE_PROJECT_ID: 'demo-upheld',

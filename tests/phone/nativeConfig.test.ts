@@ -55,6 +55,7 @@ test('iOS is asked for the camera, photos, invite links and background processin
     Object.fromEntries(Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'))),
   ).toEqual({
     NSCameraUsageDescription: expect.stringMatching(/^Upheld uses the camera/),
+    NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Upheld saves a photo/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Upheld uses the photos/),
   });
 });

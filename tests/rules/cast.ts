@@ -9,7 +9,6 @@ import {
   getDocs,
   type Query,
   query,
-  runTransaction,
   setDoc,
   updateDoc,
   where,
@@ -65,13 +64,6 @@ export const attemptsOn = (db: Firestore) => ({
   delete: (path: string) => isAllowed(deleteDoc(doc(db, path))),
   list: (path: string, ...filters: Filter[]) => isListed(collection(db, path), filters),
   listEverywhere: (name: string, ...filters: Filter[]) => isListed(collectionGroup(db, name), filters),
-  /** As the app's queue creates a document. */
-  createIfMissing: (path: string, data: object) =>
-    isAllowed(
-      runTransaction(db, async (transaction) => {
-        if (!(await transaction.get(doc(db, path))).exists()) transaction.set(doc(db, path), data);
-      }),
-    ),
 });
 
 export type Attempts = ReturnType<typeof attemptsOn>;
@@ -87,17 +79,6 @@ export async function allowedAmong<Case>(
   }
   return allowed;
 }
-
-/** The document with each of its fields left out in turn, and with one too many. */
-export const misshapen = (data: object): Record<string, object> => ({
-  ...Object.fromEntries(
-    Object.keys(data).map((missing) => [
-      `no ${missing}`,
-      Object.fromEntries(Object.entries(data).filter(([field]) => field !== missing)),
-    ]),
-  ),
-  'an extra field': { ...data, extra: true },
-});
 
 export const test = base.extend<{ as: Record<Role, Attempts> }>({
   as: async ({ sandbox, deviceOf }, use) => {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_PREFERENCES } from '@/domain/account';
+import type { Commitment } from '@/domain/commitment';
 import { type Doc, paths } from '@/domain/paths';
 
+import { sampleCommitment, sampleSession } from '../support/domainSamples';
 import { ACCESS, type Filter, GROUP_ID, type Role } from './cast';
-import { sampleComment, sampleCommitment, sampleSession } from './samples';
 
 export type Operation = 'get' | 'list' | 'create' | 'update' | 'delete';
 
@@ -27,7 +28,16 @@ const ACTIVE = Object.values(ACCESS).flatMap(({ id, active }) => (active ? [id a
 
 const readBy = (roles: Role[]) => ({ get: roles, list: roles });
 
-const forPeers = sampleCommitment();
+const commitment = (fields?: Partial<Commitment>) =>
+  sampleCommitment({ id: randomUUID(), ownerId: 'owner', ...fields });
+const forPeers = commitment();
+const commentBy = (userId: Role) => ({
+  id: randomUUID(),
+  commitmentId: forPeers.id,
+  userId,
+  body: 'Well done',
+  createdAt: Date.now(),
+});
 const serverOnly = (path: string): Row => ({
   in: { path },
   doc: { id: 'owner', ownerId: 'owner' },
@@ -44,14 +54,14 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
     in: paths.settings,
     doc: { id: 'owner', ...DEFAULT_PREFERENCES },
     change: { haptics: false },
-    open: { get: OWNER, update: OWNER },
+    open: { get: OWNER },
   },
   profiles: {
     in: paths.profiles,
     doc: { id: 'owner', handle: 'owner', displayName: 'Olive', avatarKey: null },
     where: [['id', 'in', ['owner']]],
     change: { displayName: 'Liv' },
-    open: { get: ACTIVE, list: PEERS, update: OWNER },
+    open: { get: ACTIVE, list: PEERS },
   },
   streaks: {
     in: paths.streaks,
@@ -81,10 +91,10 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   },
   focusSessions: {
     in: paths.focusSessions,
-    doc: sampleSession(),
+    doc: sampleSession(forPeers, { id: randomUUID(), state: 'running', endedAt: null }),
     where: [['ownerId', '==', 'owner']],
     change: { state: 'abandoned', endedAt: Date.now() },
-    open: { ...readBy(OWNER), create: OWNER, update: OWNER },
+    open: readBy(OWNER),
   },
 
   commitments: {
@@ -95,18 +105,18 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
       ['visibility', '==', 'peers'],
     ],
     change: { note: 'Before bed' },
-    open: { ...readBy(PEERS), create: OWNER, update: OWNER },
+    open: readBy(PEERS),
   },
   'private commitments': {
     in: paths.commitments,
-    doc: sampleCommitment({ visibility: 'private' }),
+    doc: commitment({ visibility: 'private' }),
     where: [['ownerId', '==', 'owner']],
     change: { note: 'Before bed' },
-    open: { ...readBy(OWNER), create: OWNER, update: OWNER },
+    open: readBy(OWNER),
   },
   'group occurrences': {
     in: paths.commitments,
-    doc: { ...sampleCommitment({ visibility: 'group' }), groupId: GROUP_ID, recurringId: 'rule' },
+    doc: { ...commitment({ visibility: 'group' }), groupId: GROUP_ID, recurringId: 'rule' },
     where: [
       ['groupId', '==', GROUP_ID],
       ['visibility', '==', 'group'],
@@ -117,26 +127,26 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   completions: { in: paths.completions(forPeers.id), doc: { id: 'completion' }, open: readBy(PEERS) },
   comments: {
     in: paths.comments(forPeers.id),
-    doc: sampleComment(forPeers.id, { userId: 'peer' }),
+    doc: commentBy('peer'),
     change: { body: 'Reworded' },
-    open: { ...readBy(PEERS), create: ['peer'], delete: ['peer'] },
+    open: readBy(PEERS),
   },
   "a removed peer's comments": {
     in: paths.comments(forPeers.id),
-    doc: sampleComment(forPeers.id, { userId: 'removedPeer' }),
-    open: { get: [...PEERS, 'removedPeer'], list: PEERS, delete: ['removedPeer'] },
+    doc: commentBy('removedPeer'),
+    open: readBy(PEERS),
   },
   reactions: {
     in: paths.reactions(forPeers.id),
     doc: { id: 'peer', userId: 'peer', emoji: '🔥' },
     change: { emoji: '👏' },
-    open: { ...readBy(PEERS), create: ['peer'], update: ['peer'], delete: ['peer'] },
+    open: readBy(PEERS),
   },
   "a removed peer's reactions": {
     in: paths.reactions(forPeers.id),
     doc: { id: 'removedPeer', userId: 'removedPeer', emoji: '🔥' },
     change: { emoji: '👏' },
-    open: { get: [...PEERS, 'removedPeer'], list: PEERS, delete: ['removedPeer'] },
+    open: readBy(PEERS),
   },
 
   groups: {
@@ -168,12 +178,9 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
     doc: { id: 'routine', holderId: 'owner' },
     open: readBy(OWNER),
   },
-  tombstones: {
-    in: paths.tombstones('owner'),
-    doc: { id: randomUUID() },
-    open: { get: OWNER, create: OWNER },
-  },
 
+  tombstones: serverOnly(paths.tombstones('owner').path),
+  threadSweeps: serverOnly(paths.threadSweeps.path),
   ...Object.fromEntries(
     [
       'mediaChunks',
@@ -183,7 +190,7 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
       'handles',
       'reports',
       'deletions',
-      'threadSweeps',
+      'accounts/owner/receipts',
       'accounts/owner/rates',
       'anythingElse',
     ].map((path) => [path, serverOnly(path)]),

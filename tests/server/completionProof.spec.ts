@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import type { Commitment } from '@/domain/commitment';
 import type { FocusSession } from '@/domain/focus';
+import { bestProof } from '@/domain/focusTimer';
 import { paths } from '@/domain/paths';
 import { MINUTE } from '@/domain/time';
 
 import { sampleSession } from '../support/domainSamples';
+import { complete } from '../support/intents';
 import { addPhoto, newPhotoKey } from '../support/photos';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
+import { resultsOf } from '../support/verdicts';
 
 async function addSession(sandbox: Sandbox, commitment: Commitment, fields?: Partial<FocusSession>) {
   const id = randomUUID();
@@ -32,11 +35,14 @@ test("a photo proves a commitment only if it is the caller's own upload, and not
   const avatar = await addPhoto(sandbox, ann);
   await sandbox.command(ann, 'setAvatar', { photoKey: avatar });
   const second = await sandbox.addCommitment(ann, { requiresProof: true });
-  for (const unfit of [key, avatar, await addPhoto(sandbox, ben), newPhotoKey(ann)]) {
+  for (const unfit of [key, avatar, await addPhoto(sandbox, ben)]) {
     await expect(sandbox.complete(second, { photoKey: unfit })).rejects.toMatchObject({
-      code: 'photo-missing',
+      code: 'not-allowed',
     });
   }
+  await expect(sandbox.complete(second, { photoKey: newPhotoKey(ann) })).rejects.toMatchObject({
+    code: 'photo-missing',
+  });
   expect(await sandbox.get(paths.photos.doc(key))).toMatchObject({
     use: { kind: 'proof', commitmentId: first.id },
     expiresAt: null,
@@ -51,7 +57,6 @@ test('a finished session proves its commitment, and brings its minutes and its p
   const focusSessionId = await addSession(sandbox, essay);
   sandbox.advance(25 * MINUTE);
   const key = await addPhoto(sandbox, ann);
-  await sandbox.command(ann, 'attachSessionPhoto', { sessionId: focusSessionId, photoKey: key });
   await sandbox.complete(essay, { focusSessionId, photoKey: key });
 
   expect(await sandbox.all(paths.completions(essay.id))).toMatchObject([
@@ -73,8 +78,10 @@ test("a session that is unfinished, another's, linked elsewhere or too long to f
     { plannedMinutes: 26 },
   ];
   const unfit = await Promise.all(flaws.map((flaw) => addSession(sandbox, essay, flaw)));
-  for (const focusSessionId of [...unfit, randomUUID()]) {
-    await expect(sandbox.complete(essay, { focusSessionId })).rejects.toMatchObject({
+  for (const id of [...unfit, randomUUID()]) {
+    // The stored session counts, whatever the device says of it.
+    const session = sampleSession(essay, { id });
+    await expect(sandbox.act({ id: essay.ownerId }, complete(essay, { session }))).rejects.toMatchObject({
       code: 'session-unfit',
     });
   }
@@ -122,19 +129,34 @@ test('a session-based commitment takes only a session of its full length', async
   expect(await sandbox.all(paths.completions(study.id))).toMatchObject([{ focusMinutes: 50 }]);
 });
 
-test('proof that is not needed never costs the completion', async ({ sandbox }) => {
+test('a session that is not needed never costs the completion', async ({ sandbox }) => {
   const ann = await sandbox.addMember();
-  const lost = { photoKey: newPhotoKey(ann), focusSessionId: randomUUID(), caption: 'Kept' };
-  const plain = await sandbox.addCommitment(ann);
-  await sandbox.complete(plain, lost);
-  expect(await sandbox.all(paths.completions(plain.id))).toMatchObject([
-    { caption: 'Kept', photo: null, focusSessionId: null },
-  ]);
+  for (const photoKey of [null, await addPhoto(sandbox, ann)]) {
+    const essay = await sandbox.addCommitment(ann, { requiresProof: photoKey !== null });
+    const focusSessionId = await addSession(sandbox, essay, { state: 'interrupted' });
+    await sandbox.complete(essay, { photoKey, focusSessionId, caption: 'Kept' });
+    expect(await sandbox.all(paths.completions(essay.id))).toMatchObject([
+      { caption: 'Kept', photo: photoKey && { key: photoKey }, focusSessionId: null },
+    ]);
+  }
+});
 
-  const proven = await sandbox.addCommitment(ann, { requiresProof: true });
-  const key = await addPhoto(sandbox, ann);
-  await sandbox.complete(proven, { ...lost, photoKey: key });
-  expect(await sandbox.all(paths.completions(proven.id))).toMatchObject([
-    { photo: { key }, focusSessionId: null },
-  ]);
+test('after one of two overlapping sessions is refused, a new and shorter one is chosen and accepted', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const essay = await sandbox.addCommitment(ann, { requiresProof: true });
+  const study = await sandbox.addCommitment(ann, { requiresProof: true });
+  await Promise.all([addSession(sandbox, essay), addSession(sandbox, study)]);
+  const withBestProof = async (commitment: Commitment) =>
+    complete(commitment, { session: bestProof(await sandbox.all(paths.focusSessions), commitment) });
+
+  sandbox.advance(25 * MINUTE);
+  const both = sandbox.send(ann, await withBestProof(essay), await withBestProof(study));
+  expect(await resultsOf(both)).toEqual(['applied', 'session-unfit']);
+
+  const focusSessionId = await addSession(sandbox, study, { startedAt: sandbox.now(), plannedMinutes: 5 });
+  sandbox.advance(5 * MINUTE);
+  await sandbox.act(ann, await withBestProof(study));
+  expect(await sandbox.all(paths.completions(study.id))).toMatchObject([{ focusSessionId, focusMinutes: 5 }]);
 });

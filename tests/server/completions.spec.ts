@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { paths } from '@/domain/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
+import { at } from '../support/domainSamples';
 import { expect, test } from '../support/server';
 
 test.beforeEach(({ sandbox }) => sandbox.setTime('2027-02-10T09:00Z'));
@@ -78,6 +79,21 @@ test('a completion at the deadline is too late even before the job runs, and one
   ]);
 });
 
+for (const [name, made, arrival, moment] of [
+  ["the device's time stands for 24 hours", '10T12:00', '11T12:00', '10T12:00'],
+  ['after 24 hours the arrival stands', '10T12:00', '11T12:00:01', '11T12:00:01'],
+  ['a completion is never later than its arrival', '10T19:00', '10T12:00', '10T12:00'],
+  ['a completion is never earlier than its commitment', '09T23:00', '10T12:00', '10T09:00'],
+] as const) {
+  test(name, async ({ sandbox }) => {
+    const inFebruary = (time: string) => at(`2027-02-${time}Z`);
+    const run = await sandbox.addCommitment(await sandbox.addMember(), { deadline: inFebruary('12T18:00') });
+    sandbox.setTime(inFebruary(arrival));
+    await sandbox.complete(run, { completedAt: inFebruary(made) });
+    expect(await sandbox.all(paths.completions(run.id))).toMatchObject([{ completedAt: inFebruary(moment) }]);
+  });
+}
+
 test("a wrong clock can't move a completion to another day", async ({ sandbox }) => {
   const ann = await sandbox.addMember();
   for (const error of [-3 * DAY, -20 * HOUR, 20 * HOUR]) {
@@ -90,9 +106,11 @@ test('a repair keeps the thread, and takes the miss out of the ledger, across a 
   sandbox,
 }) => {
   sandbox.setTime('2027-12-31T23:30Z');
-  const ann = await sandbox.addMember();
-  const run = await sandbox.addCommitment(ann, { reactions: { ben: '😬' }, commentCount: 1 });
-  const comment = await sandbox.comment({ id: 'ben' }, run, 'Next time!');
+  const [ann, ben] = [await sandbox.addMember(), await sandbox.addMember()];
+  await sandbox.makePeers(ann, ben);
+  const run = await sandbox.addCommitment(ann);
+  await sandbox.react(ben, run, '😬');
+  const comment = await sandbox.comment(ben, run, 'Next time!');
   await sandbox.runJob(run.deadline);
   expect(await sandbox.all(paths.ledger(ann.id))).toEqual([
     { id: '2028', days: { '2028-01-01': { failed: 1 } } },
@@ -100,7 +118,7 @@ test('a repair keeps the thread, and takes the miss out of the ledger, across a 
 
   await sandbox.complete(run, { completedAt: run.createdAt + MINUTE });
   expect(await sandbox.all(paths.commitments)).toMatchObject([
-    { state: 'done', reactions: { ben: '😬' }, commentCount: 1, completion: { syncedLate: true } },
+    { state: 'done', reactions: { [ben.id]: '😬' }, commentCount: 1, completion: { syncedLate: true } },
   ]);
   expect(await sandbox.all(paths.comments(run.id))).toEqual([comment]);
   expect(await sandbox.all(paths.ledger(ann.id))).toEqual([
@@ -118,11 +136,11 @@ test('a completion that races the job ends as done, with no miss counted', async
   expect({ failed: 0, ...ledger?.days['2027-02-10'] }).toEqual({ done: 1, failed: 0 });
 });
 
-test("nobody completes a peer's commitment, or one that isn't there", async ({ sandbox }) => {
+test("nobody completes a peer's commitment, or one under an id that no device makes", async ({ sandbox }) => {
   const [ann, ben] = [await sandbox.addMember(), await sandbox.addMember()];
   await sandbox.makePeers(ann, ben);
   const run = await sandbox.addCommitment(ann);
-  for (const id of [run.id, randomUUID()]) {
+  for (const id of [run.id, 'mine']) {
     await expect(sandbox.complete({ id, ownerId: ben.id })).rejects.toMatchObject({
       code: 'commitment-gone',
     });
@@ -143,6 +161,28 @@ test('a completion that was written as private stays private, though the switch 
   sandbox,
 }) => {
   const run = await sandbox.addCommitment(await sandbox.addMember(), { visibility: 'peers' });
-  await sandbox.complete(run, { caption: 'For my eyes', audience: 'private' });
+  await sandbox.complete(run, { caption: 'For my eyes', shown: { visibility: 'private' } });
   expect(await sandbox.all(paths.commitments)).toMatchObject([{ state: 'done', visibility: 'private' }]);
+});
+
+test('a completion whose commitment never arrived is kept, and is no older than its account', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  await sandbox.complete(
+    { id: randomUUID(), ownerId: ann.id },
+    {
+      caption: 'Kept',
+      completedAt: sandbox.now() - 20 * HOUR,
+      shown: { visibility: 'private', createdAt: 0 },
+    },
+  );
+  expect(await sandbox.all(paths.commitments)).toMatchObject([
+    {
+      state: 'done',
+      visibility: 'private',
+      createdAt: sandbox.now(),
+      completion: { caption: 'Kept', date: '2027-02-10' },
+    },
+  ]);
 });

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
+import { dropCommitment } from '@/domain/dropCommitment';
 import { paths } from '@/domain/paths';
+import { chunksOf } from '@/domain/query';
 import { MINUTE } from '@/domain/time';
-import { dropCommitment } from '@/functions/src/outcomes/dropCommitment';
 import { transact } from '@/functions/src/store/transact';
-import { tallyReaction } from '@/functions/src/tallies/threadTallies';
 
 import { addRule } from '../support/groups';
+import { comment, create, remove, unsent } from '../support/intents';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
 
@@ -16,9 +15,9 @@ async function discussedCommitment(sandbox: Sandbox, comments: number) {
   const [ann, ben] = [await sandbox.addMember(), await sandbox.addMember()];
   await sandbox.makePeers(ben, ann);
   const run = await sandbox.addCommitment(ann, { warnAt: null });
-  await Promise.all(Array.from({ length: comments }, () => sandbox.comment(ben, run, 'Go!')));
+  const thread = Array.from({ length: comments }, () => comment(run));
+  for (const batch of chunksOf(thread, 100)) await sandbox.send(ben, ...batch);
   await sandbox.react(ben, run, '💪');
-  await tallyReaction(sandbox.context(), run.id, ben.id);
   await sandbox.command(ben, 'nudge', { commitmentId: run.id });
 
   const stored = async () => ({
@@ -31,7 +30,7 @@ async function discussedCommitment(sandbox: Sandbox, comments: number) {
     commitments: 1,
     comments,
     reactions: 1,
-    notices: ['nudge', 'peerAccepted', 'reaction'],
+    notices: [...thread.map(({ kind }) => kind), 'nudge', 'peerAccepted', 'reaction'],
   });
   return { ann, run, stored };
 }
@@ -42,11 +41,11 @@ test('deleting takes a long thread and its notices along, and can be repeated af
   sandbox,
 }) => {
   const { ann, run, stored } = await discussedCommitment(sandbox, 160);
-  await sandbox.command(ann, 'deleteCommitment', { commitmentId: run.id });
+  await sandbox.act(ann, remove(run));
   expect(await stored()).toEqual(NO_TRACE);
 
   sandbox.setTime(run.deadline);
-  await sandbox.command(ann, 'deleteCommitment', { commitmentId: run.id });
+  await sandbox.act(ann, remove(run));
   expect(await sandbox.all(paths.tombstones(ann.id))).toEqual([{ id: run.id }]);
 });
 
@@ -57,11 +56,28 @@ test('the job clears the thread of a deletion that stopped half-way', async ({ s
   expect(await stored()).toEqual(NO_TRACE);
 });
 
-test('a deletion that overtakes its create leaves a tombstone', async ({ sandbox }) => {
+test('a deleted commitment stays deleted, whether its create came first or was overtaken', async ({
+  sandbox,
+}) => {
   const ann = await sandbox.addMember();
-  const commitmentId = randomUUID();
-  await sandbox.command(ann, 'deleteCommitment', { commitmentId });
-  expect(await sandbox.all(paths.tombstones(ann.id))).toEqual([{ id: commitmentId }]);
+  const [sent, overtaken] = [await sandbox.addCommitment(ann), unsent(ann, sandbox.now())];
+  for (const commitment of [sent, overtaken]) {
+    await sandbox.act(ann, remove(commitment));
+    await sandbox.act(ann, create(commitment));
+  }
+  expect(await sandbox.all(paths.commitments)).toEqual([]);
+});
+
+test("nobody can take a deleted commitment's id while its thread is still there", async ({ sandbox }) => {
+  const { run } = await discussedCommitment(sandbox, 1);
+  const stranger = await sandbox.addMember();
+  await transact(sandbox.db, async (tx) => dropCommitment(tx, run, sandbox.now()));
+
+  await sandbox.send(stranger, create(run));
+  await expect(sandbox.complete({ id: run.id, ownerId: stranger.id })).rejects.toMatchObject({
+    code: 'commitment-deleted',
+  });
+  expect(await sandbox.all(paths.commitments)).toEqual([]);
 });
 
 test("outcomes, occurrences and other people's commitments can't be deleted", async ({ sandbox }) => {
@@ -75,7 +91,7 @@ test("outcomes, occurrences and other people's commitments can't be deleted", as
   await sandbox.complete(refused['already-done']);
 
   for (const [code, { id }] of Object.entries(refused)) {
-    await expect(sandbox.command(ann, 'deleteCommitment', { commitmentId: id })).rejects.toMatchObject({
+    await expect(sandbox.act(ann, remove({ id }))).rejects.toMatchObject({
       code,
     });
   }

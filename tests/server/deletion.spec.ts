@@ -45,7 +45,7 @@ test("a deleted account leaves nothing behind, and takes nothing of anyone else'
   expect(await sandbox.all(paths.commitments)).toHaveLength(3);
   expect(await sandbox.all(paths.comments(bobsItem.id))).toMatchObject([{ userId: bob.id }]);
 
-  await sandbox.comment(ann, bobsItem, 'A write that was still in flight');
+  await sandbox.addCommitment(ann, { title: 'A write that was still in flight' });
   await sandbox.runJob(sandbox.now() + 2 * HOUR);
   expect(await tracesOf(sandbox, ann)).toEqual([]);
 });
@@ -126,9 +126,22 @@ test("the tallies on a peer's item are right after its commenter is deleted", as
     await live.react(author, item, '👏');
     await live.comment(author, item, 'Well done');
   }
-  await expect.poll(tallies, { timeout: 60_000 }).toEqual([2, { [ann.id]: '👏', [bob.id]: '👏' }]);
+  expect(await tallies()).toEqual([2, { [ann.id]: '👏', [bob.id]: '👏' }]);
 
   await live.command(ann, 'deleteAccount', { handle: ann.handle });
-  await expect.poll(tallies).toEqual([1, { [bob.id]: '👏' }]);
+  expect(await tallies()).toEqual([1, { [bob.id]: '👏' }]);
   expect(await live.all(paths.inbox(bob.id))).toEqual([]);
+});
+
+test('overlapping purges take a comment out of the count once, also one that its post does not list', async ({
+  sandbox,
+}) => {
+  const [ann, bob] = [await sandbox.addMember(), await sandbox.addMember()];
+  await sandbox.makePeers(ann, bob);
+  const item = await sandbox.addCommitment(bob);
+  for (const author of [ann, bob, bob]) await sandbox.comment(author, item, 'Well done');
+  await sandbox.set(paths.commitments.doc(item.id), { ...item, commentCount: 3 });
+
+  await Promise.all([1, 2].map(() => purge(sandbox.context(), ann.id, Infinity)));
+  expect(await sandbox.all(paths.commitments)).toMatchObject([{ commentCount: 2 }]);
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Identified } from '@/dev/seed/actions';
 import { type Doc, paths } from '@/domain/paths';
 
@@ -50,7 +52,17 @@ test("a long part comes in pages, each document once, also when a page's last is
 }) => {
   const ann = await sandbox.addMember();
   const item = await sandbox.addCommitment(ann);
-  const comments = await Promise.all(Array.from({ length: 305 }, () => sandbox.comment(ann, item, 'Again')));
+  const comments = await Promise.all(
+    Array.from({ length: 305 }, () => randomUUID()).map((id) =>
+      sandbox.set(paths.comments(item.id).doc(id), {
+        id,
+        commitmentId: item.id,
+        userId: ann.id,
+        body: 'Again',
+        createdAt: sandbox.now(),
+      }),
+    ),
+  );
 
   const pages: string[][] = [];
   for await (const { part, docs } of exportPages(sandbox, ann)) {

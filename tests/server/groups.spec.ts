@@ -156,7 +156,7 @@ test('only the creator renames, invites, removes and sets the rules', async ({ s
       sandbox.command(caller, 'renameGroup', { groupId, name: 'Mine' }),
       sandbox.command(caller, 'inviteToGroup', { groupId, personId: outsider.id }),
       sandbox.command(caller, 'removeFromGroup', { groupId, personId: ann.id }),
-      sandbox.command(caller, 'saveRule', { ...ruleVersion({}, ruleId), groupId, savedAt: sandbox.now() }),
+      sandbox.command(caller, 'saveRule', { ...ruleVersion({}, ruleId), groupId, shown: null }),
       sandbox.command(caller, 'endRule', { groupId, ruleId }),
     ]);
     expect(attempts).toMatchObject(Array(5).fill({ reason: { code } }));

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
+import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
+import { OLDEST_APP_SERVED } from '@/domain/appVersion';
 import { type CommandInput, type CommandName, commandSchemas } from '@/domain/commands';
+import { paths } from '@/domain/paths';
 import { isRefusalCode } from '@/domain/refusals';
 import { HOUR } from '@/domain/time';
 
 import { ruleVersion } from '../support/groups';
+import { rename } from '../support/intents';
 import type { Live } from '../support/live';
 import { expect, test } from '../support/server';
 import { verdictOf } from '../support/verdicts';
 
+const appVersion = OLDEST_APP_SERVED;
 const id = randomUUID();
 const photoKey = `nobody_${id}`;
 
@@ -23,17 +28,7 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   setAvatar: { photoKey },
   exportPage: { cursor: 'nowhere' },
   deleteAccount: { handle: 'nobody' },
-  complete: {
-    commitmentId: id,
-    completionId: id,
-    completedAt: 0,
-    caption: '',
-    context: '',
-    photoKey,
-    focusSessionId: id,
-  },
-  deleteCommitment: { commitmentId: id },
-  attachSessionPhoto: { sessionId: id, photoKey },
+  sendActions: { deviceTime: Date.now(), actions: [] },
   nudge: { commitmentId: id },
   searchPeople: { prefix: 'nobody' },
   requestPeer: { personId: id },
@@ -48,19 +43,19 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   answerInvite: { groupId: id, accept: true },
   removeFromGroup: { groupId: id, personId: id },
   leaveGroup: { groupId: id },
-  saveRule: { ...ruleVersion(), groupId: id, savedAt: 0 },
+  saveRule: { ...ruleVersion(), groupId: id, shown: null },
   endRule: { ruleId: id, groupId: id },
 };
 
 const NAMES = Object.keys(commandSchemas) as CommandName[];
 
 const send = (live: Live, name: CommandName, caller?: Identified) =>
-  live.call('command', { name, input: INPUTS[name] }, caller);
+  live.call('api', { appVersion, name, input: INPUTS[name] }, caller);
 
 /** No object, far too much, and each field in turn as a path that is longer than any text may be. */
 const spoiled = (input: object) => [
   null,
-  { ...input, padding: 'x'.repeat(200_000) },
+  { ...input, padding: 'x'.repeat('actions' in input ? MAX_BATCH_LENGTH : 200_000) },
   ...Object.keys(input).map((field) => ({ ...input, [field]: '../🔥'.repeat(300) })),
 ];
 
@@ -72,14 +67,40 @@ const INVALID = {
 
 test('every command refuses malformed and oversized input in one sentence', async ({ live }) => {
   const ann = await live.addMember();
-  const envelopes = [null, 'checkIn', { name: 'constructor', input: {} }, { name: 'checkIn' }];
-  const commands = NAMES.flatMap((name) => spoiled(INPUTS[name]).map((input) => ({ name, input })));
+  const envelopes = [
+    null,
+    'checkIn',
+    { name: 'checkIn', input: {} },
+    { appVersion, name: 'constructor', input: {} },
+    { appVersion, name: 'checkIn' },
+  ];
+  const commands = NAMES.flatMap((name) =>
+    spoiled(INPUTS[name]).map((input) => ({ appVersion, name, input })),
+  );
 
   for (const data of [...envelopes, ...commands]) {
-    await expect(live.call('command', data, ann), JSON.stringify(data).slice(0, 200)).rejects.toMatchObject(
+    await expect(live.call('api', data, ann), JSON.stringify(data).slice(0, 200)).rejects.toMatchObject(
       INVALID,
     );
   }
+});
+
+test('an app older than the oldest served is told to update, and none of its actions is used up', async ({
+  live,
+}) => {
+  const ann = await live.addMember();
+  const actions = [{ id: randomUUID(), madeAt: Date.now(), ...rename('Annie') }];
+  const sendFrom = (version: string, name = 'sendActions') =>
+    verdictOf(
+      live.call('api', { appVersion: version, name, input: { deviceTime: Date.now(), actions } }, ann),
+    );
+  const storedName = async () => (await live.get(paths.profiles.doc(ann.id)))?.displayName;
+
+  expect(await sendFrom('1.99.0')).toBe('app-outdated');
+  expect(await sendFrom('1.1.0', 'noLongerKnown')).toBe('app-outdated');
+  expect(await storedName()).toBe(ann.displayName);
+  expect(await sendFrom('10.0.0')).toBe('ok');
+  expect(await storedName()).toBe('Annie');
 });
 
 test('no command faults on things that do not exist', async ({ live }) => {

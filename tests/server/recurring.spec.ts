@@ -1,7 +1,7 @@
 import { occurrenceId } from '@/domain/occurrences';
 import { paths } from '@/domain/paths';
 import { MAX_STORED_RULES } from '@/domain/recurring';
-import { DAY, HOUR, MINUTE } from '@/domain/time';
+import { DAY, HOUR } from '@/domain/time';
 
 import { at, sampleRule } from '../support/domainSamples';
 import { addGroup, addRule, catchUp, occurrenceStates, ruleVersion } from '../support/groups';
@@ -10,6 +10,9 @@ import { expect, test } from '../support/server';
 test.beforeEach(({ sandbox }) => sandbox.setTime('2027-02-10T09:00Z'));
 
 const routinesOf = (holderId: string) => paths.recurring({ holderId, groupId: null });
+
+const newRoutine = (version = ruleVersion()) =>
+  ({ kind: 'saveRoutine', payload: { ...version, shown: null } }) as const;
 
 test("each member's occurrence is made at their midnight, and today's only if there is time for it", async ({
   sandbox,
@@ -40,7 +43,7 @@ test("each member's occurrence is made at their midnight, and today's only if th
 test('changes and pauses hold from the next day, also when a late job catches up', async ({ sandbox }) => {
   const ann = await sandbox.addMember();
   const routine = await addRule(sandbox, ann, null, { title: 'Read' });
-  sandbox.advance(HOUR);
+  sandbox.advance(2 * HOUR);
   for (const terms of [{ title: 'Write' }, { active: false }, { title: 'Draw' }]) {
     await routine.save(terms);
     sandbox.advance(DAY);
@@ -55,11 +58,11 @@ test('changes and pauses hold from the next day, also when a late job catches up
 
 test('a save that is sent again changes nothing', async ({ sandbox }) => {
   const ann = await sandbox.addMember();
-  const first = { ...ruleVersion({ title: 'Read' }), groupId: null, savedAt: sandbox.now() };
-  const second = { ...first, ...ruleVersion({ title: 'Write' }, first.ruleId) };
+  const first = { ...ruleVersion({ title: 'Read' }), shown: null };
+  const second = { ...ruleVersion({ title: 'Write' }, first.ruleId), shown: first.terms };
   for (const save of [first, first, second, first, second]) {
-    await sandbox.command(ann, 'saveRule', save);
-    sandbox.advance(MINUTE);
+    await sandbox.act(ann, { kind: 'saveRoutine', payload: save });
+    sandbox.advance(HOUR);
   }
   expect(await sandbox.all(routinesOf(ann.id))).toMatchObject([
     { versions: [{ title: 'Read' }, { title: 'Write' }] },
@@ -67,7 +70,7 @@ test('a save that is sent again changes nothing', async ({ sandbox }) => {
   expect(await sandbox.all(paths.commitments)).toHaveLength(1);
 });
 
-test('a completion makes the occurrence that the job has not, provided that the rule applied', async ({
+test('a completion makes the occurrence that the job has not, for its own member alone', async ({
   sandbox,
 }) => {
   const [ann, outsider] = [await sandbox.addMember(), await sandbox.addMember()];
@@ -75,16 +78,9 @@ test('a completion makes the occurrence that the job has not, provided that the 
   const rule = await addRule(sandbox, ann, groupId, { cadence: 'weekly', weekdays: [5, 6] });
   const routine = await addRule(sandbox, ann, null, { cadence: 'weekly', weekdays: [5] });
   sandbox.setTime('2027-02-12T07:00Z');
-  const neverDue = [
-    rule.on('2027-02-11'),
-    rule.on('2027-02-13'),
-    rule.on('2027-02-12', outsider),
-    routine.on('2027-02-12', outsider),
-    { ...rule.on('2027-02-12'), ownerId: outsider.id },
-  ];
-  for (const occurrence of neverDue) {
-    await expect(sandbox.complete(occurrence)).rejects.toMatchObject({ code: 'commitment-gone' });
-  }
+  await expect(sandbox.complete({ ...rule.on('2027-02-12'), ownerId: outsider.id })).rejects.toMatchObject({
+    code: 'commitment-gone',
+  });
 
   await sandbox.complete(rule.on('2027-02-12'));
   await sandbox.complete(routine.on('2027-02-12'));
@@ -97,11 +93,30 @@ test('a completion makes the occurrence that the job has not, provided that the 
   expect(await sandbox.all(paths.streakDays)).toMatchObject([{ date: '2027-02-12', completions: 2 }]);
 });
 
+test("an occurrence that its rule never asked for reaches no group, and takes no later day's place", async ({
+  sandbox,
+}) => {
+  const [ann, outsider] = [await sandbox.addMember(), await sandbox.addMember()];
+  const groupId = await addGroup(sandbox, ann);
+  const rule = await addRule(sandbox, ann, groupId, { cadence: 'weekly', weekdays: [6] });
+  sandbox.setTime('2027-02-12T07:00Z');
+  const neverDue = [rule.on('2027-02-11'), rule.on('2027-02-13'), rule.on('2027-02-12', outsider)];
+  for (const occurrence of neverDue)
+    await sandbox.complete(occurrence, { shown: { visibility: 'group', groupId } });
+
+  expect(await sandbox.all(paths.commitments)).toMatchObject(
+    neverDue.map(() => ({ visibility: 'private', groupId: null })),
+  );
+  expect(await sandbox.all(paths.standings(groupId))).toEqual([]);
+  await sandbox.runJob('2027-02-13T00:00Z');
+  expect(await occurrenceStates(sandbox, ann)).toContain('2027-02-13 open');
+});
+
 test('a routine made and kept offline yesterday counts for yesterday', async ({ sandbox }) => {
   const ann = await sandbox.addMember();
   const version = ruleVersion();
   sandbox.setTime('2027-02-11T08:00Z');
-  await sandbox.command(ann, 'saveRule', { ...version, groupId: null, savedAt: at('2027-02-10T12:00Z') });
+  await sandbox.act(ann, newRoutine(version), at('2027-02-10T12:00Z'));
   await sandbox.runJob();
   await sandbox.complete(
     { id: occurrenceId(version.ruleId, ann.id, '2027-02-10'), ownerId: ann.id },
@@ -116,7 +131,7 @@ test("a routine made offline days ago keeps today's completion, though it syncs 
   const ann = await sandbox.addMember();
   const version = ruleVersion();
   sandbox.setTime('2027-02-13T19:00Z');
-  await sandbox.command(ann, 'saveRule', { ...version, groupId: null, savedAt: at('2027-02-10T12:00Z') });
+  await sandbox.act(ann, newRoutine(version), at('2027-02-10T12:00Z'));
   await sandbox.complete(
     { id: occurrenceId(version.ruleId, ann.id, '2027-02-13'), ownerId: ann.id },
     { completedAt: at('2027-02-13T10:00Z') },
@@ -127,11 +142,8 @@ test("a routine made offline days ago keeps today's completion, though it syncs 
 test("a group's rule, and a routine from the future, date from their arrival", async ({ sandbox }) => {
   const ann = await sandbox.addMember();
   const arrival = sandbox.now();
-  const saves = [
-    { groupId: await addGroup(sandbox, ann), savedAt: arrival - 20 * HOUR },
-    { groupId: null, savedAt: arrival + HOUR },
-  ];
-  for (const save of saves) await sandbox.command(ann, 'saveRule', { ...ruleVersion(), ...save });
+  await addRule(sandbox, ann, await addGroup(sandbox, ann));
+  await sandbox.act(ann, newRoutine(), arrival + HOUR);
   expect((await sandbox.all(paths.commitments)).map(({ createdAt }) => createdAt)).toEqual([
     arrival,
     arrival,
@@ -200,6 +212,7 @@ for (const { holder, limit, code } of [
 
     const results = await Promise.allSettled([add(), add()]);
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code } }]);
+    sandbox.advance(2 * HOUR);
     await first.save({ title: 'Still editable' });
     await first.end();
     await add();
@@ -226,6 +239,27 @@ test("a routine can't take the id of a group's rule, and so can't stand in for i
 }) => {
   const [ann, ben] = [await sandbox.addMember(), await sandbox.addMember()];
   const rule = await addRule(sandbox, ann, await addGroup(sandbox, ann, [ben]));
-  const twin = { ...ruleVersion({}, rule.id), groupId: null, savedAt: sandbox.now() };
-  await expect(sandbox.command(ben, 'saveRule', twin)).rejects.toMatchObject({ code: 'invalid-input' });
+  const twin = newRoutine(ruleVersion({}, rule.id));
+  await expect(sandbox.act(ben, twin)).rejects.toMatchObject({ code: 'invalid-input' });
+});
+
+test("a comment on tomorrow's occurrence, shown by a fast clock, is kept without opening that day", async ({
+  sandbox,
+}) => {
+  sandbox.setTime('2027-02-10T09:00Z');
+  const ann = await sandbox.addMember();
+  const routine = await addRule(sandbox, ann, null);
+  sandbox.setTime('2027-02-10T15:00Z');
+  const tomorrows = routine.on('2027-02-11');
+  expect(await sandbox.comment(ann, tomorrows, 'Early start')).toMatchObject({ createdAt: sandbox.now() });
+
+  await sandbox.complete(tomorrows);
+  expect(await sandbox.get(paths.commitments.doc(tomorrows.id))).toMatchObject({
+    state: 'open',
+    commentCount: 1,
+  });
+  expect(await sandbox.get(paths.streaks.doc(ann.id))).toMatchObject({ current: 1 });
+
+  await routine.save({ active: false });
+  expect(await sandbox.get(paths.commitments.doc(tomorrows.id))).toBeUndefined();
 });

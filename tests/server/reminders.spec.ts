@@ -6,6 +6,7 @@ import { morningReminders } from '@/functions/src/reminders/steps';
 
 import { at } from '../support/domainSamples';
 import { addRule } from '../support/groups';
+import { remove } from '../support/intents';
 import { CLOCK_CHANGES, reminderLine } from '../support/reminders';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
@@ -42,7 +43,7 @@ test('an open item gets one morning reminder and one warning, and a finished or 
     });
   const [open, done, deleted] = [await inTokyo(), await inTokyo(), await inTokyo()];
   await sandbox.complete(done);
-  await sandbox.command({ id: deleted.ownerId }, 'deleteCommitment', { commitmentId: deleted.id });
+  await sandbox.act({ id: deleted.ownerId }, remove(deleted));
 
   await runAt(sandbox, '10T22:59', '10T23:00', '10T23:00', '10T23:10', '11T06:00', '11T07:59');
   await runAt(sandbox, '11T08:00', '11T08:00', '11T08:10', '11T09:00', '11T23:00');

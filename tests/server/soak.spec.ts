@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { dirname } from 'node:path/posix';
 
+import type { Action } from '@/domain/actions';
 import type { ServerContext } from '@/functions/src/context';
 import { outcomesSubject } from '@/functions/src/outcomes';
 import { recurringSubject } from '@/functions/src/recurring';
@@ -25,35 +25,38 @@ const SHORT_RUN = {
   },
 };
 
-// The audit alone may wait two minutes for the triggers before it says what is wrong.
+// A run opens the app on each device several times, and waits for its queue to empty.
 test.slow();
 
-/** What is sent a second time goes under a new id, so the server cannot tell that it is the same. */
+/** Changes each action on its way to the server. */
+const rewriting =
+  (rewrite: (action: Action) => object) =>
+  (remote: Remote): Remote => ({
+    ...remote,
+    command: (name, input) =>
+      remote.command(name, 'actions' in input ? { ...input, actions: input.actions.map(rewrite) } : input),
+  });
+
+/** What is sent a second time goes under new ids, so the server cannot tell that it is the same. */
 function withoutIdempotency() {
   const sent = new Set<string>();
-  const isRepeat = (id: string) => sent.has(id) || !sent.add(id);
-
-  return (remote: Remote): Remote => ({
-    ...remote,
-    command(name, input) {
-      const field = ['completionId', 'versionId'].find((id) => id in input && isRepeat(input[id]));
-      return remote.command(name, field ? { ...input, [field]: randomUUID() } : input);
-    },
-    write(path, decide) {
-      if (!/(commitments|comments)$/.test(dirname(path)) || !isRepeat(path))
-        return remote.write(path, decide);
-      return remote.write(path, async (stored) => {
-        const id = randomUUID();
-        const asIfNew = await Promise.resolve(undefined)
-          .then(decide)
-          .catch(() => null);
-        if (!stored || !asIfNew?.set) return decide(stored);
-        await remote.write(`${dirname(path)}/${id}`, () => ({ set: { ...asIfNew.set, id } }));
-        return null;
-      });
-    },
+  return rewriting((action) => {
+    const isRepeat = sent.has(action.id);
+    sent.add(action.id);
+    if (!isRepeat) return action;
+    const id = randomUUID();
+    const newIds = { commitmentId: id, commentId: id, completionId: id, versionId: id };
+    return { ...action, id, payload: { ...action.payload, ...newIds } };
   });
 }
+
+/** No action says that it was written as private, and an edit is judged as of its arrival. */
+const withoutShownAudience = rewriting((action) => {
+  if (action.kind !== 'edit' && action.kind !== 'complete') return action;
+  const commitment = { ...action.payload.commitment, visibility: 'peers' };
+  const madeAt = action.kind === 'edit' ? Date.now() : action.madeAt;
+  return { ...action, madeAt, payload: { ...action.payload, commitment } };
+});
 
 test('under faults every action takes effect once, the counts are right and nothing leaks', async ({
   live: { db, auth },
@@ -85,4 +88,25 @@ test('the soak fails when sending twice is not the same as sending once', async 
   expect(run.problems).toContainEqual(
     expect.stringMatching(/^Copies of .*: found (1, expected 0|[2-9], expected 1)$/),
   );
+});
+
+test('the soak fails when a late switch to Private is refused and what follows it is shared', async ({
+  live: { db, auth },
+}) => {
+  const run = await soak({
+    ...SHORT_RUN,
+    db,
+    auth,
+    members: 2,
+    actions: 16,
+    troubles: 0,
+    fates: { fine: 1 },
+    moves: { hideEarlier: 1 },
+    tamper: withoutShownAudience,
+  });
+
+  expect(run.problems).toContainEqual(
+    expect.stringMatching(/^The audience of .* in complete .*: found "shared"/),
+  );
+  expect(run.problems).toContainEqual(expect.stringMatching(/^Cause for "edit-window-closed"/));
 });

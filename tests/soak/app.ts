@@ -1,26 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { basename } from 'node:path/posix';
 
 import { deleteApp } from 'firebase/app';
 import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 
 import { PROJECT_ID } from '@/dev/addresses';
-import type { Action } from '@/domain/actions';
-import type { CommandName } from '@/domain/commands';
+import { PRODUCTION_PREFIX } from '@/dev/server/names';
+import { Refusal } from '@/domain/refusals';
+import manifest from '@/package.json';
 import { createClock } from '@/shared/clock/createClock';
-import { shelf } from '@/shared/device/shelf';
 import { connectAs } from '@/shared/firebase/connectAs';
 import { type Client, createClient } from '@/shared/firebase/createClient';
 import { createDatabase } from '@/shared/firebase/createDatabase';
+import { transferPhoto } from '@/shared/media/transferPhoto';
+import { isWaiting } from '@/shared/queue/queuedAction';
 import type { Backend } from '@/shared/services/types';
 import { followMember } from '@/shared/session/followMember';
 import { openSync } from '@/shared/sync/openSync';
-import type { Database } from '@/shared/sync/remote';
 
-import { greyJpeg } from '../support/jpeg';
 import type { Dice } from './dice';
 import { openLine } from './line';
+import type { Tap } from './moves';
 import { openScreens } from './screens';
+import { wordsIn } from './words';
 import type { Device, World } from './world';
 
 /** Starts the app's data layer on a device, put together as shared/session does it. */
@@ -39,68 +40,71 @@ export async function launch(
     note,
     clear: () => world.lull(async () => undefined),
   });
-  line.setUp(online);
+  line.setState(online ? 'up' : 'cut');
 
-  const clock = createClock(shelf(storage, 'clock'), {
+  const clock = createClock(storage, {
     wall: () => Date.now() + device.clockError,
-    steady: () => performance.now(),
+    steady: () => Math.floor(performance.now()),
   });
   await clock.restore();
 
   const backend: Backend = {
     options: { projectId: PROJECT_ID, apiKey: 'demo-key' },
     functionsUrl: addresses.functionsUrl,
+    appVersion: manifest.version,
     prepareAuth: (auth) => connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true }),
   };
-  const client = createClient(backend, clock, inMemoryPersistence, randomUUID());
-  const { user } = await client.signInWithToken(await world.auth.createCustomToken(member.id));
+  // The app's clock must learn nothing from a reply that the line goes on to lose.
+  let serverTime = 0;
+  const farEnd = { ...clock, expectReply: () => (time: number) => void (serverTime = time) };
+  const client = createClient(backend, farEnd, inMemoryPersistence, randomUUID());
+  await client.signInWithToken(await world.auth.createCustomToken(member.id));
   const database = createDatabase(client.app, { host: line.firestoreHost, ssl: false });
 
-  const overTheLine: [Client, Database] = [
-    {
-      ...client,
-      call<Result>(name: string, command: { name: CommandName }) {
-        const send = () => client.call<Result>(name, command);
-        return line.carry(command.name === 'saveRule' ? () => world.exclusively(send) : send);
-      },
-    },
-    {
-      ...database,
-      write: (path, decide) =>
-        line.carry(async (beforeCommit) => {
-          await database.write(path, async (stored) => {
-            const change = await decide(stored);
-            await beforeCommit();
-            return change;
-          });
-          world.written.add(basename(path));
-        }),
-    },
-  ];
+  const command: Client['command'] = async (name, input) => {
+    const learnTime = clock.expectReply();
+    const call = { appVersion: backend.appVersion, name, input };
+    const send = () => client.call<never>(`${PRODUCTION_PREFIX}api`, call);
+    const queries = 'actions' in input && input.actions.some(({ kind }) => kind === 'saveRoutine');
+    const result = await line.carry(queries ? () => world.exclusively(send) : send);
+    learnTime(serverTime);
+    return result;
+  };
 
-  async function upload(key: string) {
-    const response = await fetch(`${addresses.functionsUrl}/media/${key}`, {
-      method: 'PUT',
-      headers: { Authorization: `Bearer ${await user.getIdToken()}`, 'Content-Type': 'image/jpeg' },
-      body: new Uint8Array(greyJpeg()),
-    });
-    const reply = await response.text();
-    if (!response.ok) throw new Error(reply);
+  async function uploadPhoto(key: string) {
+    if (!device.photoKeys.has(key)) throw new Refusal('photo-missing');
+    const endpoint = {
+      url: `${addresses.functionsUrl}/${PRODUCTION_PREFIX}media`,
+      fetch: (url: string, request: RequestInit) => line.carry(() => fetch(url, request)),
+      loadClient: async () => client,
+    };
+    await transferPhoto(endpoint, key, new Uint8Array(world.photosTaken.get(key)!));
   }
 
-  let queueId: string | undefined;
+  let lastId = '';
   const sync = await openSync({
     memberId: member.id,
     storage,
-    remote: tamper(connectAs(member.id, async () => overTheLine)),
-    now: clock.now,
-    newId: () => (queueId = randomUUID()),
-    uploadPhoto: (key) => line.carry(() => upload(key)),
-    releasePhoto() {},
-    onRefusal: (refusal, { id }) => world.refusals.set(id, refusal),
+    remote: tamper(connectAs(member.id, async () => [{ ...client, command }, database])),
+    clock,
+    newId: () => (lastId = randomUUID()),
+    uploadPhoto,
+    releasePhoto: (key) => device.photoKeys.delete(key),
+    onError: (error) => world.crashes.push(String(error)),
     onStorageFault() {},
   });
-  sync.setOnline(online);
+  const queued = () => sync.queue.store.getState().actions;
+  sync.queue.store.subscribe(({ actions }) => {
+    for (const { id, verdict } of actions) {
+      if (verdict && !world.answeredAt.has(id)) world.answeredAt.set(id, Date.now());
+    }
+  });
+  sync.cache.onChange((key) => {
+    for (const words of wordsIn(sync.cache.get(key as string))) {
+      world.readers.set(words, (world.readers.get(words) ?? new Set<string>()).add(member.id));
+    }
+  });
+  sync.setNetwork(online);
   followMember(sync, { onSession() {}, onSightLost() {}, onDeleted: () => storage.items.clear() });
 
   return {
@@ -109,17 +113,21 @@ export async function launch(
     sync,
     line,
     screens: openScreens(sync, clock, world.start),
-    waiting: () => sync.queue.store.getState().actions.filter(({ delivered }) => !delivered),
+    queued,
+    waiting: () => queued().filter(isWaiting),
     checkIn: () => void sync.remote.command('checkIn', {}).catch(() => undefined),
     signOutOfFirebase: () => client.auth.signOut(),
-    async act(action: Action) {
-      queueId = undefined;
+    /** Resolves to whether the device took it. If not, the member's words are still in their form. */
+    async act({ intent, reading, madeAt }: Tap) {
       try {
-        await sync.queue.add(action);
-        world.deeds.push({ ...action, device, queueId, madeAt: Date.now() });
+        await sync.queue.add(intent, reading);
       } catch (error) {
-        if (!storage.full) throw error;
+        if (error instanceof Refusal) world.turnedDown.push(`${intent.kind}: ${error.code}`);
+        else if (!storage.full) throw error;
+        return false;
       }
+      world.deeds.push({ ...intent, id: lastId, device, madeAt });
+      return true;
     },
     async kill() {
       await clock.save();

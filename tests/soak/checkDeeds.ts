@@ -1,98 +1,116 @@
-import { payloadsOf } from '@/domain/actions';
-import { DAY, MINUTE } from '@/domain/time';
+import { isDeepStrictEqual } from 'node:util';
+
+import { payloadsOf, photoOf } from '@/domain/actions';
 import { groupBy } from '@/functions/src/outcomes/groupBy';
 
+import { hadCause, PRECISION, wasWithdrawn } from './hadCause';
 import type { Compare, Records } from './records';
+import { describe, enteredIn, itemOf, shownAudience, wordsIn } from './words';
 import type { Deed, World } from './world';
 
-/** Whether there was cause for a refusal. A completion is held to the exact one. */
-function hadCause({ kind, payload, madeAt }: Deed, code: string, records: Records, deleted: Set<string>) {
-  const isAhead = (instant: number) => instant > madeAt + 5 * MINUTE;
-  if (kind === 'create') return isAhead(payload.commitment.createdAt) || deleted.has(payload.commitment.id);
-  if (kind === 'focus') return isAhead(payload.session.endedAt ?? payload.session.startedAt);
-  if (kind === 'sessionPhoto') return records.sessions.get(payload.sessionId)?.state !== 'finished';
-  if (kind === 'saveRoutine') return code === 'rule-gone';
-  if (kind !== 'complete') return ['edit', 'delete', 'react', 'comment'].includes(kind);
-
-  const { id, completedAt, focusSessionId } = payload.completion;
-  const stored = records.commitments.get(payload.commitment.id);
-  if (!stored) return true;
-  if (code === 'already-done') return stored.completion !== null && stored.completion.id !== id;
-  if (code === 'session-unfit') {
-    const { startedAt = 0, endedAt = null } = records.sessions.get(`${focusSessionId}`) ?? {};
-    if (endedAt === null || endedAt > madeAt || startedAt < stored.createdAt) return true;
-    const others = records.people.get(stored.ownerId)?.sessions ?? [];
-    return others.some((other) => other.usedAsProof && Math.abs(other.startedAt - startedAt) < 5 * MINUTE);
-  }
-  const tooLate =
-    Math.max(completedAt, stored.createdAt) >= stored.deadline || completedAt < Date.now() - DAY;
-  return code === 'deadline-passed' && tooLate;
+/** The document whose fields a deed sets, if it is still there. */
+function targetOf(deed: Deed, { people, commitments, routines, reactionsTo }: Records) {
+  const { id, profile, settings } = people.get(deed.device.member.id)!;
+  const item = `${itemOf(deed)}`;
+  const commitment = commitments.get(item);
+  const targets: Partial<Record<Deed['kind'], Record<string, unknown>>> = {
+    rename: profile,
+    prefer: settings,
+    create: commitment,
+    edit: commitment,
+    saveRoutine: routines.get(item)?.versions.at(-1),
+    react: commitment && (reactionsTo(item).find(({ userId }) => userId === id) ?? { emoji: null }),
+  };
+  return targets[deed.kind];
 }
 
-/** The values that a deed overwrites, each with what is stored in its place now. */
-function overwrites({ kind, payload, device: { member } }: Deed, records: Records) {
-  const person = records.people.get(member.id);
-  const fields = (owner: string, changes: object, stored?: object) =>
-    Object.entries(stored ? changes : {}).map(([name, value]) => ({
-      place: `${name} of ${owner}`,
+const isFirstOfItem = ({ kind, payload }: Deed) =>
+  kind === 'create' || (kind === 'saveRoutine' && !payload.shown);
+
+/**
+ * Each device's actions keep their order, and an edit changes only what the member changed in it. So what
+ * stands in each field is the last word of one of the member's devices.
+ */
+function checkLastWords({ deeds }: World, accepted: Deed[], records: Records, compare: Compare) {
+  const shownAsPrivate = new Set(deeds.filter((deed) => shownAudience(deed) === 'private').map(itemOf));
+  const writes = accepted.flatMap((deed) => {
+    const target = targetOf(deed, records);
+    return Object.entries(target ? enteredIn(deed) : {}).map(([name, value]) => ({
+      place: `${name} of ${itemOf(deed) ?? 'the account'} by ${deed.device.member.id}`,
+      stored: target?.[name],
+      name,
       value,
-      stored: stored?.[name as never],
+      deed,
     }));
-  if (kind === 'rename') return fields(member.id, payload, person?.profile);
-  if (kind === 'prefer') return fields(member.id, payload.changes, person?.settings);
-  if (kind === 'edit') {
-    return fields(payload.commitment.id, payload.changes, records.commitments.get(payload.commitment.id));
-  }
-  if (kind !== 'react' || !records.commitments.has(payload.commitmentId)) return [];
-  const reaction = records.reactionsTo(payload.commitmentId).find(({ id }) => id === member.id);
-  return fields(
-    `${member.id} on ${payload.commitmentId}`,
-    { emoji: payload.emoji },
-    reaction ?? { emoji: null },
-  );
-}
-
-/** Each device's actions keep their order, so what stands is the last word of one of the member's devices. */
-function checkLastWords(accepted: Deed[], records: Records, compare: Compare) {
-  const writes = accepted.flatMap((deed) => overwrites(deed, records).map((write) => ({ ...write, deed })));
+  });
   for (const [place, toPlace] of groupBy(writes, (write) => write.place)) {
-    const lastWords = [...new Map(toPlace.map(({ deed, value }) => [deed.device, value])).values()];
-    const [{ stored }] = toPlace;
-    if (!lastWords.includes(stored)) compare(`The last ${place}`, stored, lastWords);
+    const [{ name, stored, deed: first }] = toPlace;
+    // The narrower audience holds whichever came last, and a deadline can move with the clock that it was set by.
+    if (name === 'visibility' && stored === 'private' && shownAsPrivate.has(itemOf(first))) continue;
+    if (name === 'deadline' && toPlace.some(({ deed }) => deed.device.clockWasSet)) continue;
+
+    const changes = toPlace.length > 1 ? toPlace.filter(({ deed }) => !isFirstOfItem(deed)) : toPlace;
+    const lastWords = [...new Map(changes.map(({ deed, value }) => [deed.device, value])).values()];
+    if (!lastWords.some((value) => isDeepStrictEqual(value, stored)))
+      compare(`The last ${place}`, stored, lastWords);
   }
 }
 
-/** Every action has taken effect exactly once, or was refused with a message and left no trace. */
-export function checkDeeds({ deeds, refusals }: World, records: Records, compare: Compare) {
-  const { commitments, sessions, routines, photos } = records;
-  const accepted = deeds.filter(({ queueId }) => !refusals.has(queueId));
+/** A refused action had a cause, and its device still has its words and its photo. */
+function checkNotSent(world: World, records: Records, deed: Deed, compare: Compare) {
+  const kept = world.notSent.get(deed.id);
+  if (!kept) return;
+  const { code, message } = kept.verdict;
+  const subject = describe(deed);
+  compare(`Cause for "${code}" on ${subject}`, message !== '' && hadCause(world, records, deed, code), true);
+  compare(`The words kept of ${subject}`, wordsIn(enteredIn(kept)), wordsIn(enteredIn(deed)));
+  const photo = photoOf(deed);
+  if (photo)
+    compare(`The photo kept of ${subject}`, deed.device.photoKeys.has(photo.key) && photoOf(kept), photo);
+}
+
+/** Every action has taken effect exactly once, or stands under "Not sent" and has left no trace. */
+export function checkDeeds(world: World, records: Records, compare: Compare) {
+  const { deeds, notSent, photosTaken } = world;
+  const { commitments, sessions, routines, photos, photoFiles } = records;
+  const accepted = deeds.filter(({ id }) => !notSent.has(id));
   const deleted = new Set([
     ...payloadsOf(accepted, 'delete').map(({ commitment }) => commitment.id),
     ...payloadsOf(accepted, 'uncomment').map(({ commentId }) => commentId),
   ]);
-  // Copies are found by their words, which no two actions share, and not by their ids.
+  const completed = new Set(payloadsOf(accepted, 'complete').map(({ commitment }) => commitment.id));
+  // Copies are found by their words, and not by their ids.
   const titled = groupBy([...commitments.values()], ({ title }) => title);
+  const captioned = groupBy([...commitments.values()], ({ completion }) => completion?.caption);
 
   for (const deed of deeds) {
     const { kind, payload } = deed;
-    const refusal = refusals.get(deed.queueId);
-    const subject = `${kind} ${JSON.stringify(payload)}`;
-    const copies = (found: number | boolean, gone = false) =>
-      compare(`Copies of ${subject}`, Number(found), refusal || gone ? 0 : 1);
-    if (refusal) {
-      const fair = refusal.message !== '' && hadCause(deed, refusal.code, records, deleted);
-      compare(`Cause for "${refusal.code}" on ${subject}`, fair, true);
+    const stands = !notSent.has(deed.id);
+    const subject = describe(deed);
+    const copies = (found: number | boolean, expected = stands) =>
+      compare(`Copies of ${subject}`, Number(found), Number(expected));
+    checkNotSent(world, records, deed, compare);
+
+    const photo = photoOf(deed);
+    if (photo && stands) {
+      const isWhole = photoFiles.get(photo.key)?.equals(photosTaken.get(photo.key)!);
+      compare(
+        `The photo of ${subject} is stored for good`,
+        [isWhole, photos.get(photo.key)?.expiresAt],
+        [true, null],
+      );
     }
 
     if (kind === 'create') {
-      copies(titled.get(payload.commitment.title)?.length ?? 0, deleted.has(payload.commitment.id));
+      const id = payload.commitmentId;
+      // A completion makes its commitment if the create was refused.
+      copies(titled.get(payload.terms.title)?.length ?? 0, (stands || completed.has(id)) && !deleted.has(id));
     } else if (kind === 'comment') {
-      const { id, commitmentId, body } = payload.comment;
-      const found = records.commentsOn(commitmentId).filter((comment) => comment.body === body);
-      copies(found.length, deleted.has(id) || !commitments.has(commitmentId));
-    } else if (kind === 'saveRoutine') {
-      const versions = routines.get(payload.ruleId)?.versions ?? [];
-      copies(versions.filter(({ title }) => title === payload.version.title).length);
+      const found = records.commentsOn(payload.post.id).filter(({ body }) => body === payload.body).length;
+      const wentWithItsPost = stands && found <= 1 && wasWithdrawn(world, deed);
+      if (!wentWithItsPost) copies(found, stands && !deleted.has(payload.commentId));
+    } else if (kind === 'saveRoutine' && !payload.shown) {
+      copies(routines.has(payload.ruleId));
     } else if (kind === 'endRoutine') {
       copies(Boolean(routines.get(payload.ruleId)?.endedAt));
     } else if (kind === 'focus' && payload.session.state !== 'running') {
@@ -100,17 +118,15 @@ export function checkDeeds({ deeds, refusals }: World, records: Records, compare
     } else if (kind === 'sessionPhoto') {
       copies(sessions.get(payload.sessionId)?.photo?.key === payload.photo.key);
     } else if (kind === 'complete') {
-      const commitmentId = payload.commitment.id;
-      const { caption, photo, completedAt } = payload.completion;
-      copies(records.completionsOf(commitmentId).filter((stored) => stored.caption === caption).length);
-      if (refusal) continue;
-      const { completion, createdAt = 0 } = commitments.get(commitmentId) ?? {};
-      compare(`The post of ${subject}`, [completion?.caption, completion?.photo], [caption, photo]);
-      if (photo)
-        compare(`The photo of ${subject}`, photos.get(photo.key)?.use, { kind: 'proof', commitmentId });
-      const believable = Math.max(createdAt, Date.now() - DAY) <= completedAt && completedAt <= deed.madeAt;
-      if (believable) compare(`The moment of ${subject}`, completion?.completedAt, completedAt);
+      const posts = captioned.get(payload.caption) ?? [];
+      copies(posts.length);
+      for (const { completion, createdAt } of posts) {
+        compare(`The photo on the post of ${subject}`, completion!.photo, photo);
+        const isOnTime = Math.abs(completion!.completedAt - Math.max(deed.madeAt, createdAt)) <= PRECISION;
+        if (!isOnTime && !deed.device.clockWasSet)
+          compare(`The moment of ${subject}`, completion!.completedAt, deed.madeAt);
+      }
     }
   }
-  checkLastWords(accepted, records, compare);
+  checkLastWords(world, accepted, records, compare);
 }

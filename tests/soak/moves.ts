@@ -1,153 +1,209 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Action, payloadsOf } from '@/domain/actions';
-import { type Commitment, inEditWindow, openCommitment } from '@/domain/commitment';
-import { sessionEnd } from '@/domain/completion';
+import { type Intent, payloadsOf } from '@/domain/actions';
+import { type Commitment, type CommitmentTerms, inEditWindow, openCommitment } from '@/domain/commitment';
 import type { FocusSession } from '@/domain/focus';
 import { photoKey } from '@/domain/photo';
+import { latestTerms, type RuleTerms, ruleTermsSchema } from '@/domain/recurring';
 import { EMOJI } from '@/domain/thread';
-import { HOUR, localDate, MINUTE, SECOND } from '@/domain/time';
+import { HOUR, MINUTE, SECOND } from '@/domain/time';
+import { type ClockReading, timeOf } from '@/shared/clock/createClock';
 
 import { sampleTerms } from '../support/domainSamples';
+import * as intents from '../support/intents';
+import { greyJpeg } from '../support/jpeg';
 import type { App } from './app';
 import type { Dice } from './dice';
+import { itemOf, newWords } from './words';
 import type { World } from './world';
 
 const WEIGHTS = {
   create: 14,
   keptEarlier: 4,
-  edit: 16,
+  hideEarlier: 2,
+  edit: 12,
+  staleEdit: 8,
   remove: 4,
   complete: 11,
   react: 7,
   comment: 8,
   uncomment: 4,
   focus: 3,
-  saveRoutine: 3,
+  saveRoutine: 6,
   endRoutine: 1,
-  rename: 9,
-  prefer: 9,
+  rename: 5,
+  prefer: 5,
 };
 
-/** A member's next few actions, chosen from what their screens show. */
-export function nextMove(world: World, { device, clock, screens }: App, dice: Dice): Action[] {
-  const { id: me, timezone } = device.member;
-  const now = clock.now();
-  const shown = screens.commitments();
-  const open = shown.filter(({ ownerId, state }) => ownerId === me && state === 'open');
-  const oneOff = dice.pick(open.filter(({ recurringId }) => !recurringId));
-  const routines = screens.rules().filter(({ groupId, endedAt }) => !groupId && !endedAt);
-  const words = () => randomUUID().slice(0, 18);
-  const newPhoto = () => ({ key: photoKey(me, randomUUID()), width: 40, height: 30 });
-  /** A change of mind is what shows an action that arrives out of turn. */
-  const onceOrTwice = (make: () => Action) => Array.from({ length: dice.between(1, 2) }, make);
+export type Move = keyof typeof WEIGHTS;
 
-  function create(createdAt: number, deadline: number): Action<'create'> {
-    const commitment = openCommitment({
-      id: randomUUID(),
-      ownerId: me,
-      title: words(),
+/** `reading` is what the device's clock said, and `madeAt` the true time. */
+export type Tap = { intent: Intent; reading: ClockReading; madeAt: number };
+
+const otherAudience = ({ visibility }: Pick<Commitment, 'visibility'>) =>
+  ({ visibility: visibility === 'private' ? 'peers' : 'private' }) as const;
+
+/** A member's next few actions, chosen from what their screens show. */
+export function nextMove(world: World, { device, clock, screens }: App, dice: Dice): Tap[] {
+  const me = device.member.id;
+  const reading = clock.read();
+  const [now, trueNow] = [timeOf(reading), Date.now()];
+  const shown = screens.commitments();
+  const post = dice.pick(shown);
+  const open = shown.filter(({ ownerId, state }) => ownerId === me && state === 'open');
+  const oneOffs = open.filter(({ recurringId }) => !recurringId);
+  const oneOff = dice.pick(oneOffs);
+  const routines = screens.rules().filter(({ groupId, endedAt }) => !groupId && !endedAt);
+
+  /** One that is dated back was made offline, and has waited since. */
+  function tap(intent: Intent, ago = 0): Tap {
+    const { wall, steady, floor } = reading;
+    return {
+      intent,
+      reading: { ...reading, wall: wall - ago, steady: steady - ago, floor: floor - ago },
+      madeAt: trueNow - ago,
+    };
+  }
+
+  /** A change of mind is what shows an action that arrives out of turn. */
+  const onceOrTwice = (make: () => Intent) => Array.from({ length: dice.between(1, 2) }, () => tap(make()));
+
+  function takePhoto() {
+    const photo = { key: photoKey(me, randomUUID()), width: 40, height: 30 };
+    world.photosTaken.set(photo.key, greyJpeg(photo.width, photo.height, 1000));
+    device.photoKeys.add(photo.key);
+    return photo;
+  }
+
+  function create(ago: number, chosen: Partial<CommitmentTerms> & { deadline: number }) {
+    const id = randomUUID();
+    const terms: CommitmentTerms = {
+      title: newWords(),
       note: '',
       visibility: dice.chance(0.25) ? 'private' : 'peers',
       requiresProof: dice.chance(0.15),
-      createdAt,
-      deadline,
-    });
-    return { kind: 'create', payload: { commitment } };
-  }
-
-  function focus(commitmentId: string | null, state: FocusSession['state'], endedAt: number) {
-    const plan = { id: randomUUID(), ownerId: me, commitmentId, plannedMinutes: 5 };
-    const running = { ...plan, startedAt: endedAt - 5 * MINUTE, endedAt: null, state: 'running' as const };
-    const sessions = [running, { ...running, state, endedAt: sessionEnd(running) }];
-    return sessions.map((session): Action<'focus'> => ({ kind: 'focus', payload: { session } }));
-  }
-
-  function complete(commitment: Commitment, completedAt: number): Action[] {
-    const focused = completedAt - commitment.createdAt > 5 * MINUTE && dice.chance(0.1);
-    const steps = focused ? focus(commitment.id, 'finished', completedAt) : [];
-    const session = steps[0]?.payload.session;
-    const completion = {
-      id: randomUUID(),
-      caption: words(),
-      context: '',
-      photo: (commitment.requiresProof && !focused) || dice.chance(0.1) ? newPhoto() : null,
-      focusSessionId: session?.id ?? null,
-      focusMinutes: session?.plannedMinutes ?? null,
-      completedAt,
-      date: localDate(completedAt, timezone),
-      syncedLate: false,
+      ...chosen,
     };
-    return [...steps, { kind: 'complete', payload: { commitment, completion } }];
+    return {
+      made: tap({ kind: 'create', payload: { commitmentId: id, terms } }, ago),
+      commitment: openCommitment({ ...terms, id, ownerId: me, createdAt: now - ago }),
+    };
   }
 
-  const moves: Record<keyof typeof WEIGHTS, () => Action[] | undefined> = {
-    // Dated back, as if made offline, so that a deadline can pass within the run.
-    create: () => [
-      create(now - 11 * MINUTE, now + dice.pick([2 * SECOND, 20 * SECOND, MINUTE, HOUR, 9 * HOUR])),
-    ],
+  function edit(commitment: Commitment) {
+    const anyTerm = dice.pick<Partial<CommitmentTerms>>([
+      { note: newWords() },
+      otherAudience(commitment),
+      { requiresProof: !commitment.requiresProof },
+      { deadline: now + dice.between(HOUR, 9 * HOUR) },
+    ]);
+    const changes = inEditWindow(commitment, now) ? anyTerm : { note: newWords() };
+    const afterthought = intents.edit({ ...commitment, ...changes }, { note: newWords() });
+    return [tap(intents.edit(commitment, changes)), ...(dice.chance(0.5) ? [tap(afterthought)] : [])];
+  }
+
+  function saveRoutine(ruleId: string, before: RuleTerms | null, terms: RuleTerms) {
+    return [tap({ kind: 'saveRoutine', payload: { ruleId, versionId: randomUUID(), shown: before, terms } })];
+  }
+
+  function editRoutine(routine: (typeof routines)[number]) {
+    const before = ruleTermsSchema.parse(latestTerms(routine));
+    const changes = dice.pick<Partial<RuleTerms>>([
+      { title: newWords() },
+      { note: newWords() },
+      { active: !before.active },
+      otherAudience(before),
+    ]);
+    return saveRoutine(routine.id, before, { ...before, ...changes });
+  }
+
+  function focus(commitmentId: string | null, state: FocusSession['state'], ago = 0) {
+    const plan = { id: randomUUID(), ownerId: me, commitmentId, plannedMinutes: 5 };
+    const session = { ...plan, startedAt: now - ago - 5 * MINUTE, endedAt: now - ago, state };
+    const start = intents.focus({ ...session, endedAt: null, state: 'running' });
+    return { session, taps: [tap(start, ago + 5 * MINUTE), tap(intents.focus(session), ago)] };
+  }
+
+  function complete(commitment: Commitment, ago = 0) {
+    // A fast clock makes no time for a session.
+    const hadTime = Math.min(now, trueNow) - ago - commitment.createdAt > 6 * MINUTE;
+    const { session = null, taps = [] } =
+      hadTime && dice.chance(0.1) ? focus(commitment.id, 'finished', ago) : {};
+    const photo = (commitment.requiresProof && !session) || dice.chance(0.2) ? takePhoto() : null;
+    return [...taps, tap(intents.complete(commitment, { caption: newWords(), photo, session }), ago)];
+  }
+
+  const moves: Record<Move, () => Tap[] | undefined> = {
+    // Dated back, so that a deadline can pass within the run.
+    create() {
+      const deadline = now + dice.pick([2 * SECOND, 20 * SECOND, MINUTE, HOUR, 9 * HOUR]);
+      return [create(11 * MINUTE, { deadline }).made];
+    },
     keptEarlier() {
-      const completedAt = now - dice.between(HOUR, 26 * HOUR);
-      const made = create(completedAt - HOUR, completedAt + 30 * MINUTE);
-      return [made, ...complete(made.payload.commitment, completedAt)];
+      // The second is made just within the day for which a device's time is believed, and may arrive outside it.
+      const ago = dice.pick([dice.between(2 * HOUR, 23 * HOUR), 24 * HOUR - SECOND]);
+      const { made, commitment } = create(ago, { deadline: now - ago + 90 * MINUTE });
+      return [made, ...complete(commitment, ago - dice.pick([SECOND, HOUR]))];
     },
-    edit: () =>
-      oneOff &&
-      onceOrTwice(() => {
-        const anyTerm = dice.pick([
-          { note: words() },
-          { visibility: dice.pick(['peers', 'private'] as const) },
-          { deadline: now + dice.between(HOUR, 9 * HOUR) },
-        ]);
-        const changes = inEditWindow(oneOff, now) ? anyTerm : { note: words() };
-        return { kind: 'edit', payload: { commitment: oneOff, changes } };
-      }),
-    remove: () => oneOff && [{ kind: 'delete', payload: { commitment: oneOff } }],
-    complete: () => (open.length > 0 ? complete(dice.pick(open), now) : []),
-    react() {
-      const { id: commitmentId, ownerId } = dice.pick(shown) ?? {};
-      const emoji = () => dice.pick([...EMOJI, null, null]);
-      return commitmentId
-        ? onceOrTwice(() => ({ kind: 'react', payload: { commitmentId, ownerId, emoji: emoji() } }))
-        : [];
+    /** The switch to Private is made in the first hour, and arrives after it. */
+    hideEarlier() {
+      const { made, commitment } = create(2 * HOUR, { deadline: now + HOUR, visibility: 'peers' });
+      const hidden = { ...commitment, visibility: 'private' as const };
+      const note = newWords();
+      return [
+        made,
+        tap(intents.edit(commitment, { visibility: 'private' }), 90 * MINUTE),
+        tap(intents.edit(hidden, { note })),
+        ...complete({ ...hidden, note }),
+      ];
     },
-    comment() {
-      const { id: commitmentId, commentCount } = dice.pick(shown) ?? {};
-      const comment = { id: randomUUID(), commitmentId, userId: me, body: words(), createdAt: now };
-      return commitmentId
-        ? [{ kind: 'comment', payload: { commitmentId, comment, countAfter: commentCount + 1 } }]
-        : [];
+    edit: () => oneOff && edit(oneOff),
+    /** Edits what the member last touched on their other device, whether or not this one has heard of that. */
+    staleEdit() {
+      const touchedElsewhere = ({ id }: { id: string }) =>
+        world.deeds.findLast((deed) => deed.device.member.id === me && itemOf(deed) === id)?.device !==
+        device;
+      const item = dice.pick([...oneOffs, ...routines].filter(touchedElsewhere));
+      if (!item) return [];
+      world.note('edit after one on the other device');
+      return 'versions' in item ? editRoutine(item) : edit(item);
     },
+    remove: () => oneOff && [tap({ kind: 'delete', payload: { commitment: oneOff } })],
+    complete: () => (open.length > 0 ? complete(dice.pick(open)) : []),
+    react: () => post && onceOrTwice(() => intents.react(post, dice.pick([...EMOJI, null, null]))),
+    comment: () => post && [tap(intents.comment(post, newWords()))],
     uncomment() {
-      // A comment from the member's other device shows once it has arrived, whether or not that device knows.
+      // A comment from the member's other device shows once it has arrived.
       const own = world.deeds.filter(
-        (deed) =>
-          deed.kind === 'comment' &&
-          deed.device.member.id === me &&
-          (deed.device === device || world.written.has(deed.payload.comment.id)),
+        (deed) => deed.device.member.id === me && (deed.device === device || world.answeredAt.has(deed.id)),
       );
-      const written = payloadsOf(own, 'comment');
-      const { commitmentId, comment } = dice.pick(written.slice(-3)) ?? {};
+      const comment = dice.pick(payloadsOf(own, 'comment').slice(-3));
       return (
-        comment && [{ kind: 'uncomment', payload: { commitmentId, commentId: comment.id, countAfter: 0 } }]
+        comment && [tap({ kind: 'uncomment', payload: { post: comment.post, commentId: comment.commentId } })]
       );
     },
     focus() {
-      const state = dice.pick(['finished', 'finished', 'interrupted', 'abandoned'] as const);
-      const steps = focus(null, state, now);
-      const payload = { sessionId: steps[0].payload.session.id, photo: newPhoto() };
-      return state === 'finished' ? [...steps, { kind: 'sessionPhoto', payload }] : steps;
+      const { session, taps } = focus(
+        null,
+        dice.pick(['finished', 'finished', 'interrupted', 'abandoned'] as const),
+      );
+      if (session.state !== 'finished') return taps;
+      return [...taps, tap({ kind: 'sessionPhoto', payload: { sessionId: session.id, photo: takePhoto() } })];
     },
     saveRoutine() {
-      const changed = routines.length > 1 ? dice.pick(routines) : undefined;
-      const terms = sampleTerms({ title: words(), dueTime: dice.pick(['12:00', '23:59']) });
-      const version = { ...terms, id: randomUUID(), savedAt: now };
-      return [{ kind: 'saveRoutine', payload: { ruleId: changed?.id ?? randomUUID(), version } }];
+      if (routines.length > dice.between(0, 1)) return editRoutine(dice.pick(routines));
+      const visibility = dice.pick(['peers', 'peers', 'private'] as const);
+      const dueTime = dice.pick(['12:00', '23:59']);
+      return saveRoutine(randomUUID(), null, sampleTerms({ title: newWords(), visibility, dueTime }));
     },
-    endRoutine: () => routines.slice(0, 1).map(({ id }) => ({ kind: 'endRoutine', payload: { ruleId: id } })),
-    rename: () => onceOrTwice(() => ({ kind: 'rename', payload: { displayName: words() } })),
+    endRoutine: () =>
+      routines.slice(0, 1).map(({ id }) => tap({ kind: 'endRoutine', payload: { ruleId: id } })),
+    rename: () => onceOrTwice(() => intents.rename(newWords())),
     prefer: () =>
-      onceOrTwice(() => ({ kind: 'prefer', payload: { changes: { activitySeenAt: dice.between(1, 1e9) } } })),
+      onceOrTwice(() => ({
+        kind: 'prefer',
+        payload: { changes: { activitySeenAt: world.start - dice.between(1, 1e9) } },
+      })),
   };
-  return moves[dice.weighted(WEIGHTS)]() ?? [];
+  return moves[dice.weighted((world.moves ?? WEIGHTS) as typeof WEIGHTS)]() ?? [];
 }

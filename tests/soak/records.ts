@@ -6,7 +6,7 @@ import { groupBy } from '@/functions/src/outcomes/groupBy';
 import type { World } from './world';
 
 /** All that the server holds for the run's members. Other tests may share the database. */
-export async function readRecords({ db, server, members }: World) {
+export async function readRecords({ db, server, members, photosTaken }: World) {
   const whose = async <T>({ path }: Collection<T>, field: string, id: string) =>
     (await db.collection(path).where(field, '==', id).get()).docs.map((doc) => doc.data() as T);
 
@@ -33,8 +33,11 @@ export async function readRecords({ db, server, members }: World) {
     })),
   );
   const byId = <T extends Doc>(docs: T[]) => new Map(docs.map((doc) => [doc.id, doc]));
+  const photoFiles = new Map<string, Buffer | null>();
+  for (const key of photosTaken.keys()) photoFiles.set(key, await server.services.media.get(key));
 
   return {
+    photoFiles,
     people: byId(people),
     commitments: byId(people.flatMap(({ commitments }) => commitments)),
     routines: byId(people.flatMap(({ routines }) => routines)),

@@ -1,10 +1,10 @@
 import { membersOf, peersOf } from '@/domain/access';
 import { asOf, type Commitment } from '@/domain/commitment';
-import { overlayCommitments, overlayRules } from '@/domain/overlay';
 import { type Doc, paths } from '@/domain/paths';
 import { rulesHeldBy } from '@/domain/queries';
+import { collectionName, type QuerySpec } from '@/domain/query';
 import type { RecurringRule } from '@/domain/recurring';
-import { dayEnd, localDate } from '@/domain/time';
+import { localDate } from '@/domain/time';
 import { unmadeOccurrences } from '@/domain/unmadeOccurrences';
 import { outcomesOfGroups } from '@/features/feed/queries';
 import { dueSoonSources, feedSources } from '@/features/feed/sources';
@@ -15,6 +15,7 @@ import type { Retention } from '@/shared/cache/entry';
 import type { Source } from '@/shared/cache/watchEntry';
 import type { Clock } from '@/shared/clock/createClock';
 import { ownOpenCommitments } from '@/shared/data/queries';
+import { laidOver } from '@/shared/sync/openOverlay';
 import type { Sync } from '@/shared/sync/openSync';
 
 import type { Dice } from './dice';
@@ -23,11 +24,12 @@ const LISTS = ['feed/due', 'groups:today', 'own/open', 'feed'];
 
 /** What the app's hooks listen to and show, without React. */
 export function openScreens(sync: Sync, clock: Clock, start: number) {
-  const { memberId, cache, watches, queue } = sync;
+  const { memberId, cache, watches, overlay } = sync;
   const accessPath = paths.access.doc(memberId);
   const accountPath = paths.accounts.doc(memberId);
   const docsAt = <T extends Doc>(key: string) => cache.get<T>(key)?.docs ?? [];
-  const pending = () => queue.store.getState().actions;
+  const overlaid = <T extends Doc>(docs: T[], source: Pick<QuerySpec<T>, 'from' | 'everywhere'>) =>
+    laidOver(docs, overlay.getState().expected[collectionName(source.from)], source);
   const leaves: (() => void)[] = [];
   const watch = (key: string, specs: unknown[], retention: Retention = { keep: 'always' }) =>
     leaves.push(watches.watch({ key, specs, ...retention } as Source));
@@ -46,17 +48,13 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
     watch('groups:today', groupIds.length > 0 ? [occurrencesOfDaysAfter(groupIds, start)] : []);
   }
 
-  function rules() {
-    const zone = cache.getDoc(accountPath)?.timezone ?? 'UTC';
-    const todayEndsAt = dayEnd(localDate(clock.now(), zone), zone);
-    return overlayRules(docsAt<RecurringRule>('rules'), pending(), memberId, todayEndsAt);
-  }
+  const rules = () => overlaid(docsAt<RecurringRule>('rules'), rulesHeldBy(memberId));
 
   function expectedOccurrences() {
     const [account, access] = [cache.getDoc(accountPath), cache.getDoc(accessPath)];
     if (!account || !access) return [];
     const today = localDate(clock.now(), account.timezone);
-    return unmadeOccurrences(today, rules(), { ...account, ...access }, pending());
+    return unmadeOccurrences(today, rules(), { ...account, ...access });
   }
 
   cache.onChange((key) => key === accessPath && queueMicrotask(showTabs));
@@ -76,9 +74,9 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
     areLive: () =>
       [accessPath, accountPath, 'rules', ...LISTS].every((key) => watches.states.getState()[key] === 'live'),
     commitments() {
-      const held = LISTS.flatMap(docsAt<Commitment>);
-      const overlaid = overlayCommitments([...expectedOccurrences(), ...held], pending(), memberId);
-      return overlaid.map((commitment) => asOf(commitment, clock.now()));
+      const known = [...expectedOccurrences(), ...LISTS.flatMap(docsAt<Commitment>)];
+      const unique = [...new Map(known.map((one) => [one.id, one])).values()];
+      return overlaid(unique, { from: paths.commitments }).map((one) => asOf(one, clock.now()));
     },
     /** Opens a peer's profile, a group or a thread, each of which the cache keeps. */
     browse(dice: Dice) {
@@ -90,7 +88,7 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
         groupId && { spec: outcomesOfGroups([groupId], 20), key: groupId, audience: membersOf(groupId) },
         post && {
           spec: latestComments(post.id),
-          key: `thread/${post.id}`,
+          key: paths.comments(post.id).path,
           audience: { ownerId: post.ownerId, visibility: post.visibility, groupId: post.groupId },
         },
       ]);

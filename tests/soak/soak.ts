@@ -2,19 +2,22 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { setLogLevel } from 'firebase/firestore';
 
-import { payloadsOf } from '@/domain/actions';
+import { openCommitment } from '@/domain/commitment';
 import { chunksOf } from '@/domain/query';
-import { MINUTE, SECOND } from '@/domain/time';
+import { MINUTE } from '@/domain/time';
 import { groupBy } from '@/functions/src/outcomes/groupBy';
+import { isRefused } from '@/shared/queue/queuedAction';
 
 import { type App, launch } from './app';
+import { checkAudiences } from './checkAudiences';
 import { checkDeeds } from './checkDeeds';
 import { leaksOn } from './checkDevice';
 import { diceFrom } from './dice';
-import { type Compare, readRecords, type Records } from './records';
+import { type Compare, readRecords } from './records';
 import { recountCommitments, recountGroups, recountMembers } from './recount';
 import { runJobToTheEnd, TROUBLES } from './troubles';
 import { sendAll, until, visit } from './visit';
+import { describe, itemOf } from './words';
 import { buildWorld, type Plan, type World } from './world';
 
 /** Few, because the emulators start a process for each overlapping call and slow down with each listener. */
@@ -78,23 +81,13 @@ async function problemsIn(check: (compare: Compare) => unknown) {
   return problems;
 }
 
-/** The tallies come from triggers, so they are given time to agree. */
-async function settledRecords(world: World, recount: (records: Records, compare: Compare) => void) {
-  let records!: Records;
-  async function agree() {
-    records = await readRecords(world);
-    return (await problemsIn((compare) => recount(records, compare))).length === 0;
-  }
-  await until(2 * MINUTE, agree, 2 * SECOND);
-  return records;
-}
-
 async function audit(world: World, compare: Compare) {
   compare('Actions left unmade when time ran out', Math.max(0, world.actions - world.deeds.length), 0);
   compare('Items held after a removal was known', world.leaks, []);
   await onEveryDevice(world, async (app) => {
     await sendAll(app, 2 * MINUTE);
     compare(`Unsent actions of ${app.device.member.id}`, app.waiting(), []);
+    for (const action of app.queued().filter(isRefused)) world.notSent.set(action.id, action);
   });
 
   // One run makes the occurrences that are missing, and the next fails those that are overdue.
@@ -102,18 +95,19 @@ async function audit(world: World, compare: Compare) {
   await runJobToTheEnd(world);
   await runJobToTheEnd(world);
 
-  function recount(records: Records, note: Compare) {
-    recountCommitments(records, jobRanAt, note);
-    recountMembers(records, Date.now(), note);
-  }
-  const records = await settledRecords(world, recount);
-  recount(records, compare);
+  const records = await readRecords(world);
+  recountCommitments(records, jobRanAt, compare);
+  recountMembers(records, Date.now(), compare);
   await recountGroups(world, records, compare);
   checkDeeds(world, records, compare);
+  checkAudiences(world, records, compare);
+  compare('Errors that the app did not expect', world.crashes, []);
 
-  const deleted = payloadsOf(world.deeds, 'create')
-    .filter(({ commitment }) => !records.commitments.has(commitment.id))
-    .map(({ commitment }) => ({ ...commitment, visibility: 'private' as const }));
+  const deleted = world.deeds.flatMap(({ kind, payload, device, madeAt: createdAt }) => {
+    if (kind !== 'create' || records.commitments.has(payload.commitmentId)) return [];
+    const { commitmentId: id, terms } = payload;
+    return openCommitment({ ...terms, id, ownerId: device.member.id, createdAt, visibility: 'private' });
+  });
   await onEveryDevice(world, async (app) => {
     const { id, access } = records.people.get(app.device.member.id)!;
     app.screens.look();
@@ -123,6 +117,17 @@ async function audit(world: World, compare: Compare) {
       leaksOn(app, access!, [...records.commitments.values(), ...deleted]),
       [],
     );
+  });
+}
+
+/** All that was done to the items that the problems name. */
+function historyOf({ deeds, devices, notSent }: World, problems: string[]) {
+  const concerned = deeds.filter(
+    (deed) => itemOf(deed) && problems.some((problem) => problem.includes(itemOf(deed)!)),
+  );
+  return concerned.map((deed) => {
+    const outcome = notSent.get(deed.id)?.verdict.code ?? 'applied';
+    return `${new Date(deed.madeAt).toISOString()} device ${devices.indexOf(deed.device)}: ${describe(deed)}: ${outcome}`;
   });
 }
 
@@ -136,12 +141,13 @@ export async function soak(plan: Plan) {
   const world = await buildWorld(plan);
   await play(world);
   const problems = await problemsIn((compare) => audit(world, compare));
-  const { deeds, refusals, faults } = world;
-  const refused = deeds.filter(({ queueId }) => refusals.has(queueId));
+  const { deeds, notSent, turnedDown, faults } = world;
   return {
     problems,
+    history: historyOf(world, problems),
     faults,
     actions: countsOf(deeds.map(({ kind }) => kind)),
-    refusals: countsOf(refused.map(({ kind, queueId }) => `${kind}: ${refusals.get(queueId)?.code}`)),
+    refusedAtTheTap: countsOf(turnedDown),
+    notSent: countsOf([...notSent.values()].map(({ kind, verdict }) => `${kind}: ${verdict.code}`)),
   };
 }

@@ -39,6 +39,7 @@ export const TROUBLES: Record<string, (world: World, dice: Dice) => Promise<unkn
     const { server, pairs } = world;
     const [member, other] = dice.pick(pairs);
     const linked = (await server.get(paths.access.doc(member.id)))?.peerIds.includes(other.id);
+    if (linked) world.removals.push([member.id, other.id], [other.id, member.id]);
     await insist(world, () =>
       linked ? server.command(member, 'removePeer', { personId: other.id }) : server.makePeers(member, other),
     );
@@ -47,6 +48,7 @@ export const TROUBLES: Record<string, (world: World, dice: Dice) => Promise<unkn
     const { server, groups } = world;
     const { id: groupId, creator, others } = dice.pick(groups.filter((group) => group.others.length > 0));
     const [{ id: personId }] = others.splice(dice.between(0, others.length - 1), 1);
+    world.removals.push([personId, groupId]);
     await insist(world, () => server.command(creator, 'removeFromGroup', { groupId, personId }));
   },
 };

@@ -8,7 +8,7 @@ import type { Dice } from './dice';
 import { nextMove } from './moves';
 import type { Device, World } from './world';
 
-const CLOCK_ERRORS = [0, 0, 3 * MINUTE, -7 * MINUTE, 2 * HOUR, -30 * HOUR];
+const CLOCK_ERRORS = [3 * MINUTE, -7 * MINUTE, -HOUR, 2 * HOUR, 12 * HOUR, -30 * HOUR];
 
 /** Resolves to whether it came true in time. */
 export async function until(limit: number, isTrue: () => boolean | Promise<boolean>, every = 50) {
@@ -27,25 +27,32 @@ export const sendAll = (app: App, limit: number) =>
     return app.waiting().length === 0;
   });
 
-function mishap({ note }: World, { device, line, sync, checkIn }: App, dice: Dice) {
-  if (dice.chance(line.isUp() ? 0.04 : 0.2)) {
-    if (line.isUp()) note('cut connection');
-    line.setUp(!line.isUp());
-    // A device does not always notice that its connection is dead.
-    if (line.isUp() || dice.chance(0.7)) sync.setOnline(line.isUp());
+function setClock({ note }: World, device: Device, dice: Dice) {
+  device.clockError = device.clockError !== 0 && dice.chance(0.7) ? 0 : dice.pick(CLOCK_ERRORS);
+  device.clockWasSet = true;
+  note(device.clockError === 0 ? 'clock put right' : 'clock set wrong');
+}
+
+function mishap(world: World, { device, line, sync, checkIn }: App, dice: Dice) {
+  if (dice.chance(line.isUp() ? 0.06 : 0.2)) {
+    const state = line.isUp() ? dice.pick(['cut', 'dead'] as const) : 'up';
+    if (state !== 'up') world.note(`${state} connection`);
+    line.setState(state);
+    // To the system, a dead connection is a working one.
+    sync.setNetwork(state !== 'cut');
   }
-  if (dice.chance(0.015)) {
-    note('clock changed');
-    device.clockError = dice.pick(CLOCK_ERRORS);
+  if (dice.chance(0.03)) {
+    setClock(world, device, dice);
     checkIn();
   }
   device.storage.full = dice.chance(0.02);
-  if (device.storage.full) note('full storage');
+  if (device.storage.full) world.note('full storage');
 }
 
 /** The app is opened on a device, used for some actions, and killed, often with some of them unsent. */
 export async function visit(world: World, device: Device, dice: Dice, wantsMore: () => boolean) {
   const online = dice.chance(0.85);
+  if (dice.chance(0.15)) setClock(world, device, dice);
   const tabs = [await launch(world, device, dice, { online })];
   world.note(online ? 'restart' : 'restart offline');
   const keepsLooking = dice.chance(0.08);
@@ -67,7 +74,9 @@ export async function visit(world: World, device: Device, dice: Dice, wantsMore:
     const app = dice.pick(tabs);
     if (dice.chance(0.03)) await glance(app);
     mishap(world, app, dice);
-    for (const action of nextMove(world, app, dice)) await app.act(action);
+    for (const tap of nextMove(world, app, dice)) {
+      if (!(await app.act(tap))) break;
+    }
     await delay(dice.between(0, 30));
   }
   device.storage.full = false;

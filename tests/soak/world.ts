@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { Addresses } from '@/dev/addresses';
 import type { Member } from '@/dev/seed/actions';
 import { clockedServer } from '@/dev/seed/clockedServer';
-import { standInServices } from '@/dev/server/services';
+import { productionServices } from '@/dev/server/services';
 import type { Action } from '@/domain/actions';
 import { GROUP_SEATS } from '@/domain/limits';
 import { occurrenceId } from '@/domain/occurrences';
-import type { Refusal } from '@/domain/refusals';
 import { DAY, localDate, localTime, MINUTE } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/context';
 import type { JobStep } from '@/functions/src/subject';
+import type { RefusedAction } from '@/shared/queue/queuedAction';
 import { inTurn } from '@/shared/sync/inTurn';
 import type { Remote } from '@/shared/sync/remote';
 
@@ -18,6 +18,7 @@ import { ruleVersion } from '../support/groups';
 import { memoryStorage } from '../support/memoryStorage';
 import { diceFrom } from './dice';
 import type { Fate } from './line';
+import type { Move } from './moves';
 
 const ZONES = [
   'Pacific/Kiritimati',
@@ -40,6 +41,8 @@ export type Plan = Pick<ServerContext, 'db' | 'auth'> & {
   movesAVisit: number;
   /** How often a request meets each fate. */
   fates: Partial<Record<Fate, number>>;
+  /** How often members make each move, in place of the usual mix. */
+  moves?: Partial<Record<Move, number>>;
   /** Runs in place of the whole minute job. */
   job?: JobStep;
   /** Stands between the queue and the server, for a run that is meant to fail. */
@@ -47,16 +50,22 @@ export type Plan = Pick<ServerContext, 'db' | 'auth'> & {
 };
 
 /** What outlasts the app on a device. */
-export type Device = { member: Member; storage: ReturnType<typeof memoryStorage>; clockError: number };
+export type Device = {
+  member: Member;
+  storage: ReturnType<typeof memoryStorage>;
+  photoKeys: Set<string>;
+  clockError: number;
+  clockWasSet?: true;
+};
 
-/** An action that a device accepted. It has no `queueId` if it was folded into another. */
-export type Deed = Action & { device: Device; madeAt: number; queueId?: string };
+/** An action that a device took, with what it showed the member. `madeAt` is the true time, whatever its clock said. */
+export type Deed = Action & { device: Device };
 
 /** Members in a ring of peers and overlapping groups, with a few days behind them. */
 export async function buildWorld(plan: Plan) {
   const { db, auth } = plan;
   const dice = diceFrom(`${plan.seed}/world`);
-  const server = clockedServer({ db, auth, services: standInServices(plan, plan.addresses) });
+  const server = clockedServer({ db, auth, services: productionServices(plan, plan.addresses) });
   const start = Date.now();
   server.setTime(start - plan.daysOfHistory * DAY);
 
@@ -110,13 +119,22 @@ export async function buildWorld(plan: Plan) {
     groups,
     pairs,
     devices: members.flatMap((member) =>
-      [1, 2].map((): Device => ({ member, storage: memoryStorage(), clockError: 0 })),
+      [1, 2].map((): Device => ({ member, storage: memoryStorage(), photoKeys: new Set(), clockError: 0 })),
     ),
     deeds: [] as Deed[],
-    /** By the action's id in its queue. */
-    refusals: new Map<string | undefined, Refusal>(),
-    /** The ids of the documents that a device's write has reached. */
-    written: new Set<string>(),
+    /** What devices refused at the tap. */
+    turnedDown: [] as string[],
+    /** When each action's device learned its verdict. */
+    answeredAt: new Map<string, number>(),
+    /** What stands under "Not sent" on the devices at the end, by the action's id. */
+    notSent: new Map<string, RefusedAction>(),
+    photosTaken: new Map<string, Buffer>(),
+    /** The members on whose devices each text has ever been. */
+    readers: new Map<string, Set<string>>(),
+    /** Who has at some time lost which peer or group. */
+    removals: [] as [memberId: string, lostId: string][],
+    /** What the app gave to the crash reporter. */
+    crashes: [] as string[],
     /** For transactions that query. The emulator locks their whole collection, and ends a deadlock only by timing out. */
     exclusively: inTurn(),
     lull: inTurn(),

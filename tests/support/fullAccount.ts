@@ -8,6 +8,7 @@ import { requestCode } from '@/functions/src/signIn/requestCode';
 import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
 import { addGroup, addRule } from './groups';
+import { remove } from './intents';
 import { addPhoto } from './photos';
 import type { Sandbox } from './sandbox';
 
@@ -16,7 +17,7 @@ async function addOwnHistory(sandbox: Sandbox, owner: Member) {
   await sandbox.command(owner, 'setAvatar', { photoKey: await addPhoto(sandbox, owner) });
   await addRule(sandbox, owner, null);
   const dropped = await sandbox.addCommitment(owner);
-  await sandbox.command(owner, 'deleteCommitment', { commitmentId: dropped.id });
+  await sandbox.act(owner, remove(dropped));
 
   const post = await sandbox.addCommitment(owner, { createdAt: sandbox.now() - HOUR });
   const session = sampleSession(post, { id: randomUUID() });

@@ -44,17 +44,23 @@ export async function addRule(
   terms?: Partial<RuleTerms>,
 ) {
   const id = randomUUID();
-  const save = (changes?: Partial<RuleTerms>) =>
-    server.command(author, 'saveRule', {
-      ...ruleVersion({ ...terms, ...changes }, id),
-      groupId,
-      savedAt: server.now(),
-    });
+  let shown: RuleTerms | null = null;
+  /** Saves the first terms with these changes, on a device that has seen every earlier save. */
+  async function save(changes?: Partial<RuleTerms>, madeAt?: number) {
+    const edit = { ...ruleVersion({ ...terms, ...changes }, id), shown };
+    await (groupId
+      ? server.command(author, 'saveRule', { ...edit, groupId })
+      : server.act(author, { kind: 'saveRoutine', payload: edit }, madeAt));
+    shown = edit.terms;
+  }
   await save();
   return {
     id,
     save,
-    end: () => server.command(author, 'endRule', { ruleId: id, groupId }),
+    end: (madeAt?: number) =>
+      groupId
+        ? server.command(author, 'endRule', { ruleId: id, groupId })
+        : server.act(author, { kind: 'endRoutine', payload: { ruleId: id } }, madeAt),
     /** Names an occurrence, whether or not it exists. */
     on: (date: LocalDate, member = author) => ({ id: occurrenceId(id, member.id, date), ownerId: member.id }),
   };

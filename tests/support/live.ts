@@ -3,10 +3,11 @@ import { connectAdmin } from '@/dev/stack/admin';
 import { callFunction } from '@/dev/stack/callFunction';
 import { codeIn, connectStandIns } from '@/dev/standIns/api';
 import type { Reply } from '@/domain/commands';
+import manifest from '@/package.json';
 
 import { addresses } from './addresses';
 
-/** The project that the app uses: the deployed functions over HTTP, their triggers, and the real time. */
+/** The project that the app uses: the deployed functions over HTTP, and the real time. */
 export function connectLive() {
   const { db, auth, disconnect } = connectAdmin(addresses);
   const standIns = connectStandIns(addresses.standInsUrl);
@@ -42,7 +43,7 @@ export function connectLive() {
       db,
       auth,
       now: Date.now,
-      command: (caller, name, input) => call('command', { name, input }, caller),
+      command: (caller, name, input) => call('api', { appVersion: manifest.version, name, input }, caller),
     }),
     standIns,
     idTokenOf,

@@ -10,7 +10,7 @@ import type { Mail } from '@/functions/src/services';
 
 import { addresses } from './addresses';
 
-/** An empty project on the emulators, with a clock of its own. No trigger fires in it. */
+/** An empty project on the emulators, with a clock of its own. */
 export function openSandbox() {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
   const { db, auth, disconnect } = connectAdmin(addresses, projectId);

@@ -1,3 +1,5 @@
+import type { ActionResult } from '@/domain/actions/batch';
+
 /** A call's refusal code, or "ok". A fault is thrown on. */
 export const verdictOf = (call: Promise<unknown>) =>
   call.then(
@@ -11,3 +13,7 @@ export async function verdictCounts(calls: Promise<unknown>[]) {
   for (const verdict of await Promise.all(calls.map(verdictOf))) counts[verdict] = (counts[verdict] ?? 0) + 1;
   return counts;
 }
+
+/** For each action of a batch, its refusal code or else its status. */
+export const resultsOf = async (batch: Promise<ActionResult[]>) =>
+  (await batch).map((result) => (result.status === 'refused' ? result.code : result.status));

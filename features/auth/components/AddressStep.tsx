@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Refusal } from '@/domain/refusals';
 import { CODE_LENGTH, codeRequestSchema } from '@/domain/signIn';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 
 import { mailCodeTo } from '../services/codes';
 import { EntryHeading } from './EntryPage';

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 
 import { Refusal } from '@/domain/refusals';
 import { callServer } from '@/shared/firebase/callServer';
-import { TimeLimitError } from '@/shared/firebase/timeLimit';
+import { TimeLimitError } from '@/shared/sync/failures';
 import { signInWithToken } from '@/shared/session/signIn';
 
 import { CodeStep } from './CodeStep';

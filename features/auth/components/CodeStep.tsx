@@ -8,7 +8,7 @@ import { CODE_LENGTH, codeCheckSchema, codeField } from '@/domain/signIn';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { Text } from '@/shared/components/ui/Text';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 
 import { signInWithCode } from '../services/codes';
 import { EntryHeading } from './EntryPage';

@@ -11,7 +11,8 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Spinner } from '@/shared/components/ui/Spinner';
 import { deviceZone } from '@/shared/device/zone';
-import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
+import { sendCommand } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 
 import { useHandleCheck } from '../hooks/useHandleCheck';
 import { SubmitButton } from './SubmitButton';

@@ -5,7 +5,7 @@ import type { SignInProvider } from '@/domain/signIn';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
 import { showToast } from '@/shared/feedback/toast';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 import { services } from '@/shared/services/current';
 
 const BUTTONS = {

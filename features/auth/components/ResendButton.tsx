@@ -4,7 +4,7 @@ import { SECOND } from '@/domain/time';
 import { clock, useClock } from '@/shared/clock/clock';
 import { Button } from '@/shared/components/ui/Button';
 import { showToast } from '@/shared/feedback/toast';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 
 import { mailCodeTo } from '../services/codes';
 

@@ -3,7 +3,8 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import { Refusal } from '@/domain/refusals';
 import { SIGN_IN_RETURN_PATH, type SignInProvider } from '@/domain/signIn';
-import { OfflineError, useOnline } from '@/shared/device/connection';
+import { useOnline } from '@/shared/device/connection';
+import { OfflineError } from '@/shared/sync/failures';
 import { newId } from '@/shared/device/newId';
 import { callServer } from '@/shared/firebase/callServer';
 import { services } from '@/shared/services/current';

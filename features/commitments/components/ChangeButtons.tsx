@@ -9,9 +9,12 @@ import { showToast } from '@/shared/feedback/toast';
 import { goBack } from '@/shared/navigation/goBack';
 import { useEnqueue } from '@/shared/queue/useQueue';
 
+import { useSyncDeadline } from '../hooks/useSyncTrouble';
+
 /** Edit and Delete, for as long as the member's commitment allows them. A routine is changed on its own list. */
 export function ChangeButtons({ commitment }: { commitment: Commitment }) {
   const enqueue = useEnqueue();
+  const syncDeadlineOf = useSyncDeadline();
   const fixed = useClock((now) => changeRefusal(commitment, now) !== null);
   if (commitment.recurringId !== null && commitment.groupId === null) {
     return (
@@ -26,9 +29,14 @@ export function ChangeButtons({ commitment }: { commitment: Commitment }) {
   if (fixed) return null;
 
   async function askToDelete() {
+    const deletion = { kind: 'delete', payload: { commitment } } as const;
+    const syncBy = syncDeadlineOf(deletion);
+    const risk = syncBy
+      ? `\n\nThis can’t be sent right now. If it syncs too late, the commitment stays as a miss.\n\nMust sync by: ${syncBy}`
+      : '';
     const confirmed = await askToConfirm({
       title: 'Delete this commitment?',
-      message: 'It goes for good, with its comments and reactions.',
+      message: `It goes for good, with its comments and reactions.${risk}`,
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -37,7 +45,7 @@ export function ChangeButtons({ commitment }: { commitment: Commitment }) {
     const refusal = changeRefusal(commitment, clock.now());
     if (refusal) return showToast(refusalMessage(refusal), 'error');
     goBack();
-    await enqueue({ kind: 'delete', payload: { commitment } });
+    await enqueue(deletion);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Commitment } from '@/domain/commitment';
@@ -36,7 +37,10 @@ function obstacleOf({ state }: Commitment, missingProof: RefusalCode | null) {
   return missingProof && refusalMessage(missingProof);
 }
 
-function CompleteForm({ commitment }: { commitment: Commitment }) {
+function CompleteForm({ latest }: { latest: Commitment }) {
+  // What was begun as private stays so, even if another device shares the commitment meanwhile.
+  const [beganPrivate] = useState(latest.visibility === 'private');
+  const commitment: Commitment = beganPrivate ? { ...latest, visibility: 'private' } : latest;
   const photo = usePhotoDraft();
   const session = useProofSession(commitment);
   const complete = useComplete(commitment, photo, session);
@@ -111,6 +115,6 @@ function CompleteForm({ commitment }: { commitment: Commitment }) {
 
 export const CompleteScreen = ({ id }: { id: unknown }) => (
   <CommitmentGate id={id} title={TITLE} ownOnly>
-    {(commitment) => <CompleteForm commitment={commitment} />}
+    {(commitment) => <CompleteForm latest={commitment} />}
   </CommitmentGate>
 );

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
-import { changedTerms, changeRefusal, type Commitment, editRefusal, inEditWindow } from '@/domain/commitment';
+import { changedTerms, changeRefusal, type Commitment, inEditWindow } from '@/domain/commitment';
 import { refusalMessage } from '@/domain/refusals';
 import { useClock } from '@/shared/clock/clock';
 import { Card } from '@/shared/components/ui/Card';
 import { Notice } from '@/shared/components/ui/Notice';
-import { showToast } from '@/shared/feedback/toast';
+import { askToConfirm } from '@/shared/feedback/confirm';
 import { useEnqueue } from '@/shared/queue/useQueue';
 
 import { useDraftForm } from '../hooks/useDraftForm';
+import { useSyncDeadline } from '../hooks/useSyncTrouble';
 import { type CheckedDraft, newDraft } from '../services/draft';
 import { CommitmentGate } from './CommitmentGate';
 import { CommitmentSummary } from './CommitmentSummary';
@@ -18,10 +19,18 @@ import { NoteField, TermsFields } from './TermsFields';
 
 const TITLE = 'Edit commitment';
 
+const askToRisk = (syncBy: string) =>
+  askToConfirm({
+    title: 'Move the deadline?',
+    message: `This can’t be sent right now. If it syncs too late, the old deadline stands.\n\nMust sync by: ${syncBy}`,
+    confirmLabel: 'Move it',
+  });
+
 function EditForm({ commitment }: { commitment: Commitment }) {
   // Changes are measured from here, so that they undo nothing that another device has changed since.
   const [opened] = useState(commitment);
   const enqueue = useEnqueue();
+  const syncDeadlineOf = useSyncDeadline();
   const closedBy = useClock((now) => changeRefusal(commitment, now));
   const noteOnly = useClock((now) => !inEditWindow(commitment, now));
   const form = useDraftForm(() => newDraft(opened.deadline, opened), {
@@ -29,12 +38,12 @@ function EditForm({ commitment }: { commitment: Commitment }) {
     noteOnly,
   });
 
-  async function save({ terms, savedAt }: CheckedDraft) {
+  async function save({ terms }: CheckedDraft) {
     const changes = changedTerms(opened, terms);
     if (Object.keys(changes).length === 0) return true;
-    const refusal = editRefusal(commitment, changes, savedAt);
-    if (refusal) showToast(refusalMessage(refusal), 'error');
-    return !refusal && enqueue({ kind: 'edit', payload: { commitment, changes } });
+    const edit = { kind: 'edit', payload: { commitment: opened, changes } } as const;
+    const syncBy = changes.deadline !== undefined && syncDeadlineOf(edit);
+    return (!syncBy || (await askToRisk(syncBy))) && enqueue(edit);
   }
 
   return (

@@ -10,9 +10,9 @@ import { clock, startClock } from '@/shared/clock/clock';
 import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
 import { MemberProvider } from '@/shared/session/MemberProvider';
 import type { MemberDocs } from '@/shared/session/sessionStore';
-import { openSync } from '@/shared/sync/openSync';
+import type { Sync } from '@/shared/sync/openSync';
 import { at, sampleCommitment } from '@/tests/support/domainSamples';
-import { memoryStorage } from '@/tests/support/memoryStorage';
+import { openSilentSync } from '@/tests/support/silentSync';
 
 import { CommitmentRow } from './CommitmentRow';
 import { CompleteScreen } from './CompleteScreen';
@@ -45,25 +45,18 @@ const ann: MemberDocs = {
 
 const run = sampleCommitment({ createdAt: NOW - 59 * MINUTE, deadline: NOW + 3 * MINUTE });
 
-const silence = () => new Promise<never>(() => undefined);
+let sync: Sync;
+afterEach(() => sync.close());
+
+const shown = () => Object.values(sync.overlay.getState().expected.commitments ?? {});
 
 /** Opens a screen on Ann's phone, which holds her run and hears nothing from the server. Gives what she queues. */
 async function open(initialUrl: string) {
   jest.useFakeTimers({ now: NOW });
-  const sync = await openSync({
-    memberId: 'ann',
-    storage: memoryStorage(),
-    remote: { listen: () => jest.fn(), read: silence, write: silence, reconnect: silence, command: silence },
-    now: clock.now,
-    newId: () => 'action',
-    uploadPhoto: silence,
-    releasePhoto: jest.fn(),
-    onRefusal: jest.fn(),
-    onStorageFault: jest.fn(),
-  });
+  sync = await openSilentSync(ann);
   sync.cache.put('own/open', { docs: [run], hasMore: false });
   await AsyncStorage.clear();
-  await startClock();
+  await startClock(jest.fn());
 
   renderRouter(
     {
@@ -82,7 +75,7 @@ async function open(initialUrl: string) {
     { initialUrl },
   );
   // renderRouter installs its own fake timers, which ends the clock's ticking.
-  await act(startClock);
+  await act(() => startClock(jest.fn()));
   await pass(SECOND);
   return () => sync.queue.store.getState().actions.map(({ payload }) => payload);
 }
@@ -102,7 +95,8 @@ test('a double tap on Complete queues one completion, dated in the member’s zo
     fireEvent.press(complete);
   });
 
-  expect(queued()).toMatchObject([{ completion: { caption: 'Made it', date: '2027-08-31' } }]);
+  expect(queued()).toHaveLength(1);
+  expect(shown()).toMatchObject([{ completion: { caption: 'Made it', date: '2027-08-31' } }]);
   expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([
     [Haptics.NotificationFeedbackType.Success],
   ]);
@@ -112,7 +106,7 @@ test('a row says that it is not synced only once the wait is longer than ordinar
   await open('/edit');
   await type('Note', 'Slowly');
   await press('Save');
-  await pass(10 * SECOND);
+  await pass(8 * SECOND);
   expect(screen.getByText('2 min left')).toBeOnTheScreen();
   expect(screen.queryByText('Not synced yet')).toBeNull();
   await pass(10 * SECOND);
@@ -126,15 +120,17 @@ test('an editor that is open as the first hour ends queues the note alone', asyn
   await pass(MINUTE);
   expect(screen.getByText('After the first hour only the note can change.')).toBeOnTheScreen();
   await press('Save');
-  expect(queued()).toEqual([{ commitment: run, changes: { note: 'Slowly' } }]);
+  expect(queued()).toEqual([
+    { commitment: expect.objectContaining({ id: run.id }), changes: { note: 'Slowly' } },
+  ]);
 });
 
 test('just before midnight a title is enough, and the hour counts from the save', async () => {
-  const queued = await open('/new');
+  await open('/new');
   await type('Title', 'Floss');
   await pass(2 * MINUTE);
   await press('Save');
-  expect(queued()).toMatchObject([{ commitment: { createdAt: clock.now(), deadline: clock.now() + HOUR } }]);
+  expect(shown()).toMatchObject([{ createdAt: clock.now(), deadline: clock.now() + HOUR }]);
 });
 
 test('Tomorrow, chosen before midnight and saved after it, does not slip a day', async () => {
@@ -144,5 +140,5 @@ test('Tomorrow, chosen before midnight and saved after it, does not slip a day',
   await pass(6 * MINUTE);
   expect(screen.getByRole('radio', { name: 'Tonight' })).toBeChecked();
   await press('Save');
-  expect(queued()).toMatchObject([{ commitment: { deadline: at('2027-09-02T03:59Z') } }]);
+  expect(queued()).toMatchObject([{ terms: { deadline: at('2027-09-02T03:59Z') } }]);
 });

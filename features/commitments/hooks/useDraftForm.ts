@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { clock } from '@/shared/clock/clock';
+import { timeOf } from '@/shared/clock/createClock';
 
 import { type CheckedDraft, type Draft, draftSchema } from '../services/draft';
 
@@ -12,12 +13,15 @@ export function useDraftForm(start: () => Draft, { standingDeadline, noteOnly }:
   const [defaultValues] = useState(start);
   return useForm<Draft, unknown, CheckedDraft>({
     defaultValues,
-    resolver: (draft, context, options) =>
-      zodResolver(draftSchema(draft.repeats, clock.now(), standingDeadline))(
+    resolver: (draft, context, options) => {
+      const reading = clock.read();
+      const schema = draftSchema(draft.repeats, timeOf(reading), standingDeadline);
+      return zodResolver(schema.transform((checked): CheckedDraft => ({ ...checked, reading })))(
         noteOnly ? { ...defaultValues, note: draft.note } : draft,
         context,
         options,
-      ),
+      );
+    },
   });
 }
 

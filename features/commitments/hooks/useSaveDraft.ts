@@ -1,6 +1,4 @@
-import { openCommitment } from '@/domain/commitment';
-import { roomForRuleRefusal, type RuleTerms } from '@/domain/recurring';
-import { useRules } from '@/shared/data/useRules';
+import type { RuleTerms } from '@/domain/recurring';
 import { newId } from '@/shared/device/newId';
 import { showToast } from '@/shared/feedback/toast';
 import { useEnqueue } from '@/shared/queue/useQueue';
@@ -12,28 +10,21 @@ import { useDayAndTime } from './useDayAndTime';
 
 /** Queues a new commitment or routine. The function resolves to false, and says why, if it could not. */
 export function useSaveDraft() {
-  const { id: ownerId, account, access } = useMember();
-  const routines = useRules().docs.filter(({ groupId }) => groupId === null);
+  const { account, access } = useMember();
   const enqueue = useEnqueue();
   const dayAndTime = useDayAndTime();
 
   async function saveRoutine(terms: RuleTerms, savedAt: number) {
-    const refusal = roomForRuleRefusal(routines, null);
-    if (refusal) {
-      showToast(refusal.message, 'error');
-      return false;
-    }
-    const version = { ...terms, id: newId(), savedAt };
-    const saved = await enqueue({ kind: 'saveRoutine', payload: { ruleId: newId(), version } });
+    const payload = { ruleId: newId(), versionId: newId(), shown: null, terms };
+    const saved = await enqueue({ kind: 'saveRoutine', payload });
     const due = firstDue(terms, { ...account, ...access }, savedAt);
     // One that begins on a later day has no row on Home yet to show that it was saved.
     if (saved && due) showToast(`Routine saved. First due: ${dayAndTime(due)}`, 'success');
     return saved;
   }
 
-  return ({ repeats, terms, savedAt }: CheckedDraft) => {
+  return ({ repeats, terms, savedAt, reading }: CheckedDraft) => {
     if (repeats) return saveRoutine(terms, savedAt);
-    const commitment = openCommitment({ ...terms, id: newId(), ownerId, createdAt: savedAt });
-    return enqueue({ kind: 'create', payload: { commitment } });
+    return enqueue({ kind: 'create', payload: { commitmentId: newId(), terms } }, reading);
   };
 }

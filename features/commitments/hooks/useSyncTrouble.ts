@@ -1,37 +1,54 @@
 import { useStore } from 'zustand';
 
+import { type Intent, subjectOf } from '@/domain/actions';
+import { paths } from '@/domain/paths';
 import { SECOND } from '@/domain/time';
 import { useClock } from '@/shared/clock/clock';
 import { useOnline } from '@/shared/device/connection';
+import { useWaitingActions } from '@/shared/queue/useQueue';
 import { useSync } from '@/shared/session/MemberProvider';
 
-/** An attempt is counted as it begins, so the third means that two have failed. */
-const ATTEMPTS_WHEN_FAILING = 3;
-const ORDINARY_WAIT = 15 * SECOND;
+import { useDayAndTime } from './useDayAndTime';
 
-type SyncTrouble = 'offline' | 'failing' | 'slow';
+/** One failure is not worth a word. */
+const FAILURES_WHEN_FAILING = 2;
+const ORDINARY_WAIT = 10 * SECOND;
 
-/** The action that is being sent, and holds up all the others. */
-export const useHeadAction = () =>
-  useStore(useSync().queue.store, ({ actions }) => actions.find(({ delivered }) => !delivered));
+type SyncTrouble = 'offline' | 'outdated' | 'failing' | 'slow';
 
-/** Why actions have to wait. It stays null through an ordinary write, which is not worth a word. */
+/** Why actions have to wait. It stays null through an ordinary write. */
 export function useSyncTrouble(): SyncTrouble | null {
+  const { queue, connection } = useSync();
   const online = useOnline();
-  const head = useHeadAction();
-  const slow = useClock((now) => head !== undefined && now - head.createdAt > ORDINARY_WAIT);
+  const outdated = useStore(connection, ({ appOutdated }) => appOutdated);
+  const waiting = useWaitingActions();
+  const failing = useStore(queue.progress, (progress) =>
+    waiting.some(({ id }) => (progress[id]?.failures ?? 0) >= FAILURES_WHEN_FAILING),
+  );
+  const slow = useClock((now) => waiting.some(({ madeAt }) => now - madeAt > ORDINARY_WAIT));
   if (!online) return 'offline';
-  if (head && head.attempts >= ATTEMPTS_WHEN_FAILING) return 'failing';
+  if (outdated) return 'outdated';
+  if (failing) return 'failing';
   return slow ? 'slow' : null;
 }
 
 /** Whether a change to the commitment itself is being held up. */
 export function useIsHeldUp(commitmentId: string) {
-  const waiting = useStore(useSync().queue.store, ({ actions }) =>
-    actions.some(
-      ({ delivered, payload }) =>
-        !delivered && 'commitment' in payload && payload.commitment.id === commitmentId,
-    ),
+  const { memberId } = useSync();
+  const waits = useWaitingActions().some(
+    (action) =>
+      !('post' in action.payload) && subjectOf(action, memberId) === paths.commitments.doc(commitmentId),
   );
-  return useSyncTrouble() !== null && waiting;
+  return useSyncTrouble() !== null && waits;
+}
+
+/** For an action that can't be sent at once, the function words the time by which it must be. */
+export function useSyncDeadline() {
+  const { queue } = useSync();
+  const trouble = useSyncTrouble();
+  const dayAndTime = useDayAndTime();
+  return (intent: Intent) => {
+    const limit = trouble && queue.preview(intent).syncBy;
+    return limit ? dayAndTime(limit) : null;
+  };
 }

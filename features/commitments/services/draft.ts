@@ -8,14 +8,15 @@ import {
 } from '@/domain/commitment';
 import { type RuleTerms, ruleTermsSchema } from '@/domain/recurring';
 import { refusalMessage } from '@/domain/refusals';
+import type { ClockReading } from '@/shared/clock/createClock';
 
 import { type DeadlineChoice, deadlineOf } from './deadlineChoices';
 
 /** All that the editor holds. It keeps both the deadline and the schedule, so switching loses neither. */
 export type Draft = RuleTerms & { repeats: boolean; deadline: DeadlineChoice };
 
-/** `savedAt` is the moment that the deadline was judged at, by which the server judges it too. */
-export type CheckedDraft = { savedAt: number } & (
+/** `savedAt` is when the deadline was judged. Its `reading` dates the action, so the server judges it alike. */
+export type CheckedDraft = { savedAt: number; reading?: ClockReading } & (
   { repeats: false; terms: CommitmentTerms } | { repeats: true; terms: RuleTerms }
 );
 

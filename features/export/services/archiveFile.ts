@@ -1,7 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 
-import { withOwnDialog } from '@/shared/device/ownDialogs';
+import { saveFile } from '@/shared/device/saveFile';
 
 const folder = () => new Directory(Paths.cache, 'export');
 
@@ -12,8 +11,7 @@ export function openArchiveFile(name: string) {
   return {
     write: (bytes: Uint8Array<ArrayBuffer>) => handle.writeBytes(bytes),
     close: () => handle.close(),
-    handOver: () =>
-      withOwnDialog(() => shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' })),
+    handOver: () => saveFile(file.uri, { name, type: 'zip' }),
   };
 }
 

@@ -1,3 +1,5 @@
+import { saveFile } from '@/shared/device/saveFile';
+
 import type * as native from './archiveFile';
 
 let address = '';
@@ -11,7 +13,7 @@ export const openArchiveFile: typeof native.openArchiveFile = (name) => {
     async handOver() {
       discardArchiveFile();
       address = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }));
-      Object.assign(document.createElement('a'), { href: address, download: name }).click();
+      await saveFile(address, { name, type: 'zip' });
     },
   };
 };

@@ -1,7 +1,8 @@
 import { localDate } from '@/domain/time';
 import { clock } from '@/shared/clock/clock';
-import { OfflineError, useOnline } from '@/shared/device/connection';
-import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
+import { useOnline } from '@/shared/device/connection';
+import { sendCommand } from '@/shared/firebase/callServer';
+import { failureMessage, OfflineError } from '@/shared/sync/failures';
 import { services } from '@/shared/services/current';
 
 import { openArchiveFile } from './archiveFile';

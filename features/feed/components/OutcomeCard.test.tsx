@@ -3,15 +3,13 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { type Account, DEFAULT_PREFERENCES } from '@/domain/account';
 import { type Commitment, failedFields } from '@/domain/commitment';
 import { NO_STREAK } from '@/domain/streak';
-import type { Reaction } from '@/domain/thread';
 import * as reactions from '@/features/thread/reactions';
 import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
 import { MemberProvider } from '@/shared/session/MemberProvider';
 import type { MemberDocs } from '@/shared/session/sessionStore';
-import { openSync, type Sync } from '@/shared/sync/openSync';
-import type { Observer, Remote } from '@/shared/sync/remote';
+import { type Sync } from '@/shared/sync/openSync';
 import { sampleCommitment } from '@/tests/support/domainSamples';
-import { memoryStorage } from '@/tests/support/memoryStorage';
+import { openSilentSync } from '@/tests/support/silentSync';
 
 import { useFeed } from '../hooks/useFeed';
 import { OutcomeCard } from './OutcomeCard';
@@ -32,27 +30,11 @@ const Cards = () =>
   useFeed().outcomes.map((outcome) => <OutcomeCard key={outcome.id} commitment={outcome} />);
 
 let sync: Sync;
-let newReactions: Observer<Reaction>;
 afterEach(() => sync.close());
 
 /** Bo's saved feed, on a device whose server never answers. */
 async function showFeed(docs: Commitment[]) {
-  const silence = () => new Promise<never>(() => {});
-  const listen: Remote['listen'] = (target, observer) => {
-    if (JSON.stringify(target).includes('/reactions')) newReactions = observer;
-    return () => {};
-  };
-  sync = await openSync({
-    memberId: 'bo',
-    storage: memoryStorage(),
-    remote: { listen, read: silence, write: silence, command: silence, reconnect: silence },
-    now: Date.now,
-    newId: () => crypto.randomUUID(),
-    uploadPhoto: silence,
-    releasePhoto: jest.fn(),
-    onRefusal: jest.fn(),
-    onStorageFault: jest.fn(),
-  });
+  sync = await openSilentSync(BO);
   sync.cache.put('feed', { docs, hasMore: false });
   render(
     <MemberProvider sync={sync} docs={BO}>
@@ -77,7 +59,7 @@ test('a tap sets a reaction, another moves it, and a tap on one’s own clears i
 
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
   expect(sync.queue.store.getState().actions.map(({ payload }) => payload)).toEqual(
-    ['🔥', '❤️', null].map((emoji) => ({ commitmentId: 'Run', ownerId: 'ann', emoji })),
+    ['🔥', '❤️', null].map((emoji) => ({ post: { id: 'Run', ownerId: 'ann', visibility: 'peers' }, emoji })),
   );
 });
 
@@ -89,24 +71,15 @@ test('a reaction redraws its own card and no other', async () => {
   expect(drawn.mock.calls.map(([, shown]) => shown)).toEqual([{ bo: '❤️' }]);
 });
 
-test('friends’ reactions to one’s own posts show ahead of their tally', async () => {
-  await showFeed([
-    missed('Run', { ownerId: 'bo', reactions: { ann: '🔥' } }),
-    missed('Swim', { ownerId: 'bo' }),
-  ]);
+test('a friend’s new reaction shows beside one’s own that is still waiting', async () => {
+  await showFeed([missed('Run', { ownerId: 'bo', reactions: { ann: '🔥' } })]);
   await tap('Run', 'Ouch');
-  await act(async () =>
-    newReactions.onDocs([
-      { id: 'ann', userId: 'ann', emoji: '❤️', commitmentId: 'Run', sentAt: 3 },
-      { id: 'ann', userId: 'ann', emoji: '👏', commitmentId: 'Swim', sentAt: 2 },
-      { id: 'bo', userId: 'bo', emoji: '💪', commitmentId: 'Run', sentAt: 1 },
-    ]),
-  );
+  const docs = [missed('Run', { ownerId: 'bo', reactions: { ann: '❤️', bo: '💪' } })];
+  act(() => sync.cache.put('feed', { docs, hasMore: false }));
 
   await screen.findByRole('checkbox', { name: 'Love, 1' });
   expect(pill('Run', 'Fire')).toBeOnTheScreen();
   expect(pill('Run', 'Ouch, 1')).toBeChecked();
-  expect(pill('Swim', 'Applause, 1')).toBeOnTheScreen();
 });
 
 test('only other people’s posts can be reported', async () => {

@@ -16,7 +16,8 @@ const mockHaptics = { success: jest.fn() };
 let mockAwake = false;
 
 jest.mock('@/shared/session/MemberProvider', () => ({ useSync: () => ({ memberId: 'ann' }) }));
-jest.mock('@/shared/queue/useQueue', () => ({ useEnqueue: () => mockEnqueue, usePendingActions: () => [] }));
+jest.mock('@/shared/queue/useQueue', () => ({ useEnqueue: () => mockEnqueue }));
+jest.mock('../hooks/useRecentSessions', () => ({ useSaveDeliveredSessions() {} }));
 jest.mock('@/shared/data/useLive', () => ({ useLiveDoc: () => ({}) }));
 jest.mock('@/shared/data/OwnCommitmentsProvider', () => ({ useOwnCommitments: () => ({ all: [] }) }));
 jest.mock('@/shared/device/useHaptics', () => ({ useHaptics: () => mockHaptics }));
@@ -45,7 +46,7 @@ async function spend(time: number, state: AppStateStatus) {
 beforeEach(async () => {
   jest.clearAllMocks().useFakeTimers({ now: at('2027-02-10T10:00Z') });
   await AsyncStorage.clear();
-  await startClock();
+  await startClock(jest.fn());
   render(<FocusHost />);
   await pass(0);
   const plan = { id: 'focus', ownerId: 'ann', commitmentId: null, plannedMinutes: 25 };

@@ -1,20 +1,27 @@
 import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { StoredFocusSession } from '@/domain/focus';
-import { overlaySessions } from '@/domain/focusTimer';
+import { paths } from '@/domain/paths';
 import { useEntry, useLiveList } from '@/shared/data/useLive';
-import { usePendingActions } from '@/shared/queue/useQueue';
+import { useOverlaid } from '@/shared/queue/useQueue';
 import { useSync } from '@/shared/session/MemberProvider';
+import { laidOver } from '@/shared/sync/openOverlay';
 
 import { recentSessions } from '../queries';
 
 const KEY = 'focus/recent';
 const RETENTION = { keep: 'always' } as const;
 
+export const SESSIONS = { from: paths.focusSessions };
+
+const newestFirst = (sessions: StoredFocusSession[]) =>
+  [...sessions].sort((a, b) => b.startedAt - a.startedAt);
+
 export function useRecentSessions() {
   const list = useLiveList(KEY, [recentSessions(useSync().memberId)], RETENTION);
-  const actions = usePendingActions();
-  return { ...list, docs: useMemo(() => overlaySessions(list.docs, actions), [list.docs, actions]) };
+  const sessions = useOverlaid(list.docs, SESSIONS);
+  return { ...list, docs: useMemo(() => newestFirst(sessions), [sessions]) };
 }
 
 /** The recent sessions as this device last knew them. It costs no read. */
@@ -22,15 +29,12 @@ export const useSavedSessions = () => useEntry<StoredFocusSession>(KEY)?.docs;
 
 /** Adds each session that the server has taken to the saved list, to which only the Focus screen listens. */
 export function useSaveDeliveredSessions() {
-  const { cache } = useSync();
-  const actions = usePendingActions();
+  const { cache, overlay } = useSync();
+  const taken = useStore(overlay, ({ applied }) => applied.focusSessions);
 
   useEffect(() => {
-    const taken = actions.filter(
-      ({ delivered, kind }) => delivered && (kind === 'focus' || kind === 'sessionPhoto'),
-    );
-    if (taken.length === 0) return;
+    if (!taken) return;
     const { docs = [], hasMore = false } = cache.get<StoredFocusSession>(KEY) ?? {};
-    cache.put(KEY, { ...RETENTION, hasMore, docs: overlaySessions(docs, taken) });
-  }, [cache, actions]);
+    cache.put(KEY, { ...RETENTION, hasMore, docs: newestFirst(laidOver(docs, taken, SESSIONS)) });
+  }, [cache, taken]);
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 
-import type { Action } from '@/domain/actions';
+import type { Intent } from '@/domain/actions';
 import { SECOND } from '@/domain/time';
 import { clock } from '@/shared/clock/clock';
 import { ownDialogIsOpen } from '@/shared/device/ownDialogs';
@@ -16,10 +16,11 @@ type ActiveTimer = ReturnType<Timer['store']['getState']> & { timer: Timer };
 export const useActiveTimer = create<ActiveTimer | null>(() => null);
 
 /** Runs the member's timer on this device's clock, storage and app state, until the result is called. */
-export function runTimer(memberId: string, enqueue: (action: Action) => Promise<boolean>) {
+export function runTimer(memberId: string, enqueue: (intent: Intent) => Promise<boolean>) {
   const timer = openTimer({
     shelf: accountShelf(AsyncStorage, memberId, 'focus'),
     now: clock.now,
+    steady: clock.steady,
     present: AppState.currentState !== 'background',
     enqueue: (session) => enqueue({ kind: 'focus', payload: { session } }),
   });

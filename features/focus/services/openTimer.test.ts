@@ -14,12 +14,15 @@ async function fiveMinutesIn() {
   const storage = memoryStorage();
   const queued: FocusSession['state'][] = [];
   let now = HOUR;
+  let clockError = 0;
   const wait = (duration: number) => (now += duration);
+  const moveClock = (by: number) => (clockError += by);
 
   async function launch(present = true) {
     const timer = openTimer({
       shelf: shelf(storage, 'focus'),
-      now: () => now,
+      now: () => now + clockError,
+      steady: () => now,
       present,
       enqueue: async ({ state }) => !storage.full && queued.push(state) > 0,
     });
@@ -31,7 +34,7 @@ async function fiveMinutesIn() {
   await timer.start(PLAN);
   wait(5 * MINUTE);
   await timer.tick();
-  return { timer, storage, queued, wait, launch };
+  return { timer, storage, queued, wait, moveClock, launch };
 }
 
 test.each([
@@ -43,6 +46,35 @@ test.each([
   wait(away);
   expect(stateOf(await launch())).toBe(state);
   expect(queued.at(-1)).toBe(state);
+});
+
+test.each([20 * MINUTE, 12 * HOUR, -30 * MINUTE])(
+  'moving the clock by %i ms neither shortens nor lengthens a session, in either of two tabs',
+  async (jump) => {
+    const { timer, wait, moveClock, launch, queued } = await fiveMinutesIn();
+    const tabs = [timer, await launch()];
+    async function statesAfter(time: number) {
+      wait(time);
+      for (const tab of tabs) await tab.tick();
+      return tabs.map(stateOf);
+    }
+    moveClock(jump);
+    expect(await statesAfter(SECOND)).toEqual(['running', 'running']);
+    expect(await statesAfter(20 * MINUTE - 2 * SECOND)).toEqual(['running', 'running']);
+    expect(await statesAfter(SECOND)).toEqual(['finished', 'finished']);
+    expect(queued).toEqual(['running', 'finished']);
+  },
+);
+
+test('a hidden tab that is first to see the clock move does not end the session', async () => {
+  const { timer, wait, moveClock, launch, queued } = await fiveMinutesIn();
+  const hidden = await launch(false);
+  moveClock(20 * MINUTE);
+  for (const tab of [hidden, timer, hidden]) {
+    wait(SECOND);
+    await tab.tick();
+  }
+  expect(queued).toEqual(['running']);
 });
 
 test('short absences do not add up', async () => {

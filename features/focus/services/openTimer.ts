@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import type { FocusSession } from '@/domain/focus';
+import { type FocusSession, shiftSession } from '@/domain/focus';
 import { abandoned, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/focusTimer';
 import { SECOND } from '@/domain/time';
 import type { Shelf } from '@/shared/device/shelf';
@@ -18,6 +19,8 @@ type Sitting = {
 type Options = {
   shelf: Shelf<Sitting>;
   now(): number;
+  /** A time that nobody can set. */
+  steady(): number;
   /** Whether the app is in front as the timer opens. */
   present: boolean;
   /** Resolves to false if the device could not store the action. */
@@ -33,7 +36,7 @@ const NOTE_EVERY = 3 * SECOND;
  * Runs one account's focus session on one device. Each step starts from what is on disk, so the session
  * survives a killed process, and two browser tabs share it.
  */
-export function openTimer({ shelf, now, present, enqueue }: Options) {
+export function openTimer({ shelf, now, steady, present, enqueue }: Options) {
   const store = createStore(() => ({ restored: false, present, session: null as FocusSession | null }));
   const exclusively = inTurn();
   let sitting: Sitting | undefined;
@@ -41,6 +44,9 @@ export function openTimer({ shelf, now, present, enqueue }: Options) {
   let unsaved = false;
   /** The member has been in the app since the last step. */
   let stayed = false;
+  /** While the member stays: when the session began, by the steady clock. */
+  let steadyStart: number | undefined;
+  let clockGap = now() - steady();
   let closed = false;
 
   async function save(next: Sitting | undefined) {
@@ -59,8 +65,18 @@ export function openTimer({ shelf, now, present, enqueue }: Options) {
     }
   }
 
-  async function catchUp(instant: number, here: boolean) {
+  /** Moves the session with a clock that has jumped, so that the time left stays what it was. */
+  async function followClock(instant: number, steadyInstant: number) {
+    if (!sitting || !running() || steadyStart === undefined) return;
+    const jump = instant - sitting.session.startedAt - (steadyInstant - steadyStart);
+    if (Math.abs(jump) < SECOND) return;
+    await save({ ...sitting, session: shiftSession(sitting.session, jump), presentUntil: instant });
+  }
+
+  async function catchUp(instant: number, steadyInstant: number, here: boolean) {
+    const followedId = sitting?.session.id;
     if (!unsaved) sitting = await shelf.get(KEY).catch(() => sitting);
+    if (sitting?.session.id === followedId) await followClock(instant, steadyInstant);
     if (sitting) {
       const presentUntil = stayed ? instant : sitting.presentUntil;
       const session = sessionAsOf(sitting.session, presentUntil, instant);
@@ -72,20 +88,19 @@ export function openTimer({ shelf, now, present, enqueue }: Options) {
   }
 
   function step(change?: (instant: number) => Promise<unknown>) {
-    const instant = now();
+    const [instant, steadyInstant] = [now(), steady()];
     const here = store.getState().present;
     return exclusively(async () => {
       if (closed) return;
-      await catchUp(instant, here);
+      await catchUp(instant, steadyInstant, here);
       await change?.(instant);
+      steadyStart = here && sitting ? steadyInstant - (instant - sitting.session.startedAt) : undefined;
       if (sitting && !sitting.queued && (await enqueue(sitting.session)))
         await save({ ...sitting, queued: true });
 
       const { session: shown, restored } = store.getState();
       const session = sitting?.session ?? null;
-      if (!restored || session?.id !== shown?.id || session?.state !== shown?.state) {
-        store.setState({ restored: true, session });
-      }
+      if (!restored || !shallow(session, shown)) store.setState({ restored: true, session });
     });
   }
 
@@ -94,7 +109,12 @@ export function openTimer({ shelf, now, present, enqueue }: Options) {
   return {
     store,
     needsTicks: () => running() !== undefined || sitting?.queued === false,
-    tick: () => step(),
+    async tick() {
+      const lastGap = clockGap;
+      clockGap = now() - steady();
+      // A hidden tab would take a jump of the clock for an absence, so it lets a visible one go first.
+      if (store.getState().present || Math.abs(clockGap - lastGap) < SECOND) await step();
+    },
     arrive() {
       store.setState({ present: true });
       return step();

@@ -5,6 +5,7 @@ import { latestTerms } from '@/domain/recurring';
 import { MissingPage } from '@/features/recurring/components/MissingPage';
 import { RuleForm } from '@/features/recurring/components/RuleForm';
 import { useHeldRules } from '@/features/recurring/hooks/useHeldRules';
+import { useWhatChangesToday } from '@/features/recurring/hooks/useWhatChangesToday';
 import { newId } from '@/shared/device/newId';
 import { useMember } from '@/shared/session/MemberProvider';
 
@@ -29,13 +30,14 @@ function SavedRule({ groupId, ruleId }: { groupId: string; ruleId: string }) {
   const list = useHeldRules(groupId);
   const { save } = useChangeGroupRule(groupId, ruleId);
   const rule = list.rules.find(({ id }) => id === ruleId);
+  const today = useWhatChangesToday(rule);
 
   return rule ? (
     <RuleForm
       forGroup
       title={TITLE}
       terms={latestTerms(rule)}
-      notice="Changes hold from each member’s next day. What is due today stays as it is."
+      notice={`Changes hold from each member’s next day. ${today}`}
       save={save}
     />
   ) : (

@@ -15,7 +15,7 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
 import { NotReadyView } from '@/shared/data/NotReadyView';
 import { useOnline } from '@/shared/device/connection';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 import { PersonAvatar } from '@/shared/people/PersonAvatar';
 import { usePeople } from '@/shared/people/usePeople';
 import { useMember, useSync } from '@/shared/session/MemberProvider';

@@ -21,7 +21,7 @@ export function LeaveButton({ group }: { group: Group }) {
   );
 
   async function leave() {
-    // Leaving would drop the occurrence before its completion arrives.
+    // After leaving, it would be a private outcome, and the group would never see it.
     if (syncing) return showToast('A completion in this group has yet to sync. Leave once it has.', 'error');
     const confirmed = await askToConfirm({
       title: `Leave “${group.name}”?`,

@@ -7,7 +7,8 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
+import { sendCommand } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 import { askToDiscard } from '@/shared/navigation/useDiscardGuard';
 
 import { useNameForm } from '../hooks/useNameForm';
@@ -18,7 +19,7 @@ function NameSheet({ group, onClose }: { group: Group; onClose(): void }) {
     mutationFn: (name: string) => sendCommand('renameGroup', { groupId: group.id, name }),
     onSuccess: onClose,
   });
-  const save = handleSubmit(({ name }) => mutate(name));
+  const save = handleSubmit(({ name }) => (isDirty ? mutate(name) : onClose()));
 
   async function dismiss() {
     if (!isDirty || (await askToDiscard())) onClose();

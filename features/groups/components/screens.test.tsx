@@ -11,9 +11,9 @@ import { useOnline } from '@/shared/device/connection';
 import { PEOPLE_KEY } from '@/shared/people/peopleLoader';
 import { MemberProvider } from '@/shared/session/MemberProvider';
 import type { MemberDocs } from '@/shared/session/sessionStore';
-import { openSync, type Sync } from '@/shared/sync/openSync';
+import { type Sync } from '@/shared/sync/openSync';
 import { sampleCommitment } from '@/tests/support/domainSamples';
-import { memoryStorage } from '@/tests/support/memoryStorage';
+import { openSilentSync } from '@/tests/support/silentSync';
 
 import { GroupScreen } from './GroupScreen';
 import { NewGroupScreen } from './NewGroupScreen';
@@ -47,18 +47,7 @@ afterEach(() => sync.close());
 
 /** Ann's phone, which has her group saved and hears nothing from the server. */
 async function open(index: () => React.JSX.Element) {
-  const silence = () => new Promise<never>(() => undefined);
-  sync = await openSync({
-    memberId: 'Ann',
-    storage: memoryStorage(),
-    remote: { listen: () => jest.fn(), read: silence, write: silence, reconnect: silence, command: silence },
-    now: Date.now,
-    newId: () => 'action',
-    uploadPhoto: silence,
-    releasePhoto: jest.fn(),
-    onRefusal: jest.fn(),
-    onStorageFault: jest.fn(),
-  });
+  sync = await openSilentSync(useAnn.getState());
   const saved = {
     groups: [club],
     'groups:today': [overdue('Bo')],

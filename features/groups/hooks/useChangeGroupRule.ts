@@ -1,5 +1,4 @@
 import type { RuleTerms } from '@/domain/recurring';
-import { clock } from '@/shared/clock/clock';
 import { useCommand } from '@/shared/data/useCommand';
 import { newId } from '@/shared/device/newId';
 
@@ -8,8 +7,8 @@ export function useChangeGroupRule(groupId: string, ruleId: string) {
   const ending = useCommand('endRule');
   return {
     /** Resolves to whether it was saved. */
-    save: (terms: RuleTerms) =>
-      saving.mutateAsync({ groupId, ruleId, terms, versionId: newId(), savedAt: clock.now() }).then(
+    save: (terms: RuleTerms, shown: RuleTerms | null) =>
+      saving.mutateAsync({ groupId, ruleId, terms, versionId: newId(), shown }).then(
         () => true,
         () => false,
       ),

@@ -38,7 +38,7 @@ export const privacy: Article = {
       heading: 'On your device',
       icon: 'phone-portrait-outline',
       paragraphs: [
-        'Upheld saves a copy of what you can see, so that it works offline. Signing out clears that copy and your scheduled reminders. Actions that have not synced stay until you sign in again.',
+        'Upheld saves a copy of what you can see, so that it works offline. Signing out clears that copy and your scheduled reminders. Actions that have not synced, or were refused, stay for your next sign-in.',
         'The camera runs only while you take a photo or scan a code. Codes are read on the device.',
       ],
     },

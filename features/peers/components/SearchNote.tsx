@@ -4,7 +4,7 @@ import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Notice } from '@/shared/components/ui/Notice';
 import { SkeletonRows } from '@/shared/components/ui/SkeletonRows';
 import { useOnline } from '@/shared/device/connection';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 
 import type { RosterSearch } from '../hooks/useRoster';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { peersOf } from '@/domain/access';
-import { selectLocally } from '@/shared/cache/paging';
+import { selectLocally } from '@/domain/query';
 import { useAsShown } from '@/shared/data/useAsShown';
 import { useLiveList } from '@/shared/data/useLive';
 

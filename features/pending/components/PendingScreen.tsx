@@ -1,10 +1,14 @@
-import { useHeadAction, useSyncTrouble } from '@/features/commitments/hooks/useSyncTrouble';
+import { useSyncTrouble } from '@/features/commitments/hooks/useSyncTrouble';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Notice } from '@/shared/components/ui/Notice';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
-import { useWaitingActions } from '@/shared/queue/useQueue';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { isRefused, type QueuedAction } from '@/shared/queue/queuedAction';
+import { useRefusedActions, useWaitingActions } from '@/shared/queue/useQueue';
+import { HOW_TO_UPDATE } from '@/shared/updates/keepAppOnDevice';
 
+import { NotSentCard } from './NotSentCard';
 import { PendingCard } from './PendingCard';
 
 const TITLE = 'Pending actions';
@@ -18,16 +22,29 @@ const NOTICES = {
   slow: { tone: 'quiet', icon: 'cloud-upload-outline', message: 'These are going out now, in this order.' },
   failing: {
     tone: 'quiet',
-    message: 'The first one isn’t getting through. Upheld keeps trying, and any others wait their turn.',
+    message: 'Something isn’t getting through. Upheld keeps trying, and sends whatever doesn’t depend on it.',
+  },
+  outdated: {
+    tone: 'calm',
+    icon: 'sparkles-outline',
+    title: 'Update Upheld',
+    message: `This version can no longer sync. ${HOW_TO_UPDATE} What you do is saved on this device, and goes out once you have.`,
   },
 } as const;
 
+type ListRow = QueuedAction | 'notSent' | 'waiting' | 'notice';
+
 export function PendingScreen() {
   const waiting = useWaitingActions();
-  const head = useHeadAction();
+  const refused = useRefusedActions();
   const trouble = useSyncTrouble();
 
-  if (waiting.length === 0) {
+  const rows: ListRow[] = [];
+  if (refused.length > 0) rows.push('notSent', ...refused);
+  if (refused.length > 0 && waiting.length > 0) rows.push('waiting');
+  if (waiting.length > 0 || trouble === 'outdated') rows.push('notice', ...waiting);
+
+  if (rows.length === 0) {
     return (
       <Page title={TITLE} centered>
         <EmptyView
@@ -40,17 +57,22 @@ export function PendingScreen() {
     );
   }
 
-  const failing = trouble === 'failing' ? head : undefined;
-  // A change of settings is listed only when it is what holds up the rest.
-  const actions = failing && !waiting.includes(failing) ? [failing, ...waiting] : waiting;
+  function renderRow(row: ListRow) {
+    if (row === 'notSent') return <SectionHeading title="Not sent" detail="Kept until you dismiss them" />;
+    if (row === 'waiting') return <SectionHeading title="Waiting" />;
+    if (row === 'notice') return <Notice {...NOTICES[trouble ?? 'slow']} />;
+    if (isRefused(row)) return <NotSentCard key={row.id} action={row} />;
+    return (
+      <PendingCard action={row} trouble={trouble === 'slow' || trouble === 'failing' ? trouble : undefined} />
+    );
+  }
 
   return (
     <Page title={TITLE} scroll={false}>
       <PageList
-        data={actions}
-        keyExtractor={({ id }) => id}
-        ListHeaderComponent={<Notice {...NOTICES[trouble ?? 'slow']} />}
-        renderItem={({ item }) => <PendingCard action={item} failing={item === failing} />}
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+        renderItem={({ item }) => renderRow(item)}
       />
     </Page>
   );

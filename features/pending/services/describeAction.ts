@@ -1,5 +1,15 @@
-import type { Action } from '@/domain/actions';
+import { canSee } from '@/domain/access';
+import type { Intent } from '@/domain/actions';
+import type { Commitment } from '@/domain/commitment';
+import { type Doc, type DocPath, paths } from '@/domain/paths';
+import { changedRuleTerms, latestTerms, type RuleEdit } from '@/domain/recurring';
+import { routineAt, rulePath } from '@/domain/ruleChanges';
 import type { IconName } from '@/shared/components/ui/Icon';
+import { type KnownPerson, PEOPLE_KEY } from '@/shared/people/peopleLoader';
+import type { Sync } from '@/shared/sync/openSync';
+
+/** `words` are what the member typed for it. */
+type Description = { icon: IconName; title: string; words?: (string | undefined)[] };
 
 const SESSION_STATES = {
   running: 'started',
@@ -8,44 +18,95 @@ const SESSION_STATES = {
   abandoned: 'ended early',
 };
 
-/** An action in the member's words. */
-export function describeAction({ kind, payload }: Action): { icon: IconName; title: string } {
+/** Other people's words never reach the queue's storage. This names their posts while the app stays open. */
+const postsSeen = new WeakMap<Sync, Map<string, Commitment>>();
+
+function find<T extends Doc>({ overlay, cache }: Sync, collection: string, path: DocPath<T>) {
+  return (overlay.getState().expected[collection]?.[path] as T | undefined) ?? cache.documents.get(path);
+}
+
+function nameOfPost(sync: Sync, { id, ownerId }: { id: string; ownerId: string | null }) {
+  const { cache, memberId } = sync;
+  const seen = postsSeen.get(sync) ?? new Map<string, Commitment>();
+  const post = find(sync, 'commitments', paths.commitments.doc(id)) ?? seen.get(id);
+  const access = cache.getDoc(paths.access.doc(memberId));
+  if (post && access && canSee(access, post)) {
+    postsSeen.set(sync, seen.set(id, post));
+    return `“${post.title}”`;
+  }
+  seen.delete(id);
+  if (ownerId === memberId) return 'your commitment';
+  const owner = cache.get<KnownPerson>(PEOPLE_KEY)?.docs.find((person) => person.id === ownerId)?.profile;
+  return owner ? `${owner.displayName}’s commitment` : 'a friend’s commitment';
+}
+
+function describeRoutineEdit({ shown, terms }: RuleEdit): Description {
+  const { title, note, active, ...others } = shown ? changedRuleTerms(shown, terms) : terms;
+  const onlyPauses = shown && active !== undefined && Object.keys(others).length === 0;
+  const verb = onlyPauses ? (active ? 'Resume' : 'Pause') : 'Save';
+  return { icon: 'repeat', title: `${verb} the routine “${terms.title}”`, words: [title, note] };
+}
+
+/** An action as the member would put it, naming its commitment or routine. */
+export function describeAction({ kind, payload }: Intent, sync: Sync): Description {
   switch (kind) {
-    case 'create':
-      return { icon: 'add', title: `Create “${payload.commitment.title}”` };
-    case 'edit':
-      return { icon: 'create-outline', title: `Edit “${payload.changes.title ?? payload.commitment.title}”` };
+    case 'create': {
+      const { title, note } = payload.terms;
+      return { icon: 'add', title: `Create “${title}”`, words: [title, note] };
+    }
+    case 'edit': {
+      const { title, note } = payload.changes;
+      return {
+        icon: 'create-outline',
+        title: `Edit “${title ?? payload.commitment.title}”`,
+        words: [title, note],
+      };
+    }
     case 'delete':
       return { icon: 'trash-outline', title: `Delete “${payload.commitment.title}”` };
     case 'complete':
       return {
         icon: 'checkmark',
-        title: `Complete “${payload.commitment.title}”${payload.completion.photo ? ' with a photo' : ''}`,
+        title: `Complete “${payload.commitment.title}”${payload.photo ? ' with a photo' : ''}`,
+        words: [payload.caption, payload.context],
       };
-    case 'react':
-      return {
-        icon: 'happy-outline',
-        title: payload.emoji ? `React with ${payload.emoji}` : 'Remove a reaction',
-      };
+    case 'react': {
+      const deed = payload.emoji ? `React with ${payload.emoji} to` : 'Remove your reaction to';
+      return { icon: 'happy-outline', title: `${deed} ${nameOfPost(sync, payload.post)}` };
+    }
     case 'comment':
-      return { icon: 'chatbubble-outline', title: `Comment “${payload.comment.body}”` };
+      return {
+        icon: 'chatbubble-outline',
+        title: `Comment on ${nameOfPost(sync, payload.post)}`,
+        words: [payload.body],
+      };
     case 'uncomment':
-      return { icon: 'trash-outline', title: 'Delete a comment' };
+      return { icon: 'trash-outline', title: `Delete a comment on ${nameOfPost(sync, payload.post)}` };
     case 'focus': {
-      const { plannedMinutes, state } = payload.session;
+      const { plannedMinutes, state, commitmentId: id, ownerId } = payload.session;
+      const link = id ? ` for ${nameOfPost(sync, { id, ownerId })}` : '';
       return {
         icon: 'timer-outline',
-        title: `${plannedMinutes}-minute focus session ${SESSION_STATES[state]}`,
+        title: `${plannedMinutes}-minute focus session ${SESSION_STATES[state]}${link}`,
       };
     }
     case 'sessionPhoto':
       return { icon: 'image-outline', title: 'Add a photo to a focus session' };
     case 'saveRoutine':
-      return { icon: 'repeat', title: `Save the routine “${payload.version.title}”` };
-    case 'endRoutine':
-      return { icon: 'repeat', title: 'End a routine' };
+      return describeRoutineEdit(payload);
+    case 'endRoutine': {
+      const rule = find(sync, 'recurring', rulePath(routineAt(payload.ruleId, sync.memberId)));
+      return {
+        icon: 'repeat',
+        title: rule ? `End the routine “${latestTerms(rule).title}”` : 'End a routine',
+      };
+    }
     case 'rename':
-      return { icon: 'person-outline', title: `Change your name to “${payload.displayName}”` };
+      return {
+        icon: 'person-outline',
+        title: `Change your name to “${payload.displayName}”`,
+        words: [payload.displayName],
+      };
     case 'prefer':
       return { icon: 'settings-outline', title: 'Save your settings' };
   }

@@ -1,16 +1,32 @@
-import { type Action, commitmentIdOf, type PendingAction } from '@/domain/actions';
+import { type Intent, subjectOf } from '@/domain/actions';
 import { proofRefusal } from '@/domain/completion';
+import type { RefusalCode } from '@/domain/refusals';
+import type { Queue } from '@/shared/queue/openQueue';
+import type { QueuedAction, RefusedAction } from '@/shared/queue/queuedAction';
 
 /** The same completion with no photo, if it has one and would stand without it. */
-export function withoutPhoto({ kind, payload }: Action): Action | null {
-  if (kind !== 'complete' || !payload.completion.photo) return null;
-  const { commitment, completion } = payload;
-  if (proofRefusal(commitment, { hasPhoto: false, sessionMinutes: completion.focusMinutes })) return null;
-  return { kind, payload: { commitment, completion: { ...completion, photo: null } } };
+export function withoutPhoto({ kind, payload }: Intent): Intent | null {
+  if (kind !== 'complete' || !payload.photo) return null;
+  const proof = { hasPhoto: false, sessionMinutes: payload.session?.plannedMinutes ?? null };
+  return proofRefusal(payload.commitment, proof) ? null : { kind, payload: { ...payload, photo: null } };
 }
 
-/** The waiting actions that could only be refused once this one is discarded. */
-export const dependentsOf = (action: PendingAction, waiting: PendingAction[]) =>
+/** What goes with a new commitment when that is discarded. */
+export const dependentsOf = (action: QueuedAction, waiting: QueuedAction[], memberId: string) =>
   action.kind === 'create'
-    ? waiting.filter((other) => other.id !== action.id && commitmentIdOf(other) === commitmentIdOf(action))
+    ? waiting.filter(
+        (other) => other !== action && subjectOf(other, memberId) === subjectOf(action, memberId),
+      )
     : [];
+
+/** Refusals whose cause can go away. */
+const PASSING: RefusalCode[] = [
+  'quota-reached',
+  'too-many-routines',
+  'commitment-gone',
+  'thread-closed',
+  'proof-missing',
+];
+
+export const couldWorkNow = (action: RefusedAction, queue: Queue) =>
+  PASSING.includes(action.verdict.code) && !queue.preview(action).refusal;

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { photoKey } from '@/domain/photo';
-import { OfflineError, useOnline } from '@/shared/device/connection';
+import { useOnline } from '@/shared/device/connection';
 import { newId } from '@/shared/device/newId';
 import { showToast } from '@/shared/feedback/toast';
-import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
+import { sendCommand } from '@/shared/firebase/callServer';
+import { failureMessage, OfflineError } from '@/shared/sync/failures';
 import { dropWorkingCopy } from '@/shared/media/photoFolder';
 import { services } from '@/shared/services/current';
 import { useMember } from '@/shared/session/MemberProvider';

@@ -1,5 +1,6 @@
-import type { RuleTerms } from '@/domain/recurring';
-import { sameTerms } from '@/domain/ruleStatus';
+import { useState } from 'react';
+
+import { type RuleTerms, sameTerms } from '@/domain/recurring';
 import { EditorPage } from '@/features/commitments/components/EditorPage';
 import { RepeatFields } from '@/features/commitments/components/RepeatFields';
 import { TermsFields } from '@/features/commitments/components/TermsFields';
@@ -18,14 +19,16 @@ type Props = {
   forGroup?: boolean;
   /** Says when what is saved takes effect, in place of its first deadline. */
   notice?: string;
-  /** Resolves to whether it was saved. */
-  save(terms: RuleTerms): Promise<boolean>;
+  /** `shown` is what the form opened on. Resolves to whether it was saved. */
+  save(terms: RuleTerms, shown: RuleTerms | null): Promise<boolean>;
   moveOn?: () => void;
 };
 
 /** The editor of a routine and of a group's recurring commitment. */
 export function RuleForm({ title, terms, forGroup, notice, save, moveOn }: Props) {
   const { zone } = useMember();
+  // Changes are measured from here, so that they undo nothing that another device has changed since.
+  const [shown] = useState(terms ?? null);
   const form = useDraftForm(() => ({
     ...newDraft(suggestedDeadline(clock.now(), zone)),
     ...terms,
@@ -33,7 +36,7 @@ export function RuleForm({ title, terms, forGroup, notice, save, moveOn }: Props
   }));
 
   const saveChanges = async (draft: CheckedDraft) =>
-    draft.repeats && ((terms && sameTerms(terms, draft.terms)) || save(draft.terms));
+    draft.repeats && ((shown && sameTerms(shown, draft.terms)) || save(draft.terms, shown));
 
   return (
     <EditorPage title={title} form={form} save={saveChanges} moveOn={moveOn}>

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
 import { latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurring';
+import { inFirstHour } from '@/domain/ruleChanges';
 import { ruleStatus } from '@/domain/ruleStatus';
+import { clock } from '@/shared/clock/clock';
 import { ActionMenu } from '@/shared/components/ui/ActionMenu';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { askToConfirm } from '@/shared/feedback/confirm';
@@ -9,16 +11,19 @@ import { useMember } from '@/shared/session/MemberProvider';
 
 import { RuleRow } from './RuleRow';
 
-type Controls = { edit(): void; save(terms: RuleTerms): void; end(): void; busy?: boolean };
+type Controls = { edit(): void; save(terms: RuleTerms, shown: RuleTerms): void; end(): void; busy?: boolean };
 
-function RuleMenu({ terms, edit, save, end, busy }: Controls & { terms: RuleTerms }) {
+function RuleMenu({ rule, edit, save, end, busy }: Controls & { rule: RecurringRule }) {
+  const terms = latestTerms(rule);
   const [open, setOpen] = useState(false);
   const { title, active } = terms;
 
   async function askToEnd() {
     const confirmed = await askToConfirm({
       title: `End “${title}”?`,
-      message: 'It won’t come back after today. What is due today still counts, and past outcomes stay.',
+      message: inFirstHour(rule, clock.now())
+        ? 'It is under an hour old, so what is open today goes with it.'
+        : 'It won’t come back after today. What is due today still counts, and past outcomes stay.',
       confirmLabel: 'End',
       destructive: true,
     });
@@ -43,7 +48,7 @@ function RuleMenu({ terms, edit, save, end, busy }: Controls & { terms: RuleTerm
           {
             label: active ? 'Pause' : 'Resume',
             icon: active ? 'pause-outline' : 'play-outline',
-            onPress: () => save({ ...terms, active: !active }),
+            onPress: () => save({ ...terms, active: !active }, terms),
           },
           { label: 'End for good', icon: 'stop-circle-outline', destructive: true, onPress: askToEnd },
         ]}
@@ -61,7 +66,7 @@ export function SavedRuleRow({ rule, controls }: { rule: RecurringRule; controls
       terms={terms}
       status={ruleStatus(rule, { ...account, ...access }, today)}
       onPress={controls?.edit}
-      trailing={controls && <RuleMenu terms={terms} {...controls} />}
+      trailing={controls && <RuleMenu rule={rule} {...controls} />}
     />
   );
 }

@@ -2,16 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import type { ActionKind } from '@/domain/actions';
 import { accountShelf } from '@/shared/device/shelf';
-import { usePendingActions } from '@/shared/queue/useQueue';
+import { useHasQueued } from '@/shared/queue/useQueue';
 import { services } from '@/shared/services/current';
 import { useSync } from '@/shared/session/MemberProvider';
 
 import { askPermission, checkPermission, usePushPermission } from '../services/permission';
-
-/** Completing counts too, for a member whose commitments all come from groups. */
-const COMMITTING: ActionKind[] = ['create', 'saveRoutine', 'complete'];
 
 /** Android would let the app ask a second time, which is left to the member in Settings. */
 async function askOnce(memberId: string) {
@@ -24,7 +20,8 @@ async function askOnce(memberId: string) {
 export function usePermissionPrompt() {
   const { memberId } = useSync();
   const permission = usePushPermission();
-  const committed = usePendingActions().some(({ kind }) => COMMITTING.includes(kind));
+  // Completing counts too, for a member whose commitments all come from groups.
+  const committed = useHasQueued('create', 'saveRoutine', 'complete');
 
   useEffect(() => {
     void checkPermission();

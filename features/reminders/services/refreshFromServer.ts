@@ -4,7 +4,8 @@ import { paths } from '@/domain/paths';
 import { rulesHeldBy } from '@/domain/queries';
 import { clock } from '@/shared/clock/clock';
 import { ownOpenCommitments, ownOutcomesSince } from '@/shared/data/queries';
-import { withTimeLimit } from '@/shared/firebase/timeLimit';
+import { withTimeLimit } from '@/shared/sync/failures';
+import { isWaiting } from '@/shared/queue/queuedAction';
 import { services } from '@/shared/services/current';
 import type { Sync } from '@/shared/sync/openSync';
 
@@ -14,7 +15,7 @@ import { scheduleReminders } from './scheduleReminders';
 /** An occurrence can be finished before a late job has made its day. */
 const MOST_FINISHED = 100;
 
-const allSent = ({ queue }: Sync) => queue.store.getState().actions.every(({ delivered }) => delivered);
+const allSent = ({ queue }: Sync) => !queue.store.getState().actions.some(isWaiting);
 
 const sendWhatWaits = (sync: Sync) =>
   new Promise<void>((resolve) => {

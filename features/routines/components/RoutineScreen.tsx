@@ -3,6 +3,7 @@ import { useSaveDraft } from '@/features/commitments/hooks/useSaveDraft';
 import { MissingPage } from '@/features/recurring/components/MissingPage';
 import { RuleForm } from '@/features/recurring/components/RuleForm';
 import { useHeldRules } from '@/features/recurring/hooks/useHeldRules';
+import { useWhatChangesToday } from '@/features/recurring/hooks/useWhatChangesToday';
 import { clock } from '@/shared/clock/clock';
 
 import { useChangeRoutine } from '../hooks/useChangeRoutine';
@@ -21,12 +22,13 @@ function SavedRoutine({ id }: { id: string }) {
   const list = useHeldRules(null);
   const { save } = useChangeRoutine(id);
   const rule = list.rules.find((held) => held.id === id);
+  const today = useWhatChangesToday(rule);
 
   return rule ? (
     <RuleForm
       title="Edit routine"
       terms={latestTerms(rule)}
-      notice="Changes hold from tomorrow. What is due today stays as it is."
+      notice={`Changes hold from tomorrow. ${today} A switch to Private always holds at once.`}
       save={save}
     />
   ) : (

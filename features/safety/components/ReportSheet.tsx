@@ -12,7 +12,8 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { Text } from '@/shared/components/ui/Text';
 import { newId } from '@/shared/device/newId';
 import { showToast } from '@/shared/feedback/toast';
-import { failureMessage, sendCommand } from '@/shared/firebase/callServer';
+import { sendCommand } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 import { askToDiscard } from '@/shared/navigation/useDiscardGuard';
 
 type Report = CommandInput<'report'>;

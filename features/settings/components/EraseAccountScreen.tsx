@@ -10,7 +10,7 @@ import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Text } from '@/shared/components/ui/Text';
 import { TextField } from '@/shared/components/ui/TextField';
-import { failureMessage } from '@/shared/firebase/callServer';
+import { failureMessage } from '@/shared/sync/failures';
 import { useMember } from '@/shared/session/MemberProvider';
 
 import { eraseAccount } from '../services/eraseAccount';

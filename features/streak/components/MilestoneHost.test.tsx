@@ -1,16 +1,18 @@
-import { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { createStore } from 'zustand/vanilla';
 
+import { newAccess } from '@/domain/access';
 import { DEFAULT_PREFERENCES } from '@/domain/account';
-import type { Action } from '@/domain/actions';
 import type { Milestone } from '@/domain/milestones';
 import { addDays, localDate, MINUTE, SECOND } from '@/domain/time';
 import { clock } from '@/shared/clock/clock';
 import { MemberProvider } from '@/shared/session/MemberProvider';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
+import { sampleCommitment } from '@/tests/support/domainSamples';
+import { openSilentSync } from '@/tests/support/silentSync';
 
 import { MilestoneHost } from './MilestoneHost';
 import * as mockMotion from './motion';
@@ -28,42 +30,58 @@ const celebration = () => screen.queryByText('day streak');
 /** The system says that the modal is on screen. */
 const appear = () => act(async () => fireEvent(screen.getByText('day streak'), 'show'));
 
-/** Ann's phone, whose cache holds a streak of 6 through yesterday. */
-function openPhone() {
-  const store = createStore(() => ({ actions: [] as Action[] }));
-  const states = createStore(() => ({}));
-  const add = async (action: Action) => store.setState(({ actions }) => ({ actions: [...actions, action] }));
-  const sync = {
-    memberId: 'ann',
-    queue: { store, add },
-    watches: { states },
-    cache: { queryClient: new QueryClient() },
-  };
+let sync: Sync;
+afterEach(() => sync.close());
 
-  function app(to: string, celebrated: Milestone | null) {
-    const account = { timezone: 'UTC', streak: { runs: [{ from: addDays(today, -6), to }], best: 7 } };
-    const docs = { account, preferences: { ...DEFAULT_PREFERENCES, celebrated } };
-    return (
-      <MemberProvider sync={sync as unknown as Sync} docs={docs as MemberDocs}>
-        <MilestoneHost />
-      </MemberProvider>
-    );
+const annThrough = (to: string, celebrated: Milestone | null) =>
+  ({
+    access: newAccess('ann'),
+    account: {
+      timezone: 'UTC',
+      formerZones: [],
+      createdAt: 0,
+      streak: { runs: [{ from: addDays(today, -6), to }], best: 7 },
+    },
+    preferences: { ...DEFAULT_PREFERENCES, celebrated },
+  }) as MemberDocs;
+
+/** Ann's phone, whose cache holds a streak of 6 through yesterday. */
+async function openPhone() {
+  const sixDays = annThrough(addDays(today, -1), null);
+  sync = await openSilentSync(sixDays);
+  const app = (docs: MemberDocs) => (
+    <MemberProvider sync={sync} docs={docs}>
+      <MilestoneHost />
+    </MemberProvider>
+  );
+  render(app(sixDays));
+
+  function complete() {
+    const commitment = sampleCommitment({ id: randomUUID(), createdAt: 0, deadline: clock.now() + MINUTE });
+    const payload = {
+      commitment,
+      completionId: randomUUID(),
+      caption: '',
+      context: '',
+      photo: null,
+      session: null,
+    };
+    return act(() => sync.queue.add({ kind: 'complete', payload }));
   }
-  render(app(addDays(today, -1), null));
 
   return {
-    queued: () => store.getState().actions,
-    complete: () => act(() => add({ kind: 'complete', payload: { completion: { date: today } } } as Action)),
-    hearOfSeventhDay: () => screen.rerender(app(today, null)),
+    queued: () => sync.queue.store.getState().actions.map(({ kind, payload }) => ({ kind, payload })),
+    complete,
+    hearOfSeventhDay: () => screen.rerender(app(annThrough(today, null))),
     hearOfCelebration(celebrated: Milestone | null) {
-      screen.rerender(app(today, celebrated));
-      act(() => states.setState({ 'settings/ann': 'live' }));
+      screen.rerender(app(annThrough(today, celebrated)));
+      act(() => sync.watches.states.setState({ 'settings/ann': 'live' }));
     },
   };
 }
 
 test('a milestone earned offline plays at once, with one haptic, and is recorded before it is closed', async () => {
-  const phone = openPhone();
+  const phone = await openPhone();
   await phone.complete();
   await pass(SECOND);
   await appear();
@@ -78,7 +96,7 @@ test('a milestone earned offline plays at once, with one haptic, and is recorded
 });
 
 test('a celebration that the system drops is not counted as played, and is tried until it appears', async () => {
-  const phone = openPhone();
+  const phone = await openPhone();
   await phone.complete();
   await pass(SECOND);
   const dropped = celebration();
@@ -96,7 +114,7 @@ test('a celebration that the system drops is not counted as played, and is tried
 });
 
 test('a second device that hears of the streak before the celebration does not play it again', async () => {
-  const phone = openPhone();
+  const phone = await openPhone();
   phone.hearOfSeventhDay();
   await pass(MINUTE);
   phone.hearOfCelebration(null);
@@ -108,7 +126,7 @@ test('a second device that hears of the streak before the celebration does not p
 });
 
 test('a milestone that no device has shown still plays', async () => {
-  openPhone().hearOfCelebration(null);
+  (await openPhone()).hearOfCelebration(null);
   await pass(MINUTE);
   expect(celebration()).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { isEarned, latestMilestone, type Milestone, milestoneToCelebrate } from 
 import { paths } from '@/domain/paths';
 import { SECOND } from '@/domain/time';
 import { useHaptics } from '@/shared/device/useHaptics';
-import { useEnqueue, usePendingActions } from '@/shared/queue/useQueue';
+import { useEnqueue, useHasQueued } from '@/shared/queue/useQueue';
 import { useMember, useSync } from '@/shared/session/MemberProvider';
 
 import { useMotion } from './useMotion';
@@ -19,7 +19,7 @@ type Attempt = { due: Milestone; count: number; appeared: boolean };
 /** A milestone belongs to the device that earned it. Any other first waits to hear whether it has played. */
 function useWait() {
   const { memberId, watches } = useSync();
-  const earnedHere = usePendingActions().some(({ kind }) => kind === 'complete');
+  const earnedHere = useHasQueued('complete');
   const hearing = useStore(watches.states, (states) => states[paths.settings.doc(memberId)] === 'live');
   if (earnedHere) return SCREEN_CHANGE;
   return hearing ? WORD_FROM_OTHER_DEVICE : null;

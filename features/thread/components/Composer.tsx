@@ -1,18 +1,24 @@
 import { useState } from 'react';
 
 import { TEXT_LIMITS } from '@/domain/limits';
+import { refusalMessage } from '@/domain/refusals';
 import { commentField } from '@/domain/thread';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { Notice } from '@/shared/components/ui/Notice';
 import { TextField } from '@/shared/components/ui/TextField';
 import { newId } from '@/shared/device/newId';
 import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
 
 type Props = {
+  /** The thread takes nothing new. A draft that was begun before stays, to be copied. */
+  closed?: boolean;
   /** Resolves to whether the comment was stored. If it was not, the text stays. */
   onSend(id: string, body: string): Promise<boolean>;
 };
 
-export function Composer({ onSend }: Props) {
+const CLOSED = refusalMessage('thread-closed');
+
+export function Composer({ closed = false, onSend }: Props) {
   // A draft has one id, so a double tap makes one comment.
   const [draftId, setDraftId] = useState(newId);
   const [text, setText] = useState('');
@@ -27,6 +33,9 @@ export function Composer({ onSend }: Props) {
     setText((latest) => latest.replace(text, ''));
   }
 
+  if (closed && !written) return <Notice pinned tone="quiet" icon="lock-closed-outline" message={CLOSED} />;
+  const problem = closed ? CLOSED : error?.issues[0]?.message;
+
   return (
     <TextField
       label="Comment"
@@ -37,13 +46,13 @@ export function Composer({ onSend }: Props) {
       limit={TEXT_LIMITS.comment}
       value={text}
       onChangeText={setText}
-      error={written ? error?.issues[0]?.message : undefined}
+      error={written ? problem : undefined}
       suffix={
         <IconButton
           variant="primary"
           icon="arrow-up"
           label="Send comment"
-          disabled={body === undefined}
+          disabled={closed || body === undefined}
           onPress={send}
           className="-mr-3 mb-[3px] self-end"
         />

@@ -9,16 +9,19 @@ import { useHaptics } from '@/shared/device/useHaptics';
 import { useEnqueue } from '@/shared/queue/useQueue';
 import { useMember } from '@/shared/session/MemberProvider';
 
+import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
 import { EMOJI_NAMES, reactorsSeenBy } from '../reactions';
 
 type Props = {
-  commitment: Pick<Commitment, 'id' | 'ownerId' | 'reactions'>;
+  commitment: Commitment;
   /** Ends the row. */
   children?: ReactNode;
 };
 
 /** The five reactions with their counts. A tap sets the member's own, and a tap on their own clears it. */
-export function ReactionPills({ commitment: { id: commitmentId, ownerId, reactions }, children }: Props) {
+export function ReactionPills({ commitment, children }: Props) {
+  const { reactions } = commitment;
+  const isOpen = useIsThreadOpen(commitment);
   const { id, access } = useMember();
   const enqueue = useEnqueue();
   const haptics = useHaptics();
@@ -26,7 +29,7 @@ export function ReactionPills({ commitment: { id: commitmentId, ownerId, reactio
 
   function choose(emoji: Emoji | null) {
     haptics.tap();
-    void enqueue({ kind: 'react', payload: { commitmentId, ownerId, emoji } });
+    void enqueue({ kind: 'react', payload: { post: commitment, emoji } });
   }
 
   return (
@@ -34,12 +37,14 @@ export function ReactionPills({ commitment: { id: commitmentId, ownerId, reactio
       {EMOJI.map((emoji) => {
         const count = reactors.filter((reactor) => reactor.emoji === emoji).length;
         const own = reactions[id] === emoji;
+        if (!isOpen && count === 0) return null;
         const othersLook = count > 0 ? 'border-quiet-tint bg-quiet-tint' : 'border-line bg-card';
         return (
           <Tappable
             key={emoji}
             role="checkbox"
             aria-checked={own}
+            disabled={!isOpen && !own}
             aria-label={count > 0 ? `${EMOJI_NAMES[emoji]}, ${count}` : EMOJI_NAMES[emoji]}
             onPress={() => choose(own ? null : emoji)}
             className="min-h-11 min-w-11 max-w-[96px] grow justify-center rounded-full px-0.5"

@@ -2,18 +2,19 @@ import type { Commitment } from '@/domain/commitment';
 import { Card } from '@/shared/components/ui/Card';
 import { useMember } from '@/shared/session/MemberProvider';
 
-import { useLiveReactions } from '../hooks/useLiveReactions';
+import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
 import { reactorsSeenBy } from '../reactions';
 import { ReactionPills } from './ReactionPills';
 import { Reactors } from './Reactors';
 
-export function ReactionsCard({ commitment, onServer }: { commitment: Commitment; onServer: boolean }) {
-  const reactions = useLiveReactions(commitment, onServer);
-  const reactors = reactorsSeenBy(useMember().access, reactions);
+export function ReactionsCard({ commitment }: { commitment: Commitment }) {
+  const reactors = reactorsSeenBy(useMember().access, commitment.reactions);
+  const isOpen = useIsThreadOpen(commitment);
+  if (!isOpen && reactors.length === 0) return null;
 
   return (
     <Card role="group" aria-label="Reactions" className="py-2">
-      <ReactionPills commitment={{ ...commitment, reactions }} />
+      <ReactionPills commitment={commitment} />
       {reactors.length > 0 && <Reactors reactors={reactors} />}
     </Card>
   );

@@ -12,6 +12,7 @@ import { NotReadyView } from '@/shared/data/NotReadyView';
 import { usePeople } from '@/shared/people/usePeople';
 
 import { type ShownComment, useComments } from '../hooks/useComments';
+import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
 import { CommentCard } from './CommentCard';
 import { Composer } from './Composer';
 import { ReactionsCard } from './ReactionsCard';
@@ -32,6 +33,7 @@ export function ThreadPage({ commitment, onServer, title, actions, children }: P
   );
   usePeople(comments.map(({ userId }) => userId));
 
+  const isOpen = useIsThreadOpen(commitment);
   const list = useRef<FlashListRef<ShownComment>>(null);
   const justSentId = useRef<string>(null);
   useEffect(() => {
@@ -46,7 +48,7 @@ export function ThreadPage({ commitment, onServer, title, actions, children }: P
   }
 
   return (
-    <Page title={title} actions={actions} scroll={false} footer={<Composer onSend={send} />}>
+    <Page title={title} actions={actions} scroll={false} footer={<Composer closed={!isOpen} onSend={send} />}>
       <PageList
         ref={list}
         data={comments}
@@ -55,7 +57,7 @@ export function ThreadPage({ commitment, onServer, title, actions, children }: P
         ListHeaderComponent={
           <View className="gap-4">
             {children}
-            <ReactionsCard commitment={commitment} onServer={onServer} />
+            <ReactionsCard commitment={commitment} />
             <SectionHeading title="Comments" />
             {status !== 'ready' && <NotReadyView status={status} retry={retry} />}
             {hasMore && (
@@ -71,7 +73,7 @@ export function ThreadPage({ commitment, onServer, title, actions, children }: P
         }
         ListEmptyComponent={
           status === 'ready' && !hasMore ? (
-            <Text tone="quiet">No comments yet. Yours can be the first.</Text>
+            <Text tone="quiet">{isOpen ? 'No comments yet. Yours can be the first.' : 'No comments.'}</Text>
           ) : null
         }
       />

@@ -1,19 +1,24 @@
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod/v3';
 
+import { isServed } from '@/domain/appVersion';
 import { commandSchemas } from '@/domain/commands';
+import { parseInput } from '@/domain/parseInput';
+import { Refusal } from '@/domain/refusals';
 
 import type { Deployment } from '../context';
 import { callable } from '../http/callable';
-import { parseInput } from './parseInput';
 import { runCommand } from './runCommand';
 
-const envelope = z.object({ name: z.object(commandSchemas).keyof(), input: z.unknown() });
+const commandName = z.object(commandSchemas).keyof();
 
 export const commandEndpoints = ({ context, options }: Deployment) => ({
-  command: callable(options, ({ auth, data }) => {
+  api: callable(options, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-    const { name, input } = parseInput(envelope, data);
-    return runCommand(context(), auth.uid, name, input);
+    const { appVersion, name, input } = (data ?? {}) as Record<string, unknown>;
+    // Before all else, as an old app's request may be one that is no longer understood.
+    if (!isServed(parseInput(z.string().regex(/^\d+\.\d+\.\d+/), appVersion)))
+      throw new Refusal('app-outdated');
+    return runCommand(context(), auth.uid, parseInput(commandName, name), input);
   }),
 });

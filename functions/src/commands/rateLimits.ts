@@ -4,20 +4,24 @@ import { Refusal } from '@/domain/refusals';
 import { HOUR, MINUTE } from '@/domain/time';
 
 import type { ServerContext } from '../context';
-import { transact } from '../store/transact';
+import { transact, type Tx } from '../store/transact';
 
 export type Rate = { calls: number; per: number };
 
 const counters = (uid: string) =>
   collectionAt<{ id: string; calls: number; resetsAt: number }>(`accounts/${uid}/rates`);
 
-export function limitRate({ db, now }: ServerContext, uid: string, id: string, { calls, per }: Rate) {
-  return transact(db, async (tx) => {
-    const stored = await tx.get(counters(uid).doc(id));
-    const counter = stored && now < stored.resetsAt ? stored : { id, calls: 0, resetsAt: now + per };
-    if (counter.calls >= calls) throw new Refusal('too-frequent');
-    tx.set(counters(uid).doc(id), { ...counter, calls: counter.calls + 1 });
-  });
+/** Counts one call, if the rate has room for it. It makes its transaction's last read. */
+export async function spendRate(tx: Tx, uid: string, id: string, { calls, per }: Rate, now: number) {
+  const stored = await tx.get(counters(uid).doc(id));
+  const counter = stored && now < stored.resetsAt ? stored : { id, calls: 0, resetsAt: now + per };
+  if (counter.calls >= calls) return false;
+  tx.set(counters(uid).doc(id), { ...counter, calls: counter.calls + 1 });
+  return true;
+}
+
+export async function limitRate({ db, now }: ServerContext, uid: string, id: string, rate: Rate) {
+  if (!(await transact(db, (tx) => spendRate(tx, uid, id, rate, now)))) throw new Refusal('too-frequent');
 }
 
 const USUAL_RATE: Rate = { calls: 120, per: MINUTE };
@@ -30,7 +34,7 @@ const RATES: Partial<Record<CommandName, Rate>> = {
   report: { calls: 20, per: HOUR },
   setTimezone: { calls: 10, per: HOUR },
   // A long-offline queue and a long history arrive in bursts.
-  complete: { calls: 600, per: MINUTE },
+  sendActions: { calls: 600, per: MINUTE },
   exportPage: { calls: 600, per: MINUTE },
 };
 

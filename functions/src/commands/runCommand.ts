@@ -1,4 +1,6 @@
+import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
 import { type CommandName, type CommandResult, commandSchemas } from '@/domain/commands';
+import { parseInput } from '@/domain/parseInput';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusals';
 
@@ -6,7 +8,6 @@ import type { ServerContext } from '../context';
 import { reader } from '../store/reader';
 import { NEWCOMER_COMMANDS } from '../subject';
 import { handlers } from '../subjects';
-import { parseInput } from './parseInput';
 import { limitCommandRate } from './rateLimits';
 
 export async function runCommand<Name extends CommandName>(
@@ -15,7 +16,8 @@ export async function runCommand<Name extends CommandName>(
   name: Name,
   rawInput: unknown,
 ): Promise<CommandResult<Name>> {
-  const input = parseInput<unknown>(commandSchemas[name], rawInput);
+  const maxLength = name === 'sendActions' ? MAX_BATCH_LENGTH : undefined;
+  const input = parseInput<unknown>(commandSchemas[name], rawInput, maxLength);
   // A token outlives its account, so the access document has the last word.
   const access = await reader(ctx.db).get(paths.access.doc(uid));
   const allowed = access ? access.active : NEWCOMER_COMMANDS.some((open) => open === name);

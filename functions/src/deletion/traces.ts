@@ -5,6 +5,9 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
+import { removeReaction } from '@/domain/actions/react';
+import { removeComment } from '@/domain/actions/uncomment';
+import type { Draft } from '@/domain/draft';
 import { type Doc, paths } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
 
@@ -12,6 +15,8 @@ import * as own from '../accounts/queries';
 import type { ServerContext } from '../context';
 import { removePhoto } from '../photos/removePhoto';
 import { pagesOf } from '../store/pages';
+import { runDraft } from '../store/runDraft';
+import { transact } from '../store/transact';
 import {
   blockersOf,
   commitmentsNudgedBy,
@@ -28,6 +33,20 @@ const remove: Clear = ({ ref }) => ref.delete();
 async function* clearMatches<T extends Doc>(db: Firestore, spec: QuerySpec<T>, clear = remove) {
   for await (const page of pagesOf(db, { ...spec, limit: PURGE_PAGE })) {
     await Promise.all(page.map(clear));
+    yield page.length;
+  }
+}
+
+/** Takes comments or reactions out of their posts' tallies as well. */
+async function* clearFromThreads<T extends Doc>(
+  db: Firestore,
+  spec: QuerySpec<T>,
+  clear: (docs: Draft, commitmentId: string, id: string) => void,
+) {
+  for await (const page of pagesOf(db, { ...spec, limit: PURGE_PAGE })) {
+    await transact(db, (tx) =>
+      runDraft(tx, (docs) => page.forEach(({ id, ref }) => clear(docs, ref.parent.parent!.id, id))),
+    );
     yield page.length;
   }
 }
@@ -58,9 +77,8 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
 
   yield* clearMatches(db, own.linksOf(uid));
   yield* clearMatches(db, noticesCausedBy(uid));
-  // The thread's trigger brings the tallies down.
-  yield* clearMatches(db, own.commentsOf(uid));
-  yield* clearMatches(db, own.reactionsOf(uid));
+  yield* clearFromThreads(db, own.commentsOf(uid), removeComment);
+  yield* clearFromThreads(db, own.reactionsOf(uid), removeReaction);
   yield* clearMatches(db, commitmentsNudgedBy(uid), unlistFrom('nudgerIds'));
   yield* clearMatches(db, blockersOf(uid), unlistFrom('blockedIds'));
   yield* clearMatches(db, own.commitmentsOf(uid), removeWithThread);

@@ -2,9 +2,10 @@ import { GROUP_SEATS, MAX_GROUP_RULES } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import { newRule } from '@/domain/recurring';
 import { Refusal } from '@/domain/refusals';
+import { requireFreeRuleIds } from '@/domain/ruleChanges';
 
 import { activeCaller } from '../recurring/members';
-import { requireFreeRuleIds } from '../recurring/ruleCommands';
+import { runDraft } from '../store/runDraft';
 import { transact } from '../store/transact';
 import type { Handler } from '../subject';
 import { anOccurrenceIn } from './queries';
@@ -24,10 +25,8 @@ export const createGroup: Handler<'createGroup'> = async (ctx, { groupId, name, 
     if (earlier?.creatorId === uid) return;
     // A deleted group's outcomes still carry its id, and whoever took that id could see them.
     if (earlier || (await tx.count(anOccurrenceIn(groupId))) > 0) throw new Refusal('group-gone');
-    await requireFreeRuleIds(
-      tx,
-      rules.map(({ id }) => id),
-    );
+    const ruleIds = rules.map(({ id }) => id);
+    await runDraft(tx, (docs) => requireFreeRuleIds(docs, ruleIds));
     for (const id of inviteeIds) await requireInvitable(tx, creator, id);
 
     await takeSeat(tx, creator, { groupId, role: 'creator', rules }, now);

@@ -1,12 +1,13 @@
 import type { Access } from '@/domain/access';
+import { dropCommitment } from '@/domain/dropCommitment';
 import { creatorsGroup } from '@/domain/groupRoles';
 import type { Group } from '@/domain/groups';
 import { paths } from '@/domain/paths';
 import { rulesHeldBy } from '@/domain/queries';
 
 import type { ServerContext } from '../context';
-import { dropCommitment, sweepThread } from '../outcomes/dropCommitment';
 import { recordMisses } from '../outcomes/recordMisses';
+import { sweepThread } from '../outcomes/sweepThread';
 import { openDays } from '../recurring/openDays';
 import { transact, type Tx, type Writer } from '../store/transact';
 import { openOccurrencesIn, standingsIn } from './queries';

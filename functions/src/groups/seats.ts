@@ -1,17 +1,18 @@
 import type { Access } from '@/domain/access';
+import type { ActiveMember } from '@/domain/account';
 import type { GroupMember } from '@/domain/groups';
 import { MAX_GROUPS } from '@/domain/limits';
 import { paths } from '@/domain/paths';
 import { groupsSeating } from '@/domain/queries';
 import type { RecurringRule } from '@/domain/recurring';
 import { Refusal } from '@/domain/refusals';
+import { startRules } from '@/domain/ruleChanges';
 
 import type { ServerContext } from '../context';
-import { startRules } from '../recurring/makeOccurrences';
-import type { ActiveMember } from '../recurring/members';
 import type { Reader } from '../store/reader';
+import { runDraft } from '../store/runDraft';
 import type { Tx, Writer } from '../store/transact';
-import { keepNoticeTrue } from '../tallies/keepNoticeTrue';
+import { keepNoticeTrue } from '../push/keepNoticeTrue';
 
 const inviteNoticeId = (groupId: string) => `groupInvite_${groupId}`;
 
@@ -48,7 +49,9 @@ export async function takeSeat(
     groupIds: [...member.groupIds, groupId],
     joinedAt: { ...member.joinedAt, [groupId]: now },
   };
-  await startRules(tx, [{ ...member, ...joined }], rules, { now });
+  await runDraft(tx, (docs) =>
+    startRules(docs, rules, { members: [{ ...member, ...joined }], since: now, now }),
+  );
   tx.update(paths.access.doc(id), joined);
   tx.set(paths.members(groupId).doc(id), { id, role, status: 'active', joinedAt: now });
   tx.remove(paths.inbox(id).doc(inviteNoticeId(groupId)));

@@ -6,7 +6,7 @@ import { z } from 'zod/v3';
 import { Refusal } from '@/domain/refusals';
 import { SIGN_IN_PROVIDERS, SIGN_IN_RETURN_PATH, type SignInProvider } from '@/domain/signIn';
 
-import { parseInput } from '../commands/parseInput';
+import { parseInput } from '@/domain/parseInput';
 import type { ServerContext } from '../context';
 import { keepAppleGrant } from './appleGrants';
 import { askProvider } from './askProvider';

@@ -1,11 +1,8 @@
 import type { Commitment } from '@/domain/commitment';
-import type { StoredFocusSession } from '@/domain/focus';
 import type { Notice } from '@/domain/notices';
 import { paths } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
-import type { Comment, Reaction } from '@/domain/thread';
-
-import { type ThreadSweep, threadSweeps } from './sweeps';
+import type { Comment, Reaction, ThreadSweep } from '@/domain/thread';
 
 export const overdueCommitments = (now: number): QuerySpec<Commitment> => ({
   from: paths.commitments,
@@ -17,19 +14,8 @@ export const overdueCommitments = (now: number): QuerySpec<Commitment> => ({
   limit: 500,
 });
 
-export const lastProofSessionBefore = (ownerId: string, instant: number): QuerySpec<StoredFocusSession> => ({
-  from: paths.focusSessions,
-  where: [
-    ['ownerId', '==', ownerId],
-    ['usedAsProof', '==', true],
-    ['startedAt', '<', instant],
-  ],
-  orderBy: ['startedAt', 'desc'],
-  limit: 1,
-});
-
 export const dueThreadSweeps = (now: number): QuerySpec<ThreadSweep> => ({
-  from: threadSweeps,
+  from: paths.threadSweeps,
   where: [['dueAt', '<=', now]],
   orderBy: ['dueAt', 'asc'],
   limit: 50,

@@ -5,7 +5,7 @@ import { paths } from '@/domain/paths';
 
 import { activeMembers } from '../recurring/members';
 import type { Tx } from '../store/transact';
-import { addToLedger } from '../tallies/ledger';
+import { addToLedger } from '../store/ledger';
 import { groupBy } from './groupBy';
 
 /** Fails open commitments, with their owners' ledgers and standings. It makes its transaction's last read. */
@@ -28,7 +28,7 @@ export async function recordMisses(tx: Tx, overdue: Commitment[], now: number) {
   for (const { owner, misses } of owners) {
     for (const miss of misses) tx.update(paths.commitments.doc(miss.id), failedFields(miss));
     for (const [date, { length }] of groupBy(misses, ({ deadline }) => dateAt(owner, deadline))) {
-      addToLedger(tx, owner.id, date, 'failed', length);
+      addToLedger(tx, { memberId: owner.id, date, figure: 'failed', amount: length });
     }
   }
 }

@@ -1,9 +1,10 @@
+import { attachPhoto } from '@/domain/attachPhoto';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusals';
 
+import { runDraft } from '../store/runDraft';
 import { transact } from '../store/transact';
 import type { Handler } from '../subject';
-import { attachUpload } from './attachUpload';
 import { withdrawPhoto } from './loosePhotos';
 import { removePhoto } from './removePhoto';
 
@@ -14,7 +15,7 @@ export const setAvatar: Handler<'setAvatar'> = async (ctx, { photoKey }) => {
     if (!access?.active || !profile) throw new Refusal('no-account');
     if (profile.avatarKey === photoKey) return null;
 
-    if (photoKey) attachUpload(tx, uid, await tx.get(paths.photos.doc(photoKey)), { kind: 'avatar' });
+    if (photoKey) await runDraft(tx, (docs) => attachPhoto(docs, uid, photoKey, { kind: 'avatar' }));
     if (profile.avatarKey) withdrawPhoto(tx, profile.avatarKey, now);
     tx.update(paths.profiles.doc(uid), { avatarKey: photoKey });
     return profile.avatarKey;

@@ -7,7 +7,7 @@ import type { Size } from '@/domain/photoSize';
 import { Refusal } from '@/domain/refusals';
 import { DAY, HOUR } from '@/domain/time';
 
-import { parseInput } from '../commands/parseInput';
+import { parseInput } from '@/domain/parseInput';
 import { limitRate, type Rate } from '../commands/rateLimits';
 import { transact } from '../store/transact';
 import type { CallerContext } from '../subject';

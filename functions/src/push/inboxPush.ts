@@ -2,8 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { isHappening, type Notice } from '@/domain/notices';
 import { type DocPath, paths } from '@/domain/paths';
-import { HOUR } from '@/domain/time';
+import { DAY, HOUR } from '@/domain/time';
 
+import { type Rate, spendRate } from '../commands/rateLimits';
 import type { ServerContext } from '../context';
 import { JOB_TIME_LIMIT } from '../job/timeLimit';
 import type { Mailer, PushService } from '../services';
@@ -13,6 +14,9 @@ import { reminderMail } from './reminderMail';
 
 /** An address that refuses mail for this long is left alone until its next reminder. */
 const MAIL_PATIENCE = HOUR;
+
+/** Further reminders reach the inbox alone. */
+export const REMINDER_MAIL_RATE: Rate = { calls: 50, per: DAY };
 
 type Parts = Pick<ServerContext, 'db' | 'auth'> & { mailer: Mailer; webUrl: string };
 
@@ -34,7 +38,9 @@ export function createInboxPush({ db, auth, mailer, webUrl }: Parts): PushServic
         if (!access?.active || (earlier && now < (earlier.mailRetryAt ?? Infinity))) return null;
         const wanted = !isHappening(notice) && (await tx.get(paths.accounts.doc(userId)))?.emailReminders;
         const createdAt = earlier?.createdAt ?? now;
-        const reminder = wanted && now - createdAt < MAIL_PATIENCE ? notice : null;
+        const inTime = wanted && now - createdAt < MAIL_PATIENCE;
+        const allowed = inTime && (earlier || (await spendRate(tx, userId, 'mail', REMINDER_MAIL_RATE, now)));
+        const reminder = allowed ? notice : null;
         tx.set(path, { ...notice, createdAt, ...(reminder && { mailRetryAt: now + JOB_TIME_LIMIT }) });
         return reminder;
       });

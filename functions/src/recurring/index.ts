@@ -5,10 +5,10 @@ import { forEachDue } from '../job/forEachDue';
 import type { Subject } from '../subject';
 import { openDays } from './openDays';
 import { accountsWithDayDue, rulesEndedBy } from './queries';
-import { endRule, saveRule } from './ruleCommands';
+import { endGroupRule, saveGroupRule } from './ruleCommands';
 
 export const recurringSubject = {
-  commands: { saveRule, endRule },
+  commands: { saveRule: saveGroupRule, endRule: endGroupRule },
   steps: {
     occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
   },

@@ -1,11 +1,8 @@
-import type { Access } from '@/domain/access';
-import type { Account } from '@/domain/account';
+import { type ActiveMember, asActiveMember } from '@/domain/account';
 import { paths } from '@/domain/paths';
 import { Refusal } from '@/domain/refusals';
 
 import type { Reader } from '../store/reader';
-
-export type ActiveMember = Account & Access;
 
 /** Leaves out deleted accounts, for which nothing may be written. */
 export async function activeMembers(read: Reader, ids: string[]): Promise<ActiveMember[]> {
@@ -13,15 +10,11 @@ export async function activeMembers(read: Reader, ids: string[]): Promise<Active
     read.getAll(...ids.map(paths.access.doc)),
     read.getAll(...ids.map(paths.accounts.doc)),
   ]);
-  return accounts.flatMap((account, index) => {
-    const access = accesses[index];
-    return account && access?.active ? [{ ...account, ...access }] : [];
-  });
+  return accounts.flatMap((account, index) => asActiveMember(accesses[index], account) ?? []);
 }
 
 export async function activeMember(read: Reader, uid: string): Promise<ActiveMember | undefined> {
-  const [access, account] = await read.getAll(paths.access.doc(uid), paths.accounts.doc(uid));
-  return account && access?.active ? { ...account, ...access } : undefined;
+  return asActiveMember(...(await read.getAll(paths.access.doc(uid), paths.accounts.doc(uid))));
 }
 
 export async function activeCaller(read: Reader, uid: string): Promise<ActiveMember> {

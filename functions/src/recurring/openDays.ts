@@ -2,10 +2,11 @@ import { occurrencesBetween } from '@/domain/occurrences';
 import { paths } from '@/domain/paths';
 import { rulesHeldBy } from '@/domain/queries';
 import { RECURRENCE_MEMORY } from '@/domain/recurring';
+import { makeOccurrences, nextMidnight } from '@/domain/ruleChanges';
 
 import type { ServerContext } from '../context';
+import { runDraft } from '../store/runDraft';
 import { transact } from '../store/transact';
-import { makeOccurrences, nextMidnight } from './makeOccurrences';
 import { activeMember } from './members';
 
 /** Makes the occurrences of the days that have begun for a member, and moves `dayDueAt` past them. */
@@ -16,7 +17,8 @@ export const openDays = ({ db, now }: ServerContext, uid: string) =>
 
     const rules = await tx.list(rulesHeldBy(uid, member.groupIds));
     const since = Math.max(member.dayDueAt, now - RECURRENCE_MEMORY);
-    await makeOccurrences(tx, occurrencesBetween(rules, member, since, now));
+    const occurrences = occurrencesBetween(rules, member, since, now);
+    await runDraft(tx, (docs) => makeOccurrences(docs, occurrences));
 
     const recurs = member.groupIds.length > 0 || rules.some(({ endedAt }) => (endedAt ?? Infinity) > now);
     tx.update(paths.accounts.doc(uid), { dayDueAt: recurs ? nextMidnight(member, now) : null });

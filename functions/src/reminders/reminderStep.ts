@@ -1,3 +1,4 @@
+import type { ActiveMember } from '@/domain/account';
 import type { ReminderKind } from '@/domain/notices';
 import type { Doc } from '@/domain/paths';
 import type { QuerySpec } from '@/domain/query';
@@ -6,7 +7,7 @@ import { planReminders, type Situation } from '@/domain/reminders';
 import type { ServerContext } from '../context';
 import { forEachDue } from '../job/forEachDue';
 import { JOB_TIME_LIMIT } from '../job/timeLimit';
-import { type ActiveMember, activeMember } from '../recurring/members';
+import { activeMember } from '../recurring/members';
 import type { Reader } from '../store/reader';
 import { transact } from '../store/transact';
 import type { JobStep } from '../subject';
@@ -58,5 +59,6 @@ export function reminderStep<Field extends string, T extends Doc & Record<Field,
     });
   }
 
-  return (ctx) => forEachDue(ctx, due(ctx.now), (found) => handle(ctx, found));
+  // A member's reminders go in turn, or their transactions would fight over the count of their mail.
+  return (ctx) => forEachDue(ctx, due(ctx.now), (found) => handle(ctx, found), memberIdOf);
 }

@@ -1,10 +1,10 @@
+import type { ActiveMember } from '@/domain/account';
 import { occurrencesBetween } from '@/domain/occurrences';
 import { paths } from '@/domain/paths';
 import { rulesHeldBy } from '@/domain/queries';
 import { latestWarning, nextInactivity, nextMorning } from '@/domain/reminderTimes';
 import { dayEnd, localDate } from '@/domain/time';
 
-import type { ActiveMember } from '../recurring/members';
 import type { Reader } from '../store/reader';
 import {
   accountsWithInactivityDue,

@@ -6,7 +6,7 @@ import { Refusal } from '@/domain/refusals';
 import { CODE_LENGTH, codeRequestSchema } from '@/domain/signIn';
 import { HOUR, MINUTE } from '@/domain/time';
 
-import { parseInput } from '../commands/parseInput';
+import { parseInput } from '@/domain/parseInput';
 import type { ServerContext } from '../context';
 import type { Mail } from '../services';
 import { codeHash, refuseIfLocked, withCodeRecord } from './codeRecords';

@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/refusals';
 import { codeCheckSchema } from '@/domain/signIn';
 import { MINUTE } from '@/domain/time';
 
-import { parseInput } from '../commands/parseInput';
+import { parseInput } from '@/domain/parseInput';
 import type { ServerContext } from '../context';
 import { userWithProvenAddress } from './authUsers';
 import { codeHash, refuseIfLocked, withCodeRecord } from './codeRecords';

@@ -27,7 +27,9 @@ type Props = PageHeaderProps & { kind: 'tab' | keyof typeof EXITS };
 export function PageHeader({ kind, title, subtitle, actions, onBack = goBack }: Props) {
   const isTab = kind === 'tab';
   return (
-    <View className={`page-column flex-row items-center gap-3 pb-2 ${isTab ? 'min-h-[68px] pt-4' : 'pt-2'}`}>
+    <View
+      className={`page-column flex-row items-center gap-3 pb-2 max-[359px]:gap-1.5 ${isTab ? 'min-h-[68px] pt-4' : 'pt-2'}`}
+    >
       {!isTab && <IconButton variant="card" onPress={onBack} {...EXITS[kind]} />}
       <View className="flex-1">
         <Text

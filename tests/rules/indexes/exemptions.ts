@@ -3,17 +3,21 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   access: ['groupIds', 'joinedAt', 'peerIds'],
   accounts: ['formerZones', 'streak'],
   comments: ['body'],
-  commitments: ['completion', 'note', 'reactions', 'title'],
+  commitments: ['commentAuthors', 'completion', 'note', 'reactions', 'title'],
   completions: ['caption', 'context', 'photo'],
   focusSessions: ['photo'],
   inbox: ['body', 'subject', 'title'],
   ledger: ['days'],
   mediaChunks: ['bytes'],
-  reactions: ['sentAt'],
+  rates: ['days'],
+  receipts: ['expiresAt', 'verdict'],
   recurring: ['versions'],
   reports: ['content', 'details'],
   standings: ['outcomes'],
 };
+
+/** Firestore deletes a document some time after the date in this field. */
+export const TTL_FIELDS: Record<string, string> = { receipts: 'expiresAt' };
 
 /** A map's exemption covers all that is inside it. */
 export const isExempt = (collection: string, fieldPath: string) =>

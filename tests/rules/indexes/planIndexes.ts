@@ -1,7 +1,7 @@
 import { collectionName } from '@/domain/query';
 
 import type { AnyQuery } from './declaredQueries';
-import { EXEMPT_FIELDS, isExempt } from './exemptions';
+import { EXEMPT_FIELDS, isExempt, TTL_FIELDS } from './exemptions';
 
 type Mode = { order: 'ASCENDING' | 'DESCENDING' } | { arrayConfig: 'CONTAINS' };
 
@@ -67,7 +67,12 @@ function groupOverrides(singles: Index[]) {
 }
 
 const exemptions = Object.entries(EXEMPT_FIELDS).flatMap(([collectionGroup, fieldPaths]) =>
-  fieldPaths.map((fieldPath) => ({ collectionGroup, fieldPath, indexes: [] })),
+  fieldPaths.map((fieldPath) => ({
+    collectionGroup,
+    fieldPath,
+    ...(TTL_FIELDS[collectionGroup] === fieldPath && { ttl: true }),
+    indexes: [],
+  })),
 );
 
 /** The content of firestore.indexes.json for these queries. Throws for one that no index could serve. */

@@ -1,0 +1,179 @@
+import type { z } from 'zod/v3';
+
+import { attachPhoto } from '../attachPhoto';
+import {
+  type Commitment,
+  type Completion,
+  doneFields,
+  openCommitment,
+  type ShownCommitment,
+  shownCommitmentSchema,
+} from '../commitment';
+import {
+  completionWordsSchema,
+  proofRefusal,
+  sessionEnd,
+  sessionProves,
+  sessionsOverlap,
+} from '../completion';
+import type { Draft } from '../draft';
+import { withThreadOf } from '../dropCommitment';
+import { uuidField } from '../fields';
+import { focusSessionSchema } from '../focus';
+import { withOutcomes } from '../leaderboard';
+import { CLOCK_TOLERANCE, MAX_DEADLINE_LEAD } from '../limits';
+import { dateAt, occurrenceOn, parseOccurrenceId } from '../occurrences';
+import { paths } from '../paths';
+import { photoSchema } from '../photo';
+import { proofSessionsBefore } from '../queries';
+import { Refusal } from '../refusals';
+import { isCounted, sharedStreak, withCountedDate } from '../streak';
+import { clamp, type LocalDate, localDate } from '../time';
+import { type ActionContext, defineAction } from './defineAction';
+import { findCommitment, findOrigin, routineBehind, wasDeleted } from './findCommitment';
+
+const schema = completionWordsSchema.extend({
+  commitment: shownCommitmentSchema,
+  completionId: uuidField,
+  photo: photoSchema.nullable(),
+  session: focusSessionSchema.nullable(),
+});
+
+type Payload = z.infer<typeof schema>;
+
+const asksTheSame = (one: ShownCommitment, other: ShownCommitment) =>
+  one.deadline === other.deadline &&
+  one.requiresProof === other.requiresProof &&
+  one.focusMinutes === other.focusMinutes;
+
+/** An occurrence on the terms that the device showed, if its rule gave those before a later change. */
+function onShownTerms(docs: Draft, stored: Commitment, shown: ShownCommitment, context: ActionContext) {
+  const origin = !asksTheSame(stored, shown) && findOrigin(docs, stored.id, context.member.id);
+  if (!origin) return stored;
+  const { rule, date } = origin;
+  // They may have left the group since the occurrence was made.
+  const member = { ...context.member, joinedAt: { [rule.holderId]: stored.createdAt } };
+  const earlier = rule.versions
+    .map((_, index) => ({ ...rule, versions: rule.versions.slice(0, index + 1) }))
+    .map((asItWas) => occurrenceOn(date, asItWas, member, context.arrivedAt))
+    .find((occurrence) => occurrence && asksTheSame(occurrence, shown));
+  if (!earlier) return stored;
+  const { deadline, requiresProof, focusMinutes } = earlier;
+  return { ...stored, deadline, requiresProof, focusMinutes };
+}
+
+/**
+ * Keeps the work that was done for a commitment that the server lacks: a one-off whose create was refused,
+ * or an occurrence whose rule no longer asks for it. The occurrence becomes a private one-off.
+ */
+function fromShown(docs: Draft, { commitment: shown, completionId }: Payload, context: ActionContext) {
+  const { member, judgedAt, arrivedAt, held } = context;
+  const occurrence = parseOccurrenceId(shown.id);
+  const isOwn = occurrence ? occurrence.memberId === member.id : uuidField.safeParse(shown.id).success;
+  if (!isOwn) throw new Refusal('commitment-gone');
+  if (!occurrence && wasDeleted(docs, shown.id, member.id)) throw new Refusal('commitment-deleted');
+  if (shown.deadline - arrivedAt > MAX_DEADLINE_LEAD) throw new Refusal('deadline-too-far');
+
+  // A wrong clock can show a later day's occurrence, whose id must stay free for that day.
+  const isEarly = occurrence !== null && occurrence.date > dateAt(member, arrivedAt);
+  const id = isEarly ? `${completionId}-early` : shown.id;
+  const visibility = occurrence || shown.visibility !== 'peers' ? 'private' : 'peers';
+  const createdAt = Math.max(Math.min(shown.createdAt, judgedAt), member.createdAt);
+  const made = openCommitment({ ...shown, id, ownerId: member.id, visibility, createdAt });
+  const path = paths.commitments.doc(id);
+  return docs.get(path) ?? withThreadOf(held.get(path), made);
+}
+
+function findProof(docs: Draft, sessionId: string, commitment: Commitment, completedAt: number) {
+  const session = docs.get(paths.focusSessions.doc(sessionId));
+  if (!session || !sessionProves(session, commitment, completedAt)) return null;
+  // Sessions used as proof never overlap, so only the last to start before this one ends can reach into it.
+  const [neighbour] = docs.list(proofSessionsBefore(session.ownerId, sessionEnd(session), 1));
+  return neighbour && neighbour.id !== session.id && sessionsOverlap(neighbour, session) ? null : session;
+}
+
+/** Spends the offered proof. A session that doesn't hold is left out, and refused only if it is needed. */
+function spendProof(docs: Draft, commitment: Commitment, offered: Payload, completedAt: number) {
+  const session = offered.session && findProof(docs, offered.session.id, commitment, completedAt);
+  const focusMinutes = session?.plannedMinutes ?? null;
+  const refusal = proofRefusal(commitment, {
+    hasPhoto: offered.photo !== null,
+    sessionMinutes: focusMinutes,
+  });
+  if (refusal) throw new Refusal(offered.session && !session ? 'session-unfit' : refusal);
+
+  // The photo is the last thing asked for, so that none is uploaded for a completion that is refused.
+  const use = { kind: 'proof', commitmentId: commitment.id } as const;
+  const photo = offered.photo && attachPhoto(docs, commitment.ownerId, offered.photo.key, use);
+  if (session) docs.update(paths.focusSessions.doc(session.id), { usedAsProof: true });
+  return { photo, focusSessionId: session?.id ?? null, focusMinutes };
+}
+
+function countDate(docs: Draft, date: LocalDate, { member, arrivedAt }: ActionContext) {
+  const { id, timezone } = member;
+  if (isCounted(member.streak, date)) return;
+  const streak = withCountedDate(member.streak, date);
+  docs.update(paths.accounts.doc(id), { streak });
+  docs.set(paths.streaks.doc(id), sharedStreak(id, streak, localDate(arrivedAt, timezone), timezone));
+}
+
+/** Someone who has left the group keeps a standing for as long as the group lasts. */
+function recordInStanding(docs: Draft, done: Commitment, { member, arrivedAt }: ActionContext) {
+  if (done.groupId === null) return;
+  const path = paths.standings(done.groupId).doc(member.id);
+  const standing = docs.get(path);
+  if (standing || member.groupIds.includes(done.groupId)) {
+    docs.set(path, withOutcomes(member.id, standing, [done], arrivedAt));
+  }
+}
+
+export const complete = defineAction({
+  schema,
+  quota: [500, 'completions'],
+  subject: ({ commitment }) => paths.commitments.doc(commitment.id),
+  reliesOn: ({ commitment, session }, memberId) => [
+    ...routineBehind(commitment.id, memberId),
+    ...(session ? [paths.focusSessions.doc(session.id)] : []),
+  ],
+  photo: ({ photo }) => photo,
+  assumes: ({ session }) => (session ? [[paths.focusSessions.doc(session.id), session]] : []),
+
+  apply(docs, payload, context) {
+    const { commitment: shown, completionId, caption } = payload;
+    const { member, madeAt, judgedAt, arrivedAt } = context;
+    const found = findCommitment(docs, shown.id, member, arrivedAt);
+    const isForLater = found?.recurringId && found.createdAt > arrivedAt + CLOCK_TOLERANCE;
+    const stored = found && !isForLater ? found : fromShown(docs, payload, context);
+    if (stored.ownerId !== member.id) throw new Refusal('commitment-gone');
+    // A device can hear of its completion a moment before it hears of the streak.
+    if (stored.completion?.id === completionId) return countDate(docs, stored.completion.date, context);
+    if (stored.state === 'done') throw new Refusal('already-done');
+
+    const commitment = onShownTerms(docs, stored, shown, context);
+    const completedAt = clamp(judgedAt, commitment.createdAt, arrivedAt);
+    if (completedAt >= commitment.deadline) throw new Refusal('deadline-passed');
+
+    const completion: Completion = {
+      id: completionId,
+      caption,
+      context: payload.context,
+      ...spendProof(docs, commitment, payload, Math.max(completedAt, madeAt)),
+      completedAt,
+      date: dateAt(member, completedAt),
+      syncedLate: stored.state === 'failed' || arrivedAt >= commitment.deadline,
+    };
+    const writtenAsPrivate = shown.visibility === 'private' && commitment.groupId === null;
+    const visibility = writtenAsPrivate ? 'private' : commitment.visibility;
+    const done = { ...commitment, ...doneFields(completion), visibility };
+
+    docs.set(paths.commitments.doc(done.id), done);
+    docs.set(paths.completions(done.id).doc(completionId), completion);
+    countDate(docs, completion.date, context);
+    recordInStanding(docs, done, context);
+    docs.addToLedger({ memberId: member.id, date: completion.date, figure: 'done', amount: 1 });
+    if (stored.state === 'failed') {
+      const date = dateAt(member, stored.deadline);
+      docs.addToLedger({ memberId: member.id, date, figure: 'failed', amount: -1 });
+    }
+  },
+});

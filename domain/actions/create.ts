@@ -1,0 +1,31 @@
+import { z } from 'zod/v3';
+
+import { commitmentTermsSchema, deadlineRefusal, openCommitment, shiftDeadline } from '../commitment';
+import { uuidField } from '../fields';
+import { paths } from '../paths';
+import { Refusal } from '../refusals';
+import { clamp } from '../time';
+import { defineAction } from './defineAction';
+import { wasDeleted } from './findCommitment';
+
+export const create = defineAction({
+  schema: z.object({ commitmentId: uuidField, terms: commitmentTermsSchema }),
+  quota: [100, 'new commitments'],
+  subject: ({ commitmentId }) => paths.commitments.doc(commitmentId),
+  shift: (payload, by, madeAt) => ({ ...payload, terms: shiftDeadline(payload.terms, by, madeAt) }),
+
+  apply(docs, { commitmentId: id, terms }, { member, madeAt, judgedAt, arrivedAt }) {
+    const stored = docs.get(paths.commitments.doc(id));
+    if (stored?.ownerId === member.id) return;
+    if (stored) throw new Refusal('not-allowed');
+    // It reached the server before, and has been deleted since.
+    if (wasDeleted(docs, id, member.id)) return;
+
+    const refusal =
+      terms.deadline <= judgedAt ? 'deadline-passed' : deadlineRefusal(terms.deadline, judgedAt);
+    if (refusal) throw new Refusal(refusal);
+    // It keeps its own date however late it arrives, or what was done for it since would come before it.
+    const createdAt = clamp(madeAt, member.createdAt, arrivedAt);
+    docs.set(paths.commitments.doc(id), openCommitment({ ...terms, id, ownerId: member.id, createdAt }));
+  },
+});

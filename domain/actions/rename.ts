@@ -1,0 +1,12 @@
+import { z } from 'zod/v3';
+
+import { paths } from '../paths';
+import { displayNameField } from '../people';
+import { defineAction } from './defineAction';
+
+export const rename = defineAction({
+  schema: z.object({ displayName: displayNameField }),
+  quota: [100, 'changes of name'],
+  subject: (_, memberId) => paths.profiles.doc(memberId),
+  apply: (docs, { displayName }, { member }) => docs.update(paths.profiles.doc(member.id), { displayName }),
+});

@@ -1,0 +1,41 @@
+import { z } from 'zod/v3';
+
+import type { Draft } from '../draft';
+import { uuidField } from '../fields';
+import { paths } from '../paths';
+import { Refusal } from '../refusals';
+import { commentNoticeId } from '../thread';
+import { defineAction } from './defineAction';
+import { onPost, postField } from './findPost';
+
+/** Removes a comment if it is still there, with its place in the count and its notice. */
+export function removeComment(docs: Draft, commitmentId: string, id: string) {
+  const path = paths.comments(commitmentId).doc(id);
+  if (!docs.get(path)) return;
+  docs.remove(path);
+  const commitment = docs.get(paths.commitments.doc(commitmentId));
+  if (!commitment) return;
+  docs.remove(paths.inbox(commitment.ownerId).doc(commentNoticeId(commitmentId, id)));
+
+  const { [id]: _removed, ...commentAuthors } = commitment.commentAuthors ?? {};
+  // Never below those that are listed, as a device may already hold the new count.
+  const commentCount = Math.max(commitment.commentCount - 1, Object.keys(commentAuthors).length);
+  docs.update(paths.commitments.doc(commitmentId), { commentCount, commentAuthors });
+}
+
+/** Its author can take a comment back even after losing sight of the post. The post's owner can remove any. */
+export const uncomment = defineAction({
+  schema: z.object({ post: postField, commentId: uuidField }),
+  quota: [1000, 'deleted comments'],
+  ...onPost,
+
+  apply(docs, { post, commentId: id }, { member }) {
+    const stored = docs.get(paths.comments(post.id).doc(id));
+    const authorId = stored?.userId ?? member.id;
+    const ownerId = docs.get(paths.commitments.doc(post.id))?.ownerId;
+    if (member.id !== authorId && member.id !== ownerId) throw new Refusal('not-allowed');
+    removeComment(docs, post.id, id);
+    // The author's device may have lost the reply to the comment, and will send it again.
+    if (docs.get(paths.access.doc(authorId))?.active) docs.set(paths.tombstones(authorId).doc(id), { id });
+  },
+});

@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Commitment } from '@/domain/commitment';
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
+import { type Device, NOON, openDevice, wait } from '@/tests/simulation/device';
+import { ANN } from '@/tests/simulation/memoryServer';
+import { sampleSession } from '@/tests/support/domainSamples';
+import { complete, create, edit, focus, remove, unsent } from '@/tests/support/intents';
+
+let ann: Device;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOON });
+  ann = await openDevice();
+});
+afterEach(() => jest.clearAllTimers());
+
+const PAUSES = {
+  runs: (time: number) => jest.setSystemTime(Date.now() + time),
+  sleeps: (time: number) => ann.sleep(time),
+  async restarts(time: number) {
+    ann.sleep(time);
+    await ann.launch();
+  },
+};
+
+const NAMES = Object.keys(PAUSES) as (keyof typeof PAUSES)[];
+
+/** Makes an item that is due in half an hour by the device's time, and completes it. */
+async function makeAndComplete() {
+  const item = unsent(ANN, 0, { deadline: ann.clock.now() + 30 * MINUTE });
+  await ann.act(create(item));
+  await ann.act(complete(ann.shown(item)));
+  return { id: item.id, state: 'done', createdAt: Date.now(), resolvedAt: Date.now() };
+}
+
+test('a clock that is set two days on for four seconds changes nothing', async () => {
+  const run = unsent(ANN, NOON);
+  await ann.act(create(run));
+  await ann.setNetwork(false);
+  ann.clockError = 2 * DAY;
+  await wait(4 * SECOND);
+  await ann.clock.save();
+  ann.clockError = 0;
+  expect([ann.clock.now(), ann.shown(run).state]).toEqual([Date.now(), 'open']);
+  await ann.launch();
+  expect([ann.clock.now(), ann.shown(run).state]).toEqual([Date.now(), 'open']);
+});
+
+test.each(NAMES)(
+  'a session on a clock that was set on and then back keeps its length, if the app %s',
+  async (pause) => {
+    await ann.checkIn();
+    await ann.setNetwork(false);
+    PAUSES.runs(MINUTE);
+    ann.clockError = 12 * HOUR;
+    const session = sampleSession(unsent(ANN, ann.clock.now()), { id: randomUUID() });
+    await ann.act(focus({ ...session, state: 'running', endedAt: null }));
+    PAUSES.runs(25 * MINUTE);
+    await ann.act(focus(session));
+    ann.clockError = 0;
+    await PAUSES[pause](HOUR);
+    await ann.setNetwork(true);
+    expect(ann.server.ledger).toMatchObject([{ figure: 'focusMinutes', amount: 25 }]);
+  },
+);
+
+test.each([
+  ['made private', (item: Commitment) => edit(item, { visibility: 'private' })],
+  ['deleted', remove],
+])('nobody sees an unsent item that was %s on a clock that had fallen behind', async (_, takeBack) => {
+  const run = unsent(ANN, NOON);
+  await ann.checkIn();
+  await ann.setNetwork(false);
+  await ann.act(create(run));
+  ann.sleep(2 * HOUR + MINUTE);
+  ann.clockError = -2 * HOUR;
+  await ann.act(takeBack(run));
+  await ann.setNetwork(true);
+  expect(ann.queued().map(({ verdict }) => verdict?.status)).toEqual(['applied', 'applied']);
+  expect(ann.server.seenByPeer()).toEqual([]);
+});
+
+describe.each([
+  ['7 minutes slow', -7 * MINUTE],
+  ['an hour slow', -HOUR],
+  ['12 hours fast', 12 * HOUR],
+])('a clock that is %s', (_, error) => {
+  test.each(NAMES.flatMap((first) => NAMES.map((second) => [first, second] as const)))(
+    'and put right offline dates each action truly, if the app %s before that and %s after',
+    async (first, second) => {
+      ann.clockError = error;
+      await ann.checkIn();
+      await ann.setNetwork(false);
+      await PAUSES[first](5 * MINUTE);
+      const before = await makeAndComplete();
+      ann.clockError = 0;
+      await PAUSES[first](5 * MINUTE);
+      const after = await makeAndComplete();
+      await PAUSES[second](3 * HOUR);
+      await ann.setNetwork(true);
+      expect([before, after].map(ann.server.commitment)).toMatchObject([before, after]);
+      expect(ann.notSent()).toEqual([]);
+    },
+  );
+
+  test.each(NAMES)(
+    'and put right after a long sleep shifts no earlier action, if the app then %s',
+    async (pause) => {
+      ann.clockError = error;
+      await ann.checkIn();
+      await ann.setNetwork(false);
+      ann.sleep(14 * HOUR);
+      const before = await makeAndComplete();
+      await wait(SECOND);
+      ann.clockError = 0;
+      await wait(SECOND);
+      const after = await makeAndComplete();
+      await PAUSES[pause](3 * HOUR);
+      await ann.setNetwork(true);
+      expect([before, after].map(ann.server.commitment)).toMatchObject([before, after]);
+    },
+  );
+
+  test.each(NAMES)(
+    'and put right while the app is closed for a day dates actions truly, if the app then %s',
+    async (pause) => {
+      ann.clockError = error;
+      await ann.checkIn();
+      await ann.setNetwork(false);
+      ann.clockError = 0;
+      await PAUSES.restarts(DAY);
+      const made = await makeAndComplete();
+      await PAUSES[pause](3 * HOUR);
+      await ann.setNetwork(true);
+      expect(ann.server.commitment(made)).toMatchObject(made);
+    },
+  );
+
+  test('and put right online costs no action', async () => {
+    ann.clockError = error;
+    await ann.checkIn();
+    ann.sleep(HOUR);
+    ann.clockError = 0;
+    const made = await makeAndComplete();
+    expect(ann.server.commitment(made)).toMatchObject(made);
+  });
+
+  test.each(NAMES)('without the app knowing dates its actions truly, if the app %s', async (pause) => {
+    await ann.checkIn();
+    await ann.setNetwork(false);
+    ann.clockError = error;
+    const made = await makeAndComplete();
+    await PAUSES[pause](3 * HOUR);
+    await ann.setNetwork(true);
+    expect(ann.server.commitment(made)).toMatchObject(made);
+  });
+});

@@ -1,0 +1,89 @@
+import type { Commitment } from '@/domain/commitment';
+import type { RefusalCode } from '@/domain/refusals';
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
+
+import type { Records } from './records';
+import { enteredIn, itemOf, wordsIn } from './words';
+import type { Deed, World } from './world';
+
+/** A device knows the server's time only to within a reply's journey. */
+export const PRECISION = 3 * SECOND;
+
+/** The moves put the whole commitment in an action, as the screen had it. */
+const shownIn = ({ payload }: Deed) => (payload.commitment ?? payload.post) as Commitment | undefined;
+
+const hasLost = ({ removals }: World, memberId: string, id: string | null) =>
+  removals.some(([loserId, lostId]) => loserId === memberId && lostId === id);
+
+/** Whether somebody did something that takes away the commitment which a deed is about. */
+export function wasWithdrawn(world: World, deed: Deed) {
+  const shown = shownIn(deed);
+  if (shown && hasLost(world, shown.ownerId, shown.groupId)) return true;
+  return world.deeds.some((other) => {
+    const [item, stands] = [itemOf(other), !world.notSent.has(other.id)];
+    if (item === itemOf(deed)) return other.kind === (stands ? 'delete' : 'create');
+    if (!item || item !== shown?.recurringId) return false;
+    return stands && (other.kind === 'endRoutine' || enteredIn(other).active === false);
+  });
+}
+
+/** Whether a refusal is borne out by what members did and by the true time. A wrong clock is no cause. */
+export function hadCause(world: World, records: Records, deed: Deed, code: RefusalCode) {
+  const { kind, payload, madeAt, device } = deed;
+  const me = device.member.id;
+  const item = itemOf(deed);
+  const shown = shownIn(deed);
+  const stored = records.commitments.get(`${item}`);
+  const commitment = stored ?? shown;
+  const answeredAt = world.answeredAt.get(deed.id) ?? madeAt;
+  const judgedAt = PRECISION + (answeredAt + PRECISION - madeAt > DAY ? answeredAt : madeAt);
+  const related = [item, shown?.recurringId].filter(Boolean);
+  const others = world.deeds.filter((other) => other !== deed && related.includes(itemOf(other)));
+  const wasSet = (name: string, value: unknown) => others.some((other) => enteredIn(other)[name] === value);
+
+  switch (code) {
+    case 'deadline-passed': {
+      if (!commitment) return judgedAt - madeAt > DAY;
+      const mustArriveInTime = kind === 'delete' || 'deadline' in enteredIn(deed);
+      return commitment.deadline <= (mustArriveInTime ? answeredAt + PRECISION : judgedAt);
+    }
+    case 'edit-window-closed':
+      return judgedAt - commitment!.createdAt > HOUR;
+    case 'already-done':
+      return others.some(
+        (other) => other.kind === 'complete' && other.payload.completionId === stored?.completion?.id,
+      );
+    case 'commitment-deleted':
+    case 'commitment-gone': {
+      if (wasWithdrawn(world, deed)) return true;
+      const { ownerId, groupId } = shown!;
+      return ownerId !== me && (wasSet('visibility', 'private') || hasLost(world, me, groupId ?? ownerId));
+    }
+    case 'thread-closed':
+      return hasLost(world, commitment!.ownerId, commitment!.groupId);
+    case 'no-longer-private':
+      return wasSet('visibility', 'peers');
+    case 'changed-elsewhere':
+      return others
+        .flatMap((other) => wordsIn(enteredIn(other)))
+        .some((words) => !wordsIn(payload).includes(words));
+    case 'proof-missing':
+      return (
+        wasSet('requiresProof', true) &&
+        others.some((other) => other.kind === 'edit' && 'requiresProof' in other.payload.changes)
+      );
+    case 'session-unfit': {
+      const { id, startedAt } = records.sessions.get(payload.session.id) ?? payload.session;
+      return records.people
+        .get(me)!
+        .sessions.some(
+          (other) =>
+            other.id !== id && other.usedAsProof && Math.abs(other.startedAt - startedAt) < 5 * MINUTE,
+        );
+    }
+    case 'rule-gone':
+      return others.some((other) => other.kind === 'endRoutine');
+    default:
+      return false;
+  }
+}
