@@ -3,7 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { givenSettings, readAppSettings } from './shared/config/appSettings';
+import { givenSettings, readAppSettings } from './shared/services/appSettings';
 import { PALETTES } from './shared/theme/tokens';
 
 const APP_ID = 'app.upheld';

@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const expo = require('eslint-config-expo/flat');
 const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
 const importX = require('eslint-plugin-import-x');
@@ -16,14 +18,62 @@ const LAYERS = {
   bench: ['features', 'shared', 'domain', 'functions', 'dev', 'tests'],
 };
 
-function layerRule(alsoAllowed = []) {
-  const zones = Object.entries(LAYERS).flatMap(([target, allowed]) =>
+const foldersIn = (parent) =>
+  readdirSync(`${__dirname}/${parent}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name);
+
+/** Sibling folders, lowest first. Each may import only those before it, so no two form a circle. */
+const ORDER = {
+  domain: 'time input social commitments groups streaks accounts recurrence reminders store actions api',
+  shared: 'utils services theme components sync session hooks',
+  'shared/services': 'device clock firebase crashes media push updates',
+  'shared/components': 'ui feedback photos',
+  'shared/sync': 'cache queries queue',
+  features:
+    'legal safety proof streak activity reminders pending focus thread commitments recurring feed groups profile peers settings auth home shell',
+  ...Object.fromEntries(
+    foldersIn('features').map((name) => [`features/${name}`, 'texts services hooks components']),
+  ),
+  'functions/src': 'platform modules',
+  'functions/src/modules':
+    'signIn openId photos peers streaks outcomes recurring reminders actions accounts groups nudges safety exports deletion',
+};
+
+/** All that the rest of the app may import of a feature. On the web, lazy.ts is not in the first download. */
+const PUBLIC_SURFACE = ['./index.ts', './lazy.ts'];
+
+const layerZones = (alsoAllowed = []) =>
+  Object.entries(LAYERS).flatMap(([target, allowed]) =>
     Object.keys(LAYERS)
       .filter((from) => ![target, ...allowed, ...alsoAllowed].includes(from))
       .map((from) => ({ target, from, message: `${target} may not import from ${from}.` })),
   );
-  return ['error', { basePath: __dirname, zones }];
-}
+
+const orderZones = Object.entries(ORDER).flatMap(([parent, names]) => {
+  const order = names.split(' ');
+  const unplaced = foldersIn(parent).find((name) => !order.includes(name));
+  if (unplaced) throw new Error(`Give ${parent}/${unplaced} its place in ORDER, in eslint.config.js.`);
+  return order.slice(0, -1).map((name, index) => ({
+    target: `${parent}/${name}`,
+    from: order.slice(index + 1).map((later) => `${parent}/${later}`),
+    message: `In ${parent}, imports run one way: ${order.join(' < ')}.`,
+  }));
+});
+
+const surfaceZones = foldersIn('features').map((name, _, all) => ({
+  target: [
+    'index.tsx',
+    'app',
+    'dev',
+    ...all.filter((other) => other !== name).map((other) => `features/${other}`),
+  ],
+  from: `features/${name}`,
+  except: PUBLIC_SURFACE,
+  message: `Import features/${name} by its index.ts or lazy.ts.`,
+}));
+
+const restrictPaths = (zones) => ['error', { basePath: __dirname, zones }];
 
 const typescript = { project: `${__dirname}/tsconfig.json` };
 
@@ -41,7 +91,7 @@ module.exports = defineConfig([
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': layerRule(),
+      'import/no-restricted-paths': restrictPaths([...layerZones(), ...orderZones, ...surfaceZones]),
       // TypeScript checks these, and here they would parse every package that is imported.
       'import/namespace': 'off',
       'import/default': 'off',
@@ -50,10 +100,13 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['**/*.test.{ts,tsx}'], rules: { 'import/no-restricted-paths': layerRule(['dev', 'tests']) } },
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    rules: { 'import/no-restricted-paths': restrictPaths(layerZones(['dev', 'tests'])) },
+  },
   {
     files: ['index.tsx', '{app,features,shared,domain,dev}/**/*.{ts,tsx}'],
-    ignores: ['shared/firebase/**'],
+    ignores: ['shared/services/firebase/**'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
@@ -62,7 +115,7 @@ module.exports = defineConfig([
             {
               regex: '^@?firebase/firestore',
               allowTypeImports: true,
-              message: 'Go through shared/firebase, which loads Firestore after the first screen.',
+              message: 'Go through shared/services/firebase, which loads Firestore after the first screen.',
             },
           ],
         },
@@ -71,14 +124,14 @@ module.exports = defineConfig([
         'error',
         {
           selector: 'ImportExpression[source.value="firebase/firestore"]',
-          message: 'Only shared/firebase loads Firestore.',
+          message: 'Only shared/services/firebase loads Firestore.',
         },
       ],
     },
   },
   {
     files: ['functions/src/**/*.ts'],
-    ignores: ['functions/src/store/**'],
+    ignores: ['functions/src/platform/store.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -33,7 +33,7 @@ service cloud.firestore {
       return isActive() && groupId in access().groupIds;
     }
 
-    // The same test as canSee in domain/access.ts.
+    // The same test as canSee in domain/social/access.ts.
     function canSee(commitment) {
       return isActive() && (
         commitment.ownerId == me()

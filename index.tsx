@@ -3,10 +3,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ctx } from 'expo-router/_ctx';
 
-import { defineBackgroundRefresh } from '@/features/reminders/backgroundRefresh';
-import { Root } from '@/shared/providers/Root';
+import { defineBackgroundRefresh } from '@/features/reminders';
 import { productionServices } from '@/shared/services/productionServices';
-import { keepAppOnDevice } from '@/shared/updates/keepAppOnDevice';
+import { keepAppOnDevice } from '@/shared/services/updates/keepAppOnDevice';
+import { Root } from '@/shared/session/Root';
 
 const services = productionServices();
 

@@ -1,1 +1,1 @@
-export { MissingPageScreen as default } from '@/shared/components/shell/MissingPageScreen';
+export { MissingPageScreen as default } from '@/features/shell';

@@ -1,4 +1,4 @@
 import '../global.css';
 
-export { RootFrame as default } from '@/features/shell/components/RootFrame';
-export { RootErrorBoundary as ErrorBoundary } from '@/features/shell/components/RootErrorBoundary';
+export { RootFrame as default } from '@/features/shell';
+export { RootErrorBoundary as ErrorBoundary } from '@/features/shell';

@@ -1,5 +1,4 @@
-import { ArticleScreen } from '@/features/legal/components/ArticleScreen';
-import { deletion } from '@/features/legal/texts/deletion';
+import { ArticleScreen, deletion } from '@/features/legal';
 
 export default function DeletionArticle() {
   return <ArticleScreen article={deletion} />;

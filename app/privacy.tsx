@@ -1,5 +1,4 @@
-import { ArticleScreen } from '@/features/legal/components/ArticleScreen';
-import { privacy } from '@/features/legal/texts/privacy';
+import { ArticleScreen, privacy } from '@/features/legal';
 
 export default function PrivacyArticle() {
   return <ArticleScreen article={privacy} />;

@@ -1,1 +1,1 @@
-export { ProviderReturnScreen as default } from '@/features/auth/components/ProviderReturnScreen';
+export { ProviderReturnScreen as default } from '@/features/auth';

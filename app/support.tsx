@@ -1,5 +1,4 @@
-import { ArticleScreen } from '@/features/legal/components/ArticleScreen';
-import { support } from '@/features/legal/texts/support';
+import { ArticleScreen, support } from '@/features/legal';
 
 export default function SupportArticle() {
   return <ArticleScreen article={support} />;

@@ -1,5 +1,4 @@
-import { ArticleScreen } from '@/features/legal/components/ArticleScreen';
-import { terms } from '@/features/legal/texts/terms';
+import { ArticleScreen, terms } from '@/features/legal';
 
 export default function TermsArticle() {
   return <ArticleScreen article={terms} />;

@@ -3,8 +3,8 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { useEffect } from 'react';
 
-import { defineBackgroundRefresh } from '@/features/reminders/backgroundRefresh';
-import { Root } from '@/shared/providers/Root';
+import { defineBackgroundRefresh } from '@/features/reminders';
+import { Root } from '@/shared/session/Root';
 
 import { DevFrame } from './client/DevFrame';
 import { devServices, openBridge } from './client/services';

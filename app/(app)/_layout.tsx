@@ -1,8 +1,6 @@
 import { useState } from 'react';
 
-import { MemberFrame } from '@/features/shell/components/MemberFrame';
-import { SessionLoadingScreen } from '@/features/shell/components/SessionLoadingScreen';
-import { SendToSignIn } from '@/features/shell/components/SignInDetour';
+import { MemberFrame, SendToSignIn, SessionLoadingScreen } from '@/features/shell';
 import { useSession } from '@/shared/session/sessionStore';
 
 // A link straight to any screen still has the tabs to go back to.

@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { ReturnFromSignIn } from '@/features/shell/components/SignInDetour';
-import { SessionLoadingScreen } from '@/features/shell/components/SessionLoadingScreen';
+import { ReturnFromSignIn, SessionLoadingScreen } from '@/features/shell';
 import { useSession } from '@/shared/session/sessionStore';
 
 export default function EntryLayout() {

@@ -1,1 +1,1 @@
-export { CodeSignInScreen as default } from '@/features/auth/components/CodeSignInScreen';
+export { CodeSignInScreen as default } from '@/features/auth';

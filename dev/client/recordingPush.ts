@@ -1,4 +1,4 @@
-import type { LocalNotification, PushPermission, PushService } from '@/shared/services/types';
+import type { LocalNotification, PushPermission, PushService } from '@/shared/services/registry';
 
 export type PushRecord = {
   permission: PushPermission;

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
 
-import { createMediaStore } from '@/shared/media/createMediaStore';
-import type { Services } from '@/shared/services/types';
+import { createMediaStore } from '@/shared/services/media/createMediaStore';
+import type { Services } from '@/shared/services/registry';
 import { signInWithToken } from '@/shared/session/signIn';
 
 import { PROJECT_ID } from '../addresses';

@@ -1,17 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Action, Intent } from '@/domain/actions';
-import type { CommandInput, CommandName, CommandResult } from '@/domain/commands';
-import { type Commitment, type Completion, openCommitment } from '@/domain/commitment';
-import { occurrenceOn, parseOccurrenceId } from '@/domain/occurrences';
-import { type Collection, type DocPath, paths } from '@/domain/paths';
-import { rulesWithIds } from '@/domain/queries';
-import { Refusal } from '@/domain/refusals';
-import type { Emoji } from '@/domain/thread';
+import type { CommandInput, CommandName, CommandResult } from '@/domain/api/commands';
+import { type Commitment, type Completion, openCommitment } from '@/domain/commitments/commitment';
+import { Refusal } from '@/domain/input/refusals';
+import { occurrenceOn, parseOccurrenceId } from '@/domain/recurrence/occurrences';
+import type { Emoji } from '@/domain/social/thread';
+import { type Collection, type DocPath, paths } from '@/domain/store/paths';
+import { rulesWithIds } from '@/domain/store/queries';
 import { HOUR } from '@/domain/time';
-import type { ServerContext } from '@/functions/src/context';
-import { activeCaller } from '@/functions/src/recurring/members';
-import { reader } from '@/functions/src/store/reader';
+import type { ServerContext } from '@/functions/src/platform/context';
+import { activeCaller } from '@/functions/src/platform/members';
+import { reader } from '@/functions/src/platform/store';
 
 export type Identified = { id: string };
 

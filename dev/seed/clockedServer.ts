@@ -1,6 +1,5 @@
-import { runCommand } from '@/functions/src/commands/runCommand';
-import type { ServerContext } from '@/functions/src/context';
-import { runHourlyJob, runMinuteJob } from '@/functions/src/job/jobs';
+import type { ServerContext } from '@/functions/src/platform/context';
+import { runCommand, runHourlyJob, runMinuteJob } from '@/functions/src/registry';
 
 import { actionsOn } from './actions';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { occurrenceId } from '@/domain/occurrences';
-import type { RuleTerms } from '@/domain/recurring';
+import { occurrenceId } from '@/domain/recurrence/occurrences';
+import type { RuleTerms } from '@/domain/recurrence/rule';
 import { DAY, HOUR, localDate, type LocalTime, MINUTE, weekdayOf } from '@/domain/time';
-import { openDays } from '@/functions/src/recurring/openDays';
+import { openDays } from '@/functions/src/modules/recurring/openDays';
 
 import type { Person } from './accounts';
 import { type Story, zoneOf } from './story';

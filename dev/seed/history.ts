@@ -1,4 +1,4 @@
-import type { Emoji } from '@/domain/thread';
+import type { Emoji } from '@/domain/social/thread';
 import type { LocalTime } from '@/domain/time';
 
 import type { Person } from './accounts';

@@ -1,4 +1,4 @@
-import type { CommitmentTerms } from '@/domain/commitment';
+import type { CommitmentTerms } from '@/domain/commitments/commitment';
 import { HOUR } from '@/domain/time';
 
 import type { Person } from './accounts';

@@ -1,4 +1,4 @@
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
 import { type Person, TEST_ACCOUNTS } from './accounts';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import type { FocusSession } from '@/domain/focus';
-import { photoKey } from '@/domain/photo';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { photoKey } from '@/domain/commitments/photo';
 import { DAY, MINUTE } from '@/domain/time';
-import { storeUpload } from '@/functions/src/photos/storeUpload';
+import { storeUpload } from '@/functions/src/modules/photos/storeUpload';
 
 import { fromRoot } from '../stack/paths';
 import type { Person } from './accounts';

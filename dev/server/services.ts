@@ -1,8 +1,12 @@
-import type { ServerContext } from '@/functions/src/context';
-import { createSmtpMailer } from '@/functions/src/mail/smtpMailer';
-import { createFirestoreMediaStore } from '@/functions/src/media/firestoreMediaStore';
-import { createInboxPush } from '@/functions/src/push/inboxPush';
-import type { MediaStore, OpenIdClient, ServerServices } from '@/functions/src/services';
+import type {
+  MediaStore,
+  OpenIdClient,
+  ServerContext,
+  ServerServices,
+} from '@/functions/src/platform/context';
+import { createFirestoreMediaStore } from '@/functions/src/platform/firestoreMediaStore';
+import { createInboxPush } from '@/functions/src/platform/inboxPush';
+import { createSmtpMailer } from '@/functions/src/platform/smtpMailer';
 
 import { type Addresses, LOOPBACK } from '../addresses';
 import { connectStandIns } from '../standIns/api';
@@ -23,7 +27,7 @@ function localSmtpMailer({ ports }: Addresses) {
 
 const localOpenIdClient = (clientId: string, { host, ports }: Addresses): OpenIdClient => ({
   clientId,
-  clientSecret: () => 'a-secret-for-development-only',
+  clientSecret: async () => 'a-secret-for-development-only',
   authorizationUrl: `http://${host}:${ports.standIns}/openid/authorize`,
   tokenUrl: `http://${LOOPBACK}:${ports.standIns}/openid/token`,
   revocationUrl: `http://${LOOPBACK}:${ports.standIns}/openid/revoke`,

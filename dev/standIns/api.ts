@@ -1,5 +1,5 @@
-import type { Notice } from '@/domain/notices';
-import type { Mail } from '@/functions/src/services';
+import type { Notice } from '@/domain/social/notices';
+import type { Mail } from '@/functions/src/platform/context';
 
 export type ReceivedMail = Mail & { receivedAt: number };
 export type SentNotice = { userId: string; notice: Notice };

@@ -1,4 +1,4 @@
-import type { MediaStore } from '@/functions/src/services';
+import type { MediaStore } from '@/functions/src/platform/context';
 
 export function createMemoryMediaStore(files = new Map<string, Buffer>()): MediaStore {
   return {

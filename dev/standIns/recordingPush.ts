@@ -1,4 +1,4 @@
-import type { PushService } from '@/functions/src/services';
+import type { PushService } from '@/functions/src/platform/context';
 
 import type { SentNotice } from './api';
 

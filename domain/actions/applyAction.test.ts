@@ -3,15 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { at, sampleSession, sampleTerms } from '@/tests/support/domainSamples';
 import * as tap from '@/tests/support/intents';
 
-import { newAccess } from '../access';
-import { DEFAULT_PREFERENCES } from '../account';
-import { createDraft, type Documents } from '../draft';
-import { type Doc, paths } from '../paths';
-import { photoKey } from '../photo';
-import { NO_STREAK } from '../streak';
+import { DEFAULT_PREFERENCES } from '../accounts/account';
+import { photoKey } from '../commitments/photo';
+import { newAccess } from '../social/access';
+import { createChangeSet, type Documents } from '../store/changeSet';
+import { type Doc, paths } from '../store/paths';
+import { NO_STREAK } from '../streaks/streak';
 import { DAY, MINUTE } from '../time';
-import { ACTIONS, applyAction, type Intent } from '.';
-import { usagePath } from './quotas';
+import { ACTIONS, applyAction, type Intent, usagePath } from '.';
 
 const NOW = at('2027-02-10T09:00Z');
 const id = 'ann';
@@ -47,7 +46,7 @@ function newMember(): Documents {
     streak: NO_STREAK,
     dayDueAt: null,
   };
-  const docs = createDraft({ get: () => undefined, list: () => [] });
+  const docs = createChangeSet({ get: () => undefined, list: () => [] });
   docs.set(paths.access.doc(id), newAccess(id));
   docs.set(paths.settings.doc(id), { id, ...DEFAULT_PREFERENCES });
   docs.set<Doc>(paths.accounts.doc(id), account);
@@ -57,10 +56,10 @@ function newMember(): Documents {
 }
 
 /** What the action changes, apart from its quota. */
-function apply(held: Documents, intent: Intent) {
-  const docs = createDraft(held);
+function apply(committed: Documents, intent: Intent) {
+  const docs = createChangeSet(committed);
   const action = { id: randomUUID(), madeAt: NOW, ...intent };
-  expect(applyAction(docs, action, { memberId: id, arrivedAt: NOW, held })).toBeNull();
+  expect(applyAction(docs, action, { memberId: id, arrivedAt: NOW, committed })).toBeNull();
   docs.changes.delete(usagePath(id));
   return docs;
 }
@@ -71,13 +70,13 @@ const heldAt = (docs: Documents, changes: Map<string, unknown>) =>
 test('every kind of action changes something, and nothing more when it is run over its own result', () => {
   expect(new Set(EVERY_KIND.map(({ kind }) => kind))).toEqual(new Set(Object.keys(ACTIONS)));
 
-  let held = newMember();
+  let committed = newMember();
   for (const intent of EVERY_KIND) {
-    const once = apply(held, intent);
+    const once = apply(committed, intent);
     const twice = apply(once, intent);
-    expect(once.changes).not.toEqual(heldAt(held, once.changes));
+    expect(once.changes).not.toEqual(heldAt(committed, once.changes));
     expect(twice.changes).toEqual(heldAt(once, twice.changes));
     expect(twice.ledgerEntries).toEqual([]);
-    held = once;
+    committed = once;
   }
 });

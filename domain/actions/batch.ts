@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
-import type { Draft } from '../draft';
-import { uuidField } from '../fields';
-import { parseInput } from '../parseInput';
-import { collectionAt, paths } from '../paths';
-import { Refusal, type RefusalCode } from '../refusals';
+import { uuidField } from '../input/fields';
+import { parseInput } from '../input/parse';
+import { Refusal, type RefusalCode } from '../input/refusals';
+import type { ChangeSet } from '../store/changeSet';
+import { collectionAt, paths } from '../store/paths';
 import { DAY } from '../time';
 import {
   type Action,
@@ -15,8 +15,8 @@ import {
   definitionOf,
   dependenciesOf,
   subjectOf,
+  usagePath,
 } from '.';
-import { usagePath } from './quotas';
 
 // One call's worth of actions: which the device sends together, and how the server answers each.
 
@@ -116,7 +116,7 @@ export const firstReadsOf = (batch: Batch, memberId: string) => [
 
 export const refusedFor = ({ code, message }: Refusal): Verdict => ({ status: 'refused', code, message });
 
-function judgeOnce(docs: Draft, action: Action, arrival: Arrival): ActionResult {
+function judgeOnce(docs: ChangeSet, action: Action, arrival: Arrival): ActionResult {
   const { memberId, arrivedAt } = arrival;
   const path = receipts(memberId).doc(action.id);
   const receipt = docs.get(path);
@@ -133,7 +133,7 @@ function judgeOnce(docs: Draft, action: Action, arrival: Arrival): ActionResult 
 }
 
 /** Applies a batch in order. An action with no verdict holds back only those that depend on it. */
-export function applyBatch(docs: Draft, batch: Batch, arrival: Arrival) {
+export function applyBatch(docs: ChangeSet, batch: Batch, arrival: Arrival) {
   const { memberId } = arrival;
   if (!docs.get(paths.access.doc(memberId))?.active) throw new Refusal('no-account');
   const unsettled = new Set<string>();

@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
 
-import { uuidField } from '../fields';
-import { MAX_COMMENTS } from '../limits';
-import { paths } from '../paths';
-import { Refusal } from '../refusals';
-import { commentField, commentNoticeId } from '../thread';
+import { uuidField } from '../input/fields';
+import { MAX_COMMENTS } from '../input/limits';
+import { Refusal } from '../input/refusals';
+import { commentField, commentNoticeId } from '../social/thread';
+import { paths } from '../store/paths';
 import { clamp } from '../time';
 import { defineAction } from './defineAction';
-import { findOpenThread, onPost, postField } from './findPost';
+import { findOpenThread, onPost, postField } from './lookups';
 
 export const comment = defineAction({
   schema: z.object({ post: postField, commentId: uuidField, body: commentField }),

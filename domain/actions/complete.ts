@@ -1,36 +1,31 @@
 import type { z } from 'zod/v3';
 
-import { attachPhoto } from '../attachPhoto';
+import { dateAt } from '../accounts/account';
 import {
   type Commitment,
   type Completion,
+  completionWordsSchema,
   doneFields,
   openCommitment,
+  proofRefusal,
   type ShownCommitment,
   shownCommitmentSchema,
-} from '../commitment';
-import {
-  completionWordsSchema,
-  proofRefusal,
-  sessionEnd,
-  sessionProves,
-  sessionsOverlap,
-} from '../completion';
-import type { Draft } from '../draft';
-import { withThreadOf } from '../dropCommitment';
-import { uuidField } from '../fields';
-import { focusSessionSchema } from '../focus';
-import { withOutcomes } from '../leaderboard';
-import { CLOCK_TOLERANCE, MAX_DEADLINE_LEAD } from '../limits';
-import { dateAt, occurrenceOn, parseOccurrenceId } from '../occurrences';
-import { paths } from '../paths';
-import { photoSchema } from '../photo';
-import { proofSessionsBefore } from '../queries';
-import { Refusal } from '../refusals';
-import { isCounted, sharedStreak, withCountedDate } from '../streak';
+} from '../commitments/commitment';
+import { focusSessionSchema, sessionEnd, sessionProves, sessionsOverlap } from '../commitments/focus';
+import { photoSchema } from '../commitments/photo';
+import { withOutcomes } from '../groups/leaderboard';
+import { uuidField } from '../input/fields';
+import { CLOCK_TOLERANCE, MAX_DEADLINE_LEAD } from '../input/limits';
+import { Refusal } from '../input/refusals';
+import { occurrenceOn, parseOccurrenceId } from '../recurrence/occurrences';
+import type { ChangeSet } from '../store/changeSet';
+import { paths } from '../store/paths';
+import { proofSessionsBefore } from '../store/queries';
+import { isCounted, sharedStreak, withCountedDate } from '../streaks/streak';
 import { clamp, type LocalDate, localDate } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
-import { findCommitment, findOrigin, routineBehind, wasDeleted } from './findCommitment';
+import { attachPhoto, withThreadOf } from './effects';
+import { findCommitment, findOrigin, routineBehind, wasDeleted } from './lookups';
 
 const schema = completionWordsSchema.extend({
   commitment: shownCommitmentSchema,
@@ -47,7 +42,7 @@ const asksTheSame = (one: ShownCommitment, other: ShownCommitment) =>
   one.focusMinutes === other.focusMinutes;
 
 /** An occurrence on the terms that the device showed, if its rule gave those before a later change. */
-function onShownTerms(docs: Draft, stored: Commitment, shown: ShownCommitment, context: ActionContext) {
+function onShownTerms(docs: ChangeSet, stored: Commitment, shown: ShownCommitment, context: ActionContext) {
   const origin = !asksTheSame(stored, shown) && findOrigin(docs, stored.id, context.member.id);
   if (!origin) return stored;
   const { rule, date } = origin;
@@ -66,8 +61,8 @@ function onShownTerms(docs: Draft, stored: Commitment, shown: ShownCommitment, c
  * Keeps the work that was done for a commitment that the server lacks: a one-off whose create was refused,
  * or an occurrence whose rule no longer asks for it. The occurrence becomes a private one-off.
  */
-function fromShown(docs: Draft, { commitment: shown, completionId }: Payload, context: ActionContext) {
-  const { member, judgedAt, arrivedAt, held } = context;
+function fromShown(docs: ChangeSet, { commitment: shown, completionId }: Payload, context: ActionContext) {
+  const { member, judgedAt, arrivedAt, committed } = context;
   const occurrence = parseOccurrenceId(shown.id);
   const isOwn = occurrence ? occurrence.memberId === member.id : uuidField.safeParse(shown.id).success;
   if (!isOwn) throw new Refusal('commitment-gone');
@@ -81,10 +76,10 @@ function fromShown(docs: Draft, { commitment: shown, completionId }: Payload, co
   const createdAt = Math.max(Math.min(shown.createdAt, judgedAt), member.createdAt);
   const made = openCommitment({ ...shown, id, ownerId: member.id, visibility, createdAt });
   const path = paths.commitments.doc(id);
-  return docs.get(path) ?? withThreadOf(held.get(path), made);
+  return docs.get(path) ?? withThreadOf(committed.get(path), made);
 }
 
-function findProof(docs: Draft, sessionId: string, commitment: Commitment, completedAt: number) {
+function findProof(docs: ChangeSet, sessionId: string, commitment: Commitment, completedAt: number) {
   const session = docs.get(paths.focusSessions.doc(sessionId));
   if (!session || !sessionProves(session, commitment, completedAt)) return null;
   // Sessions used as proof never overlap, so only the last to start before this one ends can reach into it.
@@ -93,7 +88,7 @@ function findProof(docs: Draft, sessionId: string, commitment: Commitment, compl
 }
 
 /** Spends the offered proof. A session that doesn't hold is left out, and refused only if it is needed. */
-function spendProof(docs: Draft, commitment: Commitment, offered: Payload, completedAt: number) {
+function spendProof(docs: ChangeSet, commitment: Commitment, offered: Payload, completedAt: number) {
   const session = offered.session && findProof(docs, offered.session.id, commitment, completedAt);
   const focusMinutes = session?.plannedMinutes ?? null;
   const refusal = proofRefusal(commitment, {
@@ -109,7 +104,7 @@ function spendProof(docs: Draft, commitment: Commitment, offered: Payload, compl
   return { photo, focusSessionId: session?.id ?? null, focusMinutes };
 }
 
-function countDate(docs: Draft, date: LocalDate, { member, arrivedAt }: ActionContext) {
+function countDate(docs: ChangeSet, date: LocalDate, { member, arrivedAt }: ActionContext) {
   const { id, timezone } = member;
   if (isCounted(member.streak, date)) return;
   const streak = withCountedDate(member.streak, date);
@@ -118,7 +113,7 @@ function countDate(docs: Draft, date: LocalDate, { member, arrivedAt }: ActionCo
 }
 
 /** Someone who has left the group keeps a standing for as long as the group lasts. */
-function recordInStanding(docs: Draft, done: Commitment, { member, arrivedAt }: ActionContext) {
+function recordInStanding(docs: ChangeSet, done: Commitment, { member, arrivedAt }: ActionContext) {
   if (done.groupId === null) return;
   const path = paths.standings(done.groupId).doc(member.id);
   const standing = docs.get(path);

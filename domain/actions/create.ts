@@ -1,12 +1,17 @@
 import { z } from 'zod/v3';
 
-import { commitmentTermsSchema, deadlineRefusal, openCommitment, shiftDeadline } from '../commitment';
-import { uuidField } from '../fields';
-import { paths } from '../paths';
-import { Refusal } from '../refusals';
+import {
+  commitmentTermsSchema,
+  deadlineRefusal,
+  openCommitment,
+  shiftDeadline,
+} from '../commitments/commitment';
+import { uuidField } from '../input/fields';
+import { Refusal } from '../input/refusals';
+import { paths } from '../store/paths';
 import { clamp } from '../time';
 import { defineAction } from './defineAction';
-import { wasDeleted } from './findCommitment';
+import { wasDeleted } from './lookups';
 
 export const create = defineAction({
   schema: z.object({ commitmentId: uuidField, terms: commitmentTermsSchema }),

@@ -1,9 +1,9 @@
 import type { z } from 'zod/v3';
 
-import type { ActiveMember } from '../account';
-import type { Documents, Draft } from '../draft';
-import type { Doc } from '../paths';
-import type { Photo } from '../photo';
+import type { ActiveMember } from '../accounts/account';
+import type { Photo } from '../commitments/photo';
+import type { ChangeSet, Documents } from '../store/changeSet';
+import type { Doc } from '../store/paths';
 
 export type ActionContext = {
   member: ActiveMember;
@@ -14,7 +14,7 @@ export type ActionContext = {
   /** When the server got it. A device takes the present, so it shows what the server would grant now. */
   arrivedAt: number;
   /** What the server held before this action and those that came with it. */
-  held: Documents;
+  committed: Documents;
 };
 
 export type ActionDefinition<Payload> = {
@@ -32,10 +32,10 @@ export type ActionDefinition<Payload> = {
   /** The payload of an action whose clock turns out to have been wrong, and that was really made at `madeAt`. */
   shift?(payload: Payload, by: number, madeAt: number): Payload;
   /**
-   * Writes the new state to the draft, or throws a Refusal. It must change nothing when the documents
+   * Writes the new state to `docs`, or throws a Refusal. It must change nothing when the documents
    * already hold its result: a device runs it until its listeners have caught up.
    */
-  apply(docs: Draft, payload: Payload, context: ActionContext): void;
+  apply(docs: ChangeSet, payload: Payload, context: ActionContext): void;
 };
 
 export const defineAction = <Payload>(

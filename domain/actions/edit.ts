@@ -11,20 +11,20 @@ import {
   shiftDeadline,
   type ShownCommitment,
   shownCommitmentSchema,
-} from '../commitment';
-import { parseOccurrenceId } from '../occurrences';
-import { paths } from '../paths';
-import { Refusal } from '../refusals';
+} from '../commitments/commitment';
+import { Refusal } from '../input/refusals';
+import { parseOccurrenceId } from '../recurrence/occurrences';
+import { paths } from '../store/paths';
 import { defineAction } from './defineAction';
 
-type Changes = Partial<CommitmentTerms>;
+type TermChanges = Partial<CommitmentTerms>;
 
 /** The commitment as it stood at an earlier moment, which may be before its outcome. */
 const asItStood = (commitment: Commitment, moment: number): Commitment =>
   moment < (commitment.resolvedAt ?? 0) ? { ...commitment, state: 'open' } : commitment;
 
 /** Whether sharing it would publish words that the member was not shown, and that were written as private. */
-const holdsUnseenWords = (stored: Commitment, shown: ShownCommitment, changes: Changes) =>
+const holdsUnseenWords = (stored: Commitment, shown: ShownCommitment, changes: TermChanges) =>
   stored.commentCount > shown.commentCount ||
   (['title', 'note'] as const).some((name) => changes[name] === undefined && stored[name] !== shown[name]);
 
@@ -38,7 +38,7 @@ export const edit = defineAction({
     changes: shiftDeadline(changes, by, madeAt),
   }),
 
-  apply(docs, { commitment: shown, changes: wanted }, { member, madeAt, judgedAt, arrivedAt, held }) {
+  apply(docs, { commitment: shown, changes: wanted }, { member, madeAt, judgedAt, arrivedAt, committed }) {
     if (parseOccurrenceId(shown.id)) throw new Refusal('occurrence-fixed');
     const path = paths.commitments.doc(shown.id);
     const stored = docs.get(path);
@@ -60,7 +60,7 @@ export const edit = defineAction({
     if (Object.keys(changes).length === 0) return;
 
     // Nobody has seen a commitment that arrives with its edit, so then the device's time is good enough.
-    const seen = held.get(path);
+    const seen = committed.get(path);
     const moment = seen ? judgedAt : madeAt;
     const onlyWords = Object.keys(changes).every((name) => name === 'title' || name === 'note');
     const mayRewind = commitment.state === 'failed' || onlyWords;

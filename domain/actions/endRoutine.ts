@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
-import { uuidField } from '../fields';
-import { RECURRENCE_MEMORY } from '../recurring';
-import { endRule, routineAt, rulePath } from '../ruleChanges';
+import { uuidField } from '../input/fields';
+import { RECURRENCE_MEMORY } from '../recurrence/rule';
 import { clamp } from '../time';
 import { defineAction } from './defineAction';
+import { endRule, routineAt, rulePath } from './ruleChanges';
 
 export const endRoutine = defineAction({
   schema: z.object({ ruleId: uuidField }),

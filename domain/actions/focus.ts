@@ -1,11 +1,10 @@
 import { z } from 'zod/v3';
 
-import { sessionEnd } from '../completion';
-import { type FocusSession, focusSessionSchema, shiftSession } from '../focus';
-import { CLOCK_TOLERANCE } from '../limits';
-import { dateAt } from '../occurrences';
-import { paths } from '../paths';
-import { Refusal } from '../refusals';
+import { dateAt } from '../accounts/account';
+import { type FocusSession, focusSessionSchema, sessionEnd, shiftSession } from '../commitments/focus';
+import { CLOCK_TOLERANCE } from '../input/limits';
+import { Refusal } from '../input/refusals';
+import { paths } from '../store/paths';
 import { clamp } from '../time';
 import { defineAction } from './defineAction';
 

@@ -1,10 +1,11 @@
 import type { z } from 'zod/v3';
 
-import { asActiveMember } from '../account';
-import { createDraft, type Documents, type Draft, mergeDraft } from '../draft';
-import { CLOCK_TOLERANCE, SYNC_WINDOW } from '../limits';
-import { paths } from '../paths';
-import { Refusal } from '../refusals';
+import { asActiveMember } from '../accounts/account';
+import { CLOCK_TOLERANCE, SYNC_WINDOW } from '../input/limits';
+import { Refusal } from '../input/refusals';
+import { type ChangeSet, createChangeSet, type Documents, mergeChangeSet } from '../store/changeSet';
+import { type DocPath, paths } from '../store/paths';
+import { clamp, DAY, type LocalDate, localDate } from '../time';
 import { comment } from './comment';
 import { complete } from './complete';
 import { create } from './create';
@@ -14,12 +15,39 @@ import { edit } from './edit';
 import { endRoutine } from './endRoutine';
 import { focus } from './focus';
 import { prefer } from './prefer';
-import { spendQuota } from './quotas';
 import { react } from './react';
 import { rename } from './rename';
 import { saveRoutine } from './saveRoutine';
 import { sessionPhoto } from './sessionPhoto';
 import { uncomment } from './uncomment';
+
+/** How many actions of each kind a member made on each of the last few days. */
+type Usage = { id: string; days: Record<LocalDate, Record<string, number>> };
+
+/** Anything older counts toward the oldest day. */
+const DAYS_REMEMBERED = 7;
+
+export const usagePath = (memberId: string): DocPath<Usage> => `accounts/${memberId}/rates/actions`;
+
+/** Counts an action toward the day on which it was made, so that a week offline is not one busy day. */
+function spendQuota(
+  docs: ChangeSet,
+  kind: string,
+  [perDay, noun]: ActionDefinition<unknown>['quota'],
+  { member: { id, timezone }, madeAt, arrivedAt }: ActionContext,
+) {
+  const oldest = arrivedAt - DAYS_REMEMBERED * DAY;
+  const date = localDate(clamp(madeAt, oldest, arrivedAt), timezone);
+  const { days = {} } = docs.get(usagePath(id)) ?? {};
+  const used = days[date]?.[kind] ?? 0;
+  if (used >= perDay) {
+    throw new Refusal('quota-reached', `The limit is ${perDay} ${noun} a day. Try again tomorrow.`);
+  }
+
+  const counted = Object.entries({ ...days, [date]: { ...days[date], [kind]: used + 1 } });
+  const newest = counted.sort(([a], [b]) => (a < b ? -1 : 1)).slice(-(DAYS_REMEMBERED + 2));
+  docs.set(usagePath(id), { id: 'actions', days: Object.fromEntries(newest) });
+}
 
 export const ACTIONS = {
   create,
@@ -73,18 +101,18 @@ export function shiftAction<Shifted extends Action>(action: Shifted, by: number)
   return { ...action, madeAt, payload };
 }
 
-export type Arrival = { memberId: string; arrivedAt: number; held: Documents };
+export type Arrival = { memberId: string; arrivedAt: number; committed: Documents };
 
 /** The one judge of an action, on the device and on the server. Gives its refusal, if it has one. */
-export function applyAction(docs: Draft, action: Action, { memberId, arrivedAt, held }: Arrival) {
+export function applyAction(docs: ChangeSet, action: Action, { memberId, arrivedAt, committed }: Arrival) {
   const member = asActiveMember(docs.get(paths.access.doc(memberId)), docs.get(paths.accounts.doc(memberId)));
   if (!member) return new Refusal('no-account');
   const madeAt = Math.min(action.madeAt, arrivedAt + CLOCK_TOLERANCE);
   const judgedAt = arrivedAt - madeAt <= SYNC_WINDOW ? Math.min(madeAt, arrivedAt) : arrivedAt;
-  const context: ActionContext = { member, madeAt, judgedAt, arrivedAt, held };
+  const context: ActionContext = { member, madeAt, judgedAt, arrivedAt, committed };
 
-  // A draft of its own, so that an action that throws half-way leaves nothing behind.
-  const step = createDraft(docs);
+  // A change set of its own, so that an action that throws half-way leaves nothing behind.
+  const step = createChangeSet(docs);
   let refusal: Refusal | null = null;
   try {
     spendQuota(step, action.kind, definitionOf(action).quota, context);
@@ -94,6 +122,6 @@ export function applyAction(docs: Draft, action: Action, { memberId, arrivedAt, 
     refusal = error;
   }
   // A refusal keeps the spent quota and any change to Private. One that lacks only its photo will be back.
-  if (refusal?.code !== 'photo-missing') mergeDraft(docs, step);
+  if (refusal?.code !== 'photo-missing') mergeChangeSet(docs, step);
   return refusal;
 }

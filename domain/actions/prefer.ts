@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
-import { instantField } from '../fields';
-import { CLOCK_TOLERANCE } from '../limits';
-import { paths } from '../paths';
+import { instantField } from '../input/fields';
+import { CLOCK_TOLERANCE } from '../input/limits';
+import { paths } from '../store/paths';
 import { isLocalDate } from '../time';
 import { defineAction } from './defineAction';
 

@@ -1,15 +1,15 @@
 import { z } from 'zod/v3';
 
-import type { Draft } from '../draft';
-import { paths } from '../paths';
-import { EMOJI } from '../thread';
+import { EMOJI } from '../social/thread';
+import type { ChangeSet } from '../store/changeSet';
+import { paths } from '../store/paths';
 import { defineAction } from './defineAction';
-import { findOpenThread, onPost, postField } from './findPost';
+import { findOpenThread, onPost, postField } from './lookups';
 
 const noticeId = (commitmentId: string, userId: string) => `reaction_${commitmentId}_${userId}`;
 
 /** Removes a reaction, with its place in the tally and its notice. */
-export function removeReaction(docs: Draft, commitmentId: string, userId: string) {
+export function removeReaction(docs: ChangeSet, commitmentId: string, userId: string) {
   docs.remove(paths.reactions(commitmentId).doc(userId));
   const commitment = docs.get(paths.commitments.doc(commitmentId));
   if (!commitment) return;

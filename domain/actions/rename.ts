@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { paths } from '../paths';
-import { displayNameField } from '../people';
+import { displayNameField } from '../social/people';
+import { paths } from '../store/paths';
 import { defineAction } from './defineAction';
 
 export const rename = defineAction({

@@ -1,7 +1,6 @@
-import type { Draft } from '../draft';
-import { MAX_DEADLINE_LEAD, SYNC_WINDOW } from '../limits';
-import { occurrenceId } from '../occurrences';
-import { paths } from '../paths';
+import { MAX_DEADLINE_LEAD, SYNC_WINDOW } from '../input/limits';
+import { Refusal } from '../input/refusals';
+import { occurrenceId } from '../recurrence/occurrences';
 import {
   changedRuleTerms,
   latestTerms,
@@ -10,14 +9,15 @@ import {
   type RuleEdit,
   ruleEditSchema,
   withTermsThroughout,
-} from '../recurring';
-import { Refusal } from '../refusals';
-import { datesSince, hasVersion, routineAt, rulePath, saveRule } from '../ruleChanges';
+} from '../recurrence/rule';
+import type { ChangeSet } from '../store/changeSet';
+import { paths } from '../store/paths';
 import { clamp } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
+import { datesSince, hasVersion, routineAt, rulePath, saveRule } from './ruleChanges';
 
 /** Private holds at once: for the occurrence of the day it was chosen on, and for all since. */
-function makePrivate(docs: Draft, rule: RecurringRule, { member, madeAt, arrivedAt }: ActionContext) {
+function makePrivate(docs: ChangeSet, rule: RecurringRule, { member, madeAt, arrivedAt }: ActionContext) {
   if (rule.versions.every(({ visibility }) => visibility === 'private')) return;
   docs.set(rulePath(rule), withTermsThroughout(rule, { visibility: 'private' }));
   const since = clamp(madeAt, Math.max(rule.createdAt, arrivedAt - MAX_DEADLINE_LEAD), arrivedAt);
@@ -27,7 +27,12 @@ function makePrivate(docs: Draft, rule: RecurringRule, { member, madeAt, arrived
 }
 
 /** Holds a change to the audience that its form showed. Privacy stands even if the rest is refused. */
-function keepAudience(docs: Draft, rule: RecurringRule, { shown, terms }: RuleEdit, context: ActionContext) {
+function keepAudience(
+  docs: ChangeSet,
+  rule: RecurringRule,
+  { shown, terms }: RuleEdit,
+  context: ActionContext,
+) {
   const changes = shown ? changedRuleTerms(shown, terms) : terms;
   const onlyPauses = Object.keys(changes).every((name) => name === 'active');
   if (terms.visibility === 'private' && !onlyPauses) makePrivate(docs, rule, context);
@@ -45,7 +50,7 @@ export const saveRoutine = defineAction({
   subject: ({ ruleId }, memberId) => rulePath(routineAt(ruleId, memberId)),
 
   apply(docs, edit, context) {
-    const { member, madeAt, arrivedAt: now, held } = context;
+    const { member, madeAt, arrivedAt: now, committed } = context;
     const routine = routineAt(edit.ruleId, member.id);
     const rule = docs.get(rulePath(routine));
     if (rule && !hasVersion(rule, edit.versionId)) keepAudience(docs, rule, edit, context);
@@ -53,6 +58,6 @@ export const saveRoutine = defineAction({
     // What asks something new reaches back only as far as a completion can still count.
     const pauses = rule !== undefined && edit.shown?.active !== false && !edit.terms.active;
     const since = clamp(madeAt, now - (pauses ? RECURRENCE_MEMORY : SYNC_WINDOW), now);
-    saveRule(docs, routine, edit, { members: [member], since, now, held });
+    saveRule(docs, routine, edit, { members: [member], since, now, committed });
   },
 });

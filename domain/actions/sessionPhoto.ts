@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
-import { attachPhoto } from '../attachPhoto';
-import { uuidField } from '../fields';
-import { paths } from '../paths';
-import { photoSchema } from '../photo';
-import { Refusal } from '../refusals';
+import { photoSchema } from '../commitments/photo';
+import { uuidField } from '../input/fields';
+import { Refusal } from '../input/refusals';
+import { paths } from '../store/paths';
 import { defineAction } from './defineAction';
+import { attachPhoto } from './effects';
 
 export const sessionPhoto = defineAction({
   schema: z.object({ sessionId: uuidField, photo: photoSchema }),

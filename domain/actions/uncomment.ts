@@ -1,15 +1,15 @@
 import { z } from 'zod/v3';
 
-import type { Draft } from '../draft';
-import { uuidField } from '../fields';
-import { paths } from '../paths';
-import { Refusal } from '../refusals';
-import { commentNoticeId } from '../thread';
+import { uuidField } from '../input/fields';
+import { Refusal } from '../input/refusals';
+import { commentNoticeId } from '../social/thread';
+import type { ChangeSet } from '../store/changeSet';
+import { paths } from '../store/paths';
 import { defineAction } from './defineAction';
-import { onPost, postField } from './findPost';
+import { onPost, postField } from './lookups';
 
 /** Removes a comment if it is still there, with its place in the count and its notice. */
-export function removeComment(docs: Draft, commitmentId: string, id: string) {
+export function removeComment(docs: ChangeSet, commitmentId: string, id: string) {
   const path = paths.comments(commitmentId).doc(id);
   if (!docs.get(path)) return;
   docs.remove(path);

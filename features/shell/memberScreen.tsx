@@ -1,8 +1,8 @@
 import { type ComponentType, useEffect } from 'react';
 import { create } from 'zustand';
 
-import { LaunchScreen } from '@/shared/components/shell/LaunchScreen';
 import { ErrorView } from '@/shared/components/ui/ErrorView';
+import { LaunchScreen } from '@/shared/components/ui/LaunchScreen';
 import { Page } from '@/shared/components/ui/Page';
 import { useSession } from '@/shared/session/sessionStore';
 

@@ -1,28 +1,26 @@
 // Reached only through memberScreen.tsx.
-export { InboxScreen } from '@/features/activity/components/InboxScreen';
-export { NewMemberScreen } from '@/features/auth/components/NewMemberScreen';
-export { CommitmentScreen } from '@/features/commitments/components/CommitmentScreen';
-export { CompleteScreen } from '@/features/commitments/components/CompleteScreen';
-export { EditCommitmentScreen } from '@/features/commitments/components/EditCommitmentScreen';
-export { NewCommitmentScreen } from '@/features/commitments/components/NewCommitmentScreen';
-export { FeedScreen } from '@/features/feed/components/FeedScreen';
-export { FocusScreen } from '@/features/focus/components/FocusScreen';
-export { DraftRuleScreen } from '@/features/groups/components/DraftRuleScreen';
-export { GroupRuleScreen } from '@/features/groups/components/GroupRuleScreen';
-export { GroupScreen } from '@/features/groups/components/GroupScreen';
-export { GroupSettingsScreen } from '@/features/groups/components/GroupSettingsScreen';
-export { GroupsScreen } from '@/features/groups/components/GroupsScreen';
-export { NewGroupScreen } from '@/features/groups/components/NewGroupScreen';
-export { InsightsScreen } from '@/features/insights/components/InsightsScreen';
-export { InviteScreen } from '@/features/invites/components/InviteScreen';
-export { QrScreen } from '@/features/invites/components/QrScreen';
-export { PeersScreen } from '@/features/peers/components/PeersScreen';
-export { PersonScreen } from '@/features/peers/components/PersonScreen';
-export { PendingScreen } from '@/features/pending/components/PendingScreen';
-export { OwnProfileScreen } from '@/features/profile/components/OwnProfileScreen';
-export { RoutineScreen } from '@/features/routines/components/RoutineScreen';
-export { RoutinesScreen } from '@/features/routines/components/RoutinesScreen';
-export { BlockedPeopleScreen } from '@/features/safety/components/BlockedPeopleScreen';
-export { EraseAccountScreen } from '@/features/settings/components/EraseAccountScreen';
-export { MemberSettingsScreen } from '@/features/settings/components/MemberSettingsScreen';
-export { StreakScreen } from '@/features/streak/components/StreakScreen';
+export { InboxScreen } from '@/features/activity/lazy';
+export { NewMemberScreen } from '@/features/auth/lazy';
+export {
+  CommitmentScreen,
+  CompleteScreen,
+  EditCommitmentScreen,
+  NewCommitmentScreen,
+} from '@/features/commitments/lazy';
+export { FeedScreen } from '@/features/feed/lazy';
+export { FocusScreen } from '@/features/focus/lazy';
+export {
+  DraftRuleScreen,
+  GroupRuleScreen,
+  GroupScreen,
+  GroupSettingsScreen,
+  GroupsScreen,
+  NewGroupScreen,
+} from '@/features/groups/lazy';
+export { InviteScreen, PeersScreen, PersonScreen, QrScreen } from '@/features/peers/lazy';
+export { PendingScreen } from '@/features/pending/lazy';
+export { InsightsScreen, OwnProfileScreen } from '@/features/profile/lazy';
+export { RoutineScreen, RoutinesScreen } from '@/features/recurring/lazy';
+export { BlockedPeopleScreen } from '@/features/safety/lazy';
+export { EraseAccountScreen, MemberSettingsScreen } from '@/features/settings/lazy';
+export { StreakScreen } from '@/features/streak/lazy';

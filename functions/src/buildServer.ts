@@ -5,14 +5,13 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { SECOND } from '@/domain/time';
 
-import { commandEndpoints } from './commands/endpoints';
-import type { Deployment } from './context';
-import { runHourlyJob, runMinuteJob } from './job/jobs';
-import { JOB_TIME_LIMIT } from './job/timeLimit';
-import { openIdEndpoints } from './openId/endpoints';
-import { photoEndpoints } from './photos/endpoints';
-import type { ServerServices } from './services';
-import { signInEndpoints } from './signIn/endpoints';
+import { openIdEndpoints } from './modules/openId/endpoints';
+import { photoEndpoints } from './modules/photos/endpoints';
+import { signInEndpoints } from './modules/signIn';
+import { commandEndpoints } from './platform/commands';
+import type { Deployment, ServerServices } from './platform/context';
+import { JOB_TIME_LIMIT } from './platform/jobs';
+import { runCommand, runHourlyJob, runMinuteJob } from './registry';
 
 /** Every Cloud Function, on the services that an entry point hands in. */
 export function buildServer(
@@ -39,7 +38,7 @@ export function buildServer(
   return {
     ...signInEndpoints(deployment),
     ...openIdEndpoints(deployment),
-    ...commandEndpoints(deployment),
+    ...commandEndpoints(deployment, runCommand),
     ...photoEndpoints(deployment),
     minuteJob: scheduled('* * * * *', runMinuteJob),
     hourlyJob: scheduled('17 * * * *', runHourlyJob),

@@ -1,11 +1,11 @@
 import { projectID } from 'firebase-functions/params';
 
 import { buildServer } from './buildServer';
-import { createSmtpMailer } from './mail/smtpMailer';
-import { createFirestoreMediaStore } from './media/firestoreMediaStore';
-import { openIdClients } from './openId/clients';
+import { openIdClients } from './modules/openId/clients';
 import { readParameters, secrets } from './parameters';
-import { createInboxPush } from './push/inboxPush';
+import { createFirestoreMediaStore } from './platform/firestoreMediaStore';
+import { createInboxPush } from './platform/inboxPush';
+import { createSmtpMailer } from './platform/smtpMailer';
 
 const IMPLICIT_TLS_PORT = 465;
 

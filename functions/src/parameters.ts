@@ -1,9 +1,9 @@
 import { defineInt, defineJsonSecret, defineSecret, defineString } from 'firebase-functions/params';
 import { z } from 'zod/v3';
 
-import { parseSettings, secureUrlField } from '@/domain/configuration';
+import { parseSettings, secureUrlField } from '@/domain/input/parse';
 
-import { providerKeysSchema } from './openId/clients';
+import { providerKeysSchema } from './modules/openId/clients';
 
 export const secrets = [
   defineSecret('HASH_KEY'),

@@ -1,11 +1,10 @@
 import Constants from 'expo-constants';
 
-import { readAppSettings } from '@/shared/config/appSettings';
-import { createSentryReporter } from '@/shared/crashes/createSentryReporter';
-import { createMediaStore } from '@/shared/media/createMediaStore';
-import { createDevicePush } from '@/shared/push/createDevicePush';
-
-import type { Services } from './types';
+import { readAppSettings } from './appSettings';
+import { createSentryReporter } from './crashes/createSentryReporter';
+import { createMediaStore } from './media/createMediaStore';
+import { createDevicePush } from './push/createDevicePush';
+import type { Services } from './registry';
 
 export function productionServices(): Services {
   const settings = readAppSettings(Constants.expoConfig?.extra?.settings);

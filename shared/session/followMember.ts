@@ -1,5 +1,6 @@
-import type { Access } from '@/domain/access';
-import { paths } from '@/domain/paths';
+import type { Access } from '@/domain/social/access';
+import { paths } from '@/domain/store/paths';
+import { reportUnexpected } from '@/shared/services/registry';
 import type { Sync } from '@/shared/sync/openSync';
 
 import type { Session } from './sessionStore';
@@ -7,14 +8,14 @@ import type { Session } from './sessionStore';
 type Followers = {
   onSession(session: Session): void;
   /** A peer or a group is gone. */
-  onSightLost(): void;
+  onAccessRevoked(): void;
   onDeleted(): void;
 };
 
-const sightOf = (access: Access | undefined) => (access ? [...access.peerIds, ...access.groupIds] : []);
+const audiencesOf = (access: Access | undefined) => (access ? [...access.peerIds, ...access.groupIds] : []);
 
 /** Works out the session's stage from the member's own documents, cached ones first. */
-export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: Followers) {
+export function followMember(sync: Sync, { onSession, onAccessRevoked, onDeleted }: Followers) {
   const { memberId, cache, watches } = sync;
   const accessPath = paths.access.doc(memberId);
   const own = {
@@ -31,12 +32,12 @@ export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: 
     if (access ? !access.active : before) return onDeleted();
     if (!access) return onSession({ stage: cache.get(accessPath) ? 'onboarding' : 'loading', sync });
 
-    // The rules deny these until onboarding has written the access document.
+    // The security rules deny these until onboarding has written the access document.
     if (!before) for (const key of Object.values(own)) watches.watch({ key, keep: 'always' });
-    const sight = new Set(sightOf(access));
-    if (sightOf(before).some((id) => !sight.has(id))) {
-      sync.expireListeners();
-      onSightLost();
+    const audiences = new Set(audiencesOf(access));
+    if (audiencesOf(before).some((id) => !audiences.has(id))) {
+      sync.watches.expire();
+      onAccessRevoked();
     }
 
     const account = cache.getDoc(own.account);
@@ -44,7 +45,7 @@ export function followMember(sync: Sync, { onSession, onSightLost, onDeleted }: 
     const preferences = cache.getDoc(own.preferences);
     const docs = account && profile && preferences && { access, account, profile, preferences };
     // A deletion's denials can arrive without the change to the access document. A new connection brings it.
-    if (wasReady && !docs) sync.remote.reconnect().catch(() => undefined);
+    if (wasReady && !docs) sync.remote.reconnect().catch(reportUnexpected);
     wasReady = docs !== undefined;
     onSession(docs ? { stage: 'ready', sync, docs } : { stage: 'loading', sync });
   }

@@ -1,24 +1,61 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
-import { startClock } from '@/shared/clock/clock';
-import { useOnline } from '@/shared/device/connection';
-import { accountShelf, shelf } from '@/shared/device/shelf';
-import { watchConnection } from '@/shared/device/watchConnection';
-import { showToast } from '@/shared/feedback/toast';
-import { loadClient } from '@/shared/firebase/callServer';
-import { queuedPhotos } from '@/shared/media/queuedPhotos';
-import { services } from '@/shared/services/current';
-import { inTurn } from '@/shared/sync/inTurn';
-import { QUEUE_SHELF } from '@/shared/sync/openSync';
+import { showToast } from '@/shared/components/feedback/toast';
+import { clock, startClock } from '@/shared/services/clock/clock';
+import { useOnline } from '@/shared/services/device/online';
+import { watchNetwork } from '@/shared/services/device/watchNetwork';
+import { loadClient } from '@/shared/services/firebase/callServer';
+import type { Client } from '@/shared/services/firebase/createClient';
+import { connectAs, type Database } from '@/shared/services/firebase/remote';
+import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
+import { reportUnexpected, services } from '@/shared/services/registry';
+import { accountStorage, scopedStorage } from '@/shared/services/storage';
+import { openSync, QUEUE_SCOPE } from '@/shared/sync/openSync';
+import { afterFirstFrame } from '@/shared/utils/afterLaunch';
+import { createMutex } from '@/shared/utils/mutex';
+import { newId } from '@/shared/utils/newId';
 
 import { followMember } from './followMember';
-import { openAppSync } from './openAppSync';
 import { setSession, useSession } from './sessionStore';
 
+let database: Database | undefined;
+
+async function loadFirebase(): Promise<[Client, Database]> {
+  await afterFirstFrame();
+  const [client, { createDatabase }] = await Promise.all([
+    loadClient(),
+    import('@/shared/services/firebase/createDatabase'),
+  ]);
+  database ??= createDatabase(client.app, services().backend.firestoreSettings);
+  return [client, database];
+}
+
+/** A member's cache and queue on this device's storage, clock and services. */
+function openAppSync(memberId: string) {
+  const { media, crashes } = services();
+  let toldOfStorage = false;
+
+  return openSync({
+    memberId,
+    storage: AsyncStorage,
+    remote: connectAs(memberId, loadFirebase),
+    clock,
+    newId,
+    uploadPhoto: async (key) => media.upload(await queuedPhotos.uriOf(key), key),
+    releasePhoto: (key) => void queuedPhotos.release(key).catch(crashes.report),
+    onError: crashes.report,
+    onStorageFault() {
+      if (!toldOfStorage)
+        showToast("This device's storage is full, so Upheld may not work offline.", 'error');
+      toldOfStorage = true;
+    },
+  });
+}
+
 /** Who is signed in. Firebase can take a minute to say so on a bad network, and Home does not wait. */
-const remembered = shelf<string>(AsyncStorage, 'session');
-const exclusively = inTurn();
+const remembered = scopedStorage<string>(AsyncStorage, 'session');
+const exclusively = createMutex();
 const report = (error: unknown) => services().crashes.report(error);
 
 /** The system's word. A session also finds out whether anything gets through. */
@@ -29,7 +66,7 @@ function checkIn() {
   const { stage, sync } = useSession.getState();
   if (stage !== 'ready' || !useOnline.getState() || AppState.currentState === 'background') return;
   // The next return to the app tries again.
-  sync.remote.command('checkIn', {}).catch(() => undefined);
+  sync.remote.command('checkIn', {}).catch(reportUnexpected);
 }
 
 /** Clears the account from this device. Its waiting actions stay for its next sign-in, unless it was deleted. */
@@ -51,9 +88,9 @@ export const endSession = (memberId: string, cause: 'signedOut' | 'deleted') =>
       ]).catch(report);
     }
 
-    const stored = accountShelf(AsyncStorage, memberId);
+    const stored = accountStorage(AsyncStorage, memberId);
     const keys = await stored.keys();
-    await stored.remove(...keys.filter((key) => cause === 'deleted' || !key.startsWith(`${QUEUE_SHELF}/`)));
+    await stored.remove(...keys.filter((key) => cause === 'deleted' || !key.startsWith(`${QUEUE_SCOPE}/`)));
     if (cause === 'deleted') await queuedPhotos.releaseAllOf(memberId);
   });
 
@@ -74,14 +111,14 @@ export const beginSession = (memberId: string) =>
     sync.connection.subscribe(({ online }) => useOnline.setState(online));
     followMember(sync, {
       onSession: setSession,
-      onSightLost: () => void services().media.forget().catch(report),
+      onAccessRevoked: () => void services().media.forget().catch(report),
       onDeleted: () => void endSession(memberId, 'deleted').catch(report),
     });
     endWithFirebaseSignIn(memberId).catch(report);
   });
 
 async function launch() {
-  watchConnection((isUp) => {
+  watchNetwork((isUp) => {
     hasNetwork = isUp;
     const { sync } = useSession.getState();
     if (sync) sync.setNetwork(isUp);

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import type { Access } from '@/domain/access';
-import type { Account, Preferences } from '@/domain/account';
-import type { Profile } from '@/domain/people';
+import type { Account, Preferences } from '@/domain/accounts/account';
+import type { Access } from '@/domain/social/access';
+import type { Profile } from '@/domain/social/people';
 import type { Sync } from '@/shared/sync/openSync';
 
 /** The documents without which no screen behind sign-in can draw. */

@@ -1,8 +1,8 @@
 import type { UserCredential } from 'firebase/auth';
 
-import { loadClient } from '@/shared/firebase/callServer';
-import type { Client } from '@/shared/firebase/createClient';
-import { withTimeLimit } from '@/shared/sync/failures';
+import { withTimeLimit } from '@/shared/services/failures';
+import { loadClient } from '@/shared/services/firebase/callServer';
+import type { Client } from '@/shared/services/firebase/createClient';
 
 import { beginSession, endSession } from './lifecycle';
 import { useSession } from './sessionStore';

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { paths } from '@/domain/paths';
-import { Refusal } from '@/domain/refusals';
+import { Refusal } from '@/domain/input/refusals';
+import { paths } from '@/domain/store/paths';
 import { SECOND } from '@/domain/time';
-
-import { backoff } from './failures';
-import type { Remote } from './remote';
+import { backoff } from '@/shared/services/failures';
+import type { Remote } from '@/shared/services/firebase/remote';
+import { reportUnexpected } from '@/shared/services/registry';
 
 /** Time for the listeners to come back, before their silence means anything. */
 const GRACE = 4 * SECOND;
@@ -22,7 +22,7 @@ export function openConnection(memberId: string, server: Remote, now: () => numb
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Should this fail, the SDK still reconnects in its own time.
-  const reconnect = () => void server.reconnect().catch(() => undefined);
+  const reconnect = () => void server.reconnect().catch(reportUnexpected);
 
   function setOnline(online: boolean) {
     if (online !== store.getState().online) store.setState({ online });

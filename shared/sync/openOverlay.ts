@@ -1,14 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { type Changes, withChanges } from '@/domain/draft';
-import type { Doc } from '@/domain/paths';
-import type { QuerySpec } from '@/domain/query';
+import { type Changes, withChanges } from '@/domain/store/changeSet';
+import type { Doc } from '@/domain/store/paths';
+import type { QuerySpec } from '@/domain/store/query';
 import { SECOND } from '@/domain/time';
-import type { Cache } from '@/shared/cache/openCache';
-import { forecast, type Knowledge } from '@/shared/queue/forecast';
-import type { Queue } from '@/shared/queue/openQueue';
-import { isWaiting } from '@/shared/queue/queuedAction';
+
+import type { Cache } from './cache/openCache';
+import { forecast, type Knowledge } from './queue/forecast';
+import type { Queue } from './queue/openQueue';
+import { isWaiting } from './queue/queuedAction';
 
 /** The changes to the collections of one name, by path. Plain data, so what stays the same keeps its identity. */
 export type CollectionChanges = Record<string, Doc | null>;
@@ -29,7 +30,7 @@ function byCollection(...layers: Changes[]) {
 export const laidOver = <T extends Doc>(
   docs: T[],
   changes: CollectionChanges | undefined,
-  source: Pick<QuerySpec<T>, 'from' | 'everywhere'>,
+  source: Pick<QuerySpec<T>, 'from' | 'collectionGroup'>,
 ) => (changes ? withChanges(docs, new Map(Object.entries(changes)), source) : docs);
 
 type Parts = Knowledge & { cache: Cache; queue: Queue; now(): number };

@@ -1,5 +1,5 @@
-import { paths } from '@/domain/paths';
-import { Refusal } from '@/domain/refusals';
+import { Refusal } from '@/domain/input/refusals';
+import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 import { followMember } from '@/shared/session/followMember';
 import { CARRIERS, type Device, NOON, openDevice, wait } from '@/tests/simulation/device';
@@ -140,7 +140,7 @@ test("a removed peer's items leave storage even when it is full", async () => {
 });
 
 test("no listener lingers with a removed peer's items", async () => {
-  followMember(ann.sync, { onSession() {}, onSightLost() {}, onDeleted() {} });
+  followMember(ann.sync, { onSession() {}, onAccessRevoked() {}, onDeleted() {} });
   const before = observers().length;
   const [leaveBefore, leaveAfter] = ['run', 'swim'].map((id) =>
     ann.sync.watches.watch({ key: paths.commitments.doc(id) }),

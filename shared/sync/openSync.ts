@@ -1,17 +1,16 @@
-import { paths } from '@/domain/paths';
-import { listenerPool } from '@/shared/cache/listenerPool';
-import { openCache } from '@/shared/cache/openCache';
-import { watchRegistry } from '@/shared/cache/watchRegistry';
-import { accountShelf, type DeviceStorage } from '@/shared/device/shelf';
-import { peopleLoader } from '@/shared/people/peopleLoader';
-import { QUEUE_MIGRATIONS } from '@/shared/queue/migrations';
-import { openQueue, type QueueOptions } from '@/shared/queue/openQueue';
+import { paths } from '@/domain/store/paths';
+import type { Remote } from '@/shared/services/firebase/remote';
+import { accountStorage, type DeviceStorage } from '@/shared/services/storage';
 
+import { openCache } from './cache/openCache';
+import { openWatches } from './cache/watches';
 import { openConnection } from './openConnection';
 import { openOverlay } from './openOverlay';
-import type { Remote } from './remote';
+import { peopleLoader } from './peopleLoader';
+import { QUEUE_MIGRATIONS } from './queue/migrations';
+import { openQueue, type QueueOptions } from './queue/openQueue';
 
-export const QUEUE_SHELF = 'queue';
+export const QUEUE_SCOPE = 'queue';
 
 type SyncOptions = Pick<
   QueueOptions,
@@ -33,17 +32,16 @@ export async function openSync(options: SyncOptions) {
   const { now } = options.clock;
   const connection = openConnection(memberId, options.remote, now);
   const { remote } = connection;
-  const pool = listenerPool(remote);
 
-  const cache = await openCache({ ...options, now, shelf: accountShelf(storage, memberId, 'cache') });
-  const watches = watchRegistry({ cache, pool });
+  const cache = await openCache({ ...options, now, storage: accountStorage(storage, memberId, 'cache') });
+  const watches = openWatches({ cache, remote });
   const knowledge = { memberId, cached: cache.documents, onError: oncePerMessage(options.onError) };
   const queue = await openQueue({
     ...options,
     ...knowledge,
-    shelf: accountShelf(storage, memberId, QUEUE_SHELF, QUEUE_MIGRATIONS),
+    storage: accountStorage(storage, memberId, QUEUE_SCOPE, QUEUE_MIGRATIONS),
     send: (actions) => remote.command('sendActions', { actions, deviceTime: now() }),
-    caughtUp: () => pool.caughtUp() && !watches.anyFailed(),
+    caughtUp: watches.caughtUp,
   });
   const overlay = openOverlay({ ...knowledge, cache, queue, now });
 
@@ -59,10 +57,9 @@ export async function openSync(options: SyncOptions) {
     overlay: overlay.store,
     connection: connection.store,
     setNetwork: connection.setNetwork,
-    expireListeners: pool.expire,
     loadPeople: peopleLoader({ memberId, remote, cache, now }),
     close() {
-      for (const part of [connection, overlay, queue, watches, pool, cache]) part.close();
+      for (const part of [connection, overlay, queue, watches, cache]) part.close();
     },
   };
 }

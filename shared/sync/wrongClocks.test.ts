@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 import { type Device, NOON, openDevice, wait } from '@/tests/simulation/device';
 import { ANN } from '@/tests/simulation/memoryServer';

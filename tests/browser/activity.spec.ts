@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
 
 import { expect, test } from '../support/browser';

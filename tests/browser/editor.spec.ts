@@ -1,4 +1,4 @@
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { addDays, DAY, HOUR, localDate, weekdayOf, zonedInstant } from '@/domain/time';
 
 import { expect, test } from '../support/browser';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { MAX_PEERS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
+import { MAX_PEERS } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { MINUTE, SECOND } from '@/domain/time';
 
 import { expect, test } from '../support/browser';

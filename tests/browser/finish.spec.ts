@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { TEXT_LIMITS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
+import { TEXT_LIMITS } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { addDays, HOUR, MINUTE } from '@/domain/time';
 
 import { allRoutes, audit, followAddress, tabTo } from '../support/audit';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Member } from '@/dev/seed/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { expect, type OpenApp, test } from '../support/browser';

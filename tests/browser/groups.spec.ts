@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Member } from '@/dev/seed/actions';
 import { clockedServer } from '@/dev/seed/clockedServer';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY, localDate, localTime, MINUTE, zonedInstant } from '@/domain/time';
 
 import { expect, test } from '../support/browser';

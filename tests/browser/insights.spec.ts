@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { datesOf, monthOf, shiftMonth } from '@/domain/calendar';
-import { datesThrough } from '@/domain/insights';
+import { datesThrough } from '@/domain/accounts/insights';
 import { addDays, weekdayOf } from '@/domain/time';
+import { datesOf, monthOf, shiftMonth } from '@/domain/time/calendar';
 
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';

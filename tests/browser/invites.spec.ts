@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { paths } from '@/domain/paths';
-import { peerLinkId } from '@/domain/people';
+import { peerLinkId } from '@/domain/social/people';
+import { paths } from '@/domain/store/paths';
 
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE } from '@/domain/time';
 
 import { addresses } from '../support/addresses';

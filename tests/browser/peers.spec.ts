@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_PEERS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
+import { MAX_PEERS } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
 import { expect, test } from '../support/browser';

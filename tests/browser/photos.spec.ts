@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
-import { PHOTO_MAX_BYTES } from '@/domain/limits';
-import { paths } from '@/domain/paths';
+import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { MINUTE } from '@/domain/time';
-import { jpegSize } from '@/functions/src/photos/jpegSize';
+import { jpegSize } from '@/functions/src/modules/photos/jpegSize';
 
 import { expect, test } from '../support/browser';
 import { button, daytimeZone, row, shown } from '../support/commitments';

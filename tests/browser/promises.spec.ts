@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page, Route } from '@playwright/test';
 
 import { clockedServer } from '@/dev/seed/clockedServer';
-import { paths } from '@/domain/paths';
-import { latestTerms } from '@/domain/recurring';
-import { routineAt, rulePath } from '@/domain/ruleChanges';
+import { routineAt, rulePath } from '@/domain/actions/ruleChanges';
+import { latestTerms } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { addresses } from '../support/addresses';

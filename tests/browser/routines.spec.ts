@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_ROUTINES } from '@/domain/limits';
-import { paths } from '@/domain/paths';
-import { rulePath } from '@/domain/ruleChanges';
+import { rulePath } from '@/domain/actions/ruleChanges';
+import { MAX_ROUTINES } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE } from '@/domain/time';
 
 import { expect, test } from '../support/browser';

@@ -1,4 +1,4 @@
-import { reports } from '@/functions/src/safety/reports';
+import { reports } from '@/functions/src/modules/safety/reports';
 
 import { expect, test } from '../support/browser';
 import { addDone, comment, missBy, post } from '../support/feed';

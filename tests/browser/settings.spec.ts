@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 
-import { button, shown } from '../support/commitments';
 import { expect, test } from '../support/browser';
+import { button, shown } from '../support/commitments';
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
 const option = (page: Page, name: string) => page.getByRole('radio', { name });

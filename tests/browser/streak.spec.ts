@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { firstDateOf, monthOf, shiftMonth } from '@/domain/calendar';
-import { datesThrough } from '@/domain/insights';
-import { paths } from '@/domain/paths';
+import { datesThrough } from '@/domain/accounts/insights';
+import { paths } from '@/domain/store/paths';
 import { addDays, dayEnd, dayStart, HOUR, MINUTE } from '@/domain/time';
+import { firstDateOf, monthOf, shiftMonth } from '@/domain/time/calendar';
 
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';

@@ -1,4 +1,4 @@
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';

@@ -10,11 +10,11 @@ import { Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { SECOND } from '@/domain/time';
 import { mailedAddress } from '@/features/auth/services/notes';
-import { Root } from '@/shared/providers/Root';
 import { productionServices } from '@/shared/services/productionServices';
+import { Root } from '@/shared/session/Root';
 import { signOut } from '@/shared/session/signIn';
-import { phone, tapOnPhone } from '@/tests/support/notificationCentre';
 
+import { phone, tapOnPhone } from '../support/notificationCentre';
 import { loadNativeStyles } from './nativeStyles';
 
 jest.mock('@/global.css', () => ({}));
@@ -23,7 +23,7 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLin
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock(
   'expo-notifications',
-  () => jest.requireActual('@/tests/support/notificationCentre').notificationsLibrary,
+  () => jest.requireActual('../support/notificationCentre').notificationsLibrary,
 );
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import type { Page, Request } from '@playwright/test';
 
 import { fromRoot } from '@/dev/stack/paths';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { writeServiceWorker } from '@/scripts/writeServiceWorker';
 
 import { chromiumLaunchOptions } from '../support/chromium';
@@ -13,7 +13,7 @@ import { button, commitFromHome, daytimeZone, row, storedCommitments } from '../
 import { peersTab, setUpProfile, signInByMail, visitor } from '../support/entry';
 import { greyJpeg } from '../support/jpeg';
 import { pickPhoto } from '../support/proof';
-import { test as base, expect } from '../support/server';
+import { expect, test as base } from '../support/server';
 import { SETTINGS, startLocalInternet } from './localInternet';
 
 const BUILD = fromRoot('dist/release-test');

@@ -1,11 +1,11 @@
-import { paths } from '@/domain/paths';
-import { collectionName } from '@/domain/query';
+import { paths } from '@/domain/store/paths';
+import { collectionName } from '@/domain/store/query';
 
 import { ACCESS, allowedAmong, attemptsOn, expect, type Filter, test } from './cast';
 import { declaredQueries, DUMMY } from './indexes/declaredQueries';
 
 /** It would find anyone's rule, so a device runs it on its cache alone. */
-const CACHE_ONLY = 'rulesWithIds in domain/queries.ts';
+const CACHE_ONLY = 'rulesWithIds in domain/store/queries.ts';
 
 test("the rules allow every query of the app, on a member's own items and groups", async ({
   sandbox,
@@ -20,13 +20,13 @@ test("the rules allow every query of the app, on a member's own items and groups
     Object.entries(declaredQueries()).filter(([name]) => !name.includes(' in functions')),
   );
 
-  const allowed = await allowedAmong(queries, ({ from, everywhere, where = [] }) => {
+  const allowed = await allowedAmong(queries, ({ from, collectionGroup, where = [] }) => {
     const filters = where.map(([field, operator, value]): Filter => {
       if (operator === 'in') return [field, operator, [...new Set((value as unknown[]).map(String))]];
       return [field, operator, value === DUMMY ? id : value];
     });
-    return everywhere
-      ? device.listEverywhere(collectionName(from), ...filters)
+    return collectionGroup
+      ? device.listGroup(collectionName(from), ...filters)
       : device.list(from.path, ...filters);
   });
   expect(allowed).not.toEqual([]);

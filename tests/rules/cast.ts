@@ -14,8 +14,8 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { type Access, newAccess } from '@/domain/access';
-import { paths } from '@/domain/paths';
+import { type Access, newAccess } from '@/domain/social/access';
+import { paths } from '@/domain/store/paths';
 
 import { test as base } from '../support/server';
 
@@ -63,7 +63,7 @@ export const attemptsOn = (db: Firestore) => ({
   update: (path: string, fields: object) => isAllowed(updateDoc(doc(db, path), fields)),
   delete: (path: string) => isAllowed(deleteDoc(doc(db, path))),
   list: (path: string, ...filters: Filter[]) => isListed(collection(db, path), filters),
-  listEverywhere: (name: string, ...filters: Filter[]) => isListed(collectionGroup(db, name), filters),
+  listGroup: (name: string, ...filters: Filter[]) => isListed(collectionGroup(db, name), filters),
 });
 
 export type Attempts = ReturnType<typeof attemptsOn>;

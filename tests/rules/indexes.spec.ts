@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { collectionAt } from '@/domain/paths';
+import { collectionAt } from '@/domain/store/paths';
 import deployed from '@/firestore.indexes.json';
 
 import { type AnyQuery, declaredQueries, filesWithStrayQueries } from './indexes/declaredQueries';
@@ -46,13 +46,13 @@ test('a composite index has the matched fields first and the ordered one last', 
   });
   expect(planFor({ where, orderBy: ['at', 'desc'] }).indexes).toEqual([indexEnding('DESCENDING')]);
   expect(planFor({ where }).indexes).toEqual([indexEnding('ASCENDING')]);
-  expect(planFor({ where, everywhere: true }).indexes).toEqual([
+  expect(planFor({ where, collectionGroup: true }).indexes).toEqual([
     { ...indexEnding('ASCENDING'), queryScope: 'COLLECTION_GROUP' },
   ]);
 });
 
 test('a field that is searched across collections keeps its automatic indexes too', () => {
-  expect(planFor({ everywhere: true, where: [['userId', '==', 'a']] }).fieldOverrides).toEqual([
+  expect(planFor({ collectionGroup: true, where: [['userId', '==', 'a']] }).fieldOverrides).toEqual([
     {
       collectionGroup: 'things',
       fieldPath: 'userId',

@@ -1,4 +1,4 @@
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 
 import type { Sandbox } from '../support/sandbox';
 import { allowedAmong, type Attempts, expect, test } from './cast';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_PREFERENCES } from '@/domain/account';
-import type { Commitment } from '@/domain/commitment';
-import { type Doc, paths } from '@/domain/paths';
+import { DEFAULT_PREFERENCES } from '@/domain/accounts/account';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { type Doc, paths } from '@/domain/store/paths';
 
 import { sampleCommitment, sampleSession } from '../support/domainSamples';
 import { ACCESS, type Filter, GROUP_ID, type Role } from './cast';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { canSee } from '@/domain/access';
-import { MAX_GROUPS, MAX_PEERS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
-import { collectionName, inChunks } from '@/domain/query';
+import { MAX_GROUPS, MAX_PEERS } from '@/domain/input/limits';
+import { canSee } from '@/domain/social/access';
+import { paths } from '@/domain/store/paths';
+import { collectionName, inChunks } from '@/domain/store/query';
 
 import { ACCESS, allowedAmong, type Attempts, attemptsOn, expect, type Filter, GROUP_ID, test } from './cast';
 import { MATRIX } from './matrix';
@@ -46,7 +46,7 @@ test('a member at every limit can query all their peers and groups, and nobody e
     expect(await owner.list('profiles', ['id', 'in', ids])).toBe(true);
   }
   expect(await owner.list('commitments', FOR_GROUP, ['groupId', 'in', groupIds])).toBe(true);
-  expect(await owner.listEverywhere('recurring', ['holderId', 'in', ['owner', ...groupIds]])).toBe(true);
+  expect(await owner.listGroup('recurring', ['holderId', 'in', ['owner', ...groupIds]])).toBe(true);
 
   expect(await owner.list('commitments', FOR_PEERS, ['ownerId', 'in', ['peer0', 'stranger']])).toBe(false);
   expect(await owner.list('commitments', FOR_GROUP, ['groupId', 'in', [...groupIds, GROUP_ID]])).toBe(false);
@@ -55,12 +55,12 @@ test('a member at every limit can query all their peers and groups, and nobody e
   expect(await owner.list('commitments', FOR_PEERS)).toBe(false);
   expect(await owner.list('profiles', ['id', 'in', ['peer0', 'stranger']])).toBe(false);
   expect(await owner.list('profiles', ['handle', '==', 'peer0'])).toBe(false);
-  expect(await owner.listEverywhere('recurring', ['holderId', 'in', ['owner', 'peer0']])).toBe(false);
+  expect(await owner.listGroup('recurring', ['holderId', 'in', ['owner', 'peer0']])).toBe(false);
 });
 
 test('only a holder finds recurring commitments across collections', async ({ as }) => {
   const whoFinds = (holderId: string) =>
-    allowedAmong(as, (device) => device.listEverywhere('recurring', ['holderId', 'in', [holderId]]));
+    allowedAmong(as, (device) => device.listGroup('recurring', ['holderId', 'in', [holderId]]));
 
   expect(await whoFinds('owner')).toEqual(['owner']);
   expect(await whoFinds(GROUP_ID)).toEqual(['owner', 'creator', 'groupMate']);
@@ -71,7 +71,7 @@ test('no collection can be listed whole', async ({ as: { owner } }) => {
   const names = Object.fromEntries(Object.values(MATRIX).map((row) => [row.in.path, collectionName(row.in)]));
 
   expect(await allowedAmong(names, (name) => owner.list(name))).toEqual([]);
-  expect(await allowedAmong(names, (name) => owner.listEverywhere(name))).toEqual([]);
+  expect(await allowedAmong(names, (name) => owner.listGroup(name))).toEqual([]);
 });
 
 test('removing a peer closes both sides at once', async ({ sandbox, deviceOf }) => {

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { type ActionKind, ACTIONS, type Intent } from '@/domain/actions';
 import { MAX_BATCH_SIZE } from '@/domain/actions/batch';
-import { CLOCK_TOLERANCE } from '@/domain/limits';
-import { paths } from '@/domain/paths';
+import { CLOCK_TOLERANCE } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { at } from '../support/domainSamples';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Commitment, CommitmentTerms } from '@/domain/commitment';
-import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD } from '@/domain/limits';
-import { occurrenceId } from '@/domain/occurrences';
-import { paths } from '@/domain/paths';
+import type { Commitment, CommitmentTerms } from '@/domain/commitments/commitment';
+import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD } from '@/domain/input/limits';
+import { occurrenceId } from '@/domain/recurrence/occurrences';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { at } from '../support/domainSamples';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Commitment } from '@/domain/commitment';
-import type { FocusSession } from '@/domain/focus';
-import { bestProof } from '@/domain/focusTimer';
-import { paths } from '@/domain/paths';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { bestProof } from '@/domain/commitments/focusTimer';
+import { paths } from '@/domain/store/paths';
 import { MINUTE } from '@/domain/time';
 
 import { sampleSession } from '../support/domainSamples';

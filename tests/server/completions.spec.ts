@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { at } from '../support/domainSamples';

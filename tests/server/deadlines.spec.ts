@@ -1,6 +1,6 @@
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
-import { failOverdue } from '@/functions/src/outcomes/failOverdue';
+import { failOverdue } from '@/functions/src/modules/outcomes/failOverdue';
 
 import { addGroup, addRule, catchUp } from '../support/groups';
 import { expect, test } from '../support/server';

@@ -1,8 +1,8 @@
-import { dropCommitment } from '@/domain/dropCommitment';
-import { paths } from '@/domain/paths';
-import { chunksOf } from '@/domain/query';
+import { dropCommitment } from '@/domain/actions/effects';
+import { paths } from '@/domain/store/paths';
+import { chunksOf } from '@/domain/store/query';
 import { MINUTE } from '@/domain/time';
-import { transact } from '@/functions/src/store/transact';
+import { transact } from '@/functions/src/platform/store';
 
 import { addRule } from '../support/groups';
 import { comment, create, remove, unsent } from '../support/intents';

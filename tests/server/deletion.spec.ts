@@ -1,12 +1,12 @@
 import type { Member } from '@/dev/seed/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE } from '@/domain/time';
-import { runCommand } from '@/functions/src/commands/runCommand';
-import type { ServerContext } from '@/functions/src/context';
-import { deletions } from '@/functions/src/deletion/deletions';
-import { purge, resumePurges } from '@/functions/src/deletion/purge';
-import { codeRecordId, codeRecords } from '@/functions/src/signIn/codeRecords';
-import { requestCode } from '@/functions/src/signIn/requestCode';
+import { deletions } from '@/functions/src/modules/deletion/deletions';
+import { purge, resumePurges } from '@/functions/src/modules/deletion/purge';
+import { codeRecordId, codeRecords } from '@/functions/src/modules/signIn/codeRecords';
+import { requestCode } from '@/functions/src/modules/signIn/requestCode';
+import type { ServerContext } from '@/functions/src/platform/context';
+import { runCommand } from '@/functions/src/registry';
 
 import { NETWORK } from '../support/addresses';
 import { addFullAccount } from '../support/fullAccount';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import { type Doc, paths } from '@/domain/paths';
+import { type Doc, paths } from '@/domain/store/paths';
 
 import { addFullAccount } from '../support/fullAccount';
 import type { Sandbox } from '../support/sandbox';

@@ -1,5 +1,5 @@
-import { rankMembers } from '@/domain/leaderboard';
-import { paths } from '@/domain/paths';
+import { rankMembers } from '@/domain/groups/leaderboard';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
 import { addGroup, addRule, catchUp } from '../support/groups';

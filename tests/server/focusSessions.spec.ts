@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import { type FocusSession, shiftSession } from '@/domain/focus';
-import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/limits';
-import { occurrenceId } from '@/domain/occurrences';
-import { paths } from '@/domain/paths';
+import { type FocusSession, shiftSession } from '@/domain/commitments/focus';
+import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/input/limits';
+import { occurrenceId } from '@/domain/recurrence/occurrences';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { at } from '../support/domainSamples';

@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 
 import { fromRoot } from '@/dev/stack/paths';
 import { ACTIONS } from '@/domain/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
-import { storeUpload } from '@/functions/src/photos/storeUpload';
-import { createClock } from '@/shared/clock/createClock';
+import { storeUpload } from '@/functions/src/modules/photos/storeUpload';
+import { createClock } from '@/shared/services/clock/createClock';
 import { openSync } from '@/shared/sync/openSync';
 
 import { catchUp } from '../support/groups';
@@ -27,7 +27,8 @@ const DATABASE = linesOf('firestore.v1.jsonl');
 const DEVICE = new Map<string, { value: any }>(linesOf('device.v1.jsonl'));
 
 const maya = { id: DEVICE.get('upheld/session/member')!.value };
-const storedUnder = (shelf: string) => [...DEVICE].filter(([key]) => key.includes(`/${maya.id}/${shelf}/`));
+const storedUnder = (storage: string) =>
+  [...DEVICE].filter(([key]) => key.includes(`/${maya.id}/${storage}/`));
 
 const titled = async (sandbox: Sandbox, title: string) =>
   (await sandbox.all(paths.commitments)).find((commitment) => commitment.title === title);

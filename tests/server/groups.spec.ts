@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
 
 import { addGroup, addRule, occurrenceStates, ruleVersion } from '../support/groups';

@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
 import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
-import { OLDEST_APP_SERVED } from '@/domain/appVersion';
-import { type CommandInput, type CommandName, commandSchemas } from '@/domain/commands';
-import { paths } from '@/domain/paths';
-import { isRefusalCode } from '@/domain/refusals';
+import {
+  type CommandInput,
+  type CommandName,
+  commandSchemas,
+  OLDEST_APP_SERVED,
+} from '@/domain/api/commands';
+import { isRefusalCode } from '@/domain/input/refusals';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
 
 import { ruleVersion } from '../support/groups';

@@ -1,5 +1,5 @@
-import { rankMembers } from '@/domain/leaderboard';
-import { paths } from '@/domain/paths';
+import { rankMembers } from '@/domain/groups/leaderboard';
+import { paths } from '@/domain/store/paths';
 import { MINUTE } from '@/domain/time';
 
 import { at } from '../support/domainSamples';

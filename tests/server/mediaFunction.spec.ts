@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
-import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/limits';
-import { paths } from '@/domain/paths';
+import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
-import { createFirestoreMediaStore } from '@/functions/src/media/firestoreMediaStore';
-import { UPLOAD_RATE } from '@/functions/src/photos/storeUpload';
+import { UPLOAD_RATE } from '@/functions/src/modules/photos/storeUpload';
+import { createFirestoreMediaStore } from '@/functions/src/platform/firestoreMediaStore';
 
 import { addresses } from '../support/addresses';
 import { greyJpeg } from '../support/jpeg';

@@ -3,9 +3,9 @@ import { randomBytes } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createMemoryMediaStore } from '@/dev/standIns/memoryMediaStore';
-import { PHOTO_MAX_BYTES } from '@/domain/limits';
-import { createFirestoreMediaStore } from '@/functions/src/media/firestoreMediaStore';
-import type { MediaStore } from '@/functions/src/services';
+import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import type { MediaStore } from '@/functions/src/platform/context';
+import { createFirestoreMediaStore } from '@/functions/src/platform/firestoreMediaStore';
 
 import { expect, test } from '../support/server';
 

@@ -1,5 +1,5 @@
 import type { Identified } from '@/dev/seed/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 
 import { addGroup } from '../support/groups';
 import type { Sandbox } from '../support/sandbox';

@@ -1,5 +1,5 @@
-import type { Preferences } from '@/domain/account';
-import { paths } from '@/domain/paths';
+import type { Preferences } from '@/domain/accounts/account';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
 
 import { forged, rename } from '../support/intents';

@@ -1,7 +1,7 @@
 import type { Identified } from '@/dev/seed/actions';
-import { MAX_PEERS, MAX_PENDING_REQUESTS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
-import { peerLinkId } from '@/domain/people';
+import { MAX_PEERS, MAX_PENDING_REQUESTS } from '@/domain/input/limits';
+import { peerLinkId } from '@/domain/social/people';
+import { paths } from '@/domain/store/paths';
 import { DAY, MINUTE } from '@/domain/time';
 
 import type { Sandbox } from '../support/sandbox';

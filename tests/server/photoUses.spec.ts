@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import type { FocusSession } from '@/domain/focus';
-import { paths } from '@/domain/paths';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { paths } from '@/domain/store/paths';
 import { MINUTE } from '@/domain/time';
-import { visiblePhoto } from '@/functions/src/photos/visiblePhoto';
+import { visiblePhoto } from '@/functions/src/modules/photos/endpoints';
 
 import { sessionPhoto } from '../support/intents';
 import { addPhoto, newPhotoKey } from '../support/photos';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { MINUTE } from '@/domain/time';
-import { beginSignIn, redeemTicket, relayAnswer } from '@/functions/src/openId/flow';
+import { beginSignIn, redeemTicket, relayAnswer } from '@/functions/src/modules/openId/flow';
 
 import { addresses } from '../support/addresses';
 import type { Sandbox } from '../support/sandbox';
@@ -20,7 +20,7 @@ const REFUSED = { code: 'sign-in-failed' };
 const paramsOf = (address: string) => Object.fromEntries(new URL(address).searchParams);
 
 async function providerAnswer(sandbox: Sandbox) {
-  const { headers } = await fetch(beginSignIn(sandbox.context(), request), {
+  const { headers } = await fetch(await beginSignIn(sandbox.context(), request), {
     method: 'POST',
     body: new URLSearchParams({ email: 'ann@upheld.test' }),
     redirect: 'manual',
@@ -29,7 +29,9 @@ async function providerAnswer(sandbox: Sandbox) {
 }
 
 test("a ticket works once, and only with the app's verifier", async ({ sandbox }) => {
-  const { code: ticket, state } = paramsOf(relayAnswer(sandbox.context(), await providerAnswer(sandbox)));
+  const { code: ticket, state } = paramsOf(
+    await relayAnswer(sandbox.context(), await providerAnswer(sandbox)),
+  );
   const redeem = (given: string) => redeemTicket(sandbox.context(), { ticket, verifier: given });
   expect(state).toBe('the-state');
   await expect(redeem('a-guess')).rejects.toMatchObject(REFUSED);
@@ -39,23 +41,23 @@ test("a ticket works once, and only with the app's verifier", async ({ sandbox }
 
 test('an altered or stale state is refused', async ({ sandbox }) => {
   const answer = await providerAnswer(sandbox);
-  expect(() => relayAnswer(sandbox.context(), { ...answer, state: `x${answer.state}` })).toThrow(
+  await expect(relayAnswer(sandbox.context(), { ...answer, state: `x${answer.state}` })).rejects.toThrow(
     "didn't go through",
   );
   sandbox.advance(10 * MINUTE);
-  expect(() => relayAnswer(sandbox.context(), answer)).toThrow("didn't go through");
+  await expect(relayAnswer(sandbox.context(), answer)).rejects.toThrow("didn't go through");
 });
 
 test('a sign-in returns only to the app, and only from a configured provider', async ({ sandbox }) => {
   const elsewhere = { ...request, redirect_uri: 'https://elsewhere.example/sign-in-return' };
-  expect(() => beginSignIn(sandbox.context(), elsewhere)).toThrow('Sign in from the Upheld app');
+  await expect(beginSignIn(sandbox.context(), elsewhere)).rejects.toThrow('Sign in from the Upheld app');
   sandbox.services.openId = {};
-  expect(() => beginSignIn(sandbox.context(), request)).toThrow("didn't go through");
+  await expect(beginSignIn(sandbox.context(), request)).rejects.toThrow("didn't go through");
 });
 
-test('in development a sign-in can return to Expo Go', ({ sandbox }) => {
+test('in development a sign-in can return to Expo Go', async ({ sandbox }) => {
   const redirect_uri = `exp://${addresses.host}:${addresses.ports.web}/--/sign-in-return`;
-  expect(beginSignIn(sandbox.context(), { ...request, redirect_uri })).toContain('/openid/authorize');
+  expect(await beginSignIn(sandbox.context(), { ...request, redirect_uri })).toContain('/openid/authorize');
 });
 
 test('the return function answers malformed and oversized requests with a refusal', async () => {

@@ -1,7 +1,7 @@
-import type { Notice } from '@/domain/notices';
-import { paths } from '@/domain/paths';
+import type { Notice } from '@/domain/social/notices';
+import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE } from '@/domain/time';
-import { createInboxPush } from '@/functions/src/push/inboxPush';
+import { createInboxPush } from '@/functions/src/platform/inboxPush';
 
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';

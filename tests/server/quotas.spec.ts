@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
 import type { Intent } from '@/domain/actions';
-import { paths } from '@/domain/paths';
-import { chunksOf } from '@/domain/query';
+import { paths } from '@/domain/store/paths';
+import { chunksOf } from '@/domain/store/query';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { at, sampleSession } from '../support/domainSamples';

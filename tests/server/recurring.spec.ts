@@ -1,6 +1,6 @@
-import { occurrenceId } from '@/domain/occurrences';
-import { paths } from '@/domain/paths';
-import { MAX_STORED_RULES } from '@/domain/recurring';
+import { occurrenceId } from '@/domain/recurrence/occurrences';
+import { MAX_STORED_RULES } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
 import { at, sampleRule } from '../support/domainSamples';

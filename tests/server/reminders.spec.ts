@@ -1,8 +1,8 @@
-import type { ReminderChoices } from '@/domain/account';
-import { editedFields } from '@/domain/commitment';
-import { paths } from '@/domain/paths';
+import type { ReminderChoices } from '@/domain/accounts/account';
+import { editedFields } from '@/domain/commitments/commitment';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
-import { morningReminders } from '@/functions/src/reminders/steps';
+import { morningReminders } from '@/functions/src/modules/reminders/steps';
 
 import { at } from '../support/domainSamples';
 import { addRule } from '../support/groups';

@@ -1,10 +1,10 @@
 import type { Identified } from '@/dev/seed/actions';
-import { occurrenceOn } from '@/domain/occurrences';
-import { paths } from '@/domain/paths';
-import { latestTerms, type RuleTerms } from '@/domain/recurring';
+import { occurrenceOn } from '@/domain/recurrence/occurrences';
+import { latestTerms, type RuleTerms } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
-import { activeCaller } from '@/functions/src/recurring/members';
-import { reader } from '@/functions/src/store/reader';
+import { activeCaller } from '@/functions/src/platform/members';
+import { reader } from '@/functions/src/platform/store';
 
 import { at } from '../support/domainSamples';
 import { addGroup, addRule, catchUp, occurrenceStates } from '../support/groups';

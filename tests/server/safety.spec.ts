@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import type { CommandInput } from '@/domain/commands';
-import { MAX_BLOCKED, MAX_GROUPS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
-import { refusalMessage } from '@/domain/refusals';
+import type { CommandInput } from '@/domain/api/commands';
+import { MAX_BLOCKED, MAX_GROUPS } from '@/domain/input/limits';
+import { refusalMessage } from '@/domain/input/refusals';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
-import { reports } from '@/functions/src/safety/reports';
+import { reports } from '@/functions/src/modules/safety/reports';
 
 import { addGroup } from '../support/groups';
 import { expect, test } from '../support/server';

@@ -1,5 +1,5 @@
 import { seedCircle } from '@/dev/seed/seedCircle';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 
 import { expect, test } from '../support/server';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { HOUR, MINUTE } from '@/domain/time';
-import { userWithProvenAddress } from '@/functions/src/signIn/authUsers';
-import { codeRecordId, codeRecords } from '@/functions/src/signIn/codeRecords';
-import { requestCode } from '@/functions/src/signIn/requestCode';
-import { verifyCode } from '@/functions/src/signIn/verifyCode';
+import { codeRecordId, codeRecords } from '@/functions/src/modules/signIn/codeRecords';
+import { requestCode } from '@/functions/src/modules/signIn/requestCode';
+import { verifyCode } from '@/functions/src/modules/signIn/verifyCode';
+import { userWithProvenAddress } from '@/functions/src/platform/authUsers';
 
 import { addresses, NETWORK } from '../support/addresses';
 import { pathsMentioning } from '../support/mentions';

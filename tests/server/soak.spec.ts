@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Action } from '@/domain/actions';
-import type { ServerContext } from '@/functions/src/context';
-import { outcomesSubject } from '@/functions/src/outcomes';
-import { recurringSubject } from '@/functions/src/recurring';
-import type { Remote } from '@/shared/sync/remote';
+import { outcomesModule } from '@/functions/src/modules/outcomes';
+import { recurringModule } from '@/functions/src/modules/recurring';
+import type { ServerContext } from '@/functions/src/platform/context';
+import type { Remote } from '@/shared/services/firebase/remote';
 
 import { soak } from '../soak/soak';
 import { addresses } from '../support/addresses';
@@ -20,8 +20,8 @@ const SHORT_RUN = {
   movesAVisit: 15,
   // The whole job would also work through the reminders of every other test's members.
   async job(ctx: ServerContext) {
-    await recurringSubject.steps.occurrences(ctx);
-    await outcomesSubject.steps.deadlines(ctx);
+    await recurringModule.minuteSteps.occurrences(ctx);
+    await outcomesModule.minuteSteps.deadlines(ctx);
   },
 };
 

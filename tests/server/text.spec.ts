@@ -4,11 +4,11 @@ import fc from 'fast-check';
 import type { z } from 'zod/v3';
 
 import type { Identified } from '@/dev/seed/actions';
-import { commitmentTermsSchema } from '@/domain/commitment';
-import { TEXT_LIMITS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
-import { displayNameField } from '@/domain/people';
-import { commentField } from '@/domain/thread';
+import { commitmentTermsSchema } from '@/domain/commitments/commitment';
+import { TEXT_LIMITS } from '@/domain/input/limits';
+import { displayNameField } from '@/domain/social/people';
+import { commentField } from '@/domain/social/thread';
+import { paths } from '@/domain/store/paths';
 
 import { comment, create, edit, rename, unsent } from '../support/intents';
 import type { Sandbox } from '../support/sandbox';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_COMMENTS } from '@/domain/limits';
-import { paths } from '@/domain/paths';
-import { EMOJI } from '@/domain/thread';
+import { MAX_COMMENTS } from '@/domain/input/limits';
+import { EMOJI } from '@/domain/social/thread';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
 
 import { addGroup } from '../support/groups';

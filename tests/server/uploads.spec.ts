@@ -1,8 +1,8 @@
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
-import { clearExpiredUploads } from '@/functions/src/photos/clearPhotos';
-import { loosePhotos } from '@/functions/src/photos/loosePhotos';
-import { UPLOAD_LIFETIME } from '@/functions/src/photos/storeUpload';
+import { clearExpiredUploads } from '@/functions/src/modules/photos/clearPhotos';
+import { loosePhotos } from '@/functions/src/modules/photos/loosePhotos';
+import { UPLOAD_LIFETIME } from '@/functions/src/modules/photos/storeUpload';
 
 import { greyJpeg } from '../support/jpeg';
 import { addPhoto, newPhotoKey } from '../support/photos';

@@ -2,25 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import type { Intent } from '@/domain/actions';
-import { asOf } from '@/domain/commitment';
-import { type Doc, paths } from '@/domain/paths';
-import { photoKey } from '@/domain/photo';
-import { rulesHeldBy } from '@/domain/queries';
-import { collectionName, type QuerySpec } from '@/domain/query';
+import { asOf } from '@/domain/commitments/commitment';
+import { photoKey } from '@/domain/commitments/photo';
+import { unmadeOccurrences } from '@/domain/recurrence/occurrences';
+import { type Doc, paths } from '@/domain/store/paths';
+import { ownOpenCommitments, ownOutcomesSince, rulesOf } from '@/domain/store/queries';
+import { collectionName, type QuerySpec } from '@/domain/store/query';
 import { localDate } from '@/domain/time';
-import { unmadeOccurrences } from '@/domain/unmadeOccurrences';
-import { recentSessions } from '@/features/focus/queries';
-import { type Clock, createClock } from '@/shared/clock/createClock';
-import { ownOpenCommitments, ownOutcomesSince } from '@/shared/data/queries';
-import { connectAs } from '@/shared/firebase/connectAs';
-import { isRefused, isWaiting } from '@/shared/queue/queuedAction';
-import { RequestError } from '@/shared/sync/failures';
+import { type Clock, createClock } from '@/shared/services/clock/createClock';
+import { RequestError } from '@/shared/services/failures';
+import { connectAs, type Observer, type Target } from '@/shared/services/firebase/remote';
 import { laidOver } from '@/shared/sync/openOverlay';
 import { openSync, type Sync } from '@/shared/sync/openSync';
-import type { Observer, Target } from '@/shared/sync/remote';
-import { photoAt } from '@/tests/support/intents';
-import { memoryStorage } from '@/tests/support/memoryStorage';
+import { recentSessionsList } from '@/shared/sync/queries/focus';
+import { isRefused, isWaiting } from '@/shared/sync/queue/queuedAction';
 
+import { photoAt } from '../support/intents';
+import { memoryStorage } from '../support/memoryStorage';
 import { ANN, type MemoryServer, memoryServer, type Request } from './memoryServer';
 
 // Jest's fake `Date` is the true time, which the server keeps.
@@ -48,8 +46,8 @@ export const CARRIERS = {
 const LISTS = {
   open: ownOpenCommitments(ANN.id),
   outcomes: ownOutcomesSince(ANN.id, 0, 300),
-  rules: rulesHeldBy(ANN.id),
-  sessions: recentSessions(ANN.id),
+  rules: rulesOf(ANN.id),
+  sessions: recentSessionsList(ANN as never).queries[0],
 };
 
 /** One of Ann's devices, or one tab of it: the app's clock, cache, queue and overlay with no screen. */
@@ -156,7 +154,7 @@ export async function openDevice(
         watches.watch({ key: own.doc(ANN.id), keep: 'always' });
       }
       for (const [key, spec] of Object.entries(LISTS))
-        watches.watch({ key, specs: [spec as never], keep: 'always' });
+        watches.watch({ key, queries: [spec as never], keep: 'always' });
       setNetwork(device.hasNetwork);
       await settle();
     },

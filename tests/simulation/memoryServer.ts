@@ -1,18 +1,18 @@
-import { canSee, newAccess } from '@/domain/access';
-import { asActiveMember, DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/account';
+import { asActiveMember, dateAt, DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
 import type { Action } from '@/domain/actions';
 import { type ActionResult, applyBatch, batchSchema, parseBatch } from '@/domain/actions/batch';
-import { failedFields } from '@/domain/commitment';
-import { createDraft, type Documents, type Draft } from '@/domain/draft';
-import type { LedgerEntry } from '@/domain/ledger';
-import { CLOCK_TOLERANCE } from '@/domain/limits';
-import { dateAt, occurrencesBetween } from '@/domain/occurrences';
-import { type Collection, type Doc, type DocPath, paths } from '@/domain/paths';
-import { rulesHeldBy } from '@/domain/queries';
-import { collectionName, selectLocally } from '@/domain/query';
-import { RECURRENCE_MEMORY } from '@/domain/recurring';
-import { makeOccurrences, nextMidnight } from '@/domain/ruleChanges';
-import { NO_STREAK } from '@/domain/streak';
+import { makeOccurrences, nextMidnight } from '@/domain/actions/ruleChanges';
+import { failedFields } from '@/domain/commitments/commitment';
+import { CLOCK_TOLERANCE } from '@/domain/input/limits';
+import { occurrencesBetween } from '@/domain/recurrence/occurrences';
+import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
+import { canSee, newAccess } from '@/domain/social/access';
+import { type ChangeSet, createChangeSet, type Documents } from '@/domain/store/changeSet';
+import { type Collection, type Doc, type DocPath, paths } from '@/domain/store/paths';
+import { rulesOf } from '@/domain/store/queries';
+import { collectionName, selectLocally } from '@/domain/store/query';
+import type { LedgerEntry } from '@/domain/streaks/ledger';
+import { NO_STREAK } from '@/domain/streaks/streak';
 import { DAY } from '@/domain/time';
 
 export const ANN = { id: 'ann', timezone: 'Europe/Berlin', formerZones: [] };
@@ -30,19 +30,19 @@ export function memoryServer() {
   const collectionOf = (path: string) => (collections[path.slice(0, path.lastIndexOf('/'))] ??= {});
   const get = <T>(path: DocPath<T>) => collectionOf(path)[path] as T | undefined;
   const all = <T extends Doc>({ path }: Collection<T>) => Object.values(collections[path] ?? {}) as T[];
-  const everywhere = <T extends Doc>(from: Collection<T>) =>
+  const collectionGroup = <T extends Doc>(from: Collection<T>) =>
     Object.keys(collections)
       .filter((path) => collectionName({ path }) === collectionName(from))
       .flatMap((path) => all({ ...from, path }));
-  const held: Documents = {
+  const committed: Documents = {
     get,
     list: (spec) =>
-      selectLocally((spec.everywhere ? everywhere : all)(spec.from), [spec]).slice(0, spec.limit),
+      selectLocally((spec.collectionGroup ? collectionGroup : all)(spec.from), [spec]).slice(0, spec.limit),
   };
   const member = () => asActiveMember(get(paths.access.doc(ANN.id)), get(paths.accounts.doc(ANN.id)))!;
 
-  function transact<Result>(work: (docs: Draft) => Result) {
-    const docs = createDraft(held);
+  function transact<Result>(work: (docs: ChangeSet) => Result) {
+    const docs = createChangeSet(committed);
     const result = work(docs);
     docs.changes.forEach((doc, path) => {
       if (doc) collectionOf(path)[path] = doc;
@@ -53,15 +53,15 @@ export function memoryServer() {
     return result;
   }
 
-  function openDays(docs: Draft) {
+  function openDays(docs: ChangeSet) {
     const [ann, now] = [member(), Date.now()];
     if (ann.dayDueAt === null || ann.dayDueAt > now) return;
     const since = Math.max(ann.dayDueAt, now - RECURRENCE_MEMORY);
-    makeOccurrences(docs, occurrencesBetween(held.list(rulesHeldBy(ann.id)), ann, since, now));
+    makeOccurrences(docs, occurrencesBetween(committed.list(rulesOf(ann.id)), ann, since, now));
     docs.update(paths.accounts.doc(ann.id), { dayDueAt: nextMidnight(ann, now) });
   }
 
-  function failOverdue(docs: Draft) {
+  function failOverdue(docs: ChangeSet) {
     for (const { id, state, deadline } of all(paths.commitments)) {
       if (state !== 'open' || deadline > Date.now()) continue;
       docs.update(paths.commitments.doc(id), failedFields({ deadline }));
@@ -69,7 +69,7 @@ export function memoryServer() {
     }
   }
 
-  function sweepThreads(docs: Draft) {
+  function sweepThreads(docs: ChangeSet) {
     for (const { id } of all(paths.threadSweeps)) {
       docs.remove(paths.threadSweeps.doc(id));
       if (get(paths.commitments.doc(id))) continue;
@@ -98,7 +98,7 @@ export function memoryServer() {
   });
 
   return {
-    ...held,
+    ...committed,
     all,
     member,
     ledger,
@@ -119,7 +119,7 @@ export function memoryServer() {
       if (Math.abs(deviceTime - arrivedAt) > CLOCK_TOLERANCE)
         return actions.map(() => ({ status: 'deferred' }));
       const { results, errors } = transact((docs) =>
-        applyBatch(docs, parseBatch(actions), { memberId: ANN.id, arrivedAt, held }),
+        applyBatch(docs, parseBatch(actions), { memberId: ANN.id, arrivedAt, committed }),
       );
       if (errors.length > 0) throw errors[0];
       transact(sweepThreads);

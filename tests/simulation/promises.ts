@@ -1,11 +1,11 @@
+import { dateAt } from '@/domain/accounts/account';
 import { type Intent, payloadsOf, photoOf } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitment';
-import type { LedgerEntry } from '@/domain/ledger';
-import { dateAt } from '@/domain/occurrences';
-import { paths } from '@/domain/paths';
-import { rulesHeldBy } from '@/domain/queries';
-import { latestTerms } from '@/domain/recurring';
-import { streakOf, streakOn } from '@/domain/streak';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { latestTerms } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
+import { rulesOf } from '@/domain/store/queries';
+import type { LedgerEntry } from '@/domain/streaks/ledger';
+import { streakOf, streakOn } from '@/domain/streaks/streak';
 
 import type { Device } from './device';
 import { ANN, type MemoryServer } from './memoryServer';
@@ -46,11 +46,11 @@ export function watchPromises(server: MemoryServer) {
   server.onCommit(() => {
     for (const seen of contentOf(server.seenByPeer())) if (secret.has(seen)) broken.add(`leaked: ${seen}`);
     if (owed.size === 0) return;
-    const comments = server.list({ from: paths.comments('*'), everywhere: true, limit: Infinity });
+    const comments = server.list({ from: paths.comments('*'), collectionGroup: true, limit: Infinity });
     const stored = [
       server.all(paths.commitments),
       server.all(paths.focusSessions),
-      server.list(rulesHeldBy(ANN.id)),
+      server.list(rulesOf(ANN.id)),
       comments,
     ];
     for (const kept of contentOf(stored)) owed.delete(kept);

@@ -1,8 +1,8 @@
 import type { ActionKind } from '@/domain/actions';
-import { Refusal } from '@/domain/refusals';
+import { Refusal } from '@/domain/input/refusals';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
-import { type Dice, diceFrom } from '@/tests/soak/dice';
 
+import { type Dice, diceFrom } from '../soak/dice';
 import { type Carrier, CARRIERS, type Device, NOON, openDevice, settle } from './device';
 import { type MemoryServer, memoryServer } from './memoryServer';
 import { watchPromises } from './promises';

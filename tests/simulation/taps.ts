@@ -1,14 +1,14 @@
 import type { ActionKind, Intent } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitment';
-import { sessionEnd } from '@/domain/completion';
-import { abandoned, bestProof } from '@/domain/focusTimer';
-import { latestTerms } from '@/domain/recurring';
-import { EMOJI } from '@/domain/thread';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { sessionEnd } from '@/domain/commitments/focus';
+import { abandoned, bestProof } from '@/domain/commitments/focusTimer';
+import { latestTerms } from '@/domain/recurrence/rule';
+import { EMOJI } from '@/domain/social/thread';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
-import type { Dice } from '@/tests/soak/dice';
-import { sampleTerms } from '@/tests/support/domainSamples';
-import * as intents from '@/tests/support/intents';
 
+import type { Dice } from '../soak/dice';
+import { sampleTerms } from '../support/domainSamples';
+import * as intents from '../support/intents';
 import type { Device } from './device';
 import { ANN } from './memoryServer';
 

@@ -5,17 +5,17 @@ import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
 
 import { PROJECT_ID } from '@/dev/addresses';
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
-import { Refusal } from '@/domain/refusals';
+import { Refusal } from '@/domain/input/refusals';
 import manifest from '@/package.json';
-import { createClock } from '@/shared/clock/createClock';
-import { connectAs } from '@/shared/firebase/connectAs';
-import { type Client, createClient } from '@/shared/firebase/createClient';
-import { createDatabase } from '@/shared/firebase/createDatabase';
-import { transferPhoto } from '@/shared/media/transferPhoto';
-import { isWaiting } from '@/shared/queue/queuedAction';
-import type { Backend } from '@/shared/services/types';
+import { createClock } from '@/shared/services/clock/createClock';
+import { type Client, createClient } from '@/shared/services/firebase/createClient';
+import { createDatabase } from '@/shared/services/firebase/createDatabase';
+import { connectAs } from '@/shared/services/firebase/remote';
+import { transferPhoto } from '@/shared/services/media/transferPhoto';
+import type { Backend } from '@/shared/services/registry';
 import { followMember } from '@/shared/session/followMember';
 import { openSync } from '@/shared/sync/openSync';
+import { isWaiting } from '@/shared/sync/queue/queuedAction';
 
 import type { Dice } from './dice';
 import { openLine } from './line';
@@ -105,7 +105,7 @@ export async function launch(
     }
   });
   sync.setNetwork(online);
-  followMember(sync, { onSession() {}, onSightLost() {}, onDeleted: () => storage.items.clear() });
+  followMember(sync, { onSession() {}, onAccessRevoked() {}, onDeleted: () => storage.items.clear() });
 
   return {
     device,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { payloadsOf, photoOf } from '@/domain/actions';
-import { groupBy } from '@/functions/src/outcomes/groupBy';
+import { groupBy } from '@/functions/src/platform/groupBy';
 
 import { hadCause, PRECISION, wasWithdrawn } from './hadCause';
 import type { Compare, Records } from './records';

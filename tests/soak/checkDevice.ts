@@ -1,8 +1,8 @@
-import type { Access } from '@/domain/access';
 import { payloadsOf } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitment';
-import { paths } from '@/domain/paths';
-import { QUEUE_SHELF } from '@/shared/sync/openSync';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { Access } from '@/domain/social/access';
+import { paths } from '@/domain/store/paths';
+import { QUEUE_SCOPE } from '@/shared/sync/openSync';
 
 import type { App } from './app';
 import { wordsIn } from './words';
@@ -15,7 +15,7 @@ const isFor = ({ id, peerIds, groupIds }: Access, { ownerId, visibility, groupId
 /** The ids of those commitments that are not the member's to see, and of which the device holds any trace. */
 export function leaksOn({ device, sync }: App, access: Access, commitments: Commitment[]) {
   const stored = [...device.storage.items];
-  const isQueued = ([key]: [string, string]) => key.includes(`/${QUEUE_SHELF}/`);
+  const isQueued = ([key]: [string, string]) => key.includes(`/${QUEUE_SCOPE}/`);
   const cached = JSON.stringify([sync.cache.entries(), stored.filter((item) => !isQueued(item))]);
   // The member's own reaction or comment may name such an item, but only by its id.
   const queued = JSON.stringify([sync.queue.store.getState(), stored.filter(isQueued)]);

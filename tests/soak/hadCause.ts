@@ -1,5 +1,5 @@
-import type { Commitment } from '@/domain/commitment';
-import type { RefusalCode } from '@/domain/refusals';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { RefusalCode } from '@/domain/input/refusals';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import type { Records } from './records';

@@ -4,7 +4,7 @@ import { pipeline, Transform } from 'node:stream';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { LOOPBACK } from '@/dev/addresses';
-import { RequestError } from '@/shared/sync/failures';
+import { RequestError } from '@/shared/services/failures';
 
 import type { Dice } from './dice';
 

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { type Intent, payloadsOf } from '@/domain/actions';
-import { type Commitment, type CommitmentTerms, inEditWindow, openCommitment } from '@/domain/commitment';
-import type { FocusSession } from '@/domain/focus';
-import { photoKey } from '@/domain/photo';
-import { latestTerms, type RuleTerms, ruleTermsSchema } from '@/domain/recurring';
-import { EMOJI } from '@/domain/thread';
+import {
+  type Commitment,
+  type CommitmentTerms,
+  inEditWindow,
+  openCommitment,
+} from '@/domain/commitments/commitment';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { photoKey } from '@/domain/commitments/photo';
+import { latestTerms, type RuleTerms, ruleTermsSchema } from '@/domain/recurrence/rule';
+import { EMOJI } from '@/domain/social/thread';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
-import { type ClockReading, timeOf } from '@/shared/clock/createClock';
+import { type ClockReading, timeOf } from '@/shared/services/clock/createClock';
 
 import { sampleTerms } from '../support/domainSamples';
 import * as intents from '../support/intents';

@@ -1,7 +1,7 @@
-import type { Completion } from '@/domain/commitment';
-import { type Collection, type Doc, paths } from '@/domain/paths';
-import type { Comment, Reaction } from '@/domain/thread';
-import { groupBy } from '@/functions/src/outcomes/groupBy';
+import type { Completion } from '@/domain/commitments/commitment';
+import type { Comment, Reaction } from '@/domain/social/thread';
+import { type Collection, type Doc, paths } from '@/domain/store/paths';
+import { groupBy } from '@/functions/src/platform/groupBy';
 
 import type { World } from './world';
 

@@ -1,7 +1,7 @@
-import type { Commitment } from '@/domain/commitment';
-import { rankMembers } from '@/domain/leaderboard';
-import { paths } from '@/domain/paths';
-import { sharedStreakAt, streakOn } from '@/domain/streak';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { rankMembers } from '@/domain/groups/leaderboard';
+import { paths } from '@/domain/store/paths';
+import { sharedStreakAt, streakOn } from '@/domain/streaks/streak';
 import { DAY } from '@/domain/time';
 
 import type { Compare, Records } from './records';

@@ -4,7 +4,7 @@ import { requireEmulatorTools, requireFreePorts } from '@/dev/stack/prerequisite
 import { runToEnd } from '@/dev/stack/processes';
 import { startStack } from '@/dev/stack/startStack';
 import { MINUTE, SECOND } from '@/domain/time';
-import { withTimeLimit } from '@/shared/sync/failures';
+import { withTimeLimit } from '@/shared/services/failures';
 
 import { soak } from './soak';
 

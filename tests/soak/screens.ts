@@ -1,22 +1,23 @@
-import { membersOf, peersOf } from '@/domain/access';
-import { asOf, type Commitment } from '@/domain/commitment';
-import { type Doc, paths } from '@/domain/paths';
-import { rulesHeldBy } from '@/domain/queries';
-import { collectionName, type QuerySpec } from '@/domain/query';
-import type { RecurringRule } from '@/domain/recurring';
+import { asOf, type Commitment } from '@/domain/commitments/commitment';
+import { unmadeOccurrences } from '@/domain/recurrence/occurrences';
+import type { RecurringRule } from '@/domain/recurrence/rule';
+import { type Doc, paths } from '@/domain/store/paths';
+import { rulesOf } from '@/domain/store/queries';
+import { collectionName, type QuerySpec } from '@/domain/store/query';
 import { localDate } from '@/domain/time';
-import { unmadeOccurrences } from '@/domain/unmadeOccurrences';
-import { outcomesOfGroups } from '@/features/feed/queries';
-import { dueSoonSources, feedSources } from '@/features/feed/sources';
-import { occurrencesOfDaysAfter } from '@/features/groups/queries';
-import { peerOutcomes } from '@/features/peers/queries';
-import { latestComments } from '@/features/thread/queries';
-import type { Retention } from '@/shared/cache/entry';
-import type { Source } from '@/shared/cache/watchEntry';
-import type { Clock } from '@/shared/clock/createClock';
-import { ownOpenCommitments } from '@/shared/data/queries';
+import type { Clock } from '@/shared/services/clock/createClock';
 import { laidOver } from '@/shared/sync/openOverlay';
 import type { Sync } from '@/shared/sync/openSync';
+import type { ListDescriptor, Viewer } from '@/shared/sync/queries/descriptor';
+import { groupsTodayList } from '@/shared/sync/queries/groups';
+import { ownOpenList, rulesList } from '@/shared/sync/queries/own';
+import {
+  commentsList,
+  dueSoonList,
+  feedList,
+  groupFeedList,
+  peerOutcomesList,
+} from '@/shared/sync/queries/posts';
 
 import type { Dice } from './dice';
 
@@ -28,27 +29,28 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
   const accessPath = paths.access.doc(memberId);
   const accountPath = paths.accounts.doc(memberId);
   const docsAt = <T extends Doc>(key: string) => cache.get<T>(key)?.docs ?? [];
-  const overlaid = <T extends Doc>(docs: T[], source: Pick<QuerySpec<T>, 'from' | 'everywhere'>) =>
+  const overlaid = <T extends Doc>(docs: T[], source: Pick<QuerySpec<T>, 'from' | 'collectionGroup'>) =>
     laidOver(docs, overlay.getState().expected[collectionName(source.from)], source);
   const leaves: (() => void)[] = [];
-  const watch = (key: string, specs: unknown[], retention: Retention = { keep: 'always' }) =>
-    leaves.push(watches.watch({ key, specs, ...retention } as Source));
+  const watch = ({ hideBlocked, ...source }: ListDescriptor<any>) => leaves.push(watches.watch(source));
   const leaveAll = () => leaves.splice(0).forEach((leave) => leave());
   let looking = false;
 
-  function showTabs() {
-    const access = cache.getDoc(accessPath);
-    if (!access || !looking) return;
-    const { groupIds } = access;
-    leaveAll();
-    watch('own/open', [ownOpenCommitments(memberId)]);
-    watch('rules', [rulesHeldBy(memberId, groupIds)]);
-    watch('feed', feedSources(access));
-    watch('feed/due', dueSoonSources(access), {});
-    watch('groups:today', groupIds.length > 0 ? [occurrencesOfDaysAfter(groupIds, start)] : []);
+  function viewerNow() {
+    const [account, access] = [cache.getDoc(accountPath), cache.getDoc(accessPath)];
+    const zone = account?.timezone ?? 'UTC';
+    return access && ({ id: memberId, access, account, zone, today: localDate(start, zone) } as Viewer);
   }
 
-  const rules = () => overlaid(docsAt<RecurringRule>('rules'), rulesHeldBy(memberId));
+  function showTabs() {
+    const viewer = viewerNow();
+    if (!viewer || !looking) return;
+    leaveAll();
+    for (const describe of [ownOpenList, rulesList, feedList, dueSoonList, groupsTodayList])
+      watch(describe(viewer));
+  }
+
+  const rules = () => overlaid(docsAt<RecurringRule>('rules'), rulesOf(memberId));
 
   function expectedOccurrences() {
     const [account, access] = [cache.getDoc(accountPath), cache.getDoc(accessPath)];
@@ -68,7 +70,7 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
     lookAway() {
       looking = false;
       leaveAll();
-      sync.expireListeners();
+      sync.watches.expire();
     },
     rules,
     areLive: () =>
@@ -80,19 +82,16 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
     },
     /** Opens a peer's profile, a group or a thread, each of which the cache keeps. */
     browse(dice: Dice) {
-      const { peerIds = [], groupIds = [] } = cache.getDoc(accessPath) ?? {};
-      const [peerId, groupId] = [dice.pick(peerIds), dice.pick(groupIds)];
+      const viewer = viewerNow();
+      if (!viewer) return;
+      const [peerId, groupId] = [dice.pick(viewer.access.peerIds), dice.pick(viewer.access.groupIds)];
       const post = dice.pick(docsAt<Commitment>('feed'));
-      const page = dice.pick([
-        peerId && { spec: peerOutcomes(peerId), key: `peers/${peerId}`, audience: peersOf(peerId) },
-        groupId && { spec: outcomesOfGroups([groupId], 20), key: groupId, audience: membersOf(groupId) },
-        post && {
-          spec: latestComments(post.id),
-          key: paths.comments(post.id).path,
-          audience: { ownerId: post.ownerId, visibility: post.visibility, groupId: post.groupId },
-        },
+      const list = dice.pick([
+        peerId && peerOutcomesList(viewer, peerId),
+        groupId && groupFeedList(viewer, groupId),
+        post && commentsList(viewer, post),
       ]);
-      if (page) watch(page.key, [page.spec], { keep: 'recent', audience: page.audience });
+      if (list) watch(list);
     },
   };
 }

@@ -2,11 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { setLogLevel } from 'firebase/firestore';
 
-import { openCommitment } from '@/domain/commitment';
-import { chunksOf } from '@/domain/query';
+import { openCommitment } from '@/domain/commitments/commitment';
+import { chunksOf } from '@/domain/store/query';
 import { MINUTE } from '@/domain/time';
-import { groupBy } from '@/functions/src/outcomes/groupBy';
-import { isRefused } from '@/shared/queue/queuedAction';
+import { groupBy } from '@/functions/src/platform/groupBy';
+import { isRefused } from '@/shared/sync/queue/queuedAction';
 
 import { type App, launch } from './app';
 import { checkAudiences } from './checkAudiences';

@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { callFunction } from '@/dev/stack/callFunction';
-import { paths } from '@/domain/paths';
-import { runMinuteJob } from '@/functions/src/job/jobs';
+import { paths } from '@/domain/store/paths';
+import { runMinuteJob } from '@/functions/src/registry';
 
 import type { Dice } from './dice';
 import type { World } from './world';

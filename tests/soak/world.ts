@@ -5,14 +5,14 @@ import type { Member } from '@/dev/seed/actions';
 import { clockedServer } from '@/dev/seed/clockedServer';
 import { productionServices } from '@/dev/server/services';
 import type { Action } from '@/domain/actions';
-import { GROUP_SEATS } from '@/domain/limits';
-import { occurrenceId } from '@/domain/occurrences';
+import { GROUP_SEATS } from '@/domain/input/limits';
+import { occurrenceId } from '@/domain/recurrence/occurrences';
 import { DAY, localDate, localTime, MINUTE } from '@/domain/time';
-import type { ServerContext } from '@/functions/src/context';
-import type { JobStep } from '@/functions/src/subject';
-import type { RefusedAction } from '@/shared/queue/queuedAction';
-import { inTurn } from '@/shared/sync/inTurn';
-import type { Remote } from '@/shared/sync/remote';
+import type { ServerContext } from '@/functions/src/platform/context';
+import type { JobStep } from '@/functions/src/platform/module';
+import type { Remote } from '@/shared/services/firebase/remote';
+import type { RefusedAction } from '@/shared/sync/queue/queuedAction';
+import { createMutex } from '@/shared/utils/mutex';
 
 import { ruleVersion } from '../support/groups';
 import { memoryStorage } from '../support/memoryStorage';
@@ -136,8 +136,8 @@ export async function buildWorld(plan: Plan) {
     /** What the app gave to the crash reporter. */
     crashes: [] as string[],
     /** For transactions that query. The emulator locks their whole collection, and ends a deadlock only by timing out. */
-    exclusively: inTurn(),
-    lull: inTurn(),
+    exclusively: createMutex(),
+    lull: createMutex(),
     leaks: [] as string[],
     faults,
     note: (fault: string) => void (faults[fault] = (faults[fault] ?? 0) + 1),

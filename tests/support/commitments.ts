@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Identified } from '@/dev/seed/actions';
-import type { Commitment } from '@/domain/commitment';
-import { paths } from '@/domain/paths';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { paths } from '@/domain/store/paths';
 import { localDate, localTime } from '@/domain/time';
 
 import type { Live } from './live';

@@ -1,7 +1,6 @@
-import { type Commitment, openCommitment } from '@/domain/commitment';
-import { sessionEnd } from '@/domain/completion';
-import type { FocusSession } from '@/domain/focus';
-import { newRule, type RecurringRule, type RuleTerms } from '@/domain/recurring';
+import { type Commitment, openCommitment } from '@/domain/commitments/commitment';
+import { type FocusSession, sessionEnd } from '@/domain/commitments/focus';
+import { newRule, type RecurringRule, type RuleTerms } from '@/domain/recurrence/rule';
 
 export const at = (iso: string) => Date.parse(iso);
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { Identified } from '@/dev/seed/actions';
-import { type Commitment, failedFields } from '@/domain/commitment';
-import { type Collection, type Doc, paths } from '@/domain/paths';
+import { type Commitment, failedFields } from '@/domain/commitments/commitment';
+import { type Collection, type Doc, paths } from '@/domain/store/paths';
 
 import { sampleCommitment } from './domainSamples';
 import type { Live } from './live';

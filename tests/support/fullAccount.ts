@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Member } from '@/dev/seed/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
-import { requestCode } from '@/functions/src/signIn/requestCode';
+import { requestCode } from '@/functions/src/modules/signIn/requestCode';
 
 import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';

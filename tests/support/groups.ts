@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { actionsOn, Identified } from '@/dev/seed/actions';
 import type { ClockedServer } from '@/dev/seed/clockedServer';
-import { occurrenceId, parseOccurrenceId } from '@/domain/occurrences';
-import { paths } from '@/domain/paths';
-import type { RuleTerms } from '@/domain/recurring';
+import { occurrenceId, parseOccurrenceId } from '@/domain/recurrence/occurrences';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
 import type { LocalDate } from '@/domain/time';
 
 import { sampleTerms } from './domainSamples';

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator } from '@playwright/test';
 
 import type { Member } from '@/dev/seed/actions';
-import { type Completion, doneFields } from '@/domain/commitment';
-import type { Days } from '@/domain/insights';
-import { latestMilestone } from '@/domain/milestones';
-import { paths } from '@/domain/paths';
-import { NO_STREAK, sharedStreak, withCountedDate } from '@/domain/streak';
-import { dayStart, HOUR, localDate, type LocalDate, MINUTE } from '@/domain/time';
+import type { Days } from '@/domain/accounts/insights';
+import { type Completion, doneFields } from '@/domain/commitments/commitment';
+import { paths } from '@/domain/store/paths';
+import { latestMilestone } from '@/domain/streaks/milestones';
+import { NO_STREAK, sharedStreak, withCountedDate } from '@/domain/streaks/streak';
+import { dayStart, HOUR, type LocalDate, localDate, MINUTE } from '@/domain/time';
 
 import { sampleCommitment } from './domainSamples';
 import { storeAll } from './feed';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Intent } from '@/domain/actions';
-import { type Commitment, type CommitmentTerms, openCommitment } from '@/domain/commitment';
-import type { FocusSession } from '@/domain/focus';
-import type { RuleTerms } from '@/domain/recurring';
-import type { Emoji } from '@/domain/thread';
+import { type Commitment, type CommitmentTerms, openCommitment } from '@/domain/commitments/commitment';
+import type { FocusSession } from '@/domain/commitments/focus';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import type { Emoji } from '@/domain/social/thread';
 import { HOUR } from '@/domain/time';
 
 import { sampleCommitment, sampleTerms } from './domainSamples';

@@ -2,7 +2,7 @@ import { actionsOn, type Identified } from '@/dev/seed/actions';
 import { connectAdmin } from '@/dev/stack/admin';
 import { callFunction } from '@/dev/stack/callFunction';
 import { codeIn, connectStandIns } from '@/dev/standIns/api';
-import type { Reply } from '@/domain/commands';
+import type { Reply } from '@/domain/api/commands';
 import manifest from '@/package.json';
 
 import { addresses } from './addresses';

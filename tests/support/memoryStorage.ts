@@ -1,4 +1,4 @@
-import type { DeviceStorage } from '@/shared/device/shelf';
+import type { DeviceStorage } from '@/shared/services/storage';
 
 /** A device's storage that outlasts the app on it, and can be made to refuse writes. */
 export function memoryStorage() {

@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import type { Member } from '@/dev/seed/actions';
-import { paths } from '@/domain/paths';
+import { paths } from '@/domain/store/paths';
 import { DAY } from '@/domain/time';
 
 import type { AppOptions, OpenApp } from './browser';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import { photoKey } from '@/domain/photo';
-import { storeUpload } from '@/functions/src/photos/storeUpload';
+import { photoKey } from '@/domain/commitments/photo';
+import { storeUpload } from '@/functions/src/modules/photos/storeUpload';
 
 import { addresses } from './addresses';
 import { greyJpeg } from './jpeg';

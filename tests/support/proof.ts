@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Identified } from '@/dev/seed/actions';
-import type { StoredFocusSession } from '@/domain/focus';
-import { paths } from '@/domain/paths';
+import type { StoredFocusSession } from '@/domain/commitments/focus';
+import { paths } from '@/domain/store/paths';
 
 import { addresses } from './addresses';
 import { button } from './commitments';

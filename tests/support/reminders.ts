@@ -1,6 +1,6 @@
-import type { Access } from '@/domain/access';
-import { type Account, DEFAULT_REMINDERS } from '@/domain/account';
-import { NO_STREAK } from '@/domain/streak';
+import { type Account, DEFAULT_REMINDERS } from '@/domain/accounts/account';
+import type { Access } from '@/domain/social/access';
+import { NO_STREAK } from '@/domain/streaks/streak';
 
 import { at } from './domainSamples';
 

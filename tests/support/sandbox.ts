@@ -6,7 +6,7 @@ import { connectAdmin } from '@/dev/stack/admin';
 import type { SentNotice } from '@/dev/standIns/api';
 import { createMemoryMediaStore } from '@/dev/standIns/memoryMediaStore';
 import { recordPush } from '@/dev/standIns/recordingPush';
-import type { Mail } from '@/functions/src/services';
+import type { Mail } from '@/functions/src/platform/context';
 
 import { addresses } from './addresses';
 

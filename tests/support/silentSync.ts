@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { paths } from '@/domain/paths';
-import { clock } from '@/shared/clock/clock';
+import { paths } from '@/domain/store/paths';
+import { clock } from '@/shared/services/clock/clock';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import { openSync, type Sync } from '@/shared/sync/openSync';
 

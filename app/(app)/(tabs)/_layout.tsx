@@ -1,1 +1,1 @@
-export { MainTabs as default } from '@/features/shell/components/MainTabs';
+export { MainTabs as default } from '@/features/shell';

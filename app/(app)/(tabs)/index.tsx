@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/home/components/HomeScreen';
+export { HomeScreen as default } from '@/features/home';

@@ -1,9 +1,9 @@
-import { isHappening } from '@/domain/notices';
+import { isActivityEvent } from '@/domain/social/notices';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { usePeople } from '@/shared/people/usePeople';
+import { usePeople } from '@/shared/hooks/usePeople';
 
 import { useActivity } from '../hooks/useActivity';
 import { NoticeCard } from './NoticeCard';
@@ -12,7 +12,7 @@ const TITLE = 'Activity';
 
 export function InboxScreen() {
   const { notices, newAfter, status, retry, loadMore, loadingMore } = useActivity();
-  const people = usePeople(notices.filter(isHappening).map(({ actorId }) => actorId));
+  const people = usePeople(notices.filter(isActivityEvent).map(({ actorId }) => actorId));
 
   if (notices.length > 0) {
     return (
@@ -23,8 +23,8 @@ export function InboxScreen() {
           renderItem={({ item }) => (
             <NoticeCard
               notice={item}
-              actor={isHappening(item) ? people.get(item.actorId) : undefined}
-              isNew={isHappening(item) && item.createdAt > newAfter}
+              actor={isActivityEvent(item) ? people.get(item.actorId) : undefined}
+              isNew={isActivityEvent(item) && item.createdAt > newAfter}
             />
           )}
           onEndReached={loadMore}

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
-import { isHappening, type Notice, placeOf } from '@/domain/notices';
-import type { Profile } from '@/domain/people';
-import { useClock } from '@/shared/clock/clock';
+import { isActivityEvent, type Notice, placeOf } from '@/domain/social/notices';
+import type { Profile } from '@/domain/social/people';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon, type IconName } from '@/shared/components/ui/Icon';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Text } from '@/shared/components/ui/Text';
-import { formatAgo } from '@/shared/format/dates';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useClock } from '@/shared/hooks/useClock';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf } from '@/shared/hooks/usePeople';
+import { formatAgo } from '@/shared/utils/format/dates';
 
-import { happeningWords } from '../services/happeningWords';
+import { describeEvent } from '../services/describeEvent';
 import { openPlace } from '../services/openPlace';
 
 const ICONS: Record<Notice['kind'], IconName> = {
@@ -32,13 +32,13 @@ type Props = { notice: Notice; actor: Profile | null | undefined; isNew: boolean
 export function NoticeCard({ notice, actor, isNew }: Props) {
   const { zone } = useMember();
   const ago = useClock((now) => formatAgo(notice.createdAt, now, zone));
-  const { deed, detail } = isHappening(notice)
-    ? happeningWords(notice)
+  const { deed, detail } = isActivityEvent(notice)
+    ? describeEvent(notice)
     : { deed: notice.title, detail: notice.body };
 
   return (
     <Card onPress={() => openPlace(placeOf(notice))} className="flex-row items-start gap-3 py-3">
-      {isHappening(notice) ? (
+      {isActivityEvent(notice) ? (
         <View aria-hidden>
           <PersonAvatar person={actor} />
           <View className="absolute -bottom-1 -right-1 h-[22px] w-[22px] items-center justify-center rounded-full border-2 border-card bg-flame">
@@ -50,7 +50,7 @@ export function NoticeCard({ notice, actor, isNew }: Props) {
       )}
       <View className="flex-1 gap-0.5">
         <Text leftToRight>
-          {isHappening(notice) && <Text variant="strong">{nameOf(actor)} </Text>}
+          {isActivityEvent(notice) && <Text variant="strong">{nameOf(actor)} </Text>}
           {deed}
         </Text>
         <Text variant="caption" tone="quiet" numberOfLines={2}>

@@ -1,21 +1,17 @@
 import { useMemo } from 'react';
 
-import { isHappening } from '@/domain/notices';
-import { useLiveList } from '@/shared/data/useLive';
-import { useMember } from '@/shared/session/MemberProvider';
-
-import { happeningsAfter } from '../queries';
+import { isActivityEvent } from '@/domain/social/notices';
+import { useList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { unreadList } from '@/shared/sync/queries/social';
 
 /** What others have done since the member last looked. */
 export function useUnread() {
-  const { id, access, preferences } = useMember();
-  const seenAt = preferences.activitySeenAt;
-  const { docs } = useLiveList('activity/unread', [happeningsAfter(id, seenAt)], { keep: 'always' });
+  const member = useMember();
+  const seenAt = member.preferences.activitySeenAt;
+  const { docs } = useList(unreadList(member));
   return useMemo(
-    () =>
-      docs
-        .filter(isHappening)
-        .filter(({ createdAt, actorId }) => createdAt > seenAt && !access.blockedIds.includes(actorId)),
-    [docs, seenAt, access],
+    () => docs.filter(isActivityEvent).filter(({ createdAt }) => createdAt > seenAt),
+    [docs, seenAt],
   );
 }

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Refusal } from '@/domain/refusals';
-import { CODE_LENGTH, codeRequestSchema } from '@/domain/signIn';
+import { CODE_LENGTH, codeRequestSchema } from '@/domain/accounts/signIn';
+import { Refusal } from '@/domain/input/refusals';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
-import { failureMessage } from '@/shared/sync/failures';
+import { failureMessage } from '@/shared/services/failures';
 
 import { mailCodeTo } from '../services/codes';
 import { EntryHeading } from './EntryPage';

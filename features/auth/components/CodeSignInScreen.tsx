@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { PublicLinks } from '@/features/legal/components/PublicLinks';
+import { PublicLinks } from '@/features/legal';
 import { Text } from '@/shared/components/ui/Text';
 
 import { mailedAddress } from '../services/notes';

@@ -1,15 +1,15 @@
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { Refusal } from '@/domain/refusals';
-import { callServer } from '@/shared/firebase/callServer';
-import { TimeLimitError } from '@/shared/sync/failures';
+import { Refusal } from '@/domain/input/refusals';
+import { TimeLimitError } from '@/shared/services/failures';
+import { callServer } from '@/shared/services/firebase/callServer';
 import { signInWithToken } from '@/shared/session/signIn';
 
 import { CodeStep } from './CodeStep';
 
 jest.mock('@/shared/session/signIn', () => ({ signInWithToken: jest.fn() }));
-jest.mock('@/shared/firebase/callServer', () => ({
-  ...jest.requireActual('@/shared/firebase/callServer'),
+jest.mock('@/shared/services/firebase/callServer', () => ({
+  ...jest.requireActual('@/shared/services/firebase/callServer'),
   callServer: jest.fn(),
 }));
 

@@ -1,19 +1,55 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Refusal } from '@/domain/refusals';
-import { CODE_LENGTH, codeCheckSchema, codeField } from '@/domain/signIn';
+import { CODE_LENGTH, codeCheckSchema, codeField } from '@/domain/accounts/signIn';
+import { Refusal } from '@/domain/input/refusals';
+import { SECOND } from '@/domain/time';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { Text } from '@/shared/components/ui/Text';
-import { failureMessage } from '@/shared/sync/failures';
+import { useClock } from '@/shared/hooks/useClock';
+import { clock } from '@/shared/services/clock/clock';
+import { failureMessage } from '@/shared/services/failures';
 
-import { signInWithCode } from '../services/codes';
+import { mailCodeTo, signInWithCode } from '../services/codes';
 import { EntryHeading } from './EntryPage';
-import { ResendButton } from './ResendButton';
 import { SubmitButton } from './SubmitButton';
+
+/** Mail takes a moment, and an address gets only five codes an hour. */
+const WAIT_SECONDS = 30;
+
+function ResendButton({ email, onMailed }: { email: string; onMailed(): void }) {
+  const [mailedAt, setMailedAt] = useState(clock.now);
+  const [busy, setBusy] = useState(false);
+  const secondsLeft = useClock((now) => Math.max(0, WAIT_SECONDS - Math.trunc((now - mailedAt) / SECOND)));
+
+  async function resend() {
+    setBusy(true);
+    try {
+      await mailCodeTo(email);
+      setMailedAt(clock.now());
+      onMailed();
+      showToast('A new code is on its way.', 'success');
+    } catch (error) {
+      showToast(failureMessage(error), 'error');
+    }
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      compact
+      variant="quiet"
+      label={secondsLeft > 0 ? `Resend in ${secondsLeft} s` : 'Resend code'}
+      disabled={secondsLeft > 0}
+      busy={busy}
+      onPress={resend}
+    />
+  );
+}
 
 type Props = { email: string; onChangeAddress(): void };
 

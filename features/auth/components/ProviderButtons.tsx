@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import type { SignInProvider } from '@/domain/signIn';
+import type { SignInProvider } from '@/domain/accounts/signIn';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
-import { showToast } from '@/shared/feedback/toast';
-import { failureMessage } from '@/shared/sync/failures';
-import { services } from '@/shared/services/current';
+import { failureMessage } from '@/shared/services/failures';
+import { services } from '@/shared/services/registry';
 
 const BUTTONS = {
   apple: { label: 'Continue with Apple', icon: 'logo-apple' },
   google: { label: 'Continue with Google', icon: 'logo-google' },
 } as const;
 
-const loadFlow = () => import('../providers/signInWith');
+const loadFlow = () => import('../services/signInWith');
 
 export function ProviderButtons() {
   const providers = services().signInProviders;

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { LaunchScreen } from '@/shared/components/shell/LaunchScreen';
-import { goBack } from '@/shared/navigation/goBack';
+import { LaunchScreen } from '@/shared/components/ui/LaunchScreen';
+import { goBack } from '@/shared/utils/goBack';
 
 /** On the web this is the sign-in window, which hands over its answer. Android also gives the link to the router. */
 export function ProviderReturnScreen() {
   useEffect(() => {
-    void import('../providers/signInWith').then(({ maybeCompleteAuthSession }) => {
+    void import('../services/signInWith').then(({ maybeCompleteAuthSession }) => {
       if (maybeCompleteAuthSession().type !== 'success') goBack();
     });
   }, []);

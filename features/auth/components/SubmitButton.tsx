@@ -1,5 +1,5 @@
 import { Button } from '@/shared/components/ui/Button';
-import { Notice } from '@/shared/components/ui/Notice';
+import { Callout } from '@/shared/components/ui/Callout';
 
 type Props = {
   label: string;
@@ -12,7 +12,7 @@ type Props = {
 export function SubmitButton({ label, failure, ...button }: Props) {
   return (
     <>
-      {failure !== undefined && <Notice tone="failed" message={failure} />}
+      {failure !== undefined && <Callout tone="failed" message={failure} />}
       <Button label={failure ? 'Try again' : label} {...button} />
     </>
   );

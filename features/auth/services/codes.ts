@@ -1,4 +1,4 @@
-import { callServer } from '@/shared/firebase/callServer';
+import { callServer } from '@/shared/services/firebase/callServer';
 import { signInWithToken } from '@/shared/session/signIn';
 
 import { mailedAddress } from './notes';

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { HOUR, MINUTE } from '@/domain/time';
-import { clock } from '@/shared/clock/clock';
-import { shelf } from '@/shared/device/shelf';
+import { clock } from '@/shared/services/clock/clock';
+import { scopedStorage } from '@/shared/services/storage';
 
-const notes = shelf<{ text: string; expiresAt: number }>(AsyncStorage, 'signIn');
+const notes = scopedStorage<{ text: string; expiresAt: number }>(AsyncStorage, 'signIn');
 
 /** Signing in works without its notes, so a device that can't store them is no fault. */
 const doWithout = () => undefined;

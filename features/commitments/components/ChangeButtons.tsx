@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
-import { changeRefusal, type Commitment } from '@/domain/commitment';
-import { refusalMessage } from '@/domain/refusals';
-import { clock, useClock } from '@/shared/clock/clock';
+import { changeRefusal, type Commitment } from '@/domain/commitments/commitment';
+import { refusalMessage } from '@/domain/input/refusals';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { showToast } from '@/shared/components/feedback/toast';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { showToast } from '@/shared/feedback/toast';
-import { goBack } from '@/shared/navigation/goBack';
-import { useEnqueue } from '@/shared/queue/useQueue';
-
-import { useSyncDeadline } from '../hooks/useSyncTrouble';
+import { useClock } from '@/shared/hooks/useClock';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { useSyncDeadline } from '@/shared/hooks/useSyncTrouble';
+import { clock } from '@/shared/services/clock/clock';
+import { goBack } from '@/shared/utils/goBack';
 
 /** Edit and Delete, for as long as the member's commitment allows them. A routine is changed on its own list. */
 export function ChangeButtons({ commitment }: { commitment: Commitment }) {

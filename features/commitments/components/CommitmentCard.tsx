@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { CompletionPost } from '@/features/proof/lazy';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf, usePerson } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 
-import { useDayAndTime } from '../hooks/useDayAndTime';
 import { CommitmentTags } from './CommitmentTags';
-import { CompletionPost } from './CompletionPost';
 import { Countdown } from './Countdown';
 import { STATE_NAMES, StateMark } from './StateMark';
 
@@ -31,7 +31,7 @@ function Owner({ id }: { id: string }) {
   );
 }
 
-function Standing({ commitment: { state, deadline, resolvedAt } }: { commitment: Commitment }) {
+function TimeAndState({ commitment: { state, deadline, resolvedAt } }: { commitment: Commitment }) {
   const dayAndTime = useDayAndTime();
   return (
     <View className="flex-row items-center gap-3 border-t border-line pt-4">
@@ -70,7 +70,7 @@ export function CommitmentCard({ commitment }: { commitment: Commitment }) {
         )}
         <CommitmentTags commitment={commitment} />
       </View>
-      <Standing commitment={commitment} />
+      <TimeAndState commitment={commitment} />
       <CompletionPost commitment={commitment} />
     </Card>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import type { Commitment } from '@/domain/commitment';
-import { idField } from '@/domain/fields';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { idField } from '@/domain/input/fields';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useCommitment } from '@/shared/data/useCommitments';
-import { goBack } from '@/shared/navigation/goBack';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useCommitment } from '@/shared/hooks/useCommitments';
+import { useMember } from '@/shared/hooks/useMember';
+import { goBack } from '@/shared/utils/goBack';
 
 type Props = {
   /** As it came in the address. */

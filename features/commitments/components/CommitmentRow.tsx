@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Tappable } from '@/shared/components/ui/Tappable';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
 
 import { CommitmentSummary, type SummaryProps } from './CommitmentSummary';
 import { StateMark } from './StateMark';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { Text } from '@/shared/components/ui/Text';
+import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
 
-import { useDayAndTime } from '../hooks/useDayAndTime';
 import { CommitmentTags } from './CommitmentTags';
 import { Countdown } from './Countdown';
 import { STATE_NAMES } from './StateMark';

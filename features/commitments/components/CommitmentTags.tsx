@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { Tag } from '@/shared/components/ui/Tag';
-import { useGroups } from '@/shared/data/useGroups';
-import { plural } from '@/shared/format/plural';
+import { useGroups } from '@/shared/hooks/useGroups';
+import { useIsHeldUp } from '@/shared/hooks/useSyncTrouble';
+import { plural } from '@/shared/utils/format/words';
 
 import { useNudgerIds } from '../hooks/useNudgerIds';
-import { useIsHeldUp } from '../hooks/useSyncTrouble';
 
 function GroupTag({ groupId }: { groupId: string }) {
   const group = useGroups().docs.find(({ id }) => id === groupId);

@@ -2,26 +2,54 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { Commitment } from '@/domain/commitment';
-import { completionWordsSchema, proofRefusal } from '@/domain/completion';
-import { TEXT_LIMITS } from '@/domain/limits';
-import { type RefusalCode, refusalMessage } from '@/domain/refusals';
-import { useProofSession } from '@/features/focus/hooks/useProofSession';
-import { PhotoField } from '@/features/proof/components/PhotoField';
-import { usePhotoDraft } from '@/features/proof/hooks/usePhotoDraft';
+import {
+  type Commitment,
+  type Completion,
+  completionWordsSchema,
+  proofRefusal,
+} from '@/domain/commitments/commitment';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { TEXT_LIMITS } from '@/domain/input/limits';
+import { type RefusalCode, refusalMessage } from '@/domain/input/refusals';
+import { useProofSession } from '@/features/focus/lazy';
+import { type PhotoDraft, PhotoField, usePhotoDraft } from '@/features/proof/lazy';
 import { Button } from '@/shared/components/ui/Button';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Card } from '@/shared/components/ui/Card';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
-import { Notice } from '@/shared/components/ui/Notice';
 import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
-import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
+import { clock } from '@/shared/services/clock/clock';
+import { newId } from '@/shared/utils/newId';
 
-import { type CompletionWords, useComplete } from '../hooks/useComplete';
-import { useSaveOnce } from '../hooks/useSaveOnce';
 import { CommitmentGate } from './CommitmentGate';
 import { CommitmentSummary } from './CommitmentSummary';
 import { StartFocusButton } from './StartFocusButton';
+
+type CompletionWords = Pick<Completion, 'caption' | 'context'>;
+
+/** Queues the completion. The function resolves to false if it came too late, or could not be stored. */
+function useComplete(commitment: Commitment, photoDraft: PhotoDraft, session: FocusSession | null) {
+  const enqueue = useEnqueue();
+  const haptics = useHaptics();
+
+  return async (words: CompletionWords) => {
+    // The tap is what counts, however long the photo then takes to store.
+    const tappedAt = clock.read();
+    const queued = await photoDraft.queueWith((photo) =>
+      enqueue(
+        { kind: 'complete', payload: { ...words, commitment, completionId: newId(), photo, session } },
+        tappedAt,
+      ),
+    );
+    if (queued) haptics.success();
+    return queued;
+  };
+}
 
 const TITLE = 'Mark it done';
 
@@ -62,7 +90,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
   const footer = (
     <>
       {obstacle ? (
-        <Notice pinned tone={commitment.state === 'failed' ? 'failed' : 'flame'} message={obstacle} />
+        <Callout pinned tone={commitment.state === 'failed' ? 'failed' : 'flame'} message={obstacle} />
       ) : (
         <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.2} className="text-center">
           {WHO_SEES[commitment.visibility]}
@@ -84,7 +112,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
         <CommitmentSummary commitment={commitment} />
       </Card>
       {session && (
-        <Notice
+        <Callout
           icon="timer-outline"
           message={`Your ${sessionMinutes}-minute focus session counts as proof.`}
         />

@@ -1,7 +1,7 @@
 import { HOUR } from '@/domain/time';
-import { useClock } from '@/shared/clock/clock';
 import { Text } from '@/shared/components/ui/Text';
-import { formatCountdown } from '@/shared/format/durations';
+import { useClock } from '@/shared/hooks/useClock';
+import { formatCountdown } from '@/shared/utils/format/durations';
 
 /** The time left, in the accent for its last hour. Nothing around it redraws as it runs. */
 export function Countdown({ deadline, large = false }: { deadline: number; large?: boolean }) {

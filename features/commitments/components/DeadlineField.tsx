@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { MAX_DEADLINE_LEAD } from '@/domain/limits';
+import { MAX_DEADLINE_LEAD } from '@/domain/input/limits';
 import { localDate, localTime, zonedInstant } from '@/domain/time';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { DateField } from '@/shared/components/ui/DateField';
 import { Field } from '@/shared/components/ui/Field';
 import { TimeField } from '@/shared/components/ui/TimeField';
 import { useCramped } from '@/shared/components/ui/useCramped';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMinute } from '@/shared/hooks/useClock';
+import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
+import { useMember } from '@/shared/hooks/useMember';
 
-import { useDayAndTime } from '../hooks/useDayAndTime';
-import type { DraftControl } from '../hooks/useDraftForm';
-import { useMinute } from '../hooks/useMinute';
 import { useBoundField } from '../hooks/useBoundField';
+import type { DraftControl } from '../hooks/useDraftForm';
 import { type DeadlineChoice, deadlineOf, deadlinePresets } from '../services/deadlineChoices';
 
 export function DeadlineField({ control }: { control: DraftControl }) {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import { changedTerms, changeRefusal, type Commitment, inEditWindow } from '@/domain/commitment';
-import { refusalMessage } from '@/domain/refusals';
-import { useClock } from '@/shared/clock/clock';
+import { changedTerms, changeRefusal, type Commitment, inEditWindow } from '@/domain/commitments/commitment';
+import { refusalMessage } from '@/domain/input/refusals';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Card } from '@/shared/components/ui/Card';
-import { Notice } from '@/shared/components/ui/Notice';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { useEnqueue } from '@/shared/queue/useQueue';
+import { useClock } from '@/shared/hooks/useClock';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { useSyncDeadline } from '@/shared/hooks/useSyncTrouble';
 
 import { useDraftForm } from '../hooks/useDraftForm';
-import { useSyncDeadline } from '../hooks/useSyncTrouble';
 import { type CheckedDraft, newDraft } from '../services/draft';
 import { CommitmentGate } from './CommitmentGate';
 import { CommitmentSummary } from './CommitmentSummary';
@@ -49,7 +49,7 @@ function EditForm({ commitment }: { commitment: Commitment }) {
   return (
     <EditorPage title={TITLE} form={form} save={save} disabled={closedBy !== null}>
       {(closedBy !== null || noteOnly) && (
-        <Notice
+        <Callout
           tone={closedBy ? 'failed' : 'quiet'}
           icon="lock-closed-outline"
           message={refusalMessage(closedBy ?? 'edit-window-closed')}

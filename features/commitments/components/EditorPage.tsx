@@ -4,10 +4,10 @@ import { Keyboard, type ScrollView } from 'react-native';
 
 import { Button } from '@/shared/components/ui/Button';
 import { Page } from '@/shared/components/ui/Page';
-import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
 
 import type { DraftForm } from '../hooks/useDraftForm';
-import { useSaveOnce } from '../hooks/useSaveOnce';
 import type { CheckedDraft, Draft } from '../services/draft';
 
 type Props = {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import type { Commitment } from '@/domain/commitment';
-import { clock } from '@/shared/clock/clock';
-import { useMember } from '@/shared/session/MemberProvider';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { useMember } from '@/shared/hooks/useMember';
+import { clock } from '@/shared/services/clock/clock';
 
 import { useDraftForm } from '../hooks/useDraftForm';
 import { useSaveDraft } from '../hooks/useSaveDraft';

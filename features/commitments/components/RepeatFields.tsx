@@ -1,13 +1,38 @@
-import { type Control } from 'react-hook-form';
+import { useState } from 'react';
+import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { RuleTerms } from '@/domain/recurring';
+import { typedMinutes } from '@/domain/commitments/focusTimer';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import { LengthField } from '@/features/focus/lazy';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { TimeField } from '@/shared/components/ui/TimeField';
 import { WeekdayChips } from '@/shared/components/ui/WeekdayChips';
 
 import { useBoundField } from '../hooks/useBoundField';
-import { SessionLengthField } from './SessionLengthField';
+
+type Props = { value: number | null; onChange(minutes: number | null): void; error?: string };
+
+/** The focus minutes that each occurrence asks for, if any. */
+function SessionLengthField({ value, onChange, error }: Props) {
+  const [length, setLength] = useState(value === null ? null : String(value || ''));
+
+  function change(typed: string | null) {
+    setLength(typed);
+    onChange(typed === null ? null : typedMinutes(typed));
+  }
+
+  return (
+    <LengthField
+      label="Focus session"
+      hint={value === null ? undefined : 'Only a finished session at least this long completes it.'}
+      length={length}
+      error={error}
+      onChange={change}
+      onClear={() => change(null)}
+    />
+  );
+}
 
 type Schedule = Pick<RuleTerms, 'cadence' | 'weekdays' | 'dueTime' | 'focusMinutes'>;
 

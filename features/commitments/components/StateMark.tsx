@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { Icon } from '@/shared/components/ui/Icon';
 
 export const STATE_NAMES = { open: 'Open', done: 'Done', failed: 'Failed' } as const;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { TEXT_LIMITS } from '@/domain/limits';
+import { TEXT_LIMITS } from '@/domain/input/limits';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
 
-import type { DraftControl } from '../hooks/useDraftForm';
 import { useBoundField } from '../hooks/useBoundField';
+import type { DraftControl } from '../hooks/useDraftForm';
 
 const AUDIENCES = [
   { value: 'peers', label: 'Peers', icon: 'people-outline' },

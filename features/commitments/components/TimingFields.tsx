@@ -1,13 +1,13 @@
 import { useWatch } from 'react-hook-form';
 
-import { Notice } from '@/shared/components/ui/Notice';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Segmented } from '@/shared/components/ui/Segmented';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMinute } from '@/shared/hooks/useClock';
+import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
+import { useMember } from '@/shared/hooks/useMember';
 
-import { useDayAndTime } from '../hooks/useDayAndTime';
-import type { DraftControl } from '../hooks/useDraftForm';
-import { useMinute } from '../hooks/useMinute';
 import { useBoundField } from '../hooks/useBoundField';
+import type { DraftControl } from '../hooks/useDraftForm';
 import type { Draft } from '../services/draft';
 import { firstDue } from '../services/firstDue';
 import { DeadlineField } from './DeadlineField';
@@ -18,12 +18,12 @@ const KINDS = [
   { value: true, label: 'Repeat', icon: 'repeat' },
 ] as const;
 
-export function FirstDueNotice({ control }: { control: DraftControl }) {
+export function FirstDueCallout({ control }: { control: DraftControl }) {
   const { account, access } = useMember();
   const dayAndTime = useDayAndTime();
   const due = firstDue(useWatch({ control }) as Draft, { ...account, ...access }, useMinute());
   return (
-    due !== null && <Notice tone="quiet" icon="calendar-outline" message={`First due: ${dayAndTime(due)}`} />
+    due !== null && <Callout tone="quiet" icon="calendar-outline" message={`First due: ${dayAndTime(due)}`} />
   );
 }
 
@@ -36,7 +36,7 @@ export function TimingFields({ control }: { control: DraftControl }) {
       {repeats.value ? (
         <>
           <RepeatFields control={control} />
-          <FirstDueNotice control={control} />
+          <FirstDueCallout control={control} />
         </>
       ) : (
         <DeadlineField control={control} />

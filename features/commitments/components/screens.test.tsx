@@ -3,12 +3,12 @@ import * as Haptics from 'expo-haptics';
 import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/account';
-import { NO_STREAK } from '@/domain/streak';
+import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
+import { NO_STREAK } from '@/domain/streaks/streak';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
-import { clock, startClock } from '@/shared/clock/clock';
-import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
-import { MemberProvider } from '@/shared/session/MemberProvider';
+import { MemberProvider } from '@/shared/hooks/useMember';
+import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
+import { clock, startClock } from '@/shared/services/clock/clock';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
 import { at, sampleCommitment } from '@/tests/support/domainSamples';

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { clock } from '@/shared/clock/clock';
-import { timeOf } from '@/shared/clock/createClock';
+import { clock } from '@/shared/services/clock/clock';
+import { timeOf } from '@/shared/services/clock/createClock';
 
 import { type CheckedDraft, type Draft, draftSchema } from '../services/draft';
 

@@ -1,12 +1,12 @@
-import type { RuleTerms } from '@/domain/recurring';
-import { newId } from '@/shared/device/newId';
-import { showToast } from '@/shared/feedback/toast';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import { showToast } from '@/shared/components/feedback/toast';
+import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
+import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { newId } from '@/shared/utils/newId';
 
 import type { CheckedDraft } from '../services/draft';
 import { firstDue } from '../services/firstDue';
-import { useDayAndTime } from './useDayAndTime';
 
 /** Queues a new commitment or routine. The function resolves to false, and says why, if it could not. */
 export function useSaveDraft() {

@@ -1,4 +1,4 @@
-import { deadlineRefusal } from '@/domain/commitment';
+import { deadlineRefusal } from '@/domain/commitments/commitment';
 import { addDays, HOUR, localDate, zonedInstant } from '@/domain/time';
 
 /** An instant, which stays put while the editor is open, or an hour from whenever it is saved. */

@@ -5,10 +5,10 @@ import {
   type CommitmentTerms,
   commitmentTermsSchema,
   deadlineRefusal,
-} from '@/domain/commitment';
-import { type RuleTerms, ruleTermsSchema } from '@/domain/recurring';
-import { refusalMessage } from '@/domain/refusals';
-import type { ClockReading } from '@/shared/clock/createClock';
+} from '@/domain/commitments/commitment';
+import { refusalMessage } from '@/domain/input/refusals';
+import { type RuleTerms, ruleTermsSchema } from '@/domain/recurrence/rule';
+import type { ClockReading } from '@/shared/services/clock/createClock';
 
 import { type DeadlineChoice, deadlineOf } from './deadlineChoices';
 

@@ -1,4 +1,4 @@
-import type { RuleTerms } from '@/domain/recurring';
+import type { RuleTerms } from '@/domain/recurrence/rule';
 import { at, sampleTerms } from '@/tests/support/domainSamples';
 
 import { firstDue } from './firstDue';

@@ -1,5 +1,6 @@
-import { dateAt, occurrenceOn, type Participant } from '@/domain/occurrences';
-import { newRule, type RuleTerms } from '@/domain/recurring';
+import { dateAt } from '@/domain/accounts/account';
+import { occurrenceOn, type Participant } from '@/domain/recurrence/occurrences';
+import { newRule, type RuleTerms } from '@/domain/recurrence/rule';
 import { addDays } from '@/domain/time';
 
 /** The first deadline of a routine that is saved now. Null while it has no day to fall on. */

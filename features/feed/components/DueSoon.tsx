@@ -1,13 +1,74 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import type { Commitment } from '@/domain/commitments/commitment';
+import { DAY } from '@/domain/time';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
+import { Row } from '@/shared/components/ui/Row';
 import { Text } from '@/shared/components/ui/Text';
+import { useClock } from '@/shared/hooks/useClock';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useCommitments } from '@/shared/hooks/useCommitments';
+import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
+import { dueSoonList } from '@/shared/sync/queries/posts';
+import { formatCountdown } from '@/shared/utils/format/durations';
 
-import { useDueSoon } from '../hooks/useDueSoon';
-import { DueSoonRow } from './DueSoonRow';
+/** The first `wanted` of what peers and group mates have due in the next 24 hours, soonest first. */
+function useDueSoon(wanted: number) {
+  const member = useMember();
+  const { docs, hasMore, loadMore } = useCommitments(dueSoonList(member));
+  const inWindow = useClock((now) => docs.filter(({ deadline }) => deadline <= now + DAY).length);
+  const due = docs.slice(0, inWindow).filter(({ ownerId }) => ownerId !== member.id);
+
+  // The member's own and blocked people's commitments take up room in a group's page.
+  const short = hasMore && inWindow === docs.length && due.length <= wanted;
+  useEffect(() => {
+    if (short) loadMore();
+  }, [short, docs, loadMore]);
+
+  return { due: due.slice(0, wanted), hasMore: due.length > wanted || short };
+}
+
+function DueSoonRow({ commitment }: { commitment: Commitment }) {
+  const { id: commitmentId, ownerId, title, deadline, nudgerIds } = commitment;
+  const owner = usePerson(ownerId);
+  const left = useClock((now) => formatCountdown(deadline, now));
+  const haptics = useHaptics();
+  const { mutate, isPending, isSuccess } = useCommand('nudge');
+  const nudged = nudgerIds.includes(useMember().id) || isPending || isSuccess;
+  const label = nudged ? 'Nudged' : 'Nudge';
+
+  function nudge() {
+    haptics.tap();
+    mutate({ commitmentId });
+  }
+
+  return (
+    <Row
+      title={title}
+      subtitle={`${left} · ${nameOf(owner)}`}
+      lines={2}
+      leading={<PersonAvatar person={owner} size="sm" />}
+      onPress={() => router.navigate(`/commitments/${commitmentId}`)}
+      trailing={
+        <Button
+          compact
+          variant="secondary"
+          label={label}
+          accessibilityLabel={`${label} ${nameOf(owner)} about ${title}`}
+          disabled={nudged}
+          onPress={nudge}
+        />
+      }
+    />
+  );
+}
 
 const AT_FIRST = 2;
 const MORE = 6;

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Text } from '@/shared/components/ui/Text';
-import { useOnline } from '@/shared/device/connection';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
 
 const LastLine = ({ children }: { children: string }) => (
   <Text variant="caption" tone="quiet" className="pt-6 text-center">

@@ -1,12 +1,10 @@
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
-import { LiveOnceSeen } from '@/shared/data/LiveOnceSeen';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useReadingPlace } from '@/shared/data/useReadingPlace';
+import { LiveOnceSeen, useReadingPlace } from '@/shared/hooks/useList';
 
 import { useFeed } from '../hooks/useFeed';
-import { FEED_KEY } from '../sources';
 import { DueSoon } from './DueSoon';
 import { FeedEnd } from './FeedEnd';
 import { OutcomeCard } from './OutcomeCard';
@@ -19,8 +17,8 @@ const renderCard = ({ item }: { item: Commitment }) => <OutcomeCard commitment={
 const buildOf = ({ state, completion }: Commitment) => (completion?.photo ? 'photo' : state);
 
 function FeedPage() {
-  const { outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
-  const readingPlace = useReadingPlace(FEED_KEY);
+  const { listKey, outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
+  const readingPlace = useReadingPlace(listKey);
   const empty = outcomes.length === 0;
 
   return (

@@ -1,13 +1,13 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
-import { type Account, DEFAULT_PREFERENCES } from '@/domain/account';
-import { type Commitment, failedFields } from '@/domain/commitment';
-import { NO_STREAK } from '@/domain/streak';
-import * as reactions from '@/features/thread/reactions';
-import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
-import { MemberProvider } from '@/shared/session/MemberProvider';
+import { type Account, DEFAULT_PREFERENCES } from '@/domain/accounts/account';
+import { type Commitment, failedFields } from '@/domain/commitments/commitment';
+import { NO_STREAK } from '@/domain/streaks/streak';
+import * as reactions from '@/features/thread/services/reactions';
+import { MemberProvider } from '@/shared/hooks/useMember';
+import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import type { MemberDocs } from '@/shared/session/sessionStore';
-import { type Sync } from '@/shared/sync/openSync';
+import type { Sync } from '@/shared/sync/openSync';
 import { sampleCommitment } from '@/tests/support/domainSamples';
 import { openSilentSync } from '@/tests/support/silentSync';
 

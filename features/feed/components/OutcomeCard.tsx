@@ -3,20 +3,19 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
-import { CompletionPost } from '@/features/commitments/components/CompletionPost';
-import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
-import { Byline } from '@/features/thread/components/Byline';
-import { ReactionPills } from '@/features/thread/components/ReactionPills';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { CompletionPost } from '@/features/proof/lazy';
+import { SafetyMenu } from '@/features/safety/lazy';
+import { Byline, ReactionPills } from '@/features/thread/lazy';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 import { useCramped } from '@/shared/components/ui/useCramped';
-import { useGroups } from '@/shared/data/useGroups';
-import { plural } from '@/shared/format/plural';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useGroups } from '@/shared/hooks/useGroups';
+import { useMember } from '@/shared/hooks/useMember';
+import { plural } from '@/shared/utils/format/words';
 
 type Props = { commitment: Commitment; hideGroup?: boolean };
 

@@ -1,15 +1,11 @@
-import { useCommitments } from '@/shared/data/useCommitments';
-import { usePeople } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
-
-import { FEED_KEY, feedSources } from '../sources';
-import { usePosts } from './usePosts';
+import { useCommitments } from '@/shared/hooks/useCommitments';
+import { useMember } from '@/shared/hooks/useMember';
+import { usePeople } from '@/shared/hooks/usePeople';
+import { feedList } from '@/shared/sync/queries/posts';
 
 /** The outcomes of the member, their peers and their groups, newest first. */
 export function useFeed() {
-  const { access } = useMember();
-  const { docs, ...list } = useCommitments(FEED_KEY, feedSources(access), { keep: 'always' });
-  const outcomes = usePosts(docs);
+  const { docs: outcomes, ...list } = useCommitments(feedList(useMember()));
   // One request for a page's people, where each card would ask as it scrolled into view.
   usePeople(outcomes.map(({ ownerId }) => ownerId));
   return { ...list, outcomes };

@@ -1,14 +1,122 @@
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { router, useNavigation } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
 
-import type { FocusSession } from '@/domain/focus';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { minutesFocused } from '@/domain/commitments/focusTimer';
+import { PhotoField, usePhotoDraft } from '@/features/proof/lazy';
 import { Button } from '@/shared/components/ui/Button';
-import { goBack } from '@/shared/navigation/goBack';
+import { Page } from '@/shared/components/ui/Page';
+import { Row } from '@/shared/components/ui/Row';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
+import { Text } from '@/shared/components/ui/Text';
+import { useClock } from '@/shared/hooks/useClock';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { formatCountdown } from '@/shared/utils/format/durations';
+import { goBack } from '@/shared/utils/goBack';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
 import type { Timer } from '../services/openTimer';
-import { CompletionOffer } from './CompletionOffer';
-import { EndedPage } from './EndedPage';
-import { SessionPhotoOffer } from './SessionPhotoOffer';
+import { Dial } from './Dial';
+import { STATE_LOOKS } from './stateLooks';
+
+type EndedPageProps = { session: FocusSession; message: string; footer: ReactNode; children?: ReactNode };
+
+/** How far a session got, and what that means. */
+function EndedPage({ session, message, footer, children }: EndedPageProps) {
+  const { state, plannedMinutes } = session;
+  const minutes = minutesFocused(session);
+  return (
+    <Page title="Focus" centered footer={footer}>
+      <Dial
+        figure={String(minutes)}
+        caption={state === 'finished' ? 'minutes' : `of ${plannedMinutes} minutes`}
+        progress={minutes / plannedMinutes}
+        tone={STATE_LOOKS[state].tone}
+      />
+      <View role="alert" className="gap-2 px-4 py-2">
+        <Text variant="title" className="text-center">{`Session ${state}`}</Text>
+        <Text tone="quiet" className="text-center web:text-balance">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </Page>
+  );
+}
+
+type CompletionOfferProps = { session: FocusSession; commitment: Commitment; onAgain(): void };
+
+/** The end of a finished session whose commitment is still open. */
+function CompletionOffer({ session, commitment: { id, title, deadline }, onAgain }: CompletionOfferProps) {
+  const navigation = useNavigation();
+  const timeLeft = useClock((now) => formatCountdown(deadline, now));
+
+  function complete() {
+    const beneath: { id?: string } | undefined = navigation.getState()?.routes.at(-2)?.params;
+    // Going back keeps a caption that was already typed, and must not reuse another commitment's form.
+    const go = beneath?.id === id ? router.dismissTo : router.replace;
+    go(`/commitments/${id}/complete`);
+  }
+
+  const footer = (
+    <>
+      <Button icon="checkmark" label="Complete commitment" onPress={complete} />
+      <Button variant="quiet" label="Start another" onPress={onAgain} />
+    </>
+  );
+
+  return (
+    <EndedPage
+      session={session}
+      message="That’s your proof. Mark it done, with a photo if you like."
+      footer={footer}
+    >
+      <RowGroup>
+        <Row icon="link-outline" tone="calm" title={title} subtitle={timeLeft} />
+      </RowGroup>
+    </EndedPage>
+  );
+}
+
+const OFFER = 'Add a photo of what you got done, if you like. Only you will see it.';
+
+/** The end of a finished session that has no open commitment to complete. */
+function SessionPhotoOffer({ session, commitment }: { session: FocusSession; commitment?: Commitment }) {
+  const draft = usePhotoDraft();
+  const enqueue = useEnqueue();
+  const leave = useDiscardGuard(draft.hasPhoto);
+  const save = useMutation({
+    mutationFn: () =>
+      draft.queueWith(
+        async (photo) =>
+          !photo || enqueue({ kind: 'sessionPhoto', payload: { sessionId: session.id, photo } }),
+      ),
+    onSuccess: (saved) => saved && leave(),
+  });
+
+  return (
+    <EndedPage
+      session={session}
+      message={
+        commitment?.state === 'failed' ? `The deadline of “${commitment.title}” has passed. ${OFFER}` : OFFER
+      }
+      footer={
+        <Button
+          label={draft.hasPhoto ? 'Save photo' : 'Done'}
+          busy={save.isPending}
+          disabled={draft.busy}
+          onPress={save.mutate}
+        />
+      }
+    >
+      <PhotoField draft={draft} />
+    </EndedPage>
+  );
+}
 
 const CUT_SHORT = {
   interrupted: 'You were away for more than a minute, so this one doesn’t count.',

@@ -3,8 +3,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { type AppStateStatus, Platform } from 'react-native';
 
 import { MINUTE, SECOND } from '@/domain/time';
-import { startClock } from '@/shared/clock/clock';
-import { withOwnDialog } from '@/shared/device/ownDialogs';
+import { startClock } from '@/shared/services/clock/clock';
+import { withOwnDialog } from '@/shared/services/device/ownDialogs';
 import { at } from '@/tests/support/domainSamples';
 import { controlAppState } from '@/tests/support/jest/appState';
 
@@ -15,12 +15,12 @@ const mockEnqueue = jest.fn(async () => true);
 const mockHaptics = { success: jest.fn() };
 let mockAwake = false;
 
-jest.mock('@/shared/session/MemberProvider', () => ({ useSync: () => ({ memberId: 'ann' }) }));
-jest.mock('@/shared/queue/useQueue', () => ({ useEnqueue: () => mockEnqueue }));
+jest.mock('@/shared/hooks/useMember', () => ({ useSync: () => ({ memberId: 'ann' }) }));
+jest.mock('@/shared/hooks/useQueue', () => ({ useEnqueue: () => mockEnqueue }));
 jest.mock('../hooks/useRecentSessions', () => ({ useSaveDeliveredSessions() {} }));
-jest.mock('@/shared/data/useLive', () => ({ useLiveDoc: () => ({}) }));
-jest.mock('@/shared/data/OwnCommitmentsProvider', () => ({ useOwnCommitments: () => ({ all: [] }) }));
-jest.mock('@/shared/device/useHaptics', () => ({ useHaptics: () => mockHaptics }));
+jest.mock('@/shared/hooks/useList', () => ({ useDocument: () => ({}) }));
+jest.mock('@/shared/hooks/useOwnCommitments', () => ({ useOwnCommitments: () => ({ all: [] }) }));
+jest.mock('@/shared/hooks/useHaptics', () => ({ useHaptics: () => mockHaptics }));
 jest.mock('expo-keep-awake', () => ({
   useKeepAwake: () =>
     jest.requireActual('react').useEffect(() => {

@@ -1,18 +1,47 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import type { FocusSession } from '@/domain/focus';
-import { paths } from '@/domain/paths';
-import { useOwnCommitments } from '@/shared/data/OwnCommitmentsProvider';
-import { useLiveDoc } from '@/shared/data/useLive';
-import { useHaptics } from '@/shared/device/useHaptics';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useSync } from '@/shared/session/MemberProvider';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { paths } from '@/domain/store/paths';
+import { Strip } from '@/shared/components/ui/Strip';
+import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useDocument } from '@/shared/hooks/useList';
+import { useSync } from '@/shared/hooks/useMember';
+import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { formatTimer } from '@/shared/utils/format/durations';
 
 import { useSaveDeliveredSessions } from '../hooks/useRecentSessions';
+import { useTimeLeft } from '../hooks/useTimeLeft';
 import { runTimer, useActiveTimer } from '../services/activeTimer';
 import type { Timer } from '../services/openTimer';
-import { FocusBar } from './FocusBar';
+import { STATE_LOOKS } from './stateLooks';
+
+type Props = { session: FocusSession };
+
+function Bar({ session: { state }, detail }: Props & { detail?: string }) {
+  const { icon, tone } = STATE_LOOKS[state];
+  return (
+    <Strip
+      icon={icon}
+      tone={tone}
+      message={`Focus session ${state}`}
+      detail={detail}
+      onPress={() => router.navigate('/focus')}
+    />
+  );
+}
+
+const RunningBar = ({ session }: Props) => (
+  <Bar session={session} detail={formatTimer(useTimeLeft(session))} />
+);
+
+/** Above every other screen while a session runs, and until the member has seen how it ended. */
+function FocusBar({ session }: Props) {
+  if (usePathname() === '/focus') return null;
+  return session.state === 'running' ? <RunningBar session={session} /> : <Bar session={session} />;
+}
 
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -21,7 +50,7 @@ function KeepAwake() {
 
 /** Follows what happens to the session elsewhere: another device ends it, or its commitment is completed. */
 function SessionFollower({ timer, session }: { timer: Timer; session: FocusSession }) {
-  const stored = useLiveDoc(paths.focusSessions.doc(session.id)).doc;
+  const stored = useDocument(paths.focusSessions.doc(session.id)).doc;
   const spent = useOwnCommitments().all.some(({ completion }) => completion?.focusSessionId === session.id);
 
   useEffect(() => {

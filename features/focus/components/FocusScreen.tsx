@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { idField } from '@/domain/fields';
+import { idField } from '@/domain/input/fields';
 import { Page } from '@/shared/components/ui/Page';
 import { SkeletonRows } from '@/shared/components/ui/SkeletonRows';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/limits';
+import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/input/limits';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import type { FieldProps } from '@/shared/components/ui/Field';
 import { TextField } from '@/shared/components/ui/TextField';

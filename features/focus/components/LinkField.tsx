@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { dayStart } from '@/domain/time';
 import { Button } from '@/shared/components/ui/Button';
 import { Field } from '@/shared/components/ui/Field';
@@ -11,9 +11,9 @@ import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { RowSummary } from '@/shared/components/ui/RowSummary';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tappable } from '@/shared/components/ui/Tappable';
-import { useOwnCommitments } from '@/shared/data/OwnCommitmentsProvider';
-import { formatDeadline } from '@/shared/format/dates';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
+import { formatDeadline } from '@/shared/utils/format/dates';
 
 type Props = { linked: Commitment | undefined; onChange(commitment: Commitment | undefined): void };
 

@@ -1,23 +1,22 @@
 import { View } from 'react-native';
 
-import type { StoredFocusSession } from '@/domain/focus';
-import { isUnderWay, minutesFocused } from '@/domain/focusTimer';
-import { chunksOf } from '@/domain/query';
-import type { Commitment } from '@/domain/commitment';
-import { ProofPhoto } from '@/features/proof/components/ProofPhoto';
-import { useClock } from '@/shared/clock/clock';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { StoredFocusSession } from '@/domain/commitments/focus';
+import { isUnderWay, minutesFocused } from '@/domain/commitments/focusTimer';
+import { ProofPhoto } from '@/features/proof/lazy';
 import { Button } from '@/shared/components/ui/Button';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useCommitments } from '@/shared/data/useCommitments';
-import type { LiveList } from '@/shared/data/useLive';
-import { formatDay } from '@/shared/format/dates';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useClock } from '@/shared/hooks/useClock';
+import { useCommitments } from '@/shared/hooks/useCommitments';
+import type { LiveList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { recentLinksList } from '@/shared/sync/queries/focus';
+import { formatDay } from '@/shared/utils/format/dates';
 
-import { linkedCommitments } from '../queries';
 import { STATE_LOOKS } from './stateLooks';
 
 /** Its time is up, and the device that ran it has not said how it went. */
@@ -58,9 +57,7 @@ export function RecentSessions({ list }: { list: LiveList<StoredFocusSession> })
   const member = useMember();
   const { docs: sessions, status, retry, hasMore, loadingMore, loadMore } = list;
   const linkedIds = [...new Set(sessions.flatMap(({ commitmentId }) => commitmentId ?? []))];
-  // A query that reaches its limit would pass for the first page of a longer list.
-  const specs = chunksOf(linkedIds, 20).map((ids) => linkedCommitments(member.id, ids));
-  const commitments = useCommitments('focus/links', specs, { keep: 'recent' }).docs;
+  const commitments = useCommitments(recentLinksList(member, linkedIds)).docs;
   if (sessions.length === 0 && (status === 'ready' || status === 'offline')) return null;
 
   return (

@@ -1,21 +1,20 @@
 import { View } from 'react-native';
 
-import { sessionEnd } from '@/domain/completion';
-import type { FocusSession } from '@/domain/focus';
+import { type FocusSession, sessionEnd } from '@/domain/commitments/focus';
 import { MINUTE } from '@/domain/time';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Button } from '@/shared/components/ui/Button';
 import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { formatTime } from '@/shared/format/dates';
-import { formatTimer } from '@/shared/format/durations';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { formatTime } from '@/shared/utils/format/dates';
+import { formatTimer } from '@/shared/utils/format/durations';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
 import { useTimeLeft } from '../hooks/useTimeLeft';
 import type { Timer } from '../services/openTimer';
 import { Dial } from './Dial';
-import { LeavingRule } from './LeavingRule';
+import { LeavingNote } from './LeavingNote';
 
 /** The one part of the screen that redraws every second. */
 function LiveDial({ session }: { session: FocusSession }) {
@@ -46,7 +45,7 @@ export function RunningSession({ timer, session }: { timer: Timer; session: Focu
 
   const footer = (
     <>
-      <LeavingRule pinned />
+      <LeavingNote pinned />
       <Button variant="neutral" label="End early" onPress={endEarly} />
     </>
   );

@@ -1,27 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Commitment } from '@/domain/commitment';
-import type { FocusSession } from '@/domain/focus';
-import { abandoned, isUnderWay, readLength } from '@/domain/focusTimer';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { FocusSession } from '@/domain/commitments/focus';
+import { abandoned, isUnderWay, readLength } from '@/domain/commitments/focusTimer';
 import { MINUTE } from '@/domain/time';
-import { clock, useClock } from '@/shared/clock/clock';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Button } from '@/shared/components/ui/Button';
-import { Notice } from '@/shared/components/ui/Notice';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Page } from '@/shared/components/ui/Page';
-import { newId } from '@/shared/device/newId';
-import { useHaptics } from '@/shared/device/useHaptics';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { formatTime } from '@/shared/format/dates';
-import { formatTimer } from '@/shared/format/durations';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useClock } from '@/shared/hooks/useClock';
+import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { clock } from '@/shared/services/clock/clock';
+import { formatTime } from '@/shared/utils/format/dates';
+import { formatTimer } from '@/shared/utils/format/durations';
+import { newId } from '@/shared/utils/newId';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
 import { useRecentSessions } from '../hooks/useRecentSessions';
 import type { Timer } from '../services/openTimer';
 import { Dial } from './Dial';
-import { LeavingRule } from './LeavingRule';
+import { LeavingNote } from './LeavingNote';
 import { LengthField, USUAL_MINUTES } from './LengthField';
 import { LinkField } from './LinkField';
 import { RecentSessions } from './RecentSessions';
@@ -41,7 +42,7 @@ function DeadlineWarning({ commitment: { deadline }, minutes }: { commitment: Co
   const { zone } = useMember();
   if (useClock((now) => now + minutes * MINUTE < deadline)) return null;
   return (
-    <Notice
+    <Callout
       pinned
       tone="failed"
       message={`This would end after the ${formatTime(deadline, zone)} deadline, too late to be proof.`}
@@ -77,6 +78,9 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
   }
 
   async function start(plannedMinutes: number) {
+    // Another tab of this browser may have started one, which this screen then shows.
+    await timer.tick();
+    if (timer.store.getState().session?.state === 'running') return;
     const other = recent.docs.find((session) => isUnderWay(session, clock.now()));
     if (other) {
       if (!(await askToTakeOver())) return;
@@ -108,9 +112,9 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
       <LengthField label="Length" length={length} least={least} error={error} onChange={setChosenLength} />
       <LinkField linked={linked} onChange={link} />
       {linkedId !== null && !linked && !loading && (
-        <Notice message="That commitment is closed or unavailable, so this session won’t be linked to it." />
+        <Callout message="That commitment is closed or unavailable, so this session won’t be linked to it." />
       )}
-      <LeavingRule />
+      <LeavingNote />
       <RecentSessions list={recent} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import type { FocusSession } from '@/domain/focus';
+import type { FocusSession } from '@/domain/commitments/focus';
 import type { IconName } from '@/shared/components/ui/Icon';
 import type { Tone } from '@/shared/theme/tones';
 

@@ -1,6 +1,5 @@
-import { sessionEnd } from '@/domain/completion';
-import type { FocusSession } from '@/domain/focus';
-import { useClock } from '@/shared/clock/clock';
+import { type FocusSession, sessionEnd } from '@/domain/commitments/focus';
+import { useClock } from '@/shared/hooks/useClock';
 
 /** Its caller redraws every second. The clock's last tick can be a moment older than a new session. */
 export const useTimeLeft = (session: FocusSession) =>

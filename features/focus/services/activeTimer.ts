@@ -4,9 +4,9 @@ import { create } from 'zustand';
 
 import type { Intent } from '@/domain/actions';
 import { SECOND } from '@/domain/time';
-import { clock } from '@/shared/clock/clock';
-import { ownDialogIsOpen } from '@/shared/device/ownDialogs';
-import { accountShelf } from '@/shared/device/shelf';
+import { clock } from '@/shared/services/clock/clock';
+import { ownDialogIsOpen } from '@/shared/services/device/ownDialogs';
+import { accountStorage } from '@/shared/services/storage';
 
 import { openTimer, type Timer } from './openTimer';
 
@@ -18,7 +18,7 @@ export const useActiveTimer = create<ActiveTimer | null>(() => null);
 /** Runs the member's timer on this device's clock, storage and app state, until the result is called. */
 export function runTimer(memberId: string, enqueue: (intent: Intent) => Promise<boolean>) {
   const timer = openTimer({
-    shelf: accountShelf(AsyncStorage, memberId, 'focus'),
+    storage: accountStorage(AsyncStorage, memberId, 'focus'),
     now: clock.now,
     steady: clock.steady,
     present: AppState.currentState !== 'background',

@@ -1,6 +1,6 @@
-import type { FocusSession } from '@/domain/focus';
+import type { FocusSession } from '@/domain/commitments/focus';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
-import { shelf } from '@/shared/device/shelf';
+import { scopedStorage } from '@/shared/services/storage';
 import { memoryStorage } from '@/tests/support/memoryStorage';
 
 import { openTimer, type Timer } from './openTimer';
@@ -20,7 +20,7 @@ async function fiveMinutesIn() {
 
   async function launch(present = true) {
     const timer = openTimer({
-      shelf: shelf(storage, 'focus'),
+      storage: scopedStorage(storage, 'focus'),
       now: () => now + clockError,
       steady: () => now,
       present,

@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { type FocusSession, shiftSession } from '@/domain/focus';
-import { abandoned, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/focusTimer';
+import { type FocusSession, shiftSession } from '@/domain/commitments/focus';
+import { abandoned, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/commitments/focusTimer';
 import { SECOND } from '@/domain/time';
-import type { Shelf } from '@/shared/device/shelf';
-import { inTurn } from '@/shared/sync/inTurn';
+import type { ScopedStorage } from '@/shared/services/storage';
+import { createMutex } from '@/shared/utils/mutex';
 
 /** This device's session, from its start until the member has seen how it ended. */
-type Sitting = {
+type TimerState = {
   session: FocusSession;
   /** The last moment at which the member counts as being in the app. */
   presentUntil: number;
@@ -17,7 +17,7 @@ type Sitting = {
 };
 
 type Options = {
-  shelf: Shelf<Sitting>;
+  storage: ScopedStorage<TimerState>;
   now(): number;
   /** A time that nobody can set. */
   steady(): number;
@@ -36,10 +36,10 @@ const NOTE_EVERY = 3 * SECOND;
  * Runs one account's focus session on one device. Each step starts from what is on disk, so the session
  * survives a killed process, and two browser tabs share it.
  */
-export function openTimer({ shelf, now, steady, present, enqueue }: Options) {
+export function openTimer({ storage, now, steady, present, enqueue }: Options) {
   const store = createStore(() => ({ restored: false, present, session: null as FocusSession | null }));
-  const exclusively = inTurn();
-  let sitting: Sitting | undefined;
+  const exclusively = createMutex();
+  let current: TimerState | undefined;
   /** The disk refused the last write, so memory knows better. */
   let unsaved = false;
   /** The member has been in the app since the last step. */
@@ -49,40 +49,40 @@ export function openTimer({ shelf, now, steady, present, enqueue }: Options) {
   let clockGap = now() - steady();
   let closed = false;
 
-  async function save(next: Sitting | undefined) {
-    sitting = next;
+  async function save(next: TimerState | undefined) {
+    current = next;
     if (closed) return;
-    unsaved = await (next ? shelf.put(KEY, next) : shelf.remove(KEY)).then(
+    unsaved = await (next ? storage.put(KEY, next) : storage.remove(KEY)).then(
       () => false,
       () => true,
     );
   }
 
   async function record(session: FocusSession, presentUntil: number) {
-    const changed = session.state !== sitting?.session.state;
+    const changed = session.state !== current?.session.state;
     if (changed || session.state === 'running') {
-      await save({ session, presentUntil, queued: !changed && sitting?.queued === true });
+      await save({ session, presentUntil, queued: !changed && current?.queued === true });
     }
   }
 
   /** Moves the session with a clock that has jumped, so that the time left stays what it was. */
   async function followClock(instant: number, steadyInstant: number) {
-    if (!sitting || !running() || steadyStart === undefined) return;
-    const jump = instant - sitting.session.startedAt - (steadyInstant - steadyStart);
+    if (!current || !running() || steadyStart === undefined) return;
+    const jump = instant - current.session.startedAt - (steadyInstant - steadyStart);
     if (Math.abs(jump) < SECOND) return;
-    await save({ ...sitting, session: shiftSession(sitting.session, jump), presentUntil: instant });
+    await save({ ...current, session: shiftSession(current.session, jump), presentUntil: instant });
   }
 
   async function catchUp(instant: number, steadyInstant: number, here: boolean) {
-    const followedId = sitting?.session.id;
-    if (!unsaved) sitting = await shelf.get(KEY).catch(() => sitting);
-    if (sitting?.session.id === followedId) await followClock(instant, steadyInstant);
-    if (sitting) {
-      const presentUntil = stayed ? instant : sitting.presentUntil;
-      const session = sessionAsOf(sitting.session, presentUntil, instant);
+    const followedId = current?.session.id;
+    if (!unsaved) current = await storage.get(KEY).catch(() => current);
+    if (current?.session.id === followedId) await followClock(instant, steadyInstant);
+    if (current) {
+      const presentUntil = stayed ? instant : current.presentUntil;
+      const session = sessionAsOf(current.session, presentUntil, instant);
       // Nothing is noted while away, so a hidden tab never writes over a visible one.
-      const due = here !== stayed || (here && Math.abs(instant - sitting.presentUntil) >= NOTE_EVERY);
-      if (due || session !== sitting.session) await record(session, instant);
+      const due = here !== stayed || (here && Math.abs(instant - current.presentUntil) >= NOTE_EVERY);
+      if (due || session !== current.session) await record(session, instant);
     }
     stayed = here;
   }
@@ -94,21 +94,21 @@ export function openTimer({ shelf, now, steady, present, enqueue }: Options) {
       if (closed) return;
       await catchUp(instant, steadyInstant, here);
       await change?.(instant);
-      steadyStart = here && sitting ? steadyInstant - (instant - sitting.session.startedAt) : undefined;
-      if (sitting && !sitting.queued && (await enqueue(sitting.session)))
-        await save({ ...sitting, queued: true });
+      steadyStart = here && current ? steadyInstant - (instant - current.session.startedAt) : undefined;
+      if (current && !current.queued && (await enqueue(current.session)))
+        await save({ ...current, queued: true });
 
       const { session: shown, restored } = store.getState();
-      const session = sitting?.session ?? null;
+      const session = current?.session ?? null;
       if (!restored || !shallow(session, shown)) store.setState({ restored: true, session });
     });
   }
 
-  const running = () => (sitting?.session.state === 'running' ? sitting.session : undefined);
+  const running = () => (current?.session.state === 'running' ? current.session : undefined);
 
   return {
     store,
-    needsTicks: () => running() !== undefined || sitting?.queued === false,
+    needsTicks: () => running() !== undefined || current?.queued === false,
     async tick() {
       const lastGap = clockGap;
       clockGap = now() - steady();
@@ -130,19 +130,19 @@ export function openTimer({ shelf, now, steady, present, enqueue }: Options) {
     /** Does nothing while another session runs, or if the device can't store it. */
     start: (plan: Omit<FocusSession, 'startedAt' | 'endedAt' | 'state'>) =>
       step(async (instant) => {
-        if (running() || sitting?.queued === false) return;
+        if (running() || current?.queued === false) return;
         const session = { ...plan, startedAt: instant, endedAt: null, state: 'running' } as const;
         if (await enqueue(session)) await save({ session, presentUntil: instant, queued: true });
       }),
-    abandon: () => step(async (instant) => sitting && record(abandoned(sitting.session, instant), instant)),
+    abandon: () => step(async (instant) => current && record(abandoned(current.session, instant), instant)),
     /** Takes on the end that the server holds, which may have come from another device. */
     adopt: (ended: FocusSession) =>
       step(
-        async () => sitting?.session.id === ended.id && save({ ...sitting, session: ended, queued: true }),
+        async () => current?.session.id === ended.id && save({ ...current, session: ended, queued: true }),
       ),
     /** The member has seen how that session ended. */
     dismiss: (id: string) =>
-      step(async () => sitting?.session.id === id && sitting.queued && !running() && save(undefined)),
+      step(async () => current?.session.id === id && current.queued && !running() && save(undefined)),
     close() {
       closed = true;
     },

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import type { RuleTerms } from '@/domain/recurring';
-import { RuleForm } from '@/features/recurring/components/RuleForm';
-import { newId } from '@/shared/device/newId';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import { RuleForm } from '@/features/commitments/lazy';
+import { newId } from '@/shared/utils/newId';
 
 import { putDraftRule, useDraftRules } from '../hooks/useDraftRules';
 
@@ -20,7 +20,7 @@ export function DraftRuleScreen({ ruleId }: { ruleId: unknown }) {
       forGroup
       title="Group commitment"
       terms={draft?.terms}
-      notice="The due time is on each member’s own clock."
+      hint="The due time is on each member’s own clock."
       save={save}
       moveOn={() => router.dismissTo('/groups/new')}
     />

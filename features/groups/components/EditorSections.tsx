@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { GROUP_SEATS } from '@/domain/limits';
+import { GROUP_SEATS } from '@/domain/input/limits';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { usePeople } from '@/shared/people/usePeople';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
+import { usePeople } from '@/shared/hooks/usePeople';
 
 /** Overlapping avatars, on a card. */
 export function Faces({ ids }: { ids: string[] }) {

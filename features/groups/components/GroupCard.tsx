@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { countDone } from '@/domain/groupProgress';
-import type { Group } from '@/domain/groups';
+import type { Group } from '@/domain/groups/group';
+import { countDone } from '@/domain/groups/progress';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
-import { useOnline } from '@/shared/device/connection';
-import { plural } from '@/shared/format/plural';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
+import { plural } from '@/shared/utils/format/words';
 
 import { useGroupToday } from '../hooks/useGroupToday';
 import { Faces } from './Faces';

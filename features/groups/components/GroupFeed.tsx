@@ -1,21 +1,15 @@
-import type { Commitment } from '@/domain/commitment';
-import { FeedEnd } from '@/features/feed/components/FeedEnd';
-import { OutcomeCard } from '@/features/feed/components/OutcomeCard';
-import { usePosts } from '@/features/feed/hooks/usePosts';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { FeedEnd, OutcomeCard } from '@/features/feed/lazy';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { PageList } from '@/shared/components/ui/PageList';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import type { LiveList } from '@/shared/data/useLive';
-import { useReadingPlace } from '@/shared/data/useReadingPlace';
-
-import { groupFeedKey } from '../hooks/useGroupHistory';
+import { type LiveList, useReadingPlace } from '@/shared/hooks/useList';
 
 const renderPost = ({ item }: { item: Commitment }) => <OutcomeCard commitment={item} hideGroup />;
 
-export function GroupFeed({ groupId, feed }: { groupId: string; feed: LiveList<Commitment> }) {
-  const { docs, status, retry, hasMore, loadingMore, loadMore } = feed;
-  const posts = usePosts(docs);
-  const readingPlace = useReadingPlace(groupFeedKey(groupId));
+export function GroupFeed({ feed }: { feed: LiveList<Commitment> }) {
+  const { listKey, docs: posts, status, retry, hasMore, loadingMore, loadMore } = feed;
+  const readingPlace = useReadingPlace(listKey);
 
   function beneathPosts() {
     if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;

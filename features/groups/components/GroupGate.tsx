@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { Group } from '@/domain/groups';
-import { MissingPage } from '@/features/recurring/components/MissingPage';
+import type { Group } from '@/domain/groups/group';
+import { MissingPage } from '@/features/recurring/lazy';
 import { Page } from '@/shared/components/ui/Page';
 
 import { useSeats } from '../hooks/useSeats';

@@ -1,13 +1,11 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
-import { latestTerms } from '@/domain/recurring';
-import { MissingPage } from '@/features/recurring/components/MissingPage';
-import { RuleForm } from '@/features/recurring/components/RuleForm';
-import { useHeldRules } from '@/features/recurring/hooks/useHeldRules';
-import { useWhatChangesToday } from '@/features/recurring/hooks/useWhatChangesToday';
-import { newId } from '@/shared/device/newId';
-import { useMember } from '@/shared/session/MemberProvider';
+import { latestTerms } from '@/domain/recurrence/rule';
+import { RuleForm } from '@/features/commitments/lazy';
+import { MissingPage, useCurrentRules, useWhatChangesToday } from '@/features/recurring/lazy';
+import { useMember } from '@/shared/hooks/useMember';
+import { newId } from '@/shared/utils/newId';
 
 import { useChangeGroupRule } from '../hooks/useChangeGroupRule';
 import { GroupGate } from './GroupGate';
@@ -20,14 +18,14 @@ function NewRule({ groupId }: { groupId: string }) {
     <RuleForm
       forGroup
       title={TITLE}
-      notice="The due time is on each member’s own clock. It starts today for those who still have time."
+      hint="The due time is on each member’s own clock. It starts today for those who still have time."
       save={useChangeGroupRule(groupId, ruleId).save}
     />
   );
 }
 
 function SavedRule({ groupId, ruleId }: { groupId: string; ruleId: string }) {
-  const list = useHeldRules(groupId);
+  const list = useCurrentRules(groupId);
   const { save } = useChangeGroupRule(groupId, ruleId);
   const rule = list.rules.find(({ id }) => id === ruleId);
   const today = useWhatChangesToday(rule);
@@ -37,7 +35,7 @@ function SavedRule({ groupId, ruleId }: { groupId: string; ruleId: string }) {
       forGroup
       title={TITLE}
       terms={latestTerms(rule)}
-      notice={`Changes hold from each member’s next day. ${today}`}
+      hint={`Changes hold from each member’s next day. ${today}`}
       save={save}
     />
   ) : (

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import type { Group } from '@/domain/groups';
+import type { Group } from '@/domain/groups/group';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Page } from '@/shared/components/ui/Page';
 import { Segmented } from '@/shared/components/ui/Segmented';
-import { plural } from '@/shared/format/plural';
+import { plural } from '@/shared/utils/format/words';
 
 import { useGroupHistory } from '../hooks/useGroupHistory';
 import { GroupFeed } from './GroupFeed';
@@ -38,7 +38,7 @@ function GroupPage({ group }: { group: Group }) {
     >
       <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
       {view === 'Today' && <GroupToday group={group} />}
-      {view === 'Feed' && <GroupFeed groupId={group.id} feed={feed} />}
+      {view === 'Feed' && <GroupFeed feed={feed} />}
       {view === 'Leaderboard' && <Ranking group={group} standings={standings} />}
     </Page>
   );

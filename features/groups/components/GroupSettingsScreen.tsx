@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 
-import type { Group } from '@/domain/groups';
-import type { RecurringRule } from '@/domain/recurring';
-import { SavedRuleRow } from '@/features/recurring/components/SavedRuleRow';
-import { useHeldRules } from '@/features/recurring/hooks/useHeldRules';
+import type { Group } from '@/domain/groups/group';
+import type { RecurringRule } from '@/domain/recurrence/rule';
+import { SavedRuleRow, useCurrentRules } from '@/features/recurring/lazy';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
 
 import { useChangeGroupRule } from '../hooks/useChangeGroupRule';
 import { RulesSection } from './EditorSections';
@@ -24,7 +23,7 @@ function GroupRuleRow({ rule, editable }: { rule: RecurringRule; editable: boole
 /** The creator changes things here, each at once. The others read it, and can leave. */
 function GroupSettings({ group }: { group: Group }) {
   const isCreator = useMember().id === group.creatorId;
-  const { rules, status, retry, addAt } = useHeldRules(group.id);
+  const { rules, status, retry, addAt } = useCurrentRules(group.id);
 
   return (
     <Page title="Group settings" subtitle={isCreator ? undefined : group.name}>

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 
-import type { Group } from '@/domain/groups';
-import { CommitmentRow } from '@/features/commitments/components/CommitmentRow';
-import { useHeldRules } from '@/features/recurring/hooks/useHeldRules';
+import type { Group } from '@/domain/groups/group';
+import { CommitmentRow } from '@/features/commitments';
+import { useCurrentRules } from '@/features/recurring/lazy';
+import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Notice } from '@/shared/components/ui/Notice';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { useGutter } from '@/shared/components/ui/useGutter';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useOnline } from '@/shared/device/connection';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
 
 import { useGroupToday } from '../hooks/useGroupToday';
 import { MemberDay } from './MemberDay';
@@ -23,7 +23,7 @@ export function GroupToday({ group }: { group: Group }) {
   const gutter = useGutter();
   const online = useOnline();
   const { occurrences, status, retry } = useGroupToday(group);
-  const schedule = useHeldRules(group.id);
+  const schedule = useCurrentRules(group.id);
   const isCreator = group.creatorId === id;
   const alone = group.seatIds.length === 1;
   const dayOf = (memberId: string) => occurrences.filter(({ ownerId }) => ownerId === memberId);
@@ -65,7 +65,7 @@ export function GroupToday({ group }: { group: Group }) {
   function otherDays() {
     if (alone) {
       const action = { label: 'Choose peers', onPress: openSettings };
-      return <Notice icon="people-outline" message="It’s only you so far." action={action} />;
+      return <Callout icon="people-outline" message="It’s only you so far." action={action} />;
     }
     if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;
     return group.memberIds

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { MAX_GROUPS } from '@/domain/limits';
-import { refusalMessage } from '@/domain/refusals';
+import { MAX_GROUPS } from '@/domain/input/limits';
+import { refusalMessage } from '@/domain/input/refusals';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { showToast } from '@/shared/feedback/toast';
 
 import { useSeats } from '../hooks/useSeats';
 import { GroupCard } from './GroupCard';

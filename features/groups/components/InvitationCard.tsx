@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import type { Group } from '@/domain/groups';
+import type { Group } from '@/domain/groups/group';
 import { AcceptOrDecline } from '@/shared/components/ui/AcceptOrDecline';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
-import { useCommand } from '@/shared/data/useCommand';
-import { nameOf, usePeople } from '@/shared/people/usePeople';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { nameOf, usePeople } from '@/shared/hooks/usePeople';
 
 import { Faces } from './Faces';
 

@@ -2,23 +2,23 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { GROUP_SEATS } from '@/domain/limits';
-import type { Profile } from '@/domain/people';
-import { answersTo } from '@/domain/ties';
+import { GROUP_SEATS } from '@/domain/input/limits';
+import type { Profile } from '@/domain/social/people';
+import { answersTo } from '@/domain/social/relationships';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
+import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Notice } from '@/shared/components/ui/Notice';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Row } from '@/shared/components/ui/Row';
 import { SearchField } from '@/shared/components/ui/SearchField';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useOnline } from '@/shared/device/connection';
-import { failureMessage } from '@/shared/sync/failures';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { usePeople } from '@/shared/people/usePeople';
-import { useMember, useSync } from '@/shared/session/MemberProvider';
+import { useMember, useSync } from '@/shared/hooks/useMember';
+import { usePeople } from '@/shared/hooks/usePeople';
+import { useOnline } from '@/shared/services/device/online';
+import { failureMessage } from '@/shared/services/failures';
 
 const SEARCH_FROM = 8;
 const MAX_LISTED = 25;
@@ -54,7 +54,7 @@ function Candidate({ peer, seatIds, invite }: Props & { peer: Profile }) {
           )
         }
       />
-      {error && !seated && <Notice tone="failed" message={failureMessage(error)} className="mx-4" />}
+      {error && !seated && <Callout tone="failed" message={failureMessage(error)} className="mx-4" />}
     </>
   );
 }

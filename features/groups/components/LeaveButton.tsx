@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 
 import { payloadsOf } from '@/domain/actions';
-import type { Group } from '@/domain/groups';
+import type { Group } from '@/domain/groups/group';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
-import { useCommand } from '@/shared/data/useCommand';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { showToast } from '@/shared/feedback/toast';
-import { nameOf, usePeople } from '@/shared/people/usePeople';
-import { useWaitingActions } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePeople } from '@/shared/hooks/usePeople';
+import { useWaitingActions } from '@/shared/hooks/useQueue';
 
-import { leavingWords } from '../leavingWords';
+import { leavingWords } from '../services/leavingWords';
 
 export function LeaveButton({ group }: { group: Group }) {
   const { id } = useMember();

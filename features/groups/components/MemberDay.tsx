@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
-import { countDone } from '@/domain/groupProgress';
-import { Countdown } from '@/features/commitments/components/Countdown';
-import { STATE_NAMES, StateMark } from '@/features/commitments/components/StateMark';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { countDone } from '@/domain/groups/progress';
+import { hasBlocked } from '@/domain/social/access';
+import { Countdown, STATE_NAMES, StateMark } from '@/features/commitments';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { useOnline } from '@/shared/device/connection';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf, usePerson } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
+import { useOnline } from '@/shared/services/device/online';
 
 /** It gives the time left and no time of day, which would be another on the owner's clock. */
 function OccurrenceLine({ id, ownerId, title, state, deadline }: Commitment) {
-  const blocked = useMember().access.blockedIds.includes(ownerId);
+  const blocked = hasBlocked(useMember().access, ownerId);
   return (
     <Tappable
       disabled={blocked}

@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Group } from '@/domain/groups';
+import type { Group } from '@/domain/groups/group';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { sendCommand } from '@/shared/firebase/callServer';
-import { failureMessage } from '@/shared/sync/failures';
-import { askToDiscard } from '@/shared/navigation/useDiscardGuard';
+import { askToDiscard } from '@/shared/hooks/useDiscardGuard';
+import { failureMessage } from '@/shared/services/failures';
+import { sendCommand } from '@/shared/services/firebase/callServer';
 
 import { useNameForm } from '../hooks/useNameForm';
 

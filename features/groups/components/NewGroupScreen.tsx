@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { GROUP_SEATS, MAX_GROUP_RULES } from '@/domain/limits';
-import { Refusal, refusalMessage } from '@/domain/refusals';
-import { RuleRow } from '@/features/recurring/components/RuleRow';
+import { GROUP_SEATS, MAX_GROUP_RULES } from '@/domain/input/limits';
+import { Refusal, refusalMessage } from '@/domain/input/refusals';
+import { RuleRow } from '@/features/recurring/lazy';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Page } from '@/shared/components/ui/Page';
-import { useCommand } from '@/shared/data/useCommand';
-import { useGroups } from '@/shared/data/useGroups';
-import { newId } from '@/shared/device/newId';
-import { showToast } from '@/shared/feedback/toast';
-import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useGroups } from '@/shared/hooks/useGroups';
+import { useMember } from '@/shared/hooks/useMember';
+import { newId } from '@/shared/utils/newId';
 
 import { clearDraftRules, dropDraftRule, useDraftRules } from '../hooks/useDraftRules';
 import { useNameForm } from '../hooks/useNameForm';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Row } from '@/shared/components/ui/Row';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf, usePerson } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 
 type Props = {
   personId: string;

@@ -1,8 +1,8 @@
-import type { Group } from '@/domain/groups';
-import { useCommand } from '@/shared/data/useCommand';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { sendCommand } from '@/shared/firebase/callServer';
-import { useMember } from '@/shared/session/MemberProvider';
+import type { Group } from '@/domain/groups/group';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useMember } from '@/shared/hooks/useMember';
+import { sendCommand } from '@/shared/services/firebase/callServer';
 
 import { SeatsSection } from './EditorSections';
 import { InviteRow } from './InviteRow';

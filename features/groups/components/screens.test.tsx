@@ -2,16 +2,16 @@ import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { create } from 'zustand';
 
-import { type Account, DEFAULT_PREFERENCES } from '@/domain/account';
-import { failedFields } from '@/domain/commitment';
-import { NO_STREAK } from '@/domain/streak';
+import { type Account, DEFAULT_PREFERENCES } from '@/domain/accounts/account';
+import { failedFields } from '@/domain/commitments/commitment';
+import { NO_STREAK } from '@/domain/streaks/streak';
 import { DAY, MINUTE } from '@/domain/time';
-import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
-import { useOnline } from '@/shared/device/connection';
-import { PEOPLE_KEY } from '@/shared/people/peopleLoader';
-import { MemberProvider } from '@/shared/session/MemberProvider';
+import { MemberProvider } from '@/shared/hooks/useMember';
+import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
+import { useOnline } from '@/shared/services/device/online';
 import type { MemberDocs } from '@/shared/session/sessionStore';
-import { type Sync } from '@/shared/sync/openSync';
+import type { Sync } from '@/shared/sync/openSync';
+import { PEOPLE_KEY } from '@/shared/sync/peopleLoader';
 import { sampleCommitment } from '@/tests/support/domainSamples';
 import { openSilentSync } from '@/tests/support/silentSync';
 

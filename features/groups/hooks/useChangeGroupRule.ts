@@ -1,6 +1,6 @@
-import type { RuleTerms } from '@/domain/recurring';
-import { useCommand } from '@/shared/data/useCommand';
-import { newId } from '@/shared/device/newId';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { newId } from '@/shared/utils/newId';
 
 export function useChangeGroupRule(groupId: string, ruleId: string) {
   const saving = useCommand('saveRule');

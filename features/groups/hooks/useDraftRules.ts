@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { CommandInput } from '@/domain/commands';
+import type { CommandInput } from '@/domain/api/commands';
 
 type DraftRule = CommandInput<'createGroup'>['rules'][number];
 

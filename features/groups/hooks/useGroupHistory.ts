@@ -1,20 +1,15 @@
-import { membersOf } from '@/domain/access';
-import type { Group } from '@/domain/groups';
-import { outcomesOfGroups } from '@/features/feed/queries';
-import { useCommitments } from '@/shared/data/useCommitments';
-import { useLiveList } from '@/shared/data/useLive';
-
-import { standingsOf } from '../queries';
-
-const FEED_PAGE = 15;
-
-export const groupFeedKey = (groupId: string) => `group:${groupId}:feed`;
+import type { Group } from '@/domain/groups/group';
+import { useCommitments } from '@/shared/hooks/useCommitments';
+import { useList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { standingsList } from '@/shared/sync/queries/groups';
+import { groupFeedList } from '@/shared/sync/queries/posts';
 
 /** A page of the feed, and one standing for each member, however long the group has run. */
-export function useGroupHistory({ id, memberIds }: Group) {
-  const retention = { keep: 'recent', audience: membersOf(id) } as const;
+export function useGroupHistory(group: Group) {
+  const member = useMember();
   return {
-    feed: useCommitments(groupFeedKey(id), [outcomesOfGroups([id], FEED_PAGE)], retention),
-    standings: useLiveList(`group:${id}:standings`, [standingsOf(id, memberIds)], retention),
+    feed: useCommitments(groupFeedList(member, group.id)),
+    standings: useList(standingsList(member, group)),
   };
 }

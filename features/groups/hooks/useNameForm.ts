@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { groupNameField } from '@/domain/groups';
-import { TEXT_LIMITS } from '@/domain/limits';
+import { groupNameField } from '@/domain/groups/group';
+import { TEXT_LIMITS } from '@/domain/input/limits';
 
 const resolver = zodResolver(z.object({ name: groupNameField }));
 

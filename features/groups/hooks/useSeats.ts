@@ -1,5 +1,5 @@
-import { useGroups } from '@/shared/data/useGroups';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useGroups } from '@/shared/hooks/useGroups';
+import { useMember } from '@/shared/hooks/useMember';
 
 /** The member's groups and their invitations, each by name. */
 export function useSeats() {

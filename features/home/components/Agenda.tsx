@@ -1,15 +1,75 @@
 import { View } from 'react-native';
 
 import { dayEnd } from '@/domain/time';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useOwnCommitments } from '@/shared/data/OwnCommitmentsProvider';
-import { useMember } from '@/shared/session/MemberProvider';
+import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { Icon } from '@/shared/components/ui/Icon';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
+import { ProgressBar } from '@/shared/components/ui/ProgressBar';
+import { SkeletonRows } from '@/shared/components/ui/SkeletonRows';
+import { Text } from '@/shared/components/ui/Text';
+import { useList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
+import { useRules } from '@/shared/hooks/useRules';
+import { lastOutcomeList } from '@/shared/sync/queries/own';
+import { TINT_CLASS } from '@/shared/theme/tones';
 
-import { useHasHistory } from '../hooks/useHasHistory';
-import { agendaOf } from '../services/agenda';
-import { DaySummary } from './DaySummary';
-import { EmptyDay } from './EmptyDay';
+import { agendaOf, type DayProgress } from '../services/agenda';
+import { restingWords } from '../services/restingWords';
 import { RowList } from './RowList';
+
+/** Whether the member has any commitment or routine, past ones included. Undefined while that is being found out. */
+function useHasHistory(): boolean | undefined {
+  const member = useMember();
+  const count = useOwnCommitments().all.length + useRules().docs.length;
+  const { docs, status } = useList(lastOutcomeList(member));
+  if (member.account.streak.best > 0 || count > 0 || docs.length > 0) return true;
+  return status === 'loading' ? undefined : false;
+}
+
+/** How far the day has come, or a word on it once nothing is left open. */
+function DaySummary({ tally }: { tally: DayProgress }) {
+  const { open, done, failed } = tally;
+  const total = open + done + failed;
+  if (open > 0) {
+    return (
+      <View className="flex-row items-center gap-3">
+        <ProgressBar tone="done" value={done / total} label="Today’s progress" className="flex-1" />
+        <Text variant="label" tone="quiet">{`${done} of ${total} kept`}</Text>
+      </View>
+    );
+  }
+
+  const { icon, tone, title, message } = restingWords(tally);
+  return (
+    <View className={`flex-row items-center gap-3 rounded-card p-4 ${TINT_CLASS[tone]}`}>
+      <View className="h-11 w-11 items-center justify-center rounded-full bg-card">
+        <Icon name={icon} size={24} tone={tone} />
+      </View>
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">{message}</Text>
+      </View>
+    </View>
+  );
+}
+
+function EmptyDay({ hasHistory }: { hasHistory: boolean | undefined }) {
+  if (hasHistory === undefined) return <SkeletonRows />;
+  return (
+    <View className="grow justify-center">
+      {hasHistory ? (
+        <EmptyView {...restingWords({ done: 0, failed: 0 })} />
+      ) : (
+        <EmptyView
+          icon="flag-outline"
+          title="No commitments yet — set your first one."
+          message="Say what you’ll do and by when. Keep it, and your streak begins."
+        />
+      )}
+    </View>
+  );
+}
 
 export function Agenda() {
   const { today, zone } = useMember();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import type { Commitment } from '@/domain/commitment';
-import { CommitmentRow } from '@/features/commitments/components/CommitmentRow';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { CommitmentRow } from '@/features/commitments';
 import { Button } from '@/shared/components/ui/Button';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
-import type { LiveList } from '@/shared/data/useLive';
-import { useOnline } from '@/shared/device/connection';
+import type { LiveList } from '@/shared/hooks/useList';
+import { useOnline } from '@/shared/services/device/online';
 
 const STEP = 30;
 

@@ -1,12 +1,12 @@
 import { Linking, View } from 'react-native';
 
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
-import { showToast } from '@/shared/feedback/toast';
-import { services } from '@/shared/services/current';
+import { services } from '@/shared/services/registry';
 
 import type { Article } from '../article';
 import { PublicLinks } from './PublicLinks';

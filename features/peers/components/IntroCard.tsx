@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Profile } from '@/domain/people';
-import type { Tie } from '@/domain/ties';
+import type { Profile } from '@/domain/social/people';
+import type { Relationship } from '@/domain/social/relationships';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
 
-import { useTie } from '../hooks/usePendingLinks';
+import { useRelationship } from '../hooks/usePendingLinks';
 import { AnswerButtons, AskButton, WithdrawButton } from './RequestButtons';
 
 const WHAT_PEERS_SEE =
   'Peers see each other’s streak and shared commitments, past ones too. Private ones stay private.';
 
-const WORDS: Record<Tie, [title: string, message: string]> = {
+const WORDS: Record<Relationship, [title: string, message: string]> = {
   none: ['Add as a peer?', WHAT_PEERS_SEE],
   incoming: ['Wants to be your peer', WHAT_PEERS_SEE],
   outgoing: ['Request sent', 'You become peers as soon as they accept.'],
@@ -25,8 +25,8 @@ const WORDS: Record<Tie, [title: string, message: string]> = {
 /** Who someone is, and the next step toward being their peer. */
 export function IntroCard({ person }: { person: Profile }) {
   const { id, displayName, handle } = person;
-  const tie = useTie(id);
-  const [title, message] = WORDS[tie];
+  const relationship = useRelationship(id);
+  const [title, message] = WORDS[relationship];
   const about = { personId: id, name: displayName };
 
   return (
@@ -46,11 +46,13 @@ export function IntroCard({ person }: { person: Profile }) {
           {message}
         </Text>
       </View>
-      {tie === 'none' && <AskButton {...about} />}
-      {tie === 'incoming' && <AnswerButtons {...about} />}
-      {tie === 'outgoing' && <WithdrawButton {...about} />}
-      {tie === 'peer' && <Button label="See profile" onPress={() => router.replace(`/people/${id}`)} />}
-      {tie === 'blocked' && (
+      {relationship === 'none' && <AskButton {...about} />}
+      {relationship === 'incoming' && <AnswerButtons {...about} />}
+      {relationship === 'outgoing' && <WithdrawButton {...about} />}
+      {relationship === 'peer' && (
+        <Button label="See profile" onPress={() => router.replace(`/people/${id}`)} />
+      )}
+      {relationship === 'blocked' && (
         <Button
           variant="neutral"
           label="Blocked people"

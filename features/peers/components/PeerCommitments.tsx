@@ -1,16 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import type { Commitment } from '@/domain/commitment';
-import { CommitmentRow } from '@/features/commitments/components/CommitmentRow';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { selectLocally } from '@/domain/store/query';
+import { CommitmentRow } from '@/features/commitments';
 import { Button } from '@/shared/components/ui/Button';
+import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Notice } from '@/shared/components/ui/Notice';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { PageList } from '@/shared/components/ui/PageList';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import type { LiveList } from '@/shared/data/useLive';
+import { type LiveList, useList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { useAsShown } from '@/shared/hooks/useOwnCommitments';
+import { peerOpenList, peerOutcomesList } from '@/shared/sync/queries/posts';
 
-import { usePeerCommitments } from '../hooks/usePeerCommitments';
+/** What a peer shares. Both lists draw on one pool, so an item crosses over at its deadline. */
+function usePeerCommitments(peerId: string) {
+  const member = useMember();
+  const [openList, outcomesList] = [peerOpenList(member, peerId), peerOutcomesList(member, peerId)];
+  const open = useList(openList);
+  const outcomes = useList(outcomesList);
+  const all = useAsShown(useMemo(() => [...open.docs, ...outcomes.docs], [open.docs, outcomes.docs]));
+
+  return {
+    open: { ...open, docs: selectLocally(all, openList.queries) },
+    outcomes: { ...outcomes, docs: selectLocally(all, outcomesList.queries) },
+  };
+}
 
 function section(title: string, { docs, status, retry }: LiveList<Commitment>): ReactElement[] {
   const heading = <SectionHeading key={title} title={title} />;
@@ -20,7 +36,7 @@ function section(title: string, { docs, status, retry }: LiveList<Commitment>): 
   if (status === 'ready') return [];
   if (status !== 'offline') return [heading, <NotReadyView key={key} status={status} retry={retry} />];
   const message = 'You’re offline. These load when you reconnect.';
-  return [heading, <Notice key={key} tone="quiet" icon="cloud-offline-outline" message={message} />];
+  return [heading, <Callout key={key} tone="quiet" icon="cloud-offline-outline" message={message} />];
 }
 
 const NothingShared = () => (

@@ -2,20 +2,51 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { Notice } from '@/shared/components/ui/Notice';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
 import { SearchField } from '@/shared/components/ui/SearchField';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useMember } from '@/shared/session/MemberProvider';
+import { SkeletonRows } from '@/shared/components/ui/SkeletonRows';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
+import { failureMessage } from '@/shared/services/failures';
 
-import { useRoster } from '../hooks/useRoster';
-import type { RosterLine } from '../roster';
+import { type RosterSearch, useRoster } from '../hooks/useRoster';
+import type { RosterLine } from '../services/roster';
 import { RosterRow } from './RosterRow';
-import { SearchNote } from './SearchNote';
+
+/** Beneath a search's matches: why there are no more. */
+function SearchNote({ search, hasMatches }: { search: RosterSearch; hasMatches: boolean }) {
+  const { handle, flaw, error, isOwn, busy, retry } = search;
+
+  if (!useOnline()) {
+    const message = 'You’re offline. Finding new people needs a connection.';
+    return <Callout tone="quiet" icon="cloud-offline-outline" message={message} />;
+  }
+  if (error) {
+    const action = { label: 'Try again', onPress: retry };
+    return <Callout tone="failed" message={failureMessage(error)} action={action} />;
+  }
+  if (hasMatches) return null;
+  if (busy) return <SkeletonRows count={2} />;
+  if (flaw) {
+    const rule = flaw.code === 'too_small' ? 'Type at least its first 3 characters.' : flaw.message;
+    return <Callout tone="quiet" message={`New people are found by their handle. ${rule}`} />;
+  }
+  return (
+    <EmptyView
+      icon="search-outline"
+      tone="quiet"
+      title={isOwn ? 'That’s your own handle' : `No one found for @${handle}`}
+      message="Ask your friend for their handle, or send them your invite link."
+      action={{ label: 'Invite a friend', variant: 'secondary', onPress: () => router.navigate('/qr') }}
+    />
+  );
+}
 
 // People move between sections, and the list must not follow the one that was on top.
 const STAY_PUT = { disabled: true };
@@ -54,7 +85,7 @@ export function PeersScreen() {
       return status === 'ready' ? <NoPeersYet /> : <NotReadyView status={status} retry={retry} />;
     const action = { label: 'Try again', onPress: retry };
     return (
-      status === 'failed' && <Notice tone="failed" message="Your requests didn’t load." action={action} />
+      status === 'failed' && <Callout tone="failed" message="Your requests didn’t load." action={action} />
     );
   }
 

@@ -1,22 +1,62 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
 
-import { idField } from '@/domain/fields';
-import type { Profile } from '@/domain/people';
-import { ProfileHero } from '@/features/profile/components/ProfileHero';
-import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
-import { usePeerStreak } from '@/features/streak/hooks/usePeerStreak';
+import type { Group } from '@/domain/groups/group';
+import { idField } from '@/domain/input/fields';
+import type { Profile } from '@/domain/social/people';
+import { ProfileHero } from '@/features/profile/lazy';
+import { SafetyMenu } from '@/features/safety/lazy';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { IconButton } from '@/shared/components/ui/IconButton';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { StatPill } from '@/shared/components/ui/StatPill';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { useOnline } from '@/shared/device/connection';
-import { usePerson } from '@/shared/people/usePeople';
-import { useMember, useSync } from '@/shared/session/MemberProvider';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useGroups } from '@/shared/hooks/useGroups';
+import { useMember, useSync } from '@/shared/hooks/useMember';
+import { usePerson } from '@/shared/hooks/usePeople';
+import { useOnline } from '@/shared/services/device/online';
 
+import { usePeerStreak } from '../hooks/usePeerStreak';
 import { IntroCard } from './IntroCard';
 import { NobodyHere } from './NobodyHere';
 import { PeerCommitments } from './PeerCommitments';
-import { RemovePeerButton } from './RemovePeerButton';
+
+function whatStays([first, ...others]: Group[]) {
+  if (!first) return 'They are not notified.';
+  const groups =
+    others.length > 0 ? `the ${others.length + 1} groups that you share` : `your group “${first.name}”`;
+  return `You will still see each other’s items in ${groups}.`;
+}
+
+function RemovePeerButton({ peer }: { peer: Profile }) {
+  const { groupIds } = useMember().access;
+  const shared = useGroups().docs.filter(
+    ({ id, memberIds }) => groupIds.includes(id) && memberIds.includes(peer.id),
+  );
+  const { mutate, isPending } = useCommand('removePeer');
+
+  async function remove() {
+    const confirmed = await askToConfirm({
+      title: `Remove ${peer.displayName}?`,
+      message: `You will no longer see each other’s streak or commitments. ${whatStays(shared)}`,
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (confirmed) mutate({ personId: peer.id });
+  }
+
+  return (
+    <IconButton
+      variant="card"
+      icon="person-remove-outline"
+      tone="failed"
+      label="Remove peer"
+      disabled={isPending}
+      onPress={remove}
+    />
+  );
+}
 
 function PeerHero({ peer }: { peer: Profile }) {
   const streak = usePeerStreak(peer.id);

@@ -1,6 +1,6 @@
 import { AcceptOrDecline } from '@/shared/components/ui/AcceptOrDecline';
 import { Button } from '@/shared/components/ui/Button';
-import { useCommand } from '@/shared/data/useCommand';
+import { useCommand } from '@/shared/hooks/useCommand';
 
 type Props = {
   personId: string;

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { usePeerStreak } from '@/features/streak/hooks/usePeerStreak';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Row } from '@/shared/components/ui/Row';
 import { Tag } from '@/shared/components/ui/Tag';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf } from '@/shared/people/usePeople';
+import { nameOf } from '@/shared/hooks/usePeople';
 
-import type { RosterPerson } from '../roster';
+import { usePeerStreak } from '../hooks/usePeerStreak';
+import type { RosterPerson } from '../services/roster';
 import { AnswerButtons, AskButton, WithdrawButton } from './RequestButtons';
 
 function StreakTag({ personId }: { personId: string }) {
@@ -32,9 +32,9 @@ const TRAILING = {
 type Props = RosterPerson & { first: boolean; last: boolean };
 
 /** A section's rows join up into one card. Rows are recycled, so their buttons are keyed by person. */
-export const RosterRow = memo(function RosterRow({ id, profile, tie, first, last }: Props) {
+export const RosterRow = memo(function RosterRow({ id, profile, relationship, first, last }: Props) {
   const name = nameOf(profile);
-  const Trailing = TRAILING[tie];
+  const Trailing = TRAILING[relationship];
 
   return (
     <View
@@ -50,7 +50,7 @@ export const RosterRow = memo(function RosterRow({ id, profile, tie, first, last
         trailing={Trailing && <Trailing key={id} personId={id} name={name} compact />}
         onPress={() => router.navigate(`/people/${id}`)}
       />
-      {tie === 'incoming' && (
+      {relationship === 'incoming' && (
         <View className="px-4 pb-4">
           <AnswerButtons key={id} personId={id} name={name} compact />
         </View>

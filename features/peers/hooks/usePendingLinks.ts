@@ -1,11 +1,15 @@
-import { tieTo } from '@/domain/ties';
-import { useLiveList } from '@/shared/data/useLive';
-import { useMember } from '@/shared/session/MemberProvider';
-
-import { pendingLinksOf } from '../queries';
+import { relationshipTo } from '@/domain/social/relationships';
+import { useList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { peerRequestsList } from '@/shared/sync/queries/social';
 
 /** Unanswered requests, in both directions. */
-export const usePendingLinks = () =>
-  useLiveList('peers/pending', [pendingLinksOf(useMember().id)], { keep: 'always' });
+export const usePendingLinks = () => useList(peerRequestsList(useMember()));
 
-export const useTie = (personId: string) => tieTo(personId, useMember().access, usePendingLinks().docs);
+export const useRelationship = (personId: string) =>
+  relationshipTo(personId, useMember().access, usePendingLinks().docs);
+
+export function useIncomingRequestCount() {
+  const { id } = useMember();
+  return usePendingLinks().docs.filter(({ addresseeId }) => addresseeId === id).length;
+}

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { useTypedHandle } from '@/features/auth/hooks/useTypedHandle';
-import { useOnline } from '@/shared/device/connection';
-import { usePeople } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { usePeople } from '@/shared/hooks/usePeople';
+import { useTypedHandle } from '@/shared/hooks/useTypedHandle';
+import { useOnline } from '@/shared/services/device/online';
 
-import { circleIds, rosterOf } from '../roster';
+import { circleIds, rosterOf } from '../services/roster';
 import { useHandleSearch } from './useHandleSearch';
 import { usePendingLinks } from './usePendingLinks';
 

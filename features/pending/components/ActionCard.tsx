@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Photo } from '@/domain/photo';
-import { useClock } from '@/shared/clock/clock';
+import type { Photo } from '@/domain/commitments/photo';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { Text } from '@/shared/components/ui/Text';
-import { saveFile } from '@/shared/device/saveFile';
-import { showToast } from '@/shared/feedback/toast';
-import { formatAgo } from '@/shared/format/dates';
-import { queuedPhotos } from '@/shared/media/queuedPhotos';
-import { usePeople } from '@/shared/people/usePeople';
-import type { QueuedAction } from '@/shared/queue/queuedAction';
-import { services } from '@/shared/services/current';
-import { useMember, useSync } from '@/shared/session/MemberProvider';
-import { isExpected } from '@/shared/sync/failures';
+import { useClock } from '@/shared/hooks/useClock';
+import { useMember, useSync } from '@/shared/hooks/useMember';
+import { usePeople } from '@/shared/hooks/usePeople';
+import { saveFile } from '@/shared/services/device/saveFile';
+import { isExpected } from '@/shared/services/failures';
+import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
+import { services } from '@/shared/services/registry';
+import type { QueuedAction } from '@/shared/sync/queue/queuedAction';
+import { formatAgo } from '@/shared/utils/format/dates';
 
 import { describeAction } from '../services/describeAction';
 

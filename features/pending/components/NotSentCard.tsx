@@ -2,16 +2,16 @@ import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 
 import { photoOf } from '@/domain/actions';
-import { useSaveOnce } from '@/features/commitments/hooks/useSaveOnce';
-import { ProofPhoto } from '@/features/proof/components/ProofPhoto';
-import { useClock } from '@/shared/clock/clock';
+import { ProofPhoto } from '@/features/proof/lazy';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { showToast } from '@/shared/feedback/toast';
-import type { RefusedAction } from '@/shared/queue/queuedAction';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useSync } from '@/shared/session/MemberProvider';
+import { useClock } from '@/shared/hooks/useClock';
+import { useSync } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
+import type { RefusedAction } from '@/shared/sync/queue/queuedAction';
 
 import { describeAction } from '../services/describeAction';
 import { couldWorkNow } from '../services/remedies';

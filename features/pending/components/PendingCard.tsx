@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { type Intent, photoOf } from '@/domain/actions';
-import { useDayAndTime } from '@/features/commitments/hooks/useDayAndTime';
-import { useClock } from '@/shared/clock/clock';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { showToast } from '@/shared/feedback/toast';
-import type { Progress } from '@/shared/queue/openQueue';
-import { isWaiting, type QueuedAction } from '@/shared/queue/queuedAction';
-import { useWaitingActions } from '@/shared/queue/useQueue';
-import { useSync } from '@/shared/session/MemberProvider';
+import { useClock } from '@/shared/hooks/useClock';
+import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
+import { useSync } from '@/shared/hooks/useMember';
+import { useWaitingActions } from '@/shared/hooks/useQueue';
+import type { Progress } from '@/shared/sync/queue/openQueue';
+import { isWaiting, type QueuedAction } from '@/shared/sync/queue/queuedAction';
 
 import { dependentsOf, withoutPhoto } from '../services/remedies';
 import { ActionCard, SavePhotoButton } from './ActionCard';

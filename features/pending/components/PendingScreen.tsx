@@ -1,19 +1,19 @@
-import { useSyncTrouble } from '@/features/commitments/hooks/useSyncTrouble';
+import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
-import { Notice } from '@/shared/components/ui/Notice';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
-import { isRefused, type QueuedAction } from '@/shared/queue/queuedAction';
-import { useRefusedActions, useWaitingActions } from '@/shared/queue/useQueue';
-import { HOW_TO_UPDATE } from '@/shared/updates/keepAppOnDevice';
+import { useRefusedActions, useWaitingActions } from '@/shared/hooks/useQueue';
+import { useSyncTrouble } from '@/shared/hooks/useSyncTrouble';
+import { HOW_TO_UPDATE } from '@/shared/services/updates/keepAppOnDevice';
+import { isRefused, type QueuedAction } from '@/shared/sync/queue/queuedAction';
 
 import { NotSentCard } from './NotSentCard';
 import { PendingCard } from './PendingCard';
 
 const TITLE = 'Pending actions';
 
-const NOTICES = {
+const CALLOUTS = {
   offline: {
     tone: 'quiet',
     icon: 'phone-portrait-outline',
@@ -60,7 +60,7 @@ export function PendingScreen() {
   function renderRow(row: ListRow) {
     if (row === 'notSent') return <SectionHeading title="Not sent" detail="Kept until you dismiss them" />;
     if (row === 'waiting') return <SectionHeading title="Waiting" />;
-    if (row === 'notice') return <Notice {...NOTICES[trouble ?? 'slow']} />;
+    if (row === 'notice') return <Callout {...CALLOUTS[trouble ?? 'slow']} />;
     if (isRefused(row)) return <NotSentCard key={row.id} action={row} />;
     return (
       <PendingCard action={row} trouble={trouble === 'slow' || trouble === 'failing' ? trouble : undefined} />

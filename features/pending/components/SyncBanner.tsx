@@ -1,14 +1,14 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useSyncTrouble } from '@/features/commitments/hooks/useSyncTrouble';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Strip } from '@/shared/components/ui/Strip';
-import { showToast } from '@/shared/feedback/toast';
-import { plural } from '@/shared/format/plural';
-import { isRefused } from '@/shared/queue/queuedAction';
-import { useRefusedActions, useWaitingActions } from '@/shared/queue/useQueue';
-import { useSync } from '@/shared/session/MemberProvider';
+import { useSync } from '@/shared/hooks/useMember';
+import { useRefusedActions, useWaitingActions } from '@/shared/hooks/useQueue';
+import { useSyncTrouble } from '@/shared/hooks/useSyncTrouble';
 import type { Sync } from '@/shared/sync/openSync';
+import { isRefused } from '@/shared/sync/queue/queuedAction';
+import { plural } from '@/shared/utils/format/words';
 
 import { describeAction } from '../services/describeAction';
 

@@ -1,12 +1,12 @@
-import { canSee } from '@/domain/access';
 import type { Intent } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitment';
-import { type Doc, type DocPath, paths } from '@/domain/paths';
-import { changedRuleTerms, latestTerms, type RuleEdit } from '@/domain/recurring';
-import { routineAt, rulePath } from '@/domain/ruleChanges';
+import { routineAt, rulePath } from '@/domain/actions/ruleChanges';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { changedRuleTerms, latestTerms, type RuleEdit } from '@/domain/recurrence/rule';
+import { canSee } from '@/domain/social/access';
+import { type Doc, type DocPath, paths } from '@/domain/store/paths';
 import type { IconName } from '@/shared/components/ui/Icon';
-import { type KnownPerson, PEOPLE_KEY } from '@/shared/people/peopleLoader';
 import type { Sync } from '@/shared/sync/openSync';
+import { type KnownPerson, PEOPLE_KEY } from '@/shared/sync/peopleLoader';
 
 /** `words` are what the member typed for it. */
 type Description = { icon: IconName; title: string; words?: (string | undefined)[] };

@@ -1,5 +1,5 @@
 import type { Intent } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { sampleCommitment, sampleSession } from '@/tests/support/domainSamples';
 
 import { withoutPhoto } from './remedies';

@@ -1,8 +1,8 @@
 import { type Intent, subjectOf } from '@/domain/actions';
-import { proofRefusal } from '@/domain/completion';
-import type { RefusalCode } from '@/domain/refusals';
-import type { Queue } from '@/shared/queue/openQueue';
-import type { QueuedAction, RefusedAction } from '@/shared/queue/queuedAction';
+import { proofRefusal } from '@/domain/commitments/commitment';
+import type { RefusalCode } from '@/domain/input/refusals';
+import type { Queue } from '@/shared/sync/queue/openQueue';
+import type { QueuedAction, RefusedAction } from '@/shared/sync/queue/queuedAction';
 
 /** The same completion with no photo, if it has one and would stand without it. */
 export function withoutPhoto({ kind, payload }: Intent): Intent | null {

@@ -1,15 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { PhotoChooser } from '@/features/proof/components/PhotoChooser';
+import { photoKey } from '@/domain/commitments/photo';
+import { PhotoChooser } from '@/features/proof/lazy';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Spinner } from '@/shared/components/ui/Spinner';
 import { Tappable } from '@/shared/components/ui/Tappable';
-import { useOnline } from '@/shared/device/connection';
-import { showToast } from '@/shared/feedback/toast';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
+import { failureMessage, OfflineError } from '@/shared/services/failures';
+import { sendCommand } from '@/shared/services/firebase/callServer';
+import { dropWorkingCopy } from '@/shared/services/media/photoFolder';
+import { services } from '@/shared/services/registry';
+import { newId } from '@/shared/utils/newId';
 
-import { useAvatarChange } from '../hooks/useAvatarChange';
+/** Takes the address of a photo on this device, or null to go back to initials. */
+function useAvatarChange() {
+  const { id } = useMember();
+  return useMutation({
+    async mutationFn(uri: string | null) {
+      if (!useOnline.getState()) throw new OfflineError();
+      const key = uri && (await services().media.upload(uri, photoKey(id, newId())));
+      await sendCommand('setAvatar', { photoKey: key });
+    },
+    onError: (error) => showToast(failureMessage(error), 'error'),
+    onSettled: (_result, _error, uri) => uri && dropWorkingCopy(uri),
+  });
+}
 
 export function AvatarButton() {
   const { avatarKey } = useMember().profile;

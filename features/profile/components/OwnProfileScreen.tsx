@@ -1,31 +1,29 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { totalsOver } from '@/domain/insights';
-import { keptPercent } from '@/domain/leaderboard';
-import { CommitmentRow } from '@/features/commitments/components/CommitmentRow';
-import { useLedger } from '@/features/insights/hooks/useLedger';
-import { useOwnStreak } from '@/features/streak/hooks/useOwnStreak';
+import { totalsOver } from '@/domain/accounts/insights';
+import { keptPercent } from '@/domain/groups/leaderboard';
+import { CommitmentRow } from '@/features/commitments';
+import { useOwnStreak } from '@/features/streak';
+import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { Notice } from '@/shared/components/ui/Notice';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { StatPill } from '@/shared/components/ui/StatPill';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { ownOutcomesSince } from '@/shared/data/queries';
-import { useCommitments } from '@/shared/data/useCommitments';
-import { useOnline } from '@/shared/device/connection';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useCommitments } from '@/shared/hooks/useCommitments';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
+import { historyList } from '@/shared/sync/queries/own';
 
+import { useLedger } from '../hooks/useLedger';
 import { AvatarButton } from './AvatarButton';
 import { ProfileHero } from './ProfileHero';
 import { RenameButton } from './RenameButton';
-
-const HISTORY_PAGE = 20;
 
 function Overview() {
   const { profile } = useMember();
@@ -64,7 +62,7 @@ const NO_HISTORY = (
 );
 
 const REST_IS_ONLINE = (
-  <Notice
+  <Callout
     tone="quiet"
     icon="cloud-offline-outline"
     message="Reconnect to see earlier outcomes."
@@ -73,9 +71,8 @@ const REST_IS_ONLINE = (
 );
 
 export function OwnProfileScreen() {
-  const { id } = useMember();
   const online = useOnline();
-  const history = useCommitments('own/history', [ownOutcomesSince(id, 0, HISTORY_PAGE)], { keep: 'recent' });
+  const history = useCommitments(historyList(useMember()));
   const ready = history.status === 'ready';
 
   return (

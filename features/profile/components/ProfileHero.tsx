@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Profile } from '@/domain/people';
+import type { Profile } from '@/domain/social/people';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
 import { PALETTES } from '@/shared/theme/tokens';
 
 type Props = {

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { TEXT_LIMITS } from '@/domain/limits';
-import { displayNameField } from '@/domain/people';
+import { TEXT_LIMITS } from '@/domain/input/limits';
+import { displayNameField } from '@/domain/social/people';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Sheet } from '@/shared/components/ui/Sheet';
-import { askToDiscard } from '@/shared/navigation/useDiscardGuard';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
+import { askToDiscard } from '@/shared/hooks/useDiscardGuard';
+import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
 
 const resolver = zodResolver(z.object({ displayName: displayNameField }));
 

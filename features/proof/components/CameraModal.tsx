@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { reportUnexpected } from '@/shared/services/registry';
 
 import type { CameraLibrary } from '../services/loadLibraries';
-import { Darkroom } from './Darkroom';
-import { OverlayButton } from './OverlayButton';
+import { FullScreenModal, OverlayButton } from './FullScreenModal';
 
 type Stage = 'starting' | 'ready' | 'shooting' | 'missed' | 'broken';
 
@@ -26,7 +26,7 @@ function LiveCamera({ library, square, onShot }: Shooting & { library: CameraLib
 
   async function shoot() {
     setStage('shooting');
-    const picture = await camera.current?.takePictureAsync().catch(() => undefined);
+    const picture = await camera.current?.takePictureAsync().catch(reportUnexpected);
     // The member may have closed the camera in the meantime.
     if (picture && camera.current) onShot(picture.uri);
     else setStage('missed');
@@ -47,7 +47,7 @@ function LiveCamera({ library, square, onShot }: Shooting & { library: CameraLib
             ref={camera}
             facing={front ? 'front' : 'back'}
             // A browser also calls this after the camera has failed.
-            onCameraReady={() => setStage((held) => (held === 'starting' ? 'ready' : held))}
+            onCameraReady={() => setStage((before) => (before === 'starting' ? 'ready' : before))}
             onMountError={() => setStage('broken')}
             style={StyleSheet.absoluteFill}
           />
@@ -81,8 +81,8 @@ export function CameraModal({
   ...shooting
 }: Shooting & { library: CameraLibrary | null; onClose(): void }) {
   return (
-    <Darkroom visible={library !== null} label="Camera" onClose={onClose}>
+    <FullScreenModal visible={library !== null} label="Camera" onClose={onClose}>
       {library && <LiveCamera library={library} {...shooting} />}
-    </Darkroom>
+    </FullScreenModal>
   );
 }

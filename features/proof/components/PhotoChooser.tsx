@@ -1,5 +1,5 @@
+import { showToast } from '@/shared/components/feedback/toast';
 import { ActionMenu, type MenuAction } from '@/shared/components/ui/ActionMenu';
-import { showToast } from '@/shared/feedback/toast';
 
 import { usePhotoIntake } from '../hooks/usePhotoIntake';
 import type { LocalPhoto } from '../services/deviceImages';

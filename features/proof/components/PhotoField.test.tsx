@@ -6,12 +6,12 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import { PHOTO_MAX_BYTES } from '@/domain/limits';
-import type { Size } from '@/domain/photoSize';
+import type { Size } from '@/domain/commitments/photoSize';
+import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import { useToasts } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
-import { ownDialogIsOpen } from '@/shared/device/ownDialogs';
-import { useToasts } from '@/shared/feedback/toast';
-import { queuedPhotos } from '@/shared/media/queuedPhotos';
+import { ownDialogIsOpen } from '@/shared/services/device/ownDialogs';
+import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
 import { controlAppState } from '@/tests/support/jest/appState';
 
 import { usePhotoDraft } from '../hooks/usePhotoDraft';
@@ -28,8 +28,8 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: 'CameraView',
 }));
-jest.mock('@/shared/session/MemberProvider', () => ({ useSync: () => ({ memberId: 'ann' }) }));
-jest.mock('@/shared/services/current', () => ({ services: () => ({ crashes: { report: jest.fn() } }) }));
+jest.mock('@/shared/hooks/useMember', () => ({ useSync: () => ({ memberId: 'ann' }) }));
+jest.mock('@/shared/services/registry', () => ({ services: () => ({ crashes: { report: jest.fn() } }) }));
 // Jest can't run `import()`.
 jest.mock('../services/loadLibraries', () => ({
   loadImages: async () => jest.requireActual('../services/deviceImages'),

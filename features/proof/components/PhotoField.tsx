@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { frameRatio } from '@/domain/photoSize';
+import { frameRatio } from '@/domain/commitments/photoSize';
+import { Picture } from '@/shared/components/photos/Picture';
 import { Button } from '@/shared/components/ui/Button';
 import { Field } from '@/shared/components/ui/Field';
 import type { IconName } from '@/shared/components/ui/Icon';
@@ -8,12 +9,11 @@ import { IconTile } from '@/shared/components/ui/IconTile';
 import { Spinner } from '@/shared/components/ui/Spinner';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { Picture } from '@/shared/media/Picture';
 
 import type { PhotoDraft } from '../hooks/usePhotoDraft';
 import type { LocalPhoto } from '../services/deviceImages';
 import { CameraModal } from './CameraModal';
-import { OverlayButton } from './OverlayButton';
+import { OverlayButton } from './FullScreenModal';
 
 type Props = { draft: PhotoDraft };
 

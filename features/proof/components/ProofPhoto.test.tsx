@@ -3,9 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { SECOND } from '@/domain/time';
-import { useOnline } from '@/shared/device/connection';
-import { provideServices } from '@/shared/services/current';
-import type { Services } from '@/shared/services/types';
+import { useOnline } from '@/shared/services/device/online';
+import { provideServices, type Services } from '@/shared/services/registry';
 
 import { ProofPhoto } from './ProofPhoto';
 

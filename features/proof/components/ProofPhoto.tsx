@@ -1,15 +1,45 @@
 import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
-import type { Photo } from '@/domain/photo';
-import { frameRatio } from '@/domain/photoSize';
+import type { Photo } from '@/domain/commitments/photo';
+import { frameRatio } from '@/domain/commitments/photoSize';
+import { Picture } from '@/shared/components/photos/Picture';
+import { usePhotoSource } from '@/shared/components/photos/usePhotoSource';
 import { Icon } from '@/shared/components/ui/Icon';
+import { Spinner } from '@/shared/components/ui/Spinner';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { useOnline } from '@/shared/device/connection';
-import { Picture } from '@/shared/media/Picture';
-import { usePhotoSource } from '@/shared/media/usePhotoSource';
+import { useOnline } from '@/shared/services/device/online';
 
-import { PhotoViewer } from './PhotoViewer';
+import { FullScreenModal } from './FullScreenModal';
+
+type PhotoViewerProps = { photoKey: string; label: string; onClose(): void };
+
+function PhotoViewer({ photoKey, label, onClose }: PhotoViewerProps) {
+  const { uri, failed, onError } = usePhotoSource(photoKey);
+  return (
+    <FullScreenModal visible label={label} onClose={onClose}>
+      {uri ? (
+        <ScrollView
+          maximumZoomScale={4}
+          showsHorizontalScrollIndicator={false}
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="flex-1"
+        >
+          <Picture uri={uri} label={label} fit="contain" onError={onError} />
+        </ScrollView>
+      ) : (
+        <View className="flex-1 items-center justify-center">
+          {failed ? (
+            <Text className="text-white">This photo didn’t load.</Text>
+          ) : (
+            <Spinner label="Loading the photo" />
+          )}
+        </View>
+      )}
+    </FullScreenModal>
+  );
+}
 
 type Props = { photo: Photo; label: string; thumbnail?: boolean };
 

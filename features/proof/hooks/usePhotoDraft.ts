@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { type Photo, photoKey } from '@/domain/photo';
-import { newId } from '@/shared/device/newId';
-import { showToast } from '@/shared/feedback/toast';
-import { dropWorkingCopy } from '@/shared/media/photoFolder';
-import { queuedPhotos } from '@/shared/media/queuedPhotos';
-import { services } from '@/shared/services/current';
-import { useSync } from '@/shared/session/MemberProvider';
+import { type Photo, photoKey } from '@/domain/commitments/photo';
+import { showToast } from '@/shared/components/feedback/toast';
+import { useSync } from '@/shared/hooks/useMember';
+import { dropWorkingCopy } from '@/shared/services/media/photoFolder';
+import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
+import { services } from '@/shared/services/registry';
+import { newId } from '@/shared/utils/newId';
 
 import type { LocalPhoto } from '../services/deviceImages';
 import { usePhotoIntake } from './usePhotoIntake';

@@ -2,10 +2,10 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { PHOTO_MAX_BYTES } from '@/domain/limits';
-import { avatarCut, type Size, storedSize } from '@/domain/photoSize';
-import { withOwnDialog } from '@/shared/device/ownDialogs';
-import { dropWorkingCopy, readBytes } from '@/shared/media/photoFolder';
+import { avatarCut, type Size, storedSize } from '@/domain/commitments/photoSize';
+import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import { withOwnDialog } from '@/shared/services/device/ownDialogs';
+import { dropWorkingCopy, readBytes } from '@/shared/services/media/photoFolder';
 
 // Only `import()` reaches this module, which keeps its libraries out of the first download.
 
@@ -33,21 +33,21 @@ async function saveWithinLimit(image: ImageRef): Promise<LocalPhoto> {
 /** Makes a new JPEG from a picture's pixels alone, so its location and other metadata stay behind. */
 export async function reencode(uri: string, { square }: { square: boolean }): Promise<LocalPhoto> {
   const editing = ImageManipulator.manipulate(uri);
-  const held: { release(): void }[] = [editing];
+  const bitmaps: { release(): void }[] = [editing];
   try {
     // Only the decoded picture is sure to be upright, so that is what gets measured.
     const upright = await editing.renderAsync();
-    held.push(upright);
+    bitmaps.push(upright);
     const { crop, size } = square ? avatarCut(upright) : { crop: null, size: storedSize(upright) };
     if (crop) editing.crop(crop);
     editing.resize(size);
     // A browser would turn what is transparent black, and dark lines would vanish in it.
     if (Platform.OS === 'web') editing.extent({ ...size, backgroundColor: 'white' });
     const fitted = await editing.renderAsync();
-    held.push(fitted);
+    bitmaps.push(fitted);
     return await saveWithinLimit(fitted);
   } finally {
-    held.forEach((bitmap) => bitmap.release());
+    bitmaps.forEach((bitmap) => bitmap.release());
     dropWorkingCopy(uri);
   }
 }

@@ -1,9 +1,8 @@
 import { type Href, router } from 'expo-router';
 
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { type LoadStatus, NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import type { LoadStatus } from '@/shared/data/useLive';
 
 type Props = {
   title: string;

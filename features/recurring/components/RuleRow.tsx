@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { RuleTerms } from '@/domain/recurring';
-import type { RuleStatus } from '@/domain/ruleStatus';
+import type { RuleTerms } from '@/domain/recurrence/rule';
+import type { RuleStatus } from '@/domain/recurrence/ruleStatus';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { Row } from '@/shared/components/ui/Row';
 import { Tag } from '@/shared/components/ui/Tag';
 import type { Tone } from '@/shared/theme/tones';
 
-import { describeSchedule } from '../describeSchedule';
+import { describeSchedule } from '../services/describeSchedule';
 
 const STATUS_TAGS = {
   paused: { label: 'Paused', tone: 'quiet' },

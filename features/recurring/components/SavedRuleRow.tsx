@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurring';
-import { inFirstHour } from '@/domain/ruleChanges';
-import { ruleStatus } from '@/domain/ruleStatus';
-import { clock } from '@/shared/clock/clock';
+import { inFirstHour } from '@/domain/actions/ruleChanges';
+import { latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurrence/rule';
+import { ruleStatus } from '@/domain/recurrence/ruleStatus';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { ActionMenu } from '@/shared/components/ui/ActionMenu';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { clock } from '@/shared/services/clock/clock';
 
 import { RuleRow } from './RuleRow';
 

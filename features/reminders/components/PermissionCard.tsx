@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
-import { Notice } from '@/shared/components/ui/Notice';
+import { Callout } from '@/shared/components/ui/Callout';
 
 import { askPermission, usePushPermission } from '../services/permission';
 
@@ -12,7 +12,7 @@ export function PermissionCard({ mailed }: { mailed: boolean }) {
 
   if (permission === 'denied') {
     return (
-      <Notice
+      <Callout
         tone="flame"
         icon="notifications-off-outline"
         title="Notifications are off"
@@ -23,7 +23,7 @@ export function PermissionCard({ mailed }: { mailed: boolean }) {
   }
   if (permission === 'undetermined') {
     return (
-      <Notice
+      <Callout
         icon="notifications-outline"
         title="Let reminders ring"
         message="Upheld needs your permission to remind you on this device."
@@ -33,7 +33,7 @@ export function PermissionCard({ mailed }: { mailed: boolean }) {
   }
   if (permission === 'unavailable' && !mailed) {
     return (
-      <Notice
+      <Callout
         icon="mail-outline"
         title="Reminders don’t ring in a browser"
         message="Turn on e-mail reminders, or use Upheld on your phone."

@@ -1,10 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
-import { openPlace } from '@/features/activity/services/openPlace';
-import { services } from '@/shared/services/current';
+import { openPlace } from '@/features/activity';
+import { useClock } from '@/shared/hooks/useClock';
+import { useMember, useSync } from '@/shared/hooks/useMember';
+import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
+import { useHasQueued } from '@/shared/hooks/useQueue';
+import { useRules } from '@/shared/hooks/useRules';
+import { services } from '@/shared/services/registry';
+import { accountStorage } from '@/shared/services/storage';
 
-import { usePermissionPrompt } from '../hooks/usePermissionPrompt';
-import { useReminderSchedule } from '../hooks/useReminderSchedule';
+import { askPermission, checkPermission, usePushPermission } from '../services/permission';
+import { scheduleReminders } from '../services/scheduleReminders';
+import { systemClockLead } from '../services/systemClockLead';
+
+/** Android would let the app ask a second time, which is left to the member in Settings. */
+async function askOnce(memberId: string) {
+  const notes = accountStorage<boolean>(AsyncStorage, memberId, 'reminders');
+  if (await notes.get('asked')) return;
+  await Promise.all([notes.put('asked', true), askPermission()]);
+}
+
+/** Asks for permission after the first commitment on this device, when there is something to remind of. */
+function usePermissionPrompt() {
+  const { memberId } = useSync();
+  const permission = usePushPermission();
+  // Completing counts too, for a member whose commitments all come from groups.
+  const committed = useHasQueued('create', 'saveRoutine', 'complete');
+
+  useEffect(() => {
+    void checkPermission();
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && checkPermission(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (committed && permission === 'undetermined') askOnce(memberId).catch(services().crashes.report);
+  }, [committed, permission, memberId]);
+}
+
+/** Plans again on every change, and on each return to the app. */
+function useReminderSchedule() {
+  const sync = useSync();
+  const { account, access } = useMember();
+  const { all: commitments, status } = useOwnCommitments();
+  const rules = useRules().docs;
+  const permission = usePushPermission();
+  const clockLead = useClock(systemClockLead);
+
+  useEffect(() => {
+    const { push, crashes } = services();
+    // Left in place, they would ring for finished items once the member allows them again.
+    if (permission === 'denied') push.schedule([]).catch(crashes.report);
+  }, [permission]);
+
+  useEffect(() => {
+    if (permission !== 'granted' || status !== 'ready') return;
+    const situation = { member: { ...account, ...access }, commitments, rules };
+    const plan = () => void scheduleReminders(sync, situation).catch(services().crashes.report);
+    plan();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && plan());
+    return () => subscription.remove();
+  }, [permission, status, sync, account, access, commitments, rules, clockLead]);
+}
 
 export function RemindersHost() {
   usePermissionPrompt();

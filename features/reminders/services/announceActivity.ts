@@ -1,33 +1,35 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { isHappening, placeOf } from '@/domain/notices';
-import { paths } from '@/domain/paths';
-import { happeningsAfter } from '@/features/activity/queries';
-import { happeningWords } from '@/features/activity/services/happeningWords';
-import { accountShelf } from '@/shared/device/shelf';
-import { services } from '@/shared/services/current';
+import { type Access, withoutBlocked } from '@/domain/social/access';
+import { isActivityEvent, placeOf } from '@/domain/social/notices';
+import { paths } from '@/domain/store/paths';
+import { describeEvent } from '@/features/activity';
+import { services } from '@/shared/services/registry';
+import { accountStorage } from '@/shared/services/storage';
 import type { Sync } from '@/shared/sync/openSync';
+import { unreadList } from '@/shared/sync/queries/social';
 
 import { stillSignedIn } from './signedIn';
 
 /** Shows a notification for each thing that others did, which the member has neither seen nor been told of. */
-export async function announceActivity(sync: Sync, blockedIds: string[]) {
+export async function announceActivity(sync: Sync, access: Access) {
   const { memberId, remote } = sync;
-  const notes = accountShelf<number>(AsyncStorage, memberId, 'activity');
+  const notes = accountStorage<number>(AsyncStorage, memberId, 'activity');
   const [[preferences], announcedThrough = 0] = await Promise.all([
     remote.read(paths.settings.doc(memberId)),
     notes.get('announcedThrough'),
   ]);
   const since = Math.max(preferences?.activitySeenAt ?? 0, announcedThrough);
-  const news = (await remote.read(happeningsAfter(memberId, since))).filter(isHappening);
-  const actorIds = [...new Set(news.map(({ actorId }) => actorId))].filter((id) => !blockedIds.includes(id));
+  const [query] = unreadList({ id: memberId, preferences: { activitySeenAt: since } }).queries;
+  const news = (await remote.read(query!)).filter(isActivityEvent);
+  const actorIds = withoutBlocked(access, [...new Set(news.map(({ actorId }) => actorId))], (id) => id);
   const actors = (await Promise.all(actorIds.map((id) => remote.read(paths.profiles.doc(id))))).flat();
   if (!news[0] || !stillSignedIn(sync)) return;
 
   const notifications = news.flatMap((notice) => {
     const actor = actors.find(({ id }) => id === notice.actorId);
     if (!actor) return [];
-    const { deed, detail } = happeningWords(notice);
+    const { deed, detail } = describeEvent(notice);
     const words = { title: `${actor.displayName} ${deed}`, body: detail };
     return { id: notice.id, at: notice.createdAt, path: placeOf(notice), ...words };
   });

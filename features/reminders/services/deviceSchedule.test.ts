@@ -1,6 +1,6 @@
-import { editedFields } from '@/domain/commitment';
-import { occurrenceOn } from '@/domain/occurrences';
-import type { Situation } from '@/domain/reminders';
+import { editedFields } from '@/domain/commitments/commitment';
+import { occurrenceOn } from '@/domain/recurrence/occurrences';
+import type { Situation } from '@/domain/reminders/plan';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { at, sampleCommitment, sampleRule } from '@/tests/support/domainSamples';
 import { CLOCK_CHANGES, reminderLine, sampleMember } from '@/tests/support/reminders';

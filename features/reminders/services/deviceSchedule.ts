@@ -1,5 +1,5 @@
-import { planReminders, type Reminder, type Situation } from '@/domain/reminders';
-import { nextInactivity } from '@/domain/reminderTimes';
+import { planReminders, type Reminder, type Situation } from '@/domain/reminders/plan';
+import { nextInactivity } from '@/domain/reminders/times';
 import { DAY } from '@/domain/time';
 
 const PLANNED_AHEAD = 7 * DAY;

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-import { services } from '@/shared/services/current';
-import type { PushPermission } from '@/shared/services/types';
+import { type PushPermission, services } from '@/shared/services/registry';
 
 /** Null until the system has answered. */
 export const usePushPermission = create<PushPermission | null>(() => null);

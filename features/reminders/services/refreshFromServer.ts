@@ -1,13 +1,12 @@
 import { AppState } from 'react-native';
 
-import { paths } from '@/domain/paths';
-import { rulesHeldBy } from '@/domain/queries';
-import { clock } from '@/shared/clock/clock';
-import { ownOpenCommitments, ownOutcomesSince } from '@/shared/data/queries';
-import { withTimeLimit } from '@/shared/sync/failures';
-import { isWaiting } from '@/shared/queue/queuedAction';
-import { services } from '@/shared/services/current';
+import { paths } from '@/domain/store/paths';
+import { ownOpenCommitments, ownOutcomesSince, rulesOf } from '@/domain/store/queries';
+import { clock } from '@/shared/services/clock/clock';
+import { withTimeLimit } from '@/shared/services/failures';
+import { services } from '@/shared/services/registry';
 import type { Sync } from '@/shared/sync/openSync';
+import { isWaiting } from '@/shared/sync/queue/queuedAction';
 
 import { announceActivity } from './announceActivity';
 import { scheduleReminders } from './scheduleReminders';
@@ -36,7 +35,7 @@ export async function refreshFromServer(sync: Sync) {
   if (!access || !account) return;
   const [open, rules] = await Promise.all([
     remote.read(ownOpenCommitments(memberId)),
-    remote.read(rulesHeldBy(memberId, access.groupIds)),
+    remote.read(rulesOf(memberId, access.groupIds)),
   ]);
   const unmadeSince = account.dayDueAt ?? Infinity;
   const finished =
@@ -48,5 +47,5 @@ export async function refreshFromServer(sync: Sync) {
   // Once the member has opened the app, its own plan is newer than what was just read.
   if (AppState.currentState === 'active' || !allSent(sync)) return;
   await scheduleReminders(sync, { member: { ...account, ...access }, commitments, rules });
-  await announceActivity(sync, access.blockedIds);
+  await announceActivity(sync, access);
 }

@@ -1,23 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
-import { placeOf } from '@/domain/notices';
-import type { Situation } from '@/domain/reminders';
-import { clock } from '@/shared/clock/clock';
-import { accountShelf } from '@/shared/device/shelf';
-import { services } from '@/shared/services/current';
-import { inTurn } from '@/shared/sync/inTurn';
+import type { Situation } from '@/domain/reminders/plan';
+import { placeOf } from '@/domain/social/notices';
+import { clock } from '@/shared/services/clock/clock';
+import { services } from '@/shared/services/registry';
+import { accountStorage } from '@/shared/services/storage';
 import type { Sync } from '@/shared/sync/openSync';
+import { createMutex } from '@/shared/utils/mutex';
 
 import { deviceSchedule, type PlanMemory } from './deviceSchedule';
 import { stillSignedIn } from './signedIn';
 import { systemClockLead } from './systemClockLead';
 
-const inOrder = inTurn();
+const exclusively = createMutex();
 
 export const scheduleReminders = (sync: Sync, situation: Situation) =>
-  inOrder(async () => {
-    const notes = accountShelf<PlanMemory>(AsyncStorage, sync.memberId, 'reminders');
+  exclusively(async () => {
+    const notes = accountStorage<PlanMemory>(AsyncStorage, sync.memberId, 'reminders');
     const { given = [], visitedAt = 0 } = (await notes.get('plan')) ?? {};
     if (!stillSignedIn(sync)) return;
 

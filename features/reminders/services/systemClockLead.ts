@@ -1,5 +1,5 @@
 import { SECOND } from '@/domain/time';
-import { clock } from '@/shared/clock/clock';
+import { clock } from '@/shared/services/clock/clock';
 
 /** A smaller change is noise, and not worth a new schedule. */
 const TOLERANCE = 5 * SECOND;

@@ -1,3 +1,4 @@
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Page } from '@/shared/components/ui/Page';
@@ -5,9 +6,8 @@ import { PageList } from '@/shared/components/ui/PageList';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Text } from '@/shared/components/ui/Text';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf, usePerson } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 
 import { useBlocking } from '../hooks/useBlocking';
 

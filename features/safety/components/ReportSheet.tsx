@@ -2,19 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { type CommandInput, commandSchemas } from '@/domain/commands';
-import { TEXT_LIMITS } from '@/domain/limits';
+import { type CommandInput, commandSchemas } from '@/domain/api/commands';
+import { TEXT_LIMITS } from '@/domain/input/limits';
+import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
+import { Callout } from '@/shared/components/ui/Callout';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
-import { Notice } from '@/shared/components/ui/Notice';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Text } from '@/shared/components/ui/Text';
-import { newId } from '@/shared/device/newId';
-import { showToast } from '@/shared/feedback/toast';
-import { sendCommand } from '@/shared/firebase/callServer';
-import { failureMessage } from '@/shared/sync/failures';
-import { askToDiscard } from '@/shared/navigation/useDiscardGuard';
+import { askToDiscard } from '@/shared/hooks/useDiscardGuard';
+import { failureMessage } from '@/shared/services/failures';
+import { sendCommand } from '@/shared/services/firebase/callServer';
+import { newId } from '@/shared/utils/newId';
 
 type Report = CommandInput<'report'>;
 
@@ -77,7 +77,7 @@ export function ReportSheet({ target, name, onClose }: Props) {
         multiline
         limit={TEXT_LIMITS.reportDetails}
       />
-      {failure !== undefined && <Notice tone="failed" message={failure} />}
+      {failure !== undefined && <Callout tone="failed" message={failure} />}
       <Button label="Send report" busy={formState.isSubmitting} onPress={send} />
     </Sheet>
   );

@@ -3,11 +3,11 @@ import { Modal } from 'react-native';
 
 import { SafetyMenu } from './SafetyMenu';
 
-jest.mock('@/shared/session/MemberProvider', () => ({
+jest.mock('@/shared/hooks/useMember', () => ({
   useMember: () => ({ id: 'ann', access: { blockedIds: [] } }),
 }));
-jest.mock('@/shared/people/usePeople', () => ({ usePerson: (id: string) => id, nameOf: String }));
-jest.mock('@/shared/data/useCommand', () => ({ useCommand: () => ({}) }));
+jest.mock('@/shared/hooks/usePeople', () => ({ usePerson: (id: string) => id, nameOf: String }));
+jest.mock('@/shared/hooks/useCommand', () => ({ useCommand: () => ({}) }));
 
 const menuOnPostBy = (personId: string) => (
   <SafetyMenu personId={personId} target={{ kind: 'post', commitmentId: `${personId}'s post` }} />

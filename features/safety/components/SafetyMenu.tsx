@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import type { CommandInput } from '@/domain/commands';
+import type { CommandInput } from '@/domain/api/commands';
 import { ActionMenu } from '@/shared/components/ui/ActionMenu';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { nameOf, usePerson } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 
 import { useBlocking } from '../hooks/useBlocking';
 import { ReportSheet } from './ReportSheet';

@@ -1,7 +1,8 @@
-import { useCommand } from '@/shared/data/useCommand';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { showToast } from '@/shared/feedback/toast';
-import { useMember } from '@/shared/session/MemberProvider';
+import { hasBlocked } from '@/domain/social/access';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { showToast } from '@/shared/components/feedback/toast';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useMember } from '@/shared/hooks/useMember';
 
 const WORDS = {
   block: {
@@ -20,7 +21,7 @@ const WORDS = {
 
 /** Blocks the person, or unblocks them if they are blocked, after saying what that does. */
 export function useBlocking(personId: string, name: string) {
-  const blocked = useMember().access.blockedIds.includes(personId);
+  const blocked = hasBlocked(useMember().access, personId);
   const change = blocked ? 'unblock' : 'block';
   const { mutateAsync, isPending } = useCommand(change);
   const { verb, outcome, message } = WORDS[change];

@@ -1,19 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { cleanHandle } from '@/domain/people';
-import { refusalMessage } from '@/domain/refusals';
+import { Refusal, refusalMessage } from '@/domain/input/refusals';
+import { cleanHandle } from '@/domain/social/people';
 import { Button } from '@/shared/components/ui/Button';
-import { Notice } from '@/shared/components/ui/Notice';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Page } from '@/shared/components/ui/Page';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { Text } from '@/shared/components/ui/Text';
 import { TextField } from '@/shared/components/ui/TextField';
-import { failureMessage } from '@/shared/sync/failures';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { failureMessage } from '@/shared/services/failures';
+import { sendCommand } from '@/shared/services/firebase/callServer';
+import { endSession } from '@/shared/session/lifecycle';
 
-import { eraseAccount } from '../services/eraseAccount';
+async function eraseAccount(memberId: string, handle: string) {
+  try {
+    await sendCommand('deleteAccount', { handle });
+  } catch (error) {
+    // An earlier try went through, and its reply was lost.
+    const alreadyGone = error instanceof Refusal && error.code === 'no-account';
+    if (!alreadyGone) throw error;
+  }
+  await endSession(memberId, 'deleted');
+}
 
 export function EraseAccountScreen() {
   const { id, profile } = useMember();
@@ -27,7 +38,7 @@ export function EraseAccountScreen() {
       title="Delete my account"
       footer={
         <>
-          {error && <Notice pinned tone="failed" message={failureMessage(error)} />}
+          {error && <Callout pinned tone="failed" message={failureMessage(error)} />}
           <Button
             variant="danger"
             icon="trash-outline"

@@ -1,7 +1,7 @@
 import type { IconName } from '@/shared/components/ui/Icon';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
 
 type Props = { name: 'haptics' | 'nudgesOn'; icon: IconName; title: string; subtitle: string };
 

@@ -1,13 +1,85 @@
-import { PermissionCard } from '@/features/reminders/components/PermissionCard';
-import { PunctualityRow, remindersMayBeLate } from '@/features/reminders/components/PunctualityRow';
+import { useState } from 'react';
+
+import type { ReminderChoices } from '@/domain/accounts/account';
+import type { LocalTime } from '@/domain/time';
+import { PermissionCard, PunctualityRow, remindersMayBeLate } from '@/features/reminders/lazy';
+import { Button } from '@/shared/components/ui/Button';
+import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { Sheet } from '@/shared/components/ui/Sheet';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
-import { useOnline } from '@/shared/device/connection';
+import { TimeField } from '@/shared/components/ui/TimeField';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useMember } from '@/shared/hooks/useMember';
+import { useOnline } from '@/shared/services/device/online';
+import { formatClock } from '@/shared/utils/format/dates';
+import { createMutex } from '@/shared/utils/mutex';
 
-import { useReminderChoices } from '../hooks/useReminderChoices';
 import { ChoiceRow } from './ChoiceRow';
-import { MorningRow } from './MorningRow';
+
+type Name = keyof ReminderChoices;
+type Change = { name: Name; value: ReminderChoices[Name] };
+
+/** A choice shows at once, is saved in its turn, and goes back if that fails. */
+function useReminderChoices() {
+  const { account } = useMember();
+  const { mutateAsync } = useCommand('setReminders');
+  const [inOrder] = useState(createMutex);
+  /** Oldest first. Each stays until the account shows it, which can be after the reply. */
+  const [unconfirmed, setUnconfirmed] = useState<Change[]>([]);
+  const [saving, setSaving] = useState(0);
+
+  const choices = unconfirmed.reduce<ReminderChoices>(
+    (earlier, { name, value }) => ({ ...earlier, [name]: value }),
+    account,
+  );
+  const confirmed = saving === 0 && unconfirmed.every(({ name }) => account[name] === choices[name]);
+  if (confirmed && unconfirmed.length > 0) setUnconfirmed([]);
+
+  function choose<Chosen extends Name>(name: Chosen, value: ReminderChoices[Chosen]) {
+    const change = { name, value };
+    setUnconfirmed((earlier) => [...earlier, change]);
+    setSaving((count) => count + 1);
+    inOrder(() => mutateAsync({ [name]: value }))
+      .catch(() => setUnconfirmed((earlier) => earlier.filter((other) => other !== change)))
+      .finally(() => setSaving((count) => count - 1));
+  }
+
+  return { choices, choose };
+}
+
+function MorningRow({ value, onChange }: { value: LocalTime; onChange(time: LocalTime): void }) {
+  const [draft, setDraft] = useState<LocalTime | null>(null);
+
+  function save(time: LocalTime) {
+    setDraft(null);
+    if (time !== value) onChange(time);
+  }
+
+  return (
+    <>
+      <Row
+        icon="sunny-outline"
+        title="Morning reminder"
+        subtitle="On days with something due"
+        value={formatClock(value)}
+        onPress={() => setDraft(value)}
+      />
+      {draft !== null && (
+        <Sheet visible title="Morning reminder" onClose={() => setDraft(null)}>
+          <TimeField
+            label="Reminder time"
+            hint="It lists what is still due that day."
+            value={draft}
+            onChange={setDraft}
+          />
+          <Button label="Save" onPress={() => save(draft)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
 
 const LEADS = [
   { value: 60, label: '1 h before' },

@@ -1,11 +1,23 @@
-import { FEED_KEY } from '@/features/feed/sources';
-import { useInvitationCount } from '@/features/groups/hooks/useInvitationCount';
-import { useIncomingRequestCount } from '@/features/peers/hooks/useIncomingRequestCount';
-import { TabShell } from '@/shared/components/shell/TabShell';
-import { useSync } from '@/shared/session/MemberProvider';
+import { Tabs } from 'expo-router/js-tabs';
+
+import { useSeats } from '@/features/groups';
+import { useIncomingRequestCount } from '@/features/peers';
+import { useMember, useSync } from '@/shared/hooks/useMember';
+import { feedList } from '@/shared/sync/queries/posts';
+
+import { TabBar, type TabOptions } from './TabBar';
+
+const useInvitationCount = () => useSeats().invitations.length;
+
+/** The navigator of the four tabs. A tab mounts when it is first opened, and then stays mounted. */
+function TabShell(options: TabOptions) {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} {...options} />} />
+  );
+}
 
 export function MainTabs() {
   const badges = { peers: useIncomingRequestCount(), groups: useInvitationCount() };
-  const hasSavedPosts = Boolean(useSync().cache.get(FEED_KEY)?.docs.length);
+  const hasSavedPosts = Boolean(useSync().cache.get(feedList(useMember()).key)?.docs.length);
   return <TabShell badges={badges} drawAhead={hasSavedPosts ? 'feed' : undefined} />;
 }

@@ -1,15 +1,15 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
-import { FocusHost } from '@/features/focus/components/FocusHost';
-import { SyncBanner } from '@/features/pending/components/SyncBanner';
-import { RemindersHost } from '@/features/reminders/components/RemindersHost';
-import { MilestoneHost } from '@/features/streak/components/MilestoneHost';
-import { OwnCommitmentsProvider } from '@/shared/data/OwnCommitmentsProvider';
-import { afterFirstFrame } from '@/shared/device/afterLaunch';
-import { MemberProvider } from '@/shared/session/MemberProvider';
+import { FocusHost } from '@/features/focus';
+import { SyncBanner } from '@/features/pending';
+import { RemindersHost } from '@/features/reminders';
+import { MilestoneHost } from '@/features/streak';
+import { MemberProvider } from '@/shared/hooks/useMember';
+import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
+import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 
 import { loadMemberScreens } from '../memberScreen';
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
 import { SECOND } from '@/domain/time';
-import { clock, useClock } from '@/shared/clock/clock';
-import { LaunchScreen } from '@/shared/components/shell/LaunchScreen';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
+import { LaunchScreen } from '@/shared/components/ui/LaunchScreen';
 import { Page } from '@/shared/components/ui/Page';
-import { useOnline } from '@/shared/device/connection';
+import { useClock } from '@/shared/hooks/useClock';
+import { clock } from '@/shared/services/clock/clock';
+import { useOnline } from '@/shared/services/device/online';
 import { signOut } from '@/shared/session/signIn';
 
 const PATIENCE = 15 * SECOND;

@@ -2,7 +2,7 @@ import { type Href, Redirect, router, useFocusEffect, usePathname } from 'expo-r
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { openedLink } from '@/features/auth/services/notes';
+import { openedLink } from '@/features/auth';
 
 const HOME = '/';
 

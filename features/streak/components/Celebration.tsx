@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { nextMilestone } from '@/domain/milestones';
+import { nextMilestone } from '@/domain/streaks/milestones';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 import { WindowModal } from '@/shared/components/ui/WindowModal';

@@ -1,7 +1,7 @@
 import { Icon } from '@/shared/components/ui/Icon';
 
-import { useMotion } from '../hooks/useMotion';
 import { useOwnStreak } from '../hooks/useOwnStreak';
+import { useMotion } from './useMotion';
 
 /** The member's flame: an outline until today is counted. It flares each time the streak grows. */
 export function Flame({ size }: { size: number }) {

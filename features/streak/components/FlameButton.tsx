@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { plural } from '@/shared/format/plural';
+import { plural } from '@/shared/utils/format/words';
 
 import { useOwnStreak } from '../hooks/useOwnStreak';
 import { Flame } from './Flame';

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
-import { newAccess } from '@/domain/access';
-import { DEFAULT_PREFERENCES } from '@/domain/account';
-import type { Milestone } from '@/domain/milestones';
+import { DEFAULT_PREFERENCES } from '@/domain/accounts/account';
+import { newAccess } from '@/domain/social/access';
+import type { Milestone } from '@/domain/streaks/milestones';
 import { addDays, localDate, MINUTE, SECOND } from '@/domain/time';
-import { clock } from '@/shared/clock/clock';
-import { MemberProvider } from '@/shared/session/MemberProvider';
+import { MemberProvider } from '@/shared/hooks/useMember';
+import { clock } from '@/shared/services/clock/clock';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
 import { sampleCommitment } from '@/tests/support/domainSamples';
@@ -19,7 +19,7 @@ import * as mockMotion from './motion';
 
 jest.mock('expo-haptics');
 // Loaded ahead, so that no test waits for Reanimated to compile.
-jest.mock('../hooks/useMotion', () => ({ useMotion: () => mockMotion }));
+jest.mock('./useMotion', () => ({ useMotion: () => mockMotion }));
 jest.useFakeTimers();
 
 const today = localDate(clock.now(), 'UTC');

@@ -1,20 +1,88 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { monthOf, shiftMonth, weeksOfMonth } from '@/domain/calendar';
-import { localDate } from '@/domain/time';
+import { isCounted } from '@/domain/streaks/streak';
+import { type LocalDate, localDate } from '@/domain/time';
+import { datesOf, firstDateOf, type Month, monthOf, shiftMonth, weeksOfMonth } from '@/domain/time/calendar';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Card } from '@/shared/components/ui/Card';
-import { Notice } from '@/shared/components/ui/Notice';
+import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { Text } from '@/shared/components/ui/Text';
-import { formatMonth } from '@/shared/format/dates';
-import { firstWeekday } from '@/shared/format/deviceHabits';
-import { plural } from '@/shared/format/plural';
-import { shortWeekdayName, weekOrder } from '@/shared/format/weekdays';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useList } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { countedDaysList } from '@/shared/sync/queries/own';
+import { formatFullDate, formatMonth } from '@/shared/utils/format/dates';
+import { firstWeekday } from '@/shared/utils/format/deviceHabits';
+import { shortWeekdayName, weekOrder } from '@/shared/utils/format/weekdays';
+import { plural } from '@/shared/utils/format/words';
 
-import { useCountedDates } from '../hooks/useCountedDates';
-import { CalendarWeek } from './CalendarWeek';
-import { PeriodStepper } from './PeriodStepper';
+/** A month's counted dates. The newest runs, pending completions included, are known without the server. */
+function useCountedDates(month: Month) {
+  const member = useMember();
+  const { account } = member;
+  const { docs, status, retry } = useList(countedDaysList(member, month));
+  const knownFrom = account.streak.runs[0]?.from ?? '';
+
+  return {
+    dates: datesOf(month).filter(
+      (date) => isCounted(account.streak, date) || docs.some((day) => day.date === date),
+    ),
+    status: knownFrom <= firstDateOf(month) ? ('ready' as const) : status,
+    retry,
+  };
+}
+
+type DayProps = { date: LocalDate; today: LocalDate; counted: boolean };
+
+function stateOf({ date, today, counted }: DayProps) {
+  if (date === today) return counted ? 'today, counted' : 'today, not counted yet';
+  if (counted) return 'counted';
+  return date < today ? 'not counted' : 'still to come';
+}
+
+function Day(day: DayProps) {
+  const { date, today, counted } = day;
+  const outline = date === today ? 'border-2 border-flame' : '';
+  const plainTone = date > today ? 'quiet' : 'ink';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatFullDate(date)}, ${stateOf(day)}`}
+      className={`h-[34px] w-[34px] items-center justify-center rounded-full ${counted ? 'bg-flame' : outline}`}
+    >
+      <Text
+        variant={counted || date === today ? 'label' : 'caption'}
+        tone={counted ? 'on-flame' : plainTone}
+        maxFontSizeMultiplier={1.3}
+      >
+        {Number(date.slice(8))}
+      </Text>
+    </View>
+  );
+}
+
+type Props = { week: (LocalDate | null)[]; countedDates: LocalDate[]; today: LocalDate };
+
+/** A band joins the counted days that follow one another. */
+function CalendarWeek({ week, countedDates, today }: Props) {
+  const counted = week.map((date) => date !== null && countedDates.includes(date));
+  return (
+    <View className="flex-row">
+      {week.map((date, index) => (
+        <View key={date ?? index} className="flex-1 items-center">
+          {counted[index] && counted[index - 1] && (
+            <View className="absolute inset-y-0 left-0 right-1/2 bg-flame-tint" />
+          )}
+          {counted[index] && counted[index + 1] && (
+            <View className="absolute inset-y-0 left-1/2 right-0 bg-flame-tint" />
+          )}
+          {date !== null && <Day date={date} today={today} counted={counted[index] === true} />}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function MonthCalendar() {
   const { account, today, zone } = useMember();
@@ -57,14 +125,14 @@ export function MonthCalendar() {
         ))}
       </View>
       {status === 'offline' && (
-        <Notice
+        <Callout
           tone="quiet"
           icon="cloud-offline-outline"
           message="You’re offline, so earlier days may be missing."
         />
       )}
       {status === 'failed' && (
-        <Notice
+        <Callout
           tone="failed"
           message="Earlier days couldn’t be loaded."
           action={{ label: 'Try again', onPress: retry }}

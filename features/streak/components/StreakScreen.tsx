@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { nextMilestone } from '@/domain/milestones';
+import { nextMilestone } from '@/domain/streaks/milestones';
 import { Card } from '@/shared/components/ui/Card';
 import { Page } from '@/shared/components/ui/Page';
 import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
-import { plural } from '@/shared/format/plural';
+import { plural } from '@/shared/utils/format/words';
 
 import { useOwnStreak } from '../hooks/useOwnStreak';
 import { Flame } from './Flame';

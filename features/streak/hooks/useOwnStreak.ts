@@ -1,5 +1,5 @@
-import { isCounted, liveRun, streakOn } from '@/domain/streak';
-import { useMember } from '@/shared/session/MemberProvider';
+import { isCounted, liveRun, streakOn } from '@/domain/streaks/streak';
+import { useMember } from '@/shared/hooks/useMember';
 
 export function useOwnStreak() {
   const { account, today } = useMember();

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { useClock } from '@/shared/clock/clock';
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import type { DiscSize } from '@/shared/components/ui/InitialsDisc';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { formatAgo } from '@/shared/format/dates';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf, usePerson } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useClock } from '@/shared/hooks/useClock';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
+import { formatAgo } from '@/shared/utils/format/dates';
 
 type Props = {
   personId: string;

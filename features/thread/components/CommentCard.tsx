@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { SafetyMenu } from '@/features/safety/components/SafetyMenu';
+import { SafetyMenu } from '@/features/safety/lazy';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Text } from '@/shared/components/ui/Text';
-import { askToConfirm } from '@/shared/feedback/confirm';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
 
 import type { ShownComment } from '../hooks/useComments';
 import { Byline } from './Byline';

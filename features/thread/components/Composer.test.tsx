@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Composer } from './Composer';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('@/shared/navigation/useDiscardGuard', () => ({ useDiscardGuard: jest.fn() }));
+jest.mock('@/shared/hooks/useDiscardGuard', () => ({ useDiscardGuard: jest.fn() }));
 
 function showComposer(store: () => Promise<boolean>) {
   const onSend = jest.fn<Promise<boolean>, [id: string, body: string]>(store);

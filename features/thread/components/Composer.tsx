@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { TEXT_LIMITS } from '@/domain/limits';
-import { refusalMessage } from '@/domain/refusals';
-import { commentField } from '@/domain/thread';
+import { TEXT_LIMITS } from '@/domain/input/limits';
+import { refusalMessage } from '@/domain/input/refusals';
+import { commentField } from '@/domain/social/thread';
+import { Callout } from '@/shared/components/ui/Callout';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { Notice } from '@/shared/components/ui/Notice';
 import { TextField } from '@/shared/components/ui/TextField';
-import { newId } from '@/shared/device/newId';
-import { useDiscardGuard } from '@/shared/navigation/useDiscardGuard';
+import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { newId } from '@/shared/utils/newId';
 
 type Props = {
   /** The thread takes nothing new. A draft that was begun before stays, to be copied. */
@@ -33,7 +33,7 @@ export function Composer({ closed = false, onSend }: Props) {
     setText((latest) => latest.replace(text, ''));
   }
 
-  if (closed && !written) return <Notice pinned tone="quiet" icon="lock-closed-outline" message={CLOSED} />;
+  if (closed && !written) return <Callout pinned tone="quiet" icon="lock-closed-outline" message={CLOSED} />;
   const problem = closed ? CLOSED : error?.issues[0]?.message;
 
   return (

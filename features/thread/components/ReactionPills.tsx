@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
-import { EMOJI, type Emoji } from '@/domain/thread';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { EMOJI, type Emoji } from '@/domain/social/thread';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { useHaptics } from '@/shared/device/useHaptics';
-import { useEnqueue } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
 
 import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
-import { EMOJI_NAMES, reactorsSeenBy } from '../reactions';
+import { EMOJI_NAMES, reactorsSeenBy } from '../services/reactions';
 
 type Props = {
   commitment: Commitment;

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Row } from '@/shared/components/ui/Row';
 import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
-import { listNames } from '@/shared/format/listNames';
-import { PersonAvatar } from '@/shared/people/PersonAvatar';
-import { nameOf, usePeople } from '@/shared/people/usePeople';
-import { useMember } from '@/shared/session/MemberProvider';
+import { useMember } from '@/shared/hooks/useMember';
+import { nameOf, usePeople } from '@/shared/hooks/usePeople';
+import { listNames } from '@/shared/utils/format/words';
 
-import type { Reactor } from '../reactions';
+import type { Reactor } from '../services/reactions';
 
 const NAMED = 2;
 

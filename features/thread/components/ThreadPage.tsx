@@ -2,20 +2,37 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { Commitment } from '@/domain/commitment';
+import type { Commitment } from '@/domain/commitments/commitment';
 import { Button } from '@/shared/components/ui/Button';
+import { Card } from '@/shared/components/ui/Card';
+import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
-import { NotReadyView } from '@/shared/data/NotReadyView';
-import { usePeople } from '@/shared/people/usePeople';
+import { useMember } from '@/shared/hooks/useMember';
+import { usePeople } from '@/shared/hooks/usePeople';
 
 import { type ShownComment, useComments } from '../hooks/useComments';
 import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
+import { reactorsSeenBy } from '../services/reactions';
 import { CommentCard } from './CommentCard';
 import { Composer } from './Composer';
-import { ReactionsCard } from './ReactionsCard';
+import { ReactionPills } from './ReactionPills';
+import { Reactors } from './Reactors';
+
+function ReactionsCard({ commitment }: { commitment: Commitment }) {
+  const reactors = reactorsSeenBy(useMember().access, commitment.reactions);
+  const isOpen = useIsThreadOpen(commitment);
+  if (!isOpen && reactors.length === 0) return null;
+
+  return (
+    <Card role="group" aria-label="Reactions" className="py-2">
+      <ReactionPills commitment={commitment} />
+      {reactors.length > 0 && <Reactors reactors={reactors} />}
+    </Card>
+  );
+}
 
 type Props = {
   commitment: Commitment;

@@ -1,43 +1,36 @@
 import { useMemo } from 'react';
 
 import { payloadsOf } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitment';
-import type { Comment } from '@/domain/thread';
-import { useEnqueue, useOverlaid, useWaitingActions } from '@/shared/queue/useQueue';
-import { useMember } from '@/shared/session/MemberProvider';
-
-import { latestComments } from '../queries';
-import { useThreadList } from './useThreadList';
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { Comment } from '@/domain/social/thread';
+import { useList, useSameData } from '@/shared/hooks/useList';
+import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue, useOverlaid, useWaitingActions } from '@/shared/hooks/useQueue';
+import { commentsList } from '@/shared/sync/queries/posts';
 
 export type ShownComment = Comment & { waiting: boolean };
 
 /** The latest comments, oldest first. `loadMore` reaches further back. */
 export function useComments(commitment: Commitment, onServer: boolean) {
-  const { id: commitmentId, state, commentCount } = commitment;
-  const { access } = useMember();
   const enqueue = useEnqueue();
   const waiting = useWaitingActions();
-  const spec = useMemo(() => latestComments(commitmentId), [commitmentId]);
-  const { docs, status, ...paging } = useThreadList(spec, onServer, {
-    audience: commitment,
-    // An open commitment can be deleted or made private while nobody listens.
-    keep: state === 'open' ? undefined : 'recent',
-  });
+  const descriptor = useSameData(commentsList(useMember(), commitment));
+  // The security rules deny a thread until the server has its commitment.
+  const { docs, allDocs, status, ...paging } = useList(descriptor, { paused: !onServer });
 
-  const known = useOverlaid(docs, spec);
+  const known = useOverlaid(docs, descriptor.queries[0]!);
   const comments = useMemo((): ShownComment[] => {
     const waitingIds = payloadsOf(waiting, 'comment').map(({ commentId }) => commentId);
-    return known
-      .filter((comment) => !access.blockedIds.includes(comment.userId))
+    return [...known]
       .sort((a, b) => a.createdAt - b.createdAt)
       .map((comment) => ({ ...comment, waiting: waitingIds.includes(comment.id) }));
-  }, [known, waiting, access.blockedIds]);
-  const count = Math.max(commentCount, known.length);
+  }, [known, waiting]);
+  const hasThemAll = known.length + allDocs.length - docs.length >= commitment.commentCount;
 
   return {
     ...paging,
     comments,
-    status: count === known.length ? ('ready' as const) : status,
+    status: hasThemAll ? ('ready' as const) : status,
     add: (commentId: string, body: string) =>
       enqueue({ kind: 'comment', payload: { post: commitment, commentId, body } }),
     remove: (commentId: string) => enqueue({ kind: 'uncomment', payload: { post: commitment, commentId } }),

@@ -1,6 +1,6 @@
-import type { Commitment } from '@/domain/commitment';
-import { useGroups } from '@/shared/data/useGroups';
-import { useMember } from '@/shared/session/MemberProvider';
+import type { Commitment } from '@/domain/commitments/commitment';
+import { useGroups } from '@/shared/hooks/useGroups';
+import { useMember } from '@/shared/hooks/useMember';
 
 /** The posts of someone who has left their group take no new comments or reactions. */
 export function useIsThreadOpen({ groupId, ownerId }: Commitment) {

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod/v3';
 
-import { characterCount } from '@/domain/text';
+import { characterCount } from '@/domain/input/text';
 
 import { Button } from './Button';
 import { FormTextField } from './FormTextField';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { initialsOf } from '@/shared/format/initials';
 import { TINT_CLASS } from '@/shared/theme/tones';
+import { initialsOf } from '@/shared/utils/format/initials';
 
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { useDocumentTitle } from '@/shared/navigation/useDocumentTitle';
-
 import { FormScrollView, type ScrollRef } from './FormScrollView';
 import { HomeBarSpacer } from './HomeBarSpacer';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { useDocumentTitle } from './useDocumentTitle';
 
 type Props = PageHeaderProps & {
   header?: 'tab' | 'back' | 'close' | 'none';

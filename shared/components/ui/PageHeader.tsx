@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { goBack } from '@/shared/navigation/goBack';
+import { goBack } from '@/shared/utils/goBack';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
-import { characterCount } from '@/domain/text';
+import { characterCount } from '@/domain/input/text';
 import { usePalette } from '@/shared/theme/palette';
 
 import { Field, type FieldProps } from './Field';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { weekdayName, weekOrder } from '@/shared/format/weekdays';
+import { weekdayName, weekOrder } from '@/shared/utils/format/weekdays';
 
 import { Field, type FieldProps } from './Field';
 import { Tappable } from './Tappable';

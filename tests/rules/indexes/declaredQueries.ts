@@ -3,8 +3,10 @@ import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 
 import { fromRoot } from '@/dev/stack/paths';
-import type { Doc } from '@/domain/paths';
-import type { QuerySpec } from '@/domain/query';
+import type { Doc } from '@/domain/store/paths';
+import type { QuerySpec } from '@/domain/store/query';
+
+import { descriptors, DESCRIPTORS_FOLDER, sampleArgument, sampleViewer } from '../../support/descriptors';
 
 export type AnyQuery = QuerySpec<Doc & Record<string, unknown>>;
 
@@ -28,9 +30,9 @@ const declaresQueries = (file: string) => basename(file) === 'queries.ts';
 /** The files that filter or order a query where no index is worked out for it. */
 export const filesWithStrayQueries = () =>
   sourceFiles()
-    .filter((file) => !declaresQueries(file))
+    .filter((file) => !declaresQueries(file) && !file.startsWith(DESCRIPTORS_FOLDER))
     .filter((file) =>
-      /\b(where: \[|orderBy: \[|everywhere: true)/.test(readFileSync(fromRoot(file), 'utf8')),
+      /\b(where: \[|orderBy: \[|collectionGroup: true)/.test(readFileSync(fromRoot(file), 'utf8')),
     );
 
 /** Every query of the app and the server, by the file and function that build it. */
@@ -43,6 +45,11 @@ export function declaredQueries() {
       if (!query?.from?.path) throw new Error(`${name} in ${file} must return one query.`);
       queries[`${name} in ${file}`] = query;
     }
+  }
+  for (const [name, describe] of Object.entries(descriptors())) {
+    describe(sampleViewer(), sampleArgument(name)).queries.forEach(
+      (query, index) => (queries[`${name} ${index}`] = query),
+    );
   }
   return queries;
 }

@@ -1,4 +1,4 @@
-import { collectionName } from '@/domain/query';
+import { collectionName } from '@/domain/store/query';
 
 import type { AnyQuery } from './declaredQueries';
 import { EXEMPT_FIELDS, isExempt, TTL_FIELDS } from './exemptions';
@@ -25,7 +25,7 @@ const settled = <T>(items: T[]): T[] =>
   [...new Set(items.map((item) => JSON.stringify(item)))].sort().map((item) => JSON.parse(item));
 
 /** The index that answers a query in one scan: the fields that it matches, then the one that it walks. */
-function indexFor(name: string, { from, everywhere, where = [], orderBy }: AnyQuery): Index {
+function indexFor(name: string, { from, collectionGroup: isGroup, where = [], orderBy }: AnyQuery): Index {
   const ranged = where.filter(([, operator]) => /[<>]/.test(operator)).map(([field]) => field);
   const [walked, direction] = orderBy ?? ([ranged[0], 'asc'] as const);
   if (ranged.some((field) => field !== walked)) {
@@ -44,7 +44,7 @@ function indexFor(name: string, { from, everywhere, where = [], orderBy }: AnyQu
   // An exemption leaves composite indexes alone.
   const exempt = fields.length === 1 && fields.find(({ fieldPath }) => isExempt(collectionGroup, fieldPath));
   if (exempt) throw new Error(`${name} uses ${exempt.fieldPath}, which is exempt from indexing.`);
-  return { collectionGroup, queryScope: everywhere ? 'COLLECTION_GROUP' : 'COLLECTION', fields };
+  return { collectionGroup, queryScope: isGroup ? 'COLLECTION_GROUP' : 'COLLECTION', fields };
 }
 
 /** No field is indexed across collections unless an override asks for it. */

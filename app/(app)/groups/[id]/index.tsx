@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { memberScreen } from '@/features/shell/memberScreen';
+import { memberScreen } from '@/features/shell';
 
 const GroupScreen = memberScreen('GroupScreen');
 

@@ -1,3 +1,3 @@
-import { memberScreen } from '@/features/shell/memberScreen';
+import { memberScreen } from '@/features/shell';
 
 export default memberScreen('NewGroupScreen');

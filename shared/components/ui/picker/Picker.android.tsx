@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
-import { formatClock, formatFullDate } from '@/shared/format/dates';
-import { uses24HourClock } from '@/shared/format/deviceHabits';
+import { formatClock, formatFullDate } from '@/shared/utils/format/dates';
+import { uses24HourClock } from '@/shared/utils/format/deviceHabits';
 
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';

@@ -1,0 +1,64 @@
+import type { Access } from '../social/access';
+import type { StreakRecord } from '../streaks/streak';
+import { localDate, type LocalTime } from '../time';
+
+export type ZoneHistory = {
+  timezone: string;
+  /** The zones of the last few days, oldest first. They date whatever syncs after a switch. */
+  formerZones: { zone: string; until: number }[];
+};
+
+export type ReminderChoices = {
+  reminderTime: LocalTime;
+  warnLeadMinutes: 60 | 180;
+  inactivityOn: boolean;
+  emailReminders: boolean;
+};
+
+/** A member's private record. Only the server writes it, because it moves what the minute job has due. */
+export type Account = ZoneHistory &
+  ReminderChoices & {
+    id: string;
+    createdAt: number;
+    lastSeenAt: number;
+    streak: StreakRecord;
+    /** The start of the first local day whose occurrences are yet to be made. Null with nothing recurring. */
+    dayDueAt: number | null;
+    morningDueAt: number;
+    inactivityDueAt: number | null;
+  };
+
+export type ActiveMember = Account & Access;
+
+/** Undefined for a deleted account, for which nothing may be written. */
+export const asActiveMember = (access?: Access, account?: Account): ActiveMember | undefined =>
+  account && access?.active ? { ...account, ...access } : undefined;
+
+export const DEFAULT_REMINDERS: ReminderChoices = {
+  reminderTime: '08:00',
+  warnLeadMinutes: 60,
+  inactivityOn: true,
+  emailReminders: false,
+};
+
+/** The private choices that the minute job has no use for. */
+export type Preferences = {
+  haptics: boolean;
+  nudgesOn: boolean;
+  activitySeenAt: number;
+  /** The last milestone shown, with a date in its run. */
+  celebrated: { milestone: number; date: string } | null;
+};
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  haptics: true,
+  nudgesOn: true,
+  activitySeenAt: 0,
+  celebrated: null,
+};
+
+const zoneAt = ({ timezone, formerZones }: ZoneHistory, instant: number) =>
+  formerZones.find(({ until }) => instant < until)?.zone ?? timezone;
+
+/** The member's date at an instant, in the zone that held then. */
+export const dateAt = (member: ZoneHistory, instant: number) => localDate(instant, zoneAt(member, instant));

@@ -1,0 +1,13 @@
+import { NO_STREAK, withCountedDate } from '../streaks/streak';
+import { switchEndsUncountedDay } from './zoneSwitch';
+
+test.each([
+  ['to where it is still today', 'America/New_York', 'Europe/Berlin', '2027-05-10T12:00Z', [], false],
+  ['to where it is tomorrow', 'America/New_York', 'Europe/Berlin', '2027-05-10T23:00Z', [], true],
+  ['once today is counted', 'America/New_York', 'Europe/Berlin', '2027-05-10T23:00Z', ['2027-05-10'], false],
+  ['to where it is yesterday', 'America/New_York', 'America/Los_Angeles', '2027-05-11T05:00Z', [], false],
+  ['over a whole date', 'Pacific/Pago_Pago', 'Pacific/Kiritimati', '2027-05-11T10:30Z', ['2027-05-10'], true],
+])('a switch %s', (_, timezone, zone, now, counted, ends) => {
+  const streak = counted.reduce(withCountedDate, NO_STREAK);
+  expect(switchEndsUncountedDay({ timezone, streak }, zone, Date.parse(now))).toBe(ends);
+});

@@ -1,0 +1,41 @@
+import type { Commitment } from '../commitments/commitment';
+import { type Photo, photoOwner, type PhotoUse } from '../commitments/photo';
+import { Refusal } from '../input/refusals';
+import type { ChangeSet } from '../store/changeSet';
+import { paths } from '../store/paths';
+import { MINUTE } from '../time';
+
+/** Puts a member's upload to its one use, which ends its expiry. */
+export function attachPhoto(docs: ChangeSet, memberId: string, key: string, use: PhotoUse): Photo {
+  if (photoOwner(key) !== memberId) throw new Refusal('not-allowed', "That photo isn't yours.");
+  const record = docs.get(paths.photos.doc(key));
+  if (!record) throw new Refusal('photo-missing');
+  if (record.use) throw new Refusal('not-allowed', 'That photo is already in use.');
+  docs.set(paths.photos.doc(key), { ...record, use, expiresAt: null });
+  return { key, width: record.width, height: record.height };
+}
+
+/** Removes a commitment, and notes that its thread is to be swept. The minute job sweeps what nobody else has. */
+export function dropCommitment(
+  docs: Pick<ChangeSet, 'set' | 'remove'>,
+  { id, ownerId }: Pick<Commitment, 'id' | 'ownerId'>,
+  now: number,
+) {
+  docs.remove(paths.commitments.doc(id));
+  docs.set(paths.threadSweeps.doc(id), { id, ownerId, dueAt: now + MINUTE });
+}
+
+/** A commitment that takes the place of a former one inherits its thread. Comments written as private stay so. */
+export function withThreadOf(former: Commitment | undefined, commitment: Commitment): Commitment {
+  if (!former) return commitment;
+  const { reactions, commentCount, commentAuthors, nudgerIds } = former;
+  const staysPrivate = former.visibility === 'private' && commentCount > 0;
+  return {
+    ...commitment,
+    visibility: staysPrivate ? 'private' : commitment.visibility,
+    reactions,
+    commentCount,
+    ...(commentAuthors && { commentAuthors }),
+    nudgerIds,
+  };
+}

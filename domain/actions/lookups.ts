@@ -1,0 +1,67 @@
+import { z } from 'zod/v3';
+
+import type { ActiveMember } from '../accounts/account';
+import { type Commitment, visibilityField } from '../commitments/commitment';
+import { idField } from '../input/fields';
+import { Refusal } from '../input/refusals';
+import { occurrenceOn, parseOccurrenceId } from '../recurrence/occurrences';
+import { EARLIEST_STORED } from '../recurrence/rule';
+import { canSee } from '../social/access';
+import type { Documents } from '../store/changeSet';
+import { paths } from '../store/paths';
+import { rulesWithIds } from '../store/queries';
+import type { ActionContext } from './defineAction';
+
+/** For an occurrence of the member's, its rule and its date. */
+export function findOrigin(docs: Documents, commitmentId: string, memberId: string) {
+  const parts = parseOccurrenceId(commitmentId);
+  if (parts?.memberId !== memberId) return undefined;
+  const [rule] = docs.list(rulesWithIds([parts.ruleId]));
+  return rule && { rule, date: parts.date };
+}
+
+/** A stored commitment, or an occurrence that the member's device worked out before the minute job made it. */
+export function findCommitment(docs: Documents, id: string, member: ActiveMember, appearedBy: number) {
+  const stored = docs.get(paths.commitments.doc(id));
+  if (stored) return stored;
+  const origin = findOrigin(docs, id, member.id);
+  return (origin && occurrenceOn(origin.date, origin.rule, member, appearedBy)) ?? undefined;
+}
+
+/** The path of the routine that a commitment may be an occurrence of. */
+export function routineBehind(commitmentId: string, holderId: string) {
+  const ruleId = parseOccurrenceId(commitmentId)?.ruleId;
+  return ruleId ? [paths.recurring({ holderId, groupId: null }).doc(ruleId)] : [];
+}
+
+/** Nothing may be made under such an id. Whoever took another's could read what is left of its thread. */
+export const wasDeleted = (docs: Documents, commitmentId: string, memberId: string) =>
+  [
+    docs.get(paths.tombstones(memberId).doc(commitmentId)),
+    docs.get(paths.threadSweeps.doc(commitmentId)),
+  ].some(Boolean);
+
+/** The commitment that a thread hangs from. The queue outlasts a removed peer, so this holds none of its words. */
+export const postField = z.object({ id: idField, ownerId: idField.nullable(), visibility: visibilityField });
+
+type OnPost = { post: z.infer<typeof postField> };
+
+export const onPost = {
+  subject: ({ post }: OnPost) => paths.commitments.doc(post.id),
+  reliesOn: ({ post }: OnPost, memberId: string) => routineBehind(post.id, memberId),
+};
+
+/** A commitment that the member may comment on and react to. */
+export function findOpenThread(docs: Documents, id: string, context: ActionContext): Commitment {
+  const commitment = findCommitment(docs, id, context.member, context.arrivedAt + EARLIEST_STORED);
+  if (!commitment || !canSee(context.member, commitment)) throw new Refusal('commitment-gone');
+
+  // Only the server has this document. One refusal serves every cause, so that none gives a block away.
+  const owner = docs.get(paths.access.doc(commitment.ownerId));
+  if (!owner) return commitment;
+  const hasLeft = commitment.groupId !== null && !owner.groupIds.includes(commitment.groupId);
+  if (!owner.active || hasLeft || owner.blockedIds.includes(context.member.id)) {
+    throw new Refusal('thread-closed');
+  }
+  return commitment;
+}

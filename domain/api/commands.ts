@@ -1,0 +1,98 @@
+import { z } from 'zod/v3';
+
+import { type ActionResult, batchSchema } from '../actions/batch';
+import { photoKeyField } from '../commitments/photo';
+import { groupNameField } from '../groups/group';
+import { idField, optionalText, timeField, uuidField, zoneField } from '../input/fields';
+import { TEXT_LIMITS } from '../input/limits';
+import { ruleEditSchema } from '../recurrence/rule';
+import { handleField, newMemberSchema, type Profile } from '../social/people';
+import type { Doc } from '../store/paths';
+
+/** Far above every list's own limit, which has a message of its own. */
+const SANE_LENGTH = 100;
+
+const person = z.object({ personId: idField });
+const commitment = z.object({ commitmentId: idField });
+const group = z.object({ groupId: uuidField });
+const seat = group.extend(person.shape);
+
+/** All that a signed-in member can ask of the server. Asking twice is the same as asking once. */
+export const commandSchemas = {
+  checkHandle: z.object({ handle: handleField }),
+  onboard: newMemberSchema,
+  checkIn: z.object({}),
+  setTimezone: z.object({ timezone: zoneField }),
+  setReminders: z
+    .object({
+      reminderTime: timeField,
+      warnLeadMinutes: z.union([z.literal(60), z.literal(180)]),
+      inactivityOn: z.boolean(),
+      emailReminders: z.boolean(),
+    })
+    .partial(),
+  setAvatar: z.object({ photoKey: photoKeyField.nullable() }),
+  exportPage: z.object({ cursor: z.string().max(1000).nullable() }),
+  deleteAccount: z.object({ handle: handleField }),
+
+  sendActions: batchSchema,
+  nudge: commitment,
+
+  searchPeople: z.object({ prefix: handleField }),
+  requestPeer: person,
+  answerRequest: person.extend({ accept: z.boolean() }),
+  /** Ends a link, or withdraws the caller's request. */
+  removePeer: person,
+  block: person,
+  unblock: person,
+  report: z.object({
+    reportId: uuidField,
+    target: z.discriminatedUnion('kind', [
+      person.extend({ kind: z.literal('person') }),
+      commitment.extend({ kind: z.literal('post') }),
+      commitment.extend({ kind: z.literal('comment'), commentId: uuidField }),
+    ]),
+    reason: z.enum(['harassment', 'inappropriate', 'spam', 'other']),
+    details: optionalText('details', TEXT_LIMITS.reportDetails),
+  }),
+
+  createGroup: group.extend({
+    name: groupNameField,
+    inviteeIds: z.array(idField).max(SANE_LENGTH),
+    rules: z.array(ruleEditSchema.omit({ shown: true })).max(SANE_LENGTH),
+  }),
+  renameGroup: group.extend({ name: groupNameField }),
+  inviteToGroup: seat,
+  answerInvite: group.extend({ accept: z.boolean() }),
+  /** Removes a member, or withdraws an invitation. */
+  removeFromGroup: seat,
+  leaveGroup: group,
+
+  saveRule: ruleEditSchema.extend(group.shape),
+  endRule: group.extend({ ruleId: uuidField }),
+};
+
+export type CommandName = keyof typeof commandSchemas;
+
+export type CommandInput<Name extends CommandName> = z.infer<(typeof commandSchemas)[Name]>;
+
+type Results = {
+  /** One for each action, in their order. */
+  sendActions: ActionResult[];
+  checkHandle: { available: boolean };
+  searchPeople: Profile[];
+  requestPeer: { status: 'pending' | 'accepted' };
+  /** One stretch of one part of the member's data, and the cursor of the next. */
+  exportPage: { part: string; docs: Doc[]; next: string | null };
+};
+
+export type CommandResult<Name extends CommandName> = Name extends keyof Results ? Results[Name] : void;
+
+/** Every callable's reply carries the server's time, by which the app corrects its clock. */
+export type Reply<Result> = { result: Result; serverTime: number };
+
+/** Raise it when the server can no longer serve an app. An older one keeps its queue and asks to be updated. */
+export const OLDEST_APP_SERVED = '2.0.0';
+
+export const isServed = (appVersion: string) =>
+  appVersion.localeCompare(OLDEST_APP_SERVED, 'en', { numeric: true }) >= 0;

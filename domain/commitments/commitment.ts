@@ -1,0 +1,184 @@
+import { z } from 'zod/v3';
+
+import { idField, instantField, optionalText, requiredText } from '../input/fields';
+import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from '../input/limits';
+import type { RefusalCode } from '../input/refusals';
+import type { Visibility } from '../social/access';
+import type { Emoji } from '../social/thread';
+import { HOUR, type LocalDate } from '../time';
+import type { Photo } from './photo';
+
+/** A completion. The server keeps a copy on its commitment, so a feed card costs one read. */
+export type Completion = {
+  id: string;
+  caption: string;
+  context: string;
+  photo: Photo | null;
+  focusSessionId: string | null;
+  focusMinutes: number | null;
+  completedAt: number;
+  /** The day that it counts for. */
+  date: LocalDate;
+  /** Made in time, but received after the deadline. */
+  syncedLate: boolean;
+};
+
+export type Commitment = {
+  id: string;
+  ownerId: string;
+  title: string;
+  note: string;
+  deadline: number;
+  visibility: Visibility;
+  requiresProof: boolean;
+  state: 'open' | 'done' | 'failed';
+  createdAt: number;
+  /** The moment of completion, or the deadline that was missed. */
+  resolvedAt: number | null;
+  /** When the minute job next looks at its deadline warning. */
+  warnAt: number | null;
+
+  groupId: string | null;
+  recurringId: string | null;
+  /** For an occurrence: the end of its owner's day. */
+  dayEndsAt: number | null;
+  /** For a session-based occurrence: the shortest focus session that completes it. */
+  focusMinutes: number | null;
+
+  completion: Completion | null;
+  reactions: Record<string, Emoji>;
+  commentCount: number;
+  /** Each comment's author, by the comment's id. Comments stored in format 1 are counted but not listed. */
+  commentAuthors?: Record<string, string>;
+  nudgerIds: string[];
+};
+
+const titleField = requiredText('title', TEXT_LIMITS.title);
+
+export const commitmentTermsSchema = z.object({
+  title: titleField,
+  note: optionalText('note', TEXT_LIMITS.note),
+  deadline: z.number().int(),
+  visibility: z.enum(['peers', 'private']),
+  requiresProof: z.boolean(),
+});
+
+/** What the owner chooses in the editor. */
+export type CommitmentTerms = z.infer<typeof commitmentTermsSchema>;
+
+export const visibilityField = z.enum(['peers', 'group', 'private']);
+
+/** A commitment as the member saw it when they acted on it. */
+export const shownCommitmentSchema = commitmentTermsSchema.extend({
+  id: idField,
+  createdAt: instantField,
+  deadline: instantField,
+  visibility: visibilityField,
+  groupId: idField.nullable(),
+  focusMinutes: z.number().nullable(),
+  commentCount: z.number(),
+});
+
+export type ShownCommitment = z.infer<typeof shownCommitmentSchema>;
+
+/** The longest lead that a member can choose. */
+const earliestWarning = (deadline: number) => deadline - 3 * HOUR;
+
+export function openCommitment(
+  fields: Pick<Commitment, 'id' | 'ownerId' | 'createdAt' | keyof CommitmentTerms>,
+): Commitment {
+  const { id, ownerId, createdAt, title, note, deadline, visibility, requiresProof } = fields;
+  return {
+    id,
+    ownerId,
+    createdAt,
+    title,
+    note,
+    deadline,
+    visibility,
+    requiresProof,
+    state: 'open',
+    resolvedAt: null,
+    warnAt: earliestWarning(deadline),
+    groupId: null,
+    recurringId: null,
+    dayEndsAt: null,
+    focusMinutes: null,
+    completion: null,
+    reactions: {},
+    commentCount: 0,
+    nudgerIds: [],
+  };
+}
+
+export const editedFields = (changes: Partial<CommitmentTerms>) =>
+  changes.deadline === undefined ? changes : { ...changes, warnAt: earliestWarning(changes.deadline) };
+
+export const failedFields = ({ deadline }: Pick<Commitment, 'deadline'>) =>
+  ({ state: 'failed', resolvedAt: deadline, warnAt: null }) as const;
+
+export const doneFields = (completion: Completion) =>
+  ({ state: 'done', resolvedAt: completion.completedAt, warnAt: null, completion }) as const;
+
+/** From its deadline on a commitment is failed, whether or not the minute job has said so yet. */
+export const asOf = (commitment: Commitment, now: number): Commitment =>
+  commitment.state === 'open' && now >= commitment.deadline
+    ? { ...commitment, ...failedFields(commitment) }
+    : commitment;
+
+export function deadlineRefusal(deadline: number, now: number): RefusalCode | null {
+  if (deadline - now <= MIN_DEADLINE_LEAD) return 'deadline-too-soon';
+  return deadline - now > MAX_DEADLINE_LEAD ? 'deadline-too-far' : null;
+}
+
+/** A deadline that was chosen on a wrong clock stands if it can, and else moves with the clock. */
+export function shiftDeadline<Terms extends { deadline?: number }>(terms: Terms, by: number, madeAt: number) {
+  const { deadline } = terms;
+  return deadline !== undefined && deadlineRefusal(deadline, madeAt)
+    ? { ...terms, deadline: deadline + by }
+    : terms;
+}
+
+/** Why the commitment can be neither edited nor deleted. */
+export function changeRefusal(commitment: Commitment, now: number): RefusalCode | null {
+  const { state, recurringId } = asOf(commitment, now);
+  if (state !== 'open') return state === 'done' ? 'already-done' : 'deadline-passed';
+  return recurringId ? 'occurrence-fixed' : null;
+}
+
+export const inEditWindow = ({ createdAt }: Commitment, now: number) => now - createdAt <= EDIT_WINDOW;
+
+/** Those of the terms that differ from the commitment's. */
+export const changedTerms = (
+  commitment: Commitment,
+  terms: Partial<CommitmentTerms>,
+): Partial<CommitmentTerms> =>
+  Object.fromEntries(
+    Object.entries(terms).filter(([name, value]) => commitment[name as keyof CommitmentTerms] !== value),
+  );
+
+export function editRefusal(
+  commitment: Commitment,
+  changes: Partial<CommitmentTerms>,
+  now: number,
+): RefusalCode | null {
+  const refusal = changeRefusal(commitment, now);
+  if (refusal) return refusal;
+  if (!inEditWindow(commitment, now) && Object.keys(changes).some((name) => name !== 'note')) {
+    return 'edit-window-closed';
+  }
+  return changes.deadline === undefined ? null : deadlineRefusal(changes.deadline, now);
+}
+
+export const completionWordsSchema = z.object({
+  caption: optionalText('caption', TEXT_LIMITS.caption),
+  context: optionalText('context', TEXT_LIMITS.context),
+});
+
+export function proofRefusal(
+  { requiresProof, focusMinutes }: Pick<Commitment, 'requiresProof' | 'focusMinutes'>,
+  proof: { hasPhoto: boolean; sessionMinutes: number | null },
+): RefusalCode | null {
+  if (focusMinutes !== null && (proof.sessionMinutes ?? 0) < focusMinutes) return 'session-missing';
+  return requiresProof && !proof.hasPhoto && proof.sessionMinutes === null ? 'proof-missing' : null;
+}

@@ -1,0 +1,31 @@
+import { requiredText } from '../input/fields';
+import { TEXT_LIMITS } from '../input/limits';
+import { Refusal } from '../input/refusals';
+
+export type Group = {
+  id: string;
+  name: string;
+  creatorId: string;
+  createdAt: number;
+  /** Active members, longest-standing first. */
+  memberIds: string[];
+  /** Active and invited members. */
+  seatIds: string[];
+};
+
+/** Its id is the member's. */
+export type GroupMember = {
+  id: string;
+  role: 'creator' | 'member';
+  status: 'invited' | 'active';
+  joinedAt: number | null;
+};
+
+export const groupNameField = requiredText('name', TEXT_LIMITS.groupName);
+
+/** The group, provided that this member is its creator. */
+export function creatorsGroup(group: Group | undefined, memberId: string): Group {
+  if (!group?.memberIds.includes(memberId)) throw new Refusal('group-gone');
+  if (group.creatorId !== memberId) throw new Refusal('creator-only');
+  return group;
+}

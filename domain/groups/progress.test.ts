@@ -1,0 +1,45 @@
+import { at, sampleCommitment } from '@/tests/support/domainSamples';
+
+import type { Commitment } from '../commitments/commitment';
+import { leaderboardWith, todayIn } from './progress';
+
+const NOW = at('2027-02-10T20:00Z');
+const club = { id: 'club', memberIds: ['ann', 'bo', 'cy'] };
+
+const occurrence = (id: string, fields?: Partial<Commitment>) =>
+  sampleCommitment({ id, groupId: 'club', dayEndsAt: NOW + 1, ...fields });
+
+test("today holds each member's current day, and nothing of a former member or another group", () => {
+  const occurrences = [
+    occurrence('later', { deadline: NOW }),
+    occurrence('sooner', { ownerId: 'bo' }),
+    occurrence('ended', { ownerId: 'cy', dayEndsAt: NOW }),
+    occurrence('former', { ownerId: 'dee' }),
+    occurrence('elsewhere', { groupId: 'choir' }),
+  ];
+  expect(todayIn(club, occurrences, NOW).map(({ id }) => id)).toEqual(['sooner', 'later']);
+});
+
+test('outcomes that the server has yet to record count, and open or foreign ones do not', () => {
+  const occurrences = [
+    occurrence('missed', { state: 'failed' }),
+    occurrence('kept', { ownerId: 'bo', state: 'done' }),
+    occurrence('open', { ownerId: 'cy' }),
+    occurrence('elsewhere', { ownerId: 'cy', state: 'done', groupId: 'choir' }),
+  ];
+  expect(leaderboardWith(club, [], occurrences, NOW)).toMatchObject([
+    { id: 'bo', percent: 100, streak: 1 },
+    { id: 'ann', percent: 0 },
+    { id: 'cy', percent: null },
+  ]);
+});
+
+test.each([
+  ['a recorded completion counts once', true, 'done'],
+  ['a waiting completion repairs a recorded miss', false, 'done'],
+  ['a stale miss leaves a recorded completion alone', true, 'failed'],
+] as const)('%s', (_, done, state) => {
+  const shown = occurrence('run', { state });
+  const standing = { id: 'ann', outcomes: { run: { deadline: shown.deadline, done } } };
+  expect(leaderboardWith(club, [standing], [shown], NOW)[0]).toMatchObject({ id: 'ann', done: 1, failed: 0 });
+});

@@ -1,0 +1,41 @@
+import { z } from 'zod/v3';
+
+import { cleanedField, requiredText, zoneField } from '../input/fields';
+import { TEXT_LIMITS } from '../input/limits';
+import { cleanIdentifier } from '../input/text';
+
+/** What any member may know of a person whose id they hold. */
+export type Profile = { id: string; handle: string; displayName: string; avatarKey: string | null };
+
+export type PeerLink = {
+  id: string;
+  requesterId: string;
+  addresseeId: string;
+  /** Both ids, so that one query finds a member's links. */
+  memberIds: string[];
+  status: 'pending' | 'accepted' | 'declined';
+  createdAt: number;
+  answeredAt: number | null;
+};
+
+/** The same for both directions, so a pair has one link at most. */
+export const peerLinkId = (one: string, other: string) => [one, other].sort().join('_');
+
+export const cleanHandle = (typed: string) => cleanIdentifier(typed).replace(/^@\s*/, '');
+
+export const handleField = cleanedField(
+  cleanHandle,
+  z
+    .string()
+    .regex(/^[a-z0-9_]*$/, 'Use only a–z, 0–9 and _.')
+    .min(3, 'A handle has at least 3 characters.')
+    .max(20, 'A handle has at most 20 characters.'),
+);
+
+export const displayNameField = requiredText('name', TEXT_LIMITS.displayName);
+
+export const newMemberSchema = z.object({
+  handle: handleField,
+  displayName: displayNameField,
+  timezone: zoneField,
+});

@@ -1,0 +1,56 @@
+import type { Account, Preferences } from '../accounts/account';
+import type { Commitment, Completion } from '../commitments/commitment';
+import type { StoredFocusSession } from '../commitments/focus';
+import type { PhotoRecord } from '../commitments/photo';
+import type { Group, GroupMember } from '../groups/group';
+import type { Standing } from '../groups/leaderboard';
+import type { RecurringRule } from '../recurrence/rule';
+import type { Access } from '../social/access';
+import type { Notice } from '../social/notices';
+import type { PeerLink, Profile } from '../social/people';
+import type { Comment, Reaction, ThreadSweep } from '../social/thread';
+import type { LedgerYear } from '../streaks/ledger';
+import type { SharedStreak } from '../streaks/streak';
+import type { LocalDate } from '../time';
+
+/** Every stored document repeats its own id. */
+export type Doc = { id: string };
+
+/** A document's path, typed by what is stored there. */
+export type DocPath<T> = string & { readonly holds?: T };
+
+export type Collection<T> = { path: string; doc(id: string): DocPath<T> };
+
+export const collectionAt = <T extends Doc>(path: string): Collection<T> => ({
+  path,
+  doc: (id) => `${path}/${id}`,
+});
+
+export type StreakDay = { id: string; userId: string; date: LocalDate; completions: number };
+
+/** The collections that the app and the server share. docs/architecture.md says who reads and writes each. */
+export const paths = {
+  profiles: collectionAt<Profile>('profiles'),
+  access: collectionAt<Access>('access'),
+  accounts: collectionAt<Account>('accounts'),
+  settings: collectionAt<Preferences & Doc>('settings'),
+  streaks: collectionAt<SharedStreak>('streaks'),
+  streakDays: collectionAt<StreakDay>('streakDays'),
+  inbox: (userId: string) => collectionAt<Notice>(`accounts/${userId}/inbox`),
+  ledger: (userId: string) => collectionAt<LedgerYear>(`accounts/${userId}/ledger`),
+  /** Ids of deleted commitments and comments, which keep a create that is sent again from bringing one back. */
+  tombstones: (userId: string) => collectionAt<Doc>(`accounts/${userId}/tombstones`),
+  threadSweeps: collectionAt<ThreadSweep>('threadSweeps'),
+  peerLinks: collectionAt<PeerLink>('peerLinks'),
+  commitments: collectionAt<Commitment>('commitments'),
+  completions: (commitmentId: string) => collectionAt<Completion>(`commitments/${commitmentId}/completions`),
+  comments: (commitmentId: string) => collectionAt<Comment>(`commitments/${commitmentId}/comments`),
+  reactions: (commitmentId: string) => collectionAt<Reaction>(`commitments/${commitmentId}/reactions`),
+  focusSessions: collectionAt<StoredFocusSession>('focusSessions'),
+  photos: collectionAt<PhotoRecord>('photos'),
+  groups: collectionAt<Group>('groups'),
+  members: (groupId: string) => collectionAt<GroupMember>(`groups/${groupId}/members`),
+  standings: (groupId: string) => collectionAt<Standing>(`groups/${groupId}/standings`),
+  recurring: ({ holderId, groupId }: Pick<RecurringRule, 'holderId' | 'groupId'>) =>
+    collectionAt<RecurringRule>(`${groupId ? 'groups' : 'accounts'}/${holderId}/recurring`),
+};

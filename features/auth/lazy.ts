@@ -1,0 +1,1 @@
+export { NewMemberScreen } from './components/NewMemberScreen';

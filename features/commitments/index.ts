@@ -1,0 +1,3 @@
+export { CommitmentRow } from './components/CommitmentRow';
+export { Countdown } from './components/Countdown';
+export { STATE_NAMES, StateMark } from './components/StateMark';

@@ -1,0 +1,3 @@
+export { FeedEnd } from './components/FeedEnd';
+export { FeedScreen } from './components/FeedScreen';
+export { OutcomeCard } from './components/OutcomeCard';

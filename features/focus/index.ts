@@ -1,0 +1,1 @@
+export { FocusHost } from './components/FocusHost';

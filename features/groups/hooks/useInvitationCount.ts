@@ -1,3 +1,0 @@
-import { useSeats } from './useSeats';
-
-export const useInvitationCount = () => useSeats().invitations.length;

@@ -1,8 +1,0 @@
-import { useMember } from '@/shared/session/MemberProvider';
-
-import { usePendingLinks } from './usePendingLinks';
-
-export function useIncomingRequestCount() {
-  const { id } = useMember();
-  return usePendingLinks().docs.filter(({ addresseeId }) => addresseeId === id).length;
-}

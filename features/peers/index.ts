@@ -1,0 +1,1 @@
+export { useIncomingRequestCount } from './hooks/usePendingLinks';

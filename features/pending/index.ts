@@ -1,0 +1,1 @@
+export { SyncBanner } from './components/SyncBanner';

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import type { Commitment } from '@/domain/commitments/commitment';
+import { Tag } from '@/shared/components/ui/Tag';
+import { Text } from '@/shared/components/ui/Text';
+
+import { ProofPhoto } from './ProofPhoto';
+
+/** What its owner posted with a completion. It draws nothing if they posted nothing. */
+export function CompletionPost({ commitment: { title, completion } }: { commitment: Commitment }) {
+  if (!completion) return null;
+  const { photo, caption, context, focusMinutes, syncedLate } = completion;
+  const hasTags = focusMinutes !== null || syncedLate;
+  if (!photo && !caption && !context && !hasTags) return null;
+
+  return (
+    <View className="gap-3">
+      {photo && <ProofPhoto photo={photo} label={`Proof photo for ${title}`} />}
+      {Boolean(caption) && <Text>{caption}</Text>}
+      {Boolean(context) && (
+        <View className="border-l-2 border-line pl-3">
+          <Text variant="caption" tone="quiet">
+            {context}
+          </Text>
+        </View>
+      )}
+      {hasTags && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {focusMinutes !== null && (
+            <Tag tone="calm" icon="timer-outline" label={`Focused for ${focusMinutes} min`} />
+          )}
+          {syncedLate && <Tag icon="cloud-done-outline" label="Synced after the deadline" />}
+        </View>
+      )}
+    </View>
+  );
+}

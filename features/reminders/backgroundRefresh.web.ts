@@ -1,4 +1,0 @@
-import type { Services } from '@/shared/services/types';
-
-/** A browser runs nothing of a closed tab. */
-export const defineBackgroundRefresh = (_services: Services) => undefined;

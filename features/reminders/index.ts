@@ -1,0 +1,2 @@
+export { RemindersHost } from './components/RemindersHost';
+export { defineBackgroundRefresh } from './services/backgroundRefresh';

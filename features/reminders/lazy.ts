@@ -1,0 +1,2 @@
+export { PermissionCard } from './components/PermissionCard';
+export { PunctualityRow, remindersMayBeLate } from './components/PunctualityRow';

@@ -1,0 +1,2 @@
+export { BlockedPeopleScreen } from './components/BlockedPeopleScreen';
+export { SafetyMenu } from './components/SafetyMenu';

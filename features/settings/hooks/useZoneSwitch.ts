@@ -1,0 +1,36 @@
+import { switchEndsUncountedDay } from '@/domain/accounts/zoneSwitch';
+import { streakOn } from '@/domain/streaks/streak';
+import { askToConfirm } from '@/shared/components/feedback/confirm';
+import { showToast } from '@/shared/components/feedback/toast';
+import { useCommand } from '@/shared/hooks/useCommand';
+import { useMember } from '@/shared/hooks/useMember';
+import { clock } from '@/shared/services/clock/clock';
+
+import { cityOf } from '../services/zoneWords';
+
+const askAboutLostDay = (zone: string, streak: number) =>
+  askToConfirm({
+    title: streak > 0 ? `Switching now ends your ${streak}-day streak` : 'Switching now ends today',
+    message: `A new day has already begun in ${cityOf(zone)}, so a day without a completion would be over. Complete a commitment on that day first, or switch later.`,
+    confirmLabel: 'Switch anyway',
+    cancelLabel: 'Not yet',
+    destructive: true,
+  });
+
+/** Changes the member's timezone, after a question if that would cost them a day. */
+export function useZoneSwitch() {
+  const { account, today } = useMember();
+  const { mutateAsync, isPending } = useCommand('setTimezone');
+
+  async function switchTo(timezone: string) {
+    const costsADay = switchEndsUncountedDay(account, timezone, clock.now());
+    if (costsADay && !(await askAboutLostDay(timezone, streakOn(account.streak, today).current))) return;
+    await mutateAsync({ timezone }).then(
+      () => showToast(`Your days now follow ${cityOf(timezone)} time.`, 'success'),
+      // The command has told the member why.
+      () => undefined,
+    );
+  }
+
+  return { switchTo, switching: isPending };
+}

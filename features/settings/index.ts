@@ -1,0 +1,1 @@
+export { ZoneSwitchOffer } from './components/ZoneSwitchOffer';

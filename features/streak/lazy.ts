@@ -1,0 +1,1 @@
+export { StreakScreen } from './components/StreakScreen';

@@ -1,0 +1,77 @@
+import { type Collection, type Doc, paths } from '@/domain/store/paths';
+import { groupsSeating } from '@/domain/store/queries';
+import type { QuerySpec } from '@/domain/store/query';
+
+import type { MemberContext } from '../../platform/module';
+import { reader, toQuery } from '../../platform/store';
+import * as own from '../accounts/queries';
+
+/** `last` is the path to go on from, or null at the end of the part. */
+type Part<T = Doc> = (
+  ctx: MemberContext,
+  after: string | null,
+) => Promise<{ docs: T[]; last: string | null }>;
+
+const single =
+  (collection: Collection<Doc>): Part =>
+  async ({ db, uid }) => {
+    const doc = await reader(db).get(collection.doc(uid));
+    return { docs: doc ? [doc] : [], last: null };
+  };
+
+/** `parentField` is for documents that don't say what they belong to. It gets their parent's id. */
+const paged =
+  <T extends Doc>(specFor: (uid: string) => QuerySpec<T>, parentField?: string): Part<T> =>
+  async ({ db, uid }, after) => {
+    const spec = specFor(uid);
+    const query = toQuery(db, spec);
+    // The order is by path, so the place holds even if that document has been deleted since.
+    const { docs } = await (after ? query.startAfter(await db.doc(after).get()) : query).get();
+    return {
+      docs: docs.map((doc) => ({
+        ...(doc.data() as T),
+        ...(parentField ? { [parentField]: doc.ref.parent.parent?.id } : {}),
+      })),
+      last: docs[spec.limit - 1]?.ref.path ?? null,
+    };
+  };
+
+const profile: Part = async (ctx) => {
+  const [{ docs }, { email }] = await Promise.all([
+    single(paths.profiles)(ctx, null),
+    ctx.auth.getUser(ctx.uid),
+  ]);
+  return { docs: docs.map((doc) => ({ ...doc, email })), last: null };
+};
+
+const peers: Part = async (ctx, after) => {
+  const { docs, last } = await paged(own.linksOf)(ctx, after);
+  const people = await reader(ctx.db).getAll(
+    ...docs.map(({ requesterId, addresseeId }) =>
+      paths.profiles.doc(requesterId === ctx.uid ? addresseeId : requesterId),
+    ),
+  );
+  return { docs: docs.map((link, index) => ({ ...link, person: people[index] ?? null })), last };
+};
+
+/** In the order in which they are sent. */
+export const parts = {
+  profile,
+  account: single(paths.accounts),
+  settings: single(paths.settings),
+  access: single(paths.access),
+  commitments: paged(own.commitmentsOf),
+  comments: paged(own.commentsOf),
+  reactions: paged(own.reactionsOf, 'commitmentId'),
+  focusSessions: paged(own.focusSessionsOf),
+  streakDays: paged(own.streakDaysOf),
+  ledger: paged(own.ledgerOf),
+  routines: paged(own.routinesOf),
+  peers,
+  groups: paged(groupsSeating),
+  standings: paged(own.standingsOf, 'groupId'),
+  inbox: paged(own.inboxOf),
+  photos: paged(own.photosOf),
+};
+
+export type PartName = keyof typeof parts;

@@ -1,0 +1,62 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
+
+import type { Commitment } from '@/domain/commitments/commitment';
+import { paths } from '@/domain/store/paths';
+import { chunksOf } from '@/domain/store/query';
+
+import type { ServerContext } from '../../platform/context';
+import { groupBy } from '../../platform/groupBy';
+import type { JobStep } from '../../platform/module';
+import { pagesOf, reader, transact, type Tx, writer } from '../../platform/store';
+import { overdueCommitments } from './queries';
+import { recordMisses } from './recordMisses';
+
+const OWNERS_AT_ONCE = 100;
+
+/** Spares a second read: nothing is written unless every commitment is still as the query found it. */
+function failAsFound({ db, now }: ServerContext, found: QueryDocumentSnapshot<Commitment>[]) {
+  const foundAt = new Map(found.map(({ ref, updateTime }) => [ref.path, updateTime]));
+  const overdue = found.map((snapshot) => snapshot.data());
+  return db.runTransaction((transaction) => {
+    const update: Tx['update'] = (path, data) =>
+      void transaction.update(db.doc(path), data as object, { lastUpdateTime: foundAt.get(path) });
+    return recordMisses({ ...reader(db, transaction), ...writer(db, transaction), update }, overdue, now);
+  });
+}
+
+/** If this transaction fails too, each half gets its own, down to the document that is at fault. */
+async function failAfresh(ctx: ServerContext, ids: string[]): Promise<void> {
+  const isOverdue = (commitment?: Commitment): commitment is Commitment =>
+    commitment?.state === 'open' && commitment.deadline <= ctx.now;
+  try {
+    await transact(ctx.db, async (tx) => {
+      const commitments = await tx.getAll(...ids.map(paths.commitments.doc));
+      await recordMisses(tx, commitments.filter(isOverdue), ctx.now);
+    });
+  } catch (error) {
+    if (ids.length === 1) return logger.error(`The minute job could not fail commitment ${ids[0]}`, error);
+    for (const half of chunksOf(ids, Math.ceil(ids.length / 2))) await failAfresh(ctx, half);
+  }
+}
+
+function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Commitment>[]) {
+  // An owner's misses stay together, so no two transactions meet on a ledger or a standing.
+  const byOwner = [...groupBy(page, (snapshot) => snapshot.get('ownerId')).values()];
+  const units = chunksOf(byOwner, OWNERS_AT_ONCE).map((owners) => owners.flat());
+  const idsOf = (unit: typeof page) => unit.map(({ id }) => id);
+  return Promise.all(units.map((unit) => failAsFound(ctx, unit).catch(() => failAfresh(ctx, idsOf(unit)))));
+}
+
+/** Each page is read while the one before is being written. */
+export const failOverdue: JobStep = async (ctx) => {
+  let writing: Promise<unknown> | undefined;
+  try {
+    for await (const page of pagesOf(ctx.db, overdueCommitments(ctx.now))) {
+      await writing;
+      writing = failPage(ctx, page);
+    }
+  } finally {
+    await writing;
+  }
+};

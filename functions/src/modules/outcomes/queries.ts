@@ -1,0 +1,38 @@
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { Notice } from '@/domain/social/notices';
+import type { Comment, Reaction, ThreadSweep } from '@/domain/social/thread';
+import { paths } from '@/domain/store/paths';
+import type { QuerySpec } from '@/domain/store/query';
+
+export const overdueCommitments = (now: number): QuerySpec<Commitment> => ({
+  from: paths.commitments,
+  where: [
+    ['state', '==', 'open'],
+    ['deadline', '<=', now],
+  ],
+  orderBy: ['deadline', 'asc'],
+  limit: 500,
+});
+
+export const dueThreadSweeps = (now: number): QuerySpec<ThreadSweep> => ({
+  from: paths.threadSweeps,
+  where: [['dueAt', '<=', now]],
+  orderBy: ['dueAt', 'asc'],
+  limit: 50,
+});
+
+export const commentsToSweep = (commitmentId: string): QuerySpec<Comment> => ({
+  from: paths.comments(commitmentId),
+  limit: 150,
+});
+
+export const reactionsToSweep = (commitmentId: string): QuerySpec<Reaction> => ({
+  from: paths.reactions(commitmentId),
+  limit: 150,
+});
+
+export const noticesToSweep = (ownerId: string, commitmentId: string): QuerySpec<Notice> => ({
+  from: paths.inbox(ownerId),
+  where: [['commitmentId', '==', commitmentId]],
+  limit: 150,
+});

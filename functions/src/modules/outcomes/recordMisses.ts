@@ -1,0 +1,34 @@
+import { dateAt } from '@/domain/accounts/account';
+import { type Commitment, failedFields } from '@/domain/commitments/commitment';
+import { withOutcomes } from '@/domain/groups/leaderboard';
+import { paths } from '@/domain/store/paths';
+
+import { groupBy } from '../../platform/groupBy';
+import { activeMembers } from '../../platform/members';
+import { addToLedger } from '../../platform/runChangeSet';
+import type { Tx } from '../../platform/store';
+
+/** Fails open commitments, with their owners' ledgers and standings. It makes its transaction's last read. */
+export async function recordMisses(tx: Tx, overdue: Commitment[], now: number) {
+  const byOwner = groupBy(overdue, ({ ownerId }) => ownerId);
+  const owners = (await activeMembers(tx, [...byOwner.keys()])).map((owner) => ({
+    owner,
+    misses: byOwner.get(owner.id) ?? [],
+  }));
+  const seats = owners.flatMap(({ owner, misses }) =>
+    [...groupBy(misses, ({ groupId }) => groupId)].flatMap(([groupId, inGroup]) =>
+      groupId ? [{ memberId: owner.id, path: paths.standings(groupId).doc(owner.id), inGroup }] : [],
+    ),
+  );
+  const standings = await tx.getAll(...seats.map(({ path }) => path));
+
+  seats.forEach(({ memberId, path, inGroup }, index) =>
+    tx.set(path, withOutcomes(memberId, standings[index], inGroup, now)),
+  );
+  for (const { owner, misses } of owners) {
+    for (const miss of misses) tx.update(paths.commitments.doc(miss.id), failedFields(miss));
+    for (const [date, { length }] of groupBy(misses, ({ deadline }) => dateAt(owner, deadline))) {
+      addToLedger(tx, { memberId: owner.id, date, figure: 'failed', amount: length });
+    }
+  }
+}

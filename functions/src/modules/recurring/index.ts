@@ -1,0 +1,21 @@
+import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
+
+import { forEachDue } from '../../platform/jobs';
+import type { ServerModule } from '../../platform/module';
+import { openDays } from './openDays';
+import { accountsWithDayDue, rulesEndedBy } from './queries';
+import { endGroupRule, saveGroupRule } from './ruleCommands';
+
+export const recurringModule = {
+  commands: { saveRule: saveGroupRule, endRule: endGroupRule },
+  minuteSteps: {
+    occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
+  },
+  hourlySteps: {
+    endedRules: (ctx) =>
+      forEachDue(ctx, rulesEndedBy(ctx.now - RECURRENCE_MEMORY), (rule) =>
+        ctx.db.doc(paths.recurring(rule).doc(rule.id)).delete(),
+      ),
+  },
+} satisfies ServerModule;

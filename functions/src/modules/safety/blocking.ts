@@ -1,0 +1,34 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { Group } from '@/domain/groups/group';
+import { MAX_BLOCKED } from '@/domain/input/limits';
+import { Refusal } from '@/domain/input/refusals';
+import { paths } from '@/domain/store/paths';
+import { groupsSeating } from '@/domain/store/queries';
+
+import type { Handler } from '../../platform/module';
+import { transact } from '../../platform/store';
+import { vacateSeat } from '../groups/leaving';
+import { endLink, readPair } from '../peers/pair';
+
+const invites = ({ creatorId, seatIds, memberIds }: Group, inviterId: string, inviteeId: string) =>
+  creatorId === inviterId && seatIds.includes(inviteeId) && !memberIds.includes(inviteeId);
+
+export const block: Handler<'block'> = ({ db, uid }, { personId }) =>
+  transact(db, async (tx) => {
+    const { mine, theirs, link } = await readPair(tx, uid, personId);
+    if (mine.blockedIds.includes(personId)) return;
+    if (!theirs?.active) throw new Refusal('person-gone');
+    if (mine.blockedIds.length >= MAX_BLOCKED) throw new Refusal('too-many-blocked');
+
+    for (const group of await tx.list(groupsSeating(uid))) {
+      if (invites(group, uid, personId)) vacateSeat(tx, group, personId);
+      if (invites(group, personId, uid)) vacateSeat(tx, group, uid);
+    }
+    endLink(tx, link);
+    tx.update(paths.access.doc(uid), { blockedIds: [...mine.blockedIds, personId] });
+  });
+
+export const unblock: Handler<'unblock'> = async ({ db, uid }, { personId }) => {
+  await db.doc(paths.access.doc(uid)).update({ blockedIds: FieldValue.arrayRemove(personId) });
+};

@@ -1,0 +1,60 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { logger } from 'firebase-functions/logger';
+
+import { CODE_LENGTH, codeRequestSchema } from '@/domain/accounts/signIn';
+import { parseInput } from '@/domain/input/parse';
+import { Refusal } from '@/domain/input/refusals';
+import { HOUR, MINUTE } from '@/domain/time';
+
+import type { Mail, ServerContext } from '../../platform/context';
+import { codeHash, refuseIfLocked, withCodeRecord } from './codeRecords';
+
+const CODES_PER_HOUR = 5;
+const CODE_MINUTES = 10;
+
+const BUSY_NETWORK =
+  'Too many codes were requested from this network. Try again later, or on another network.';
+
+const codeMail = (to: string, code: string): Mail => ({
+  to,
+  subject: `${code} is your Upheld code`,
+  text: [
+    `Your Upheld sign-in code is ${code}.`,
+    `It works once, within ${CODE_MINUTES} minutes. Don't share it with anyone.`,
+    "If you didn't ask for it, you can ignore this message.",
+  ].join('\n\n'),
+});
+
+/** It never looks at accounts, so neither its reply nor its timing tells whether the address has one. */
+export async function requestCode(ctx: ServerContext, input: unknown, network: string): Promise<void> {
+  const { email } = parseInput(codeRequestSchema, input);
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const send = { id: randomUUID(), at: ctx.now };
+
+  const countAgainst = (address: string, limit: number, message?: string) =>
+    withCodeRecord(ctx, address, (record, save) => {
+      refuseIfLocked(record, ctx.now);
+      const sends = record.sends.filter(({ at }) => ctx.now - at < HOUR);
+      if (sends.length >= limit) throw new Refusal('too-many-codes', message);
+      save({ sends: [...sends, send] });
+    });
+  // The network first, so that a caller over its limit uses up no address's codes.
+  await countAgainst(network, ctx.services.codesPerNetwork, BUSY_NETWORK);
+  await countAgainst(email, CODES_PER_HOUR);
+
+  try {
+    await ctx.services.mailer.send(codeMail(email, code));
+  } catch (error) {
+    logger.error('A sign-in code could not be mailed', String(error).replaceAll(email, '(address)'));
+    await withCodeRecord(ctx, email, ({ sends }, save) =>
+      save({ sends: sends.filter(({ id }) => id !== send.id) }),
+    );
+    throw new Refusal('mail-failed');
+  }
+
+  // Only a code that went out replaces the one before it.
+  await withCodeRecord(ctx, email, (_, save) =>
+    save({ code: { hash: codeHash(ctx, email, code), expiresAt: ctx.now + CODE_MINUTES * MINUTE } }),
+  );
+}

@@ -1,0 +1,71 @@
+import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/https';
+import { z } from 'zod/v3';
+
+import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
+import {
+  type CommandName,
+  type CommandResult,
+  commandSchemas,
+  isServed,
+  type Reply,
+} from '@/domain/api/commands';
+import { parseInput } from '@/domain/input/parse';
+import { Refusal } from '@/domain/input/refusals';
+import { paths } from '@/domain/store/paths';
+
+import type { Deployment, ServerContext } from './context';
+import { type Handlers, NEWCOMER_COMMANDS } from './module';
+import { limitCommandRate } from './rateLimits';
+import { reader } from './store';
+
+/** A refusal travels in `details`, where the app can tell it from a fault. */
+export const callable = <Result>(
+  options: CallableOptions,
+  answer: (request: CallableRequest<unknown>) => Promise<Result>,
+) =>
+  onCall(options, async (request): Promise<Reply<Result>> => {
+    try {
+      return { result: await answer(request), serverTime: Date.now() };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      const { code, message } = error;
+      const status = code === 'invalid-input' ? 'invalid-argument' : 'failed-precondition';
+      throw new HttpsError(status, message, { code, message });
+    }
+  });
+
+/** Checks a command's input, its caller and its rate, and then runs it. */
+export const commandRunner =
+  (handlers: Handlers) =>
+  async <Name extends CommandName>(
+    ctx: ServerContext,
+    uid: string,
+    name: Name,
+    rawInput: unknown,
+  ): Promise<CommandResult<Name>> => {
+    const maxLength = name === 'sendActions' ? MAX_BATCH_LENGTH : undefined;
+    const input = parseInput<unknown>(commandSchemas[name], rawInput, maxLength);
+    // A token outlives its account, so the access document has the last word.
+    const access = await reader(ctx.db).get(paths.access.doc(uid));
+    const allowed = access ? access.active : NEWCOMER_COMMANDS.some((open) => open === name);
+    if (!allowed) throw new Refusal('no-account');
+
+    await limitCommandRate(ctx, uid, name);
+    return handlers[name]({ ...ctx, uid, access } as never, input as never);
+  };
+
+const commandName = z.object(commandSchemas).keyof();
+
+export const commandEndpoints = (
+  { context, options }: Deployment,
+  runCommand: ReturnType<typeof commandRunner>,
+) => ({
+  api: callable(options, ({ auth, data }) => {
+    if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+    const { appVersion, name, input } = (data ?? {}) as Record<string, unknown>;
+    // Before all else, as an old app's request may be one that is no longer understood.
+    if (!isServed(parseInput(z.string().regex(/^\d+\.\d+\.\d+/), appVersion)))
+      throw new Refusal('app-outdated');
+    return runCommand(context(), auth.uid, parseInput(commandName, name), input);
+  }),
+});

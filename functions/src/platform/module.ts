@@ -1,0 +1,31 @@
+import type { CommandInput, CommandName, CommandResult } from '@/domain/api/commands';
+import type { Access } from '@/domain/social/access';
+
+import type { ServerContext } from './context';
+
+/** The commands that are open to someone who has signed in but has no profile yet. */
+export const NEWCOMER_COMMANDS = ['checkHandle', 'onboard'] as const;
+
+export type CallerContext = ServerContext & { uid: string };
+
+/** `access` is as the request found it. A transaction that depends on it reads it again. */
+export type MemberContext = CallerContext & { access: Access };
+
+export type Handler<Name extends CommandName> = (
+  ctx: Name extends (typeof NEWCOMER_COMMANDS)[number] ? CallerContext : MemberContext,
+  input: CommandInput<Name>,
+) => Promise<CommandResult<Name>>;
+
+export type Handlers = { [Name in CommandName]: Handler<Name> };
+
+/** A step asks only for what is due, and is safe to run late, twice, at once with itself, or half-way. */
+export type JobStep = (ctx: ServerContext) => Promise<void>;
+
+/** What one module of the server adds to the command function and the scheduled jobs. */
+export type ServerModule = {
+  commands?: Partial<Handlers>;
+  /** Run every minute. Each costs a read even when nothing is due. */
+  minuteSteps?: Record<string, JobStep>;
+  /** Housekeeping that no member waits for, run every hour. */
+  hourlySteps?: Record<string, JobStep>;
+};

@@ -1,0 +1,42 @@
+import type { CommandName } from '@/domain/api/commands';
+import { Refusal } from '@/domain/input/refusals';
+import { collectionAt } from '@/domain/store/paths';
+import { HOUR, MINUTE } from '@/domain/time';
+
+import type { ServerContext } from './context';
+import { transact, type Tx } from './store';
+
+export type Rate = { calls: number; per: number };
+
+const counters = (uid: string) =>
+  collectionAt<{ id: string; calls: number; resetsAt: number }>(`accounts/${uid}/rates`);
+
+/** Counts one call, if the rate has room for it. It makes its transaction's last read. */
+export async function spendRate(tx: Tx, uid: string, id: string, { calls, per }: Rate, now: number) {
+  const stored = await tx.get(counters(uid).doc(id));
+  const counter = stored && now < stored.resetsAt ? stored : { id, calls: 0, resetsAt: now + per };
+  if (counter.calls >= calls) return false;
+  tx.set(counters(uid).doc(id), { ...counter, calls: counter.calls + 1 });
+  return true;
+}
+
+export async function limitRate({ db, now }: ServerContext, uid: string, id: string, rate: Rate) {
+  if (!(await transact(db, (tx) => spendRate(tx, uid, id, rate, now)))) throw new Refusal('too-frequent');
+}
+
+const USUAL_RATE: Rate = { calls: 120, per: MINUTE };
+
+/** Tighter where a command reaches other people or grows a document. */
+const RATES: Partial<Record<CommandName, Rate>> = {
+  requestPeer: { calls: 100, per: HOUR },
+  inviteToGroup: { calls: 100, per: HOUR },
+  createGroup: { calls: 40, per: HOUR },
+  report: { calls: 20, per: HOUR },
+  setTimezone: { calls: 10, per: HOUR },
+  // A long-offline queue and a long history arrive in bursts.
+  sendActions: { calls: 600, per: MINUTE },
+  exportPage: { calls: 600, per: MINUTE },
+};
+
+export const limitCommandRate = (ctx: ServerContext, uid: string, name: CommandName) =>
+  limitRate(ctx, uid, name, RATES[name] ?? USUAL_RATE);

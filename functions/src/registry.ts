@@ -1,0 +1,54 @@
+import { accountsModule } from './modules/accounts';
+import { actionsModule } from './modules/actions';
+import { deletionModule } from './modules/deletion';
+import { exportsModule } from './modules/exports';
+import { groupsModule } from './modules/groups';
+import { nudgesModule } from './modules/nudges';
+import { outcomesModule } from './modules/outcomes';
+import { peersModule } from './modules/peers';
+import { photosModule } from './modules/photos';
+import { recurringModule } from './modules/recurring';
+import { remindersModule } from './modules/reminders';
+import { safetyModule } from './modules/safety';
+import { signInModule } from './modules/signIn';
+import { streaksModule } from './modules/streaks';
+import { commandRunner } from './platform/commands';
+import type { ServerContext } from './platform/context';
+import { runSteps } from './platform/jobs';
+import type { JobStep } from './platform/module';
+
+// The modules' commands and job steps, each listed once.
+
+export const runCommand = commandRunner({
+  ...accountsModule.commands,
+  ...peersModule.commands,
+  ...safetyModule.commands,
+  ...nudgesModule.commands,
+  ...actionsModule.commands,
+  ...photosModule.commands,
+  ...groupsModule.commands,
+  ...recurringModule.commands,
+  ...deletionModule.commands,
+  ...exportsModule.commands,
+});
+
+/** The most urgent first. */
+const minuteSteps: Record<string, JobStep> = {
+  ...outcomesModule.minuteSteps,
+  ...streaksModule.minuteSteps,
+  ...recurringModule.minuteSteps,
+  ...remindersModule.minuteSteps,
+  ...safetyModule.minuteSteps,
+  ...deletionModule.minuteSteps,
+};
+
+const hourlySteps: Record<string, JobStep> = {
+  ...signInModule.hourlySteps,
+  ...photosModule.hourlySteps,
+  ...recurringModule.hourlySteps,
+  ...remindersModule.hourlySteps,
+};
+
+export const runMinuteJob = (ctx: ServerContext) => runSteps(minuteSteps, ctx);
+
+export const runHourlyJob = (ctx: ServerContext) => runSteps(hourlySteps, ctx);

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useOnline } from '@/shared/services/device/online';
+import { services } from '@/shared/services/registry';
+import { queryKeys } from '@/shared/utils/queryKeys';
+
+/** Where a stored photo is on this device. It has no `uri` while it loads, or after it has `failed`. */
+export function usePhotoSource(key: string) {
+  const { data, dataUpdatedAt, isError, isFetching, refetch } = useQuery({
+    queryKey: queryKeys.photo(key),
+    queryFn: () => services().media.urlFor(key),
+    retry: (failures) => failures < 2 && useOnline.getState(),
+    // The copy can be cleared away at any time, so its address is not remembered.
+    gcTime: 0,
+  });
+  const attempt = `${key} ${dataUpdatedAt}`;
+  const [undrawable, setUndrawable] = useState<string>();
+  const broken = isError || undrawable === attempt;
+
+  useEffect(
+    () => (broken ? useOnline.subscribe((online) => online && void refetch()) : undefined),
+    [broken, refetch],
+  );
+
+  return {
+    uri: broken ? undefined : data,
+    failed: broken && !isFetching,
+    onError: () => setUndrawable(attempt),
+    async retry() {
+      await services().media.forget([key]).catch(services().crashes.report);
+      await refetch();
+    },
+  };
+}

@@ -1,6 +1,0 @@
-export function watchConnection(onChange: (online: boolean) => void) {
-  const report = () => onChange(navigator.onLine);
-  addEventListener('online', report);
-  addEventListener('offline', report);
-  report();
-}

@@ -1,0 +1,77 @@
+import { createContext, type ReactNode, useMemo } from 'react';
+
+import { asOf, type Commitment } from '@/domain/commitments/commitment';
+import { unmadeOccurrences } from '@/domain/recurrence/occurrences';
+import { paths } from '@/domain/store/paths';
+import { selectLocally } from '@/domain/store/query';
+import { ownOpenList, todaysOutcomesList } from '@/shared/sync/queries/own';
+
+import { useClock } from './useClock';
+import { type LiveList, useList, useSameData } from './useList';
+import { useMember } from './useMember';
+import { useProvided } from './useProvided';
+import { useOverlaid } from './useQueue';
+import { useRules } from './useRules';
+
+const COMMITMENTS = { from: paths.commitments };
+
+/** Commitments with the pending actions laid over them, each turning failed as its deadline passes. */
+export function useAsShown(commitments: Commitment[]): Commitment[] {
+  // Of two with one id, the later stands.
+  const unique = useMemo(() => [...new Map(commitments.map((one) => [one.id, one])).values()], [commitments]);
+  const overlaid = useOverlaid(unique, COMMITMENTS);
+  const lastMissed = useClock((now) =>
+    overlaid.reduce(
+      (last, { state, deadline }) => (state === 'open' && deadline <= now ? Math.max(last, deadline) : last),
+      0,
+    ),
+  );
+  return useMemo(() => overlaid.map((commitment) => asOf(commitment, lastMissed)), [overlaid, lastMissed]);
+}
+
+/** Today's occurrences that the server, as far as this device knows, has yet to make. */
+function useExpectedOccurrences() {
+  const { account, access, today } = useMember();
+  const rules = useRules().docs;
+  return useMemo(
+    () => unmadeOccurrences(today, rules, { ...account, ...access }),
+    [today, rules, account, access],
+  );
+}
+
+type OwnCommitments = Omit<LiveList<Commitment>, 'listKey' | 'docs' | 'allDocs'> & {
+  /** Soonest deadline first. `loadMore` extends this list. */
+  open: Commitment[];
+  /** Newest first. */
+  outcomesToday: Commitment[];
+  all: Commitment[];
+};
+
+const Context = createContext<OwnCommitments | null>(null);
+
+/** The member's open commitments and today's outcomes, live for as long as they are signed in. */
+export function OwnCommitmentsProvider({ children }: { children: ReactNode }) {
+  const member = useMember();
+  const openList = useSameData(ownOpenList(member));
+  const outcomesList = useSameData(todaysOutcomesList(member));
+  const { docs: open, status, retry, hasMore, loadingMore, loadMore } = useList(openList);
+  const outcomes = useList(outcomesList).docs;
+  const expected = useExpectedOccurrences();
+  const all = useAsShown(useMemo(() => [...expected, ...open, ...outcomes], [expected, open, outcomes]));
+
+  const lists = useMemo(
+    () => ({
+      all,
+      open: selectLocally(all, openList.queries),
+      outcomesToday: selectLocally(all, outcomesList.queries),
+    }),
+    [all, openList, outcomesList],
+  );
+  const value = useMemo(
+    () => ({ ...lists, status, retry, hasMore, loadingMore, loadMore }),
+    [lists, status, retry, hasMore, loadingMore, loadMore],
+  );
+  return <Context value={value}>{children}</Context>;
+}
+
+export const useOwnCommitments = () => useProvided(Context);

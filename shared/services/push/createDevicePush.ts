@@ -1,0 +1,117 @@
+import * as Notifications from 'expo-notifications';
+
+import { SECOND } from '@/domain/time';
+import { createMutex } from '@/shared/utils/mutex';
+
+import { withOwnDialog } from '../device/ownDialogs';
+import type { LocalNotification, PushPermission, PushService } from '../registry';
+
+/** Android lets a member silence each of these by itself. */
+const CHANNELS = {
+  reminders: { name: 'Reminders', importance: Notifications.AndroidImportance.HIGH },
+  activity: { name: 'Activity', importance: Notifications.AndroidImportance.DEFAULT },
+};
+
+const makeChannels = () =>
+  Promise.all(
+    Object.entries(CHANNELS).map(([id, channel]) => Notifications.setNotificationChannelAsync(id, channel)),
+  );
+
+function permissionOf({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === 'granted') return 'granted';
+  // Android says "denied" before it has ever asked.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
+const contentOf = ({ title, body, path, at }: LocalNotification) => ({
+  title,
+  body,
+  sound: true,
+  data: { path, at },
+});
+
+const matches = ({ identifier, content }: Notifications.NotificationRequest, wanted: LocalNotification) =>
+  identifier === wanted.id &&
+  content.data?.at === wanted.at &&
+  content.title === wanted.title &&
+  content.body === wanted.body;
+
+/** Touches only what differs, so an app that is killed half-way keeps the rest of its schedule. */
+async function replaceSchedule(wanted: LocalNotification[]) {
+  const [scheduled] = await Promise.all([Notifications.getAllScheduledNotificationsAsync(), makeChannels()]);
+  for (const request of scheduled.filter((request) => !wanted.some((one) => matches(request, one)))) {
+    await Notifications.cancelScheduledNotificationAsync(request.identifier);
+  }
+  for (const one of wanted.filter((one) => !scheduled.some((request) => matches(request, one)))) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: one.id,
+      content: contentOf(one),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        // iOS refuses a moment that has just passed.
+        date: Math.max(one.at, Date.now() + 2 * SECOND),
+        channelId: 'reminders',
+      },
+    });
+  }
+}
+
+export function createDevicePush(): PushService {
+  // A sign-out's `clear` must come after a schedule that is still being written.
+  const exclusively = createMutex();
+
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+    async register() {
+      // Android shows its question only once a channel exists.
+      await makeChannels();
+      return permissionOf(await withOwnDialog(() => Notifications.requestPermissionsAsync()));
+    },
+
+    schedule: (notifications) => exclusively(() => replaceSchedule(notifications)),
+
+    announce: (notification) =>
+      exclusively(async () => {
+        await makeChannels();
+        await Notifications.scheduleNotificationAsync({
+          identifier: notification.id,
+          content: contentOf(notification),
+          trigger: { channelId: 'activity' },
+        });
+      }),
+
+    clear: () =>
+      exclusively(async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        await Notifications.dismissAllNotificationsAsync();
+        Notifications.clearLastNotificationResponse();
+      }),
+
+    onOpen(open) {
+      function follow({ notification }: Notifications.NotificationResponse) {
+        Notifications.clearLastNotificationResponse();
+        const path = notification.request.content.data?.path;
+        if (typeof path === 'string') open(path);
+      }
+
+      const launchingTap = Notifications.getLastNotificationResponse();
+      if (launchingTap) follow(launchingTap);
+      const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+      return () => subscription.remove();
+    },
+  };
+}

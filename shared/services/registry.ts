@@ -1,0 +1,75 @@
+import type { FirebaseOptions } from 'firebase/app';
+import type { Auth } from 'firebase/auth';
+import type { FirestoreSettings } from 'firebase/firestore';
+
+import type { SignInProvider } from '@/domain/accounts/signIn';
+
+import { isExpected } from './failures';
+
+export type Backend = {
+  options: FirebaseOptions;
+  /** The address under which each Cloud Function answers by name, with no trailing slash. */
+  functionsUrl: string;
+  /** The server refuses an app that is older than it can serve. */
+  appVersion: string;
+  firestoreSettings?: FirestoreSettings;
+  /** Runs once, in the tick that creates the Auth client. */
+  prepareAuth?: (auth: Auth) => void;
+};
+
+export type MediaStore = {
+  upload(localUri: string, key: string): Promise<string>;
+  /** An address on this device for the photo, if the member may see it. */
+  urlFor(key: string): Promise<string>;
+  /** The photo itself, of which no copy is kept. */
+  download(key: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Drops this device's downloaded copies of the given photos, or of all. */
+  forget(keys?: string[]): Promise<void>;
+};
+
+export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
+
+export type LocalNotification = { id: string; at: number; title: string; body: string; path: string };
+
+/** The device's half of the push service. The server's half sends. */
+export type PushService = {
+  permission(): Promise<PushPermission>;
+  /** Asks for permission where the system still allows asking. */
+  register(): Promise<PushPermission>;
+  /** Replaces everything that is scheduled. */
+  schedule(notifications: LocalNotification[]): Promise<void>;
+  announce(notification: LocalNotification): Promise<void>;
+  /** Cancels what is scheduled and dismisses what is shown. */
+  clear(): Promise<void>;
+  onOpen(open: (path: string) => void): () => void;
+};
+
+export type CrashReporter = { start(): void; report(error: unknown): void };
+
+export type Services = {
+  backend: Backend;
+  media: MediaStore;
+  push: PushService;
+  crashes: CrashReporter;
+  /** The providers that get a sign-in button. */
+  signInProviders: SignInProvider[];
+  /** Where the web build is served. Invite links point there. */
+  webUrl: string;
+  supportEmail: string;
+};
+
+let current: Services | undefined;
+
+export function provideServices(handedIn: Services) {
+  current = handedIn;
+}
+
+export function services(): Services {
+  if (!current) throw new Error('The entry point has not handed in its services.');
+  return current;
+}
+
+/** For a catch that carries on. A refusal or a bad connection is no crash, and anything else may be one. */
+export function reportUnexpected(error: unknown) {
+  if (!isExpected(error)) current?.crashes.report(error);
+}

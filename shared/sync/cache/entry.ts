@@ -1,0 +1,41 @@
+import type { Commitment } from '@/domain/commitments/commitment';
+import { type Access, type Audience, canSee } from '@/domain/social/access';
+import type { Doc } from '@/domain/store/paths';
+
+export type Retention = {
+  /**
+   * 'always' is for the few entries that the tabs need offline, and 'recent' for those that may make
+   * room for newer ones. Anything else is forgotten when the screen closes. Other people's open
+   * commitments must be of that last kind, as they can be deleted or made private while nobody listens.
+   */
+  keep?: 'always' | 'recent';
+  /** The entry is dropped once the member is no longer of this audience. */
+  audience?: Audience;
+};
+
+/** The last that the server said of one document or list. */
+export type Entry<T extends Doc = Doc> = Retention & { docs: T[]; hasMore: boolean };
+
+export const isCommitment = (doc: Doc): doc is Commitment => 'deadline' in doc && 'ownerId' in doc;
+
+const hasAudience = (doc: Doc): doc is Doc & Audience => 'visibility' in doc;
+
+/** What the member may still see of an entry: the entry itself if that is all of it. */
+export function visiblePart(entry: Entry, access: Access | undefined): Entry | undefined {
+  if (!access) return entry;
+  if (entry.audience && !canSee(access, entry.audience)) return undefined;
+  const docs = entry.docs.filter((doc) => !hasAudience(doc) || canSee(access, doc));
+  return docs.length === entry.docs.length ? entry : { ...entry, docs };
+}
+
+/**
+ * Without the rules and open occurrences of groups that the member has left. Not for a new snapshot: on joining,
+ * the first occurrences may arrive a moment before the access document does.
+ */
+export function withoutLeftGroups(entry: Entry, access: Access | undefined): Entry {
+  const isLeft = (doc: Doc & { groupId?: string | null; state?: string }) =>
+    (doc.state === 'open' || 'holderId' in doc) &&
+    doc.groupId &&
+    access?.groupIds.includes(doc.groupId) === false;
+  return entry.docs.some(isLeft) ? { ...entry, docs: entry.docs.filter((doc) => !isLeft(doc)) } : entry;
+}

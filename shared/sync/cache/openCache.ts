@@ -1,0 +1,135 @@
+import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+
+import type { Access } from '@/domain/social/access';
+import type { Documents } from '@/domain/store/changeSet';
+import { type Doc, type DocPath, paths } from '@/domain/store/paths';
+import type { ScopedStorage } from '@/shared/services/storage';
+import { queryKeys } from '@/shared/utils/queryKeys';
+
+import { cachedDocuments } from './cachedDocuments';
+import { type Entry, isCommitment, visiblePart, withoutLeftGroups } from './entry';
+import { openDiskCache, type SavedEntry } from './openDiskCache';
+
+type CacheOptions = {
+  memberId: string;
+  storage: ScopedStorage<SavedEntry>;
+  now(): number;
+  onStorageFault(error: unknown): void;
+};
+
+const NOTHING: Entry = { docs: [], hasMore: false };
+
+/** One account's server data. It never holds what the account's access document rules out. */
+export async function openCache({ memberId, storage, now, onStorageFault }: CacheOptions) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  queryClient.setQueryDefaults(queryKeys.entries, { gcTime: Infinity });
+  const accessPath = paths.access.doc(memberId);
+  const disk = await openDiskCache(storage, now);
+  /** In the order of their last change. The query client has them too, and tells the screens. */
+  const byKey = new Map<string, Entry>();
+  let byPath: Documents | undefined;
+  let closed = false;
+
+  const get = <T extends Doc>(key: string) => byKey.get(key) as Entry<T> | undefined;
+  const getDoc = <T extends Doc>(path: DocPath<T>) => get<T>(path)?.docs[0];
+  const entries = () => [...byKey].map(([key, entry]) => ({ key, entry }));
+  const documents = () => (byPath ??= cachedDocuments(byKey));
+
+  function show(key: string, entry: Entry) {
+    byKey.delete(key);
+    byKey.set(key, entry);
+    byPath = undefined;
+    queryClient.setQueryData(queryKeys.entry(key), entry);
+  }
+
+  /** Forgets an entry that is neither on screen nor meant to be kept. */
+  function release(key: string) {
+    const query = queryClient.getQueryCache().find({ queryKey: queryKeys.entry(key) });
+    if (query?.getObserversCount() !== 0 || get(key)?.keep) return;
+    queryClient.getQueryCache().remove(query);
+    byKey.delete(key);
+    byPath = undefined;
+  }
+
+  function store(key: string, offered: Entry) {
+    if (closed) return;
+    const before = get(key);
+    const entry = replaceEqualDeep(before, offered);
+    // At launch the server mostly repeats what was cached, which must redraw nothing.
+    if (entry === before) return;
+    show(key, entry);
+    if (entry.keep) disk.save(key, entry).catch(onStorageFault);
+    else if (before?.keep) disk.remove(key).catch(onStorageFault);
+    if (key === accessPath) dropWhatIsHidden();
+  }
+
+  /** A screen that shows the entry is left an empty one. Otherwise its key goes too, as that can name an item. */
+  function drop(key: string) {
+    store(key, NOTHING);
+    release(key);
+  }
+
+  function put(key: string, offered: Entry) {
+    const visible = visiblePart(offered, getDoc<Access>(accessPath));
+    if (visible) store(key, visible);
+    else drop(key);
+  }
+
+  /** Removes another person's commitment from every list, with its thread. */
+  function dropCommitment(id: string) {
+    const isCopy = (doc: Doc) => doc.id === id && isCommitment(doc) && doc.ownerId !== memberId;
+    for (const { key, entry } of entries()) {
+      const isThread = key.startsWith(`${paths.commitments.doc(id)}/`);
+      if (isThread && entry.audience?.ownerId !== memberId) drop(key);
+      else if (entry.docs.some(isCopy))
+        put(key, { ...entry, docs: entry.docs.filter((doc) => !isCopy(doc)) });
+    }
+  }
+
+  function dropWhatIsHidden() {
+    const access = getDoc(accessPath);
+    for (const { key, entry } of entries()) {
+      const rest = withoutLeftGroups(entry, access);
+      if (visiblePart(rest, access) !== entry) put(key, rest);
+    }
+  }
+
+  for (const [key, { entry }] of disk.restored) show(key, entry);
+  // The app may have been killed between saving the access document and the rest.
+  dropWhatIsHidden();
+  // A screen can stop listening for an entry before it stops showing it.
+  queryClient
+    .getQueryCache()
+    .subscribe(
+      ({ type, query }) =>
+        type === 'observerRemoved' && byKey.has(query.queryKey[1]) && release(query.queryKey[1]),
+    );
+
+  return {
+    queryClient,
+    get,
+    getDoc,
+    entries,
+    put,
+    release,
+    dropCommitment,
+    documents: { get: (path) => documents().get(path), list: (spec) => documents().list(spec) } as Documents,
+    onChange: (listener: (key: unknown) => void) =>
+      queryClient
+        .getQueryCache()
+        .subscribe(({ type, query }) => type === 'updated' && listener(query.queryKey[1])),
+    close() {
+      closed = true;
+      byKey.clear();
+      byPath = undefined;
+      queryClient.clear();
+    },
+  };
+}
+
+export type Cache = Awaited<ReturnType<typeof openCache>>;

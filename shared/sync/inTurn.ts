@@ -1,9 +1,0 @@
-/** Makes a runner whose tasks each start when the one before has ended. */
-export function inTurn() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <Result>(task: () => Promise<Result>) => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}

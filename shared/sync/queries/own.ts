@@ -1,0 +1,83 @@
+import type { Commitment } from '@/domain/commitments/commitment';
+import type { PhotoRecord } from '@/domain/commitments/photo';
+import type { RecurringRule } from '@/domain/recurrence/rule';
+import { paths, type StreakDay } from '@/domain/store/paths';
+import { ownOpenCommitments, ownOutcomesSince, rulesOf } from '@/domain/store/queries';
+import type { LedgerYear } from '@/domain/streaks/ledger';
+import { dayStart } from '@/domain/time';
+import type { Month } from '@/domain/time/calendar';
+
+import type { ListDescriptor, Viewer } from './descriptor';
+
+export const ownOpenList = ({ id }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'own/open',
+  queries: [ownOpenCommitments(id)],
+  keep: 'always',
+});
+
+const MAX_OUTCOMES_A_DAY = 300;
+
+export const todaysOutcomesList = ({ id, today, zone }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'own/outcomes',
+  queries: [ownOutcomesSince(id, dayStart(today, zone), MAX_OUTCOMES_A_DAY)],
+  keep: 'always',
+});
+
+/** It tells whether there is a history at all, so a member who has had a streak needs no query. */
+export const lastOutcomeList = ({ id, account }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'own/last-outcome',
+  queries: account.streak.best > 0 ? [] : [ownOutcomesSince(id, 0, 1)],
+  keep: 'always',
+});
+
+export const historyList = ({ id }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'own/history',
+  queries: [ownOutcomesSince(id, 0, 20)],
+  keep: 'recent',
+});
+
+/** The member's routines and their groups' recurring commitments, lately ended ones included. */
+export const rulesList = ({ id, access }: Viewer): ListDescriptor<RecurringRule> => ({
+  key: 'rules',
+  queries: [rulesOf(id, access.groupIds)],
+  keep: 'always',
+});
+
+export const ledgerList = ({ id }: Viewer): ListDescriptor<LedgerYear> => ({
+  key: 'own/ledger',
+  queries: [{ from: paths.ledger(id), orderBy: ['id', 'desc'], limit: 100 }],
+  keep: 'always',
+});
+
+export const countedDaysList = ({ id }: Viewer, month: Month): ListDescriptor<StreakDay> => ({
+  key: `own/days/${month}`,
+  queries: [
+    {
+      from: paths.streakDays,
+      where: [
+        ['userId', '==', id],
+        ['date', '>=', `${month}-01`],
+        ['date', '<=', `${month}-31`],
+      ],
+      orderBy: ['date', 'asc'],
+      limit: 31,
+    },
+  ],
+  keep: 'recent',
+});
+
+export const proofPhotosList = ({ id }: Viewer): ListDescriptor<PhotoRecord> => ({
+  key: 'own/photos',
+  queries: [
+    {
+      from: paths.photos,
+      where: [
+        ['ownerId', '==', id],
+        ['use.kind', '==', 'proof'],
+      ],
+      orderBy: ['createdAt', 'desc'],
+      limit: 18,
+    },
+  ],
+  keep: 'recent',
+});

@@ -1,0 +1,104 @@
+import type { Commitment } from '@/domain/commitments/commitment';
+import { membersOf, peersOf } from '@/domain/social/access';
+import type { Comment } from '@/domain/social/thread';
+import { paths } from '@/domain/store/paths';
+import { chunksOf, type Filter, inChunks, type QuerySpec } from '@/domain/store/query';
+
+import type { ListDescriptor, Viewer } from './descriptor';
+
+// What other people share: the feeds, a peer's page, and threads.
+
+type Filters = Filter<Commitment>[];
+
+const sharedBy = (ownerIds: string[]): Filters => [
+  ['ownerId', 'in', ownerIds],
+  ['visibility', '==', 'peers'],
+];
+
+const sharedIn = (groupIds: string[]): Filters => [
+  ['groupId', 'in', groupIds],
+  ['visibility', '==', 'group'],
+];
+
+const latestOutcomes = (shared: Filters, limit: number): QuerySpec<Commitment> => ({
+  from: paths.commitments,
+  where: [...shared, ['resolvedAt', '>', 0]],
+  orderBy: ['resolvedAt', 'desc'],
+  limit,
+});
+
+/** It names no time, so one listener serves however long the screen stays open. */
+const soonestDue = (shared: Filters, limit: number): QuerySpec<Commitment> => ({
+  from: paths.commitments,
+  where: [...shared, ['state', '==', 'open']],
+  orderBy: ['deadline', 'asc'],
+  limit,
+});
+
+/**
+ * Splits the people evenly over the fewest queries, and the page among those. A merged page ends where
+ * its busiest query does, so uneven queries would read much that is not shown.
+ */
+function shareOut(ids: string[], { page, leastShare }: { page: number; leastShare: number }) {
+  const queries = inChunks(ids).length;
+  if (queries === 0) return [];
+  const limit = Math.max(leastShare, Math.ceil(page / queries));
+  return chunksOf(ids, Math.ceil(ids.length / queries)).map((chunk) => ({ chunk, limit }));
+}
+
+/** No commitment is visible to both peers and a group, so none is in two of these queries. */
+export const feedList = ({ access: { id, peerIds, groupIds } }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'feed',
+  queries: [
+    ...shareOut([id, ...peerIds], { page: 22, leastShare: 8 }).map(({ chunk, limit }) =>
+      latestOutcomes(sharedBy(chunk), limit),
+    ),
+    ...inChunks(groupIds).map((chunk) => latestOutcomes(sharedIn(chunk), 20)),
+  ],
+  keep: 'always',
+  hideBlocked: 'ownerId',
+});
+
+export const dueSoonList = ({ access: { peerIds, groupIds } }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'feed/due',
+  queries: [
+    ...shareOut(peerIds, { page: 4, leastShare: 3 }).map(({ chunk, limit }) =>
+      soonestDue(sharedBy(chunk), limit),
+    ),
+    ...inChunks(groupIds).map((chunk) => soonestDue(sharedIn(chunk), 10)),
+  ],
+  hideBlocked: 'ownerId',
+});
+
+export const groupFeedList = (_: Viewer, groupId: string): ListDescriptor<Commitment> => ({
+  key: `group:${groupId}:feed`,
+  queries: [latestOutcomes(sharedIn([groupId]), 15)],
+  keep: 'recent',
+  audience: membersOf(groupId),
+  hideBlocked: 'ownerId',
+});
+
+export const peerOpenList = (_: Viewer, peerId: string): ListDescriptor<Commitment> => ({
+  key: `peers/${peerId}/open`,
+  queries: [soonestDue(sharedBy([peerId]), 20)],
+  audience: peersOf(peerId),
+});
+
+export const peerOutcomesList = (_: Viewer, peerId: string): ListDescriptor<Commitment> => ({
+  key: `peers/${peerId}/outcomes`,
+  queries: [latestOutcomes(sharedBy([peerId]), 20)],
+  keep: 'recent',
+  audience: peersOf(peerId),
+});
+
+/** Newest first, so the first page of a long thread is the one where the talk goes on. */
+export const commentsList = (
+  _: Viewer,
+  { id, state, ownerId, visibility, groupId }: Commitment,
+): ListDescriptor<Comment> => ({
+  key: paths.comments(id).path,
+  queries: [{ from: paths.comments(id), orderBy: ['createdAt', 'desc'], limit: 20 }],
+  keep: state === 'open' ? undefined : 'recent',
+  audience: { ownerId, visibility, groupId },
+  hideBlocked: 'userId',
+});

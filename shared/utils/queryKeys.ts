@@ -1,0 +1,8 @@
+/** Every key in the query client. */
+export const queryKeys = {
+  entries: ['entry'] as const,
+  entry: (key: string) => ['entry', key] as const,
+  photo: (key: string) => ['photo', key] as const,
+  handleCheck: (handle: string | undefined) => ['handle', handle] as const,
+  handleSearch: (prefix: string | undefined) => ['handles', prefix] as const,
+};
