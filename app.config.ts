@@ -54,6 +54,8 @@ export default {
   plugins: [
     // The first plugin has the last word.
     './plugins/withoutUnusedAccess',
+    // Built for iOS 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',

@@ -60,6 +60,13 @@ test('iOS is asked for the camera, photos, invite links and background processin
   });
 });
 
+test('iOS starts the app through the scene life cycle, with a delegate that Expo ships', () => {
+  const [scene] =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const delegate = readFileSync('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift', 'utf8');
+  expect(delegate).toContain(`@objc(${scene.UISceneDelegateClassName})`);
+});
+
 test('Android is asked for the network, the camera, haptics and reminders, and nothing else', () => {
   const own: Named[] = manifest['uses-permission'];
   const asked = new Set([...own.map(({ $ }) => $['android:name']), ...libraryPermissions()]);

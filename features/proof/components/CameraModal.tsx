@@ -33,7 +33,8 @@ function LiveCamera({ library, square, onShot }: Shooting & { library: CameraLib
   }
 
   function turn() {
-    setStage('starting');
+    // iOS does not say again that it is ready, so only a camera that failed has to be waited for.
+    if (stage === 'broken') setStage('starting');
     setFront(!front);
   }
 
@@ -42,10 +43,10 @@ function LiveCamera({ library, square, onShot }: Shooting & { library: CameraLib
       <View className="flex-1 justify-center">
         <View className="max-h-full w-full overflow-hidden" style={{ aspectRatio: square ? 1 : 3 / 4 }}>
           <library.CameraView
-            // Only a new view is sure to say again when it is ready.
-            key={String(front)}
             ref={camera}
             facing={front ? 'front' : 'back'}
+            // The app is locked upright, so an iPhone held sideways would take a photo that lies on its side.
+            responsiveOrientationWhenOrientationLocked
             // A browser also calls this after the camera has failed.
             onCameraReady={() => setStage((before) => (before === 'starting' ? 'ready' : before))}
             onMountError={() => setStage('broken')}

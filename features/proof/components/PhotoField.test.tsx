@@ -1,25 +1,31 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import type { PermissionResponse } from 'expo';
 import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { router } from 'expo-router';
+import { Linking, Platform } from 'react-native';
 
 import type { Size } from '@/domain/commitments/photoSize';
 import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { useToasts } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
-import { ownDialogIsOpen } from '@/shared/services/device/ownDialogs';
+import { ownDialogIsOpen, withOwnDialog } from '@/shared/services/device/ownDialogs';
 import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
 import { controlAppState } from '@/tests/support/jest/appState';
 
 import { usePhotoDraft } from '../hooks/usePhotoDraft';
+import { useReturnFromPicker } from '../hooks/useReturnFromPicker';
 import { PhotoChooser } from './PhotoChooser';
 import { PhotoField } from './PhotoField';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker');
+jest.mock('expo-router', () => ({
+  router: { navigate: jest.fn() },
+  usePathname: () => '/commitments/run/complete',
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -188,4 +194,33 @@ test('the chooser hands over a small square for an avatar', async () => {
   await press('Choose from library');
   await act(async () => fireEvent(screen.getByText('Your photo'), 'dismiss'));
   expect(kept.mock.calls).toEqual([[{ uri: expect.any(String), width: 512, height: 512 }]]);
+});
+
+test('switching cameras keeps the view and the shutter, and a photo follows how the phone is held', async () => {
+  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission('granted'));
+  await open();
+  await press('Take photo');
+  const view = screen.UNSAFE_getByProps({ facing: 'back', responsiveOrientationWhenOrientationLocked: true });
+  fireEvent(view, 'cameraReady');
+  await press('Switch camera');
+  expect(screen.UNSAFE_getByProps({ facing: 'front' }) === view).toBe(true);
+  expect(button('Shutter')).toBeEnabled();
+});
+
+test('a photo picked after Android has ended the app returns to its own form, and to no other', async () => {
+  const isAndroid = Platform.OS === 'android';
+  jest.mocked(Picker.getPendingResultAsync).mockResolvedValue({ assets: [{ uri: original.uri }] } as never);
+  const ended = renderHook(useReturnFromPicker);
+  await withOwnDialog(() => act(async () => setAppState('background')));
+  ended.unmount();
+
+  const restarted = renderHook(useReturnFromPicker);
+  await act(async () => undefined);
+  expect(jest.mocked(router.navigate).mock.calls).toEqual(isAndroid ? [['/commitments/run/complete']] : []);
+  await open();
+  expect(screen.queryAllByRole('button', { name: 'Replace' })).toHaveLength(Number(isAndroid));
+
+  restarted.unmount();
+  await open();
+  expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
 });

@@ -1,11 +1,12 @@
 import type { PermissionResponse } from 'expo';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 
 import { withOwnDialog } from '@/shared/services/device/ownDialogs';
 
 import type { LocalPhoto } from '../services/deviceImages';
 import { type CameraLibrary, loadCamera, loadImages } from '../services/loadLibraries';
+import { isBackFromPicker } from './useReturnFromPicker';
 
 const isDenied = (permission?: PermissionResponse) => permission?.status === 'denied';
 
@@ -47,6 +48,8 @@ const UNREADABLE = 'That picture couldn’t be read. Try another one, such as a 
 const CAMERA_OFF = 'Camera access is off. Allow it in your settings to take a photo.';
 const NOT_LOADED = 'That didn’t open. Check your connection and try again.';
 
+type Images = Awaited<ReturnType<typeof loadImages>>;
+
 type Options = { square?: boolean; onPhoto(photo: LocalPhoto): void; onProblem(message: string): void };
 
 /** Gets a photo from the camera or the library, ready to upload. Its user draws the `CameraModal`. */
@@ -55,11 +58,11 @@ export function usePhotoIntake({ square = false, onPhoto, onProblem }: Options) 
   const [cameraLibrary, setCameraLibrary] = useState<CameraLibrary | null>(null);
   const [busy, setBusy] = useState(false);
 
-  async function takeIn(shot?: string) {
+  async function takeIn(obtain: (images: Images) => Promise<string | undefined>) {
     const images = await loadImages().catch(() => null);
     if (!images) return onProblem(NOT_LOADED);
     try {
-      const uri = shot ?? (await images.pickFromLibrary());
+      const uri = await obtain(images);
       if (!uri) return;
       setBusy(true);
       onPhoto(await images.reencode(uri, { square }));
@@ -68,6 +71,11 @@ export function usePhotoIntake({ square = false, onPhoto, onProblem }: Options) 
     }
     setBusy(false);
   }
+
+  const collectPick = useEffectEvent(() => takeIn((images) => images.collectPick()));
+  useEffect(() => {
+    if (isBackFromPicker()) void loadImages().then(collectPick);
+  }, []);
 
   async function openCamera() {
     try {
@@ -85,14 +93,14 @@ export function usePhotoIntake({ square = false, onPhoto, onProblem }: Options) 
     ...denials,
     busy,
     openCamera,
-    openLibrary: () => takeIn(),
+    openLibrary: () => takeIn((images) => images.pickFromLibrary()),
     camera: {
       library: cameraLibrary,
       square,
       onClose: closeCamera,
       onShot(uri: string) {
         closeCamera();
-        void takeIn(uri);
+        void takeIn(async () => uri);
       },
     },
   };

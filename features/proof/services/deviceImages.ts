@@ -1,5 +1,9 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
-import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { avatarCut, type Size, storedSize } from '@/domain/commitments/photoSize';
@@ -19,6 +23,12 @@ export const libraryPermission = () => getMediaLibraryPermissionsAsync();
 export async function pickFromLibrary() {
   const { assets } = await withOwnDialog(() => launchImageLibraryAsync({ mediaTypes: 'images' }));
   return assets?.[0]?.uri;
+}
+
+/** What was picked after Android had ended the app. It is handed over once. */
+export async function collectPick() {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? result.assets?.[0]?.uri : undefined;
 }
 
 async function saveWithinLimit(image: ImageRef): Promise<LocalPhoto> {

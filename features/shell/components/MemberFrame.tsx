@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { FocusHost } from '@/features/focus';
 import { SyncBanner } from '@/features/pending';
+import { useReturnFromPicker } from '@/features/proof';
 import { RemindersHost } from '@/features/reminders';
 import { MilestoneHost } from '@/features/streak';
 import { MemberProvider } from '@/shared/hooks/useMember';
@@ -12,6 +13,12 @@ import type { Sync } from '@/shared/sync/openSync';
 import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 
 import { loadMemberScreens } from '../memberScreen';
+
+/** Apart from the frame, which would otherwise redraw on every navigation. */
+function PickerHost() {
+  useReturnFromPicker();
+  return null;
+}
 
 /** Everything behind sign-in: the member's data, their screens, and what runs beside every screen. */
 export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
@@ -24,6 +31,7 @@ export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
         <Stack screenOptions={{ headerShown: false }} />
         <MilestoneHost />
         <RemindersHost />
+        <PickerHost />
       </OwnCommitmentsProvider>
     </MemberProvider>
   );

@@ -45,6 +45,10 @@ let media: ReturnType<typeof createMediaStore>;
 beforeEach(async () => {
   provideServices({ backend: { functionsUrl: 'https://functions.test' } } as Services);
   server.mockReset().mockResolvedValue(reply());
+  jest.spyOn(File.prototype, 'upload').mockImplementation(async function (this: File, url, options) {
+    const { status } = await server(url, { ...options, body: await this.bytes() });
+    return { status, body: '{"code":"photo-invalid"}', headers: {} };
+  });
   media = createMediaStore();
   await media.forget();
 });
@@ -83,10 +87,25 @@ test('a queued photo lasts in the documents folder, and shows with no network ev
   expect(server).not.toHaveBeenCalled();
 });
 
-test('an uploaded photo is not downloaded again', async () => {
+test('a photo goes up in a background session, and is not downloaded again', async () => {
   expect(await media.upload(pickedPhoto(), 'ann_2')).toBe('ann_2');
   expect(await readBytes(await media.urlFor('ann_2'))).toEqual(BYTES);
-  expect(server.mock.calls).toMatchObject([[expect.any(String), { method: 'PUT', body: BYTES }]]);
+  expect(server.mock.calls).toMatchObject([
+    [
+      expect.any(String),
+      {
+        httpMethod: 'PUT',
+        sessionType: 'background',
+        headers: { Authorization: 'Bearer token' },
+        body: BYTES,
+      },
+    ],
+  ]);
+});
+
+test('a refused upload gives its reason', async () => {
+  server.mockResolvedValueOnce(reply(BYTES, 400));
+  await expect(media.upload(pickedPhoto(), 'ann_2')).rejects.toMatchObject({ code: 'photo-invalid' });
 });
 
 test('a download or an upload that ends after its photo was forgotten leaves no copy', async () => {

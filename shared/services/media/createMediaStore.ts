@@ -5,14 +5,18 @@ import { type MediaStore, reportUnexpected, services } from '../registry';
 import { photoCopies } from './photoCopies';
 import { type Bytes, readBytes } from './photoFolder';
 import { queuedPhotos } from './queuedPhotos';
-import { transferPhoto } from './transferPhoto';
+import { sendFile } from './sendFile';
+import { type Fetch, transferPhoto } from './transferPhoto';
 
-const transfer = (key: string, body?: Bytes) =>
-  transferPhoto({ fetch, loadClient, url: `${services().backend.functionsUrl}/media` }, key, body);
+const endpoint = (send: Fetch) => ({
+  fetch: send,
+  loadClient,
+  url: `${services().backend.functionsUrl}/media`,
+});
 
 async function bytesOf(key: string) {
   const queued = await queuedPhotos.find(key);
-  return queued ? readBytes(queued) : transfer(key);
+  return queued ? readBytes(queued) : transferPhoto(endpoint(fetch), key);
 }
 
 /** The app's side of the media function. */
@@ -29,7 +33,9 @@ export function createMediaStore(): MediaStore {
 
   return {
     async upload(localUri, key) {
-      const sent = readBytes(localUri).then((bytes) => transfer(key, bytes).then(() => bytes));
+      const sent = readBytes(localUri).then((bytes) =>
+        transferPhoto(endpoint(sendFile(localUri)), key, bytes).then(() => bytes),
+      );
       // The copy only saves a download, so a full disk does not fail the upload.
       await Promise.all([sent, copies.keep(key, sent).catch(reportUnexpected)]);
       return key;

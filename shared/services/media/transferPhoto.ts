@@ -10,10 +10,12 @@ type Request = { method: string; headers: Record<string, string>; body?: Bytes; 
 
 type Reply = Pick<Response, 'ok' | 'status' | 'headers' | 'json' | 'arrayBuffer'>;
 
+export type Fetch = (url: string, request: Request) => Promise<Reply>;
+
 /** The media function's address, and the means to reach it as the member who is signed in. */
 type MediaEndpoint = {
   url: string;
-  fetch(url: string, request: Request): Promise<Reply>;
+  fetch: Fetch;
   loadClient(): Promise<Client>;
 };
 

@@ -1,0 +1,1 @@
+export { useReturnFromPicker } from './hooks/useReturnFromPicker';
