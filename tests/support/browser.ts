@@ -17,6 +17,8 @@ export type AppOptions = BrowserContextOptions &
     path?: string;
     /** Runs the server's side on the production services instead of the stand-ins. */
     productionServices?: boolean;
+    /** Leaves clicks their true times, so that two quick ones on a spot are a double tap. */
+    quickFingers?: boolean;
     /** Runs before the app first loads: the place for `page.clock.install()` and `page.route()`. */
     prepare?: (page: Page) => Promise<unknown>;
   };
@@ -28,6 +30,24 @@ function routeToProductionServices(context: BrowserContext) {
   return context.route(`${functions}**`, (route) =>
     route.continue({ url: route.request().url().replace(functions, `$&${PRODUCTION_PREFIX}`) }),
   );
+}
+
+/**
+ * Playwright clicks faster than anyone can read, and the app would take two clicks on a spot for a double tap.
+ * This dates each click a second after the one before, with no waiting. A `dblclick()` stays one.
+ */
+export function pauseBetweenClicks(context: BrowserContext) {
+  return context.addInitScript(() => {
+    let pausedMs = 0;
+    addEventListener('mousedown', ({ detail }) => void (pausedMs += detail > 1 ? 0 : 1000), true);
+    for (const type of ['mouseup', 'click']) {
+      addEventListener(
+        type,
+        (event) => void Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + pausedMs }),
+        true,
+      );
+    }
+  });
 }
 
 type Fixtures = {
@@ -63,7 +83,16 @@ export const test = base.extend<Fixtures, { appExport: void }>({
     const contexts: BrowserContext[] = [];
 
     await use(async (options = {}) => {
-      const { as, path = '/', hidePanel = true, push, productionServices, prepare, ...device } = options;
+      const {
+        as,
+        path = '/',
+        hidePanel = true,
+        push,
+        productionServices,
+        quickFingers,
+        prepare,
+        ...device
+      } = options;
       const context = await browser.newContext({ timezoneId: as?.timezone ?? 'UTC', ...device });
       contexts.push(context);
       context.on('weberror', (event) => appErrors.push(event.error().stack ?? event.error().message));
@@ -71,6 +100,7 @@ export const test = base.extend<Fixtures, { appExport: void }>({
         if (message.text().startsWith(CRASH_REPORT_LABEL)) appErrors.push(message.text());
       });
       await context.addInitScript((setup) => void (globalThis.upheldSetup = setup), { hidePanel, push });
+      if (!quickFingers) await pauseBetweenClicks(context);
       if (productionServices) await routeToProductionServices(context);
 
       const page = await context.newPage();

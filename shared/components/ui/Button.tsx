@@ -49,6 +49,7 @@ export function Button({
     <Tappable
       aria-label={accessibilityLabel}
       aria-busy={busy}
+      caption={label}
       disabled={disabled || busy}
       onPress={onPress}
       className={`max-w-full flex-row items-center justify-center py-2 ${size} ${fill} ${className}`}

@@ -33,7 +33,12 @@ export function Row({
   return (
     <View className="flex-row flex-wrap items-center justify-end">
       {onPress ? (
-        <Tappable aria-label={accessibilityLabel} onPress={onPress} className={`ring-inside ${layout}`}>
+        <Tappable
+          aria-label={accessibilityLabel}
+          caption={summary.title}
+          onPress={onPress}
+          className={`ring-inside ${layout}`}
+        >
           {content}
         </Tappable>
       ) : (

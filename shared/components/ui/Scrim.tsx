@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 
+import { useTapGuard } from './useTapGuard';
+
 /** Dims what is behind a modal. It is no Pressable, which would take the modal's first focus on the web. */
 export function Scrim({ onPress }: { onPress: () => void }) {
+  const press = useTapGuard(onPress);
   return (
     <View
       aria-hidden
@@ -10,7 +13,7 @@ export function Scrim({ onPress }: { onPress: () => void }) {
       onResponderRelease={(event) => {
         // Otherwise a browser sends the tap on, as a click, to whatever the modal was covering.
         event.preventDefault();
-        onPress();
+        press(event);
       }}
     />
   );

@@ -1,6 +1,12 @@
 import { Platform, Pressable, type PressableProps } from 'react-native';
 
-type Props = Omit<PressableProps, 'onPress'> & { onPress: () => void };
+import { useTapGuard } from './useTapGuard';
+
+type Props = Omit<PressableProps, 'onPress'> & {
+  onPress: () => void;
+  /** The words on it, if they can change. A double tap then does not press it again under the new ones. */
+  caption?: string;
+};
 
 // react-native-web presses only buttons with the space bar; radios, checkboxes and switches need it too.
 const pressOnSpace = (onPress: () => void): object => ({
@@ -11,14 +17,17 @@ const pressOnSpace = (onPress: () => void): object => ({
   },
 });
 
-/** The base of whatever can be pressed: it has a role, and dims under the finger. */
-export function Tappable({ role = 'button', className = '', onPress, ...props }: Props) {
+/** The base of whatever can be pressed: it has a role, dims under the finger and is safe to double-tap. */
+export function Tappable({ role = 'button', className = '', onPress, caption, ...props }: Props) {
+  const press = useTapGuard(onPress, [caption, props['aria-label'], props['aria-checked']].join());
   const needsSpaceBar = Platform.OS === 'web' && props['aria-checked'] !== undefined && !props.disabled;
   return (
     <Pressable
       role={role}
       className={`active:opacity-60 web:select-none ${className}`}
-      onPress={() => onPress()}
+      onPress={press}
+      // Without this, VoiceOver presses by faking a touch.
+      onAccessibilityTap={props.disabled ? undefined : () => onPress()}
       {...(needsSpaceBar && pressOnSpace(onPress))}
       {...props}
     />
