@@ -3,13 +3,13 @@ import { z } from 'zod/v3';
 
 import { isLocalTime, isZone } from '../time';
 import { currentZoneName } from '../time/zoneNames';
-import { characterCount, cleanText } from './text';
+import { characterCount, cleanText, hasVisibleText, oneLine } from './text';
 
 /** A string that is cleaned first and checked afterwards. */
 export const cleanedField = (clean: (text: string) => string, checks: z.ZodType<string>) =>
   z.string().transform(clean).pipe(checks);
 
-const limitedText = (label: string, limit: number, checks: z.ZodString) =>
+const limitedText = (label: string, limit: number, checks: z.ZodType<string>) =>
   cleanedField(
     cleanText,
     checks.refine((text) => characterCount(text) <= limit, `Keep the ${label} to ${limit} characters.`),
@@ -18,7 +18,11 @@ const limitedText = (label: string, limit: number, checks: z.ZodString) =>
 export const optionalText = (label: string, limit: number) => limitedText(label, limit, z.string());
 
 export const requiredText = (label: string, limit: number) =>
-  limitedText(label, limit, z.string().regex(/[^\s\u200b-\u200f\u2060]/, `Enter a ${label}.`));
+  limitedText(label, limit, z.string().refine(hasVisibleText, `Enter a ${label}.`));
+
+/** A name or a title. A line break that is pasted into one becomes a space. */
+export const requiredLine = (label: string, limit: number) =>
+  cleanedField(oneLine, requiredText(label, limit));
 
 export const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 

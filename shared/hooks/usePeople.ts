@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
+import { isolate } from '@/domain/input/text';
 import type { Profile } from '@/domain/social/people';
 import { SECOND } from '@/domain/time';
 import { useOnline } from '@/shared/services/device/online';
@@ -39,5 +40,6 @@ export function usePeople(ids: string[]): Map<string, Profile | null> {
 
 export const usePerson = (id: string) => usePeople([id]).get(id);
 
+/** Fit to stand alone or in a sentence. */
 export const nameOf = (person: Profile | null | undefined) =>
-  person === null ? 'Former member' : (person?.displayName ?? '…');
+  person === null ? 'Former member' : isolate(person?.displayName ?? '…');

@@ -5,6 +5,7 @@ import { accountStorage, type DeviceStorage } from '@/shared/services/storage';
 import { openCache } from './cache/openCache';
 import { openWatches } from './cache/watches';
 import { openConnection } from './openConnection';
+import { openDrafts } from './openDrafts';
 import { openOverlay } from './openOverlay';
 import { peopleLoader } from './peopleLoader';
 import { QUEUE_MIGRATIONS } from './queue/migrations';
@@ -33,6 +34,7 @@ export async function openSync(options: SyncOptions) {
   const connection = openConnection(memberId, options.remote, now);
   const { remote } = connection;
 
+  const drafts = await openDrafts({ ...options, now, storage: accountStorage(storage, memberId, 'drafts') });
   const cache = await openCache({ ...options, now, storage: accountStorage(storage, memberId, 'cache') });
   const watches = openWatches({ cache, remote });
   const knowledge = { memberId, cached: cache.documents, onError: oncePerMessage(options.onError) };
@@ -54,12 +56,13 @@ export async function openSync(options: SyncOptions) {
     cache,
     queue,
     watches,
+    drafts,
     overlay: overlay.store,
     connection: connection.store,
     setNetwork: connection.setNetwork,
     loadPeople: peopleLoader({ memberId, remote, cache, now }),
     close() {
-      for (const part of [connection, overlay, queue, watches, cache]) part.close();
+      for (const part of [connection, overlay, queue, watches, cache, drafts]) part.close();
     },
   };
 }

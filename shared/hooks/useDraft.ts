@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { AppState } from 'react-native';
+
+import { useSync } from './useMember';
+
+/** Android also unmounts an app that is out of sight, and the member has then left nothing. */
+export const wasLeftOnPurpose = () => AppState.currentState !== 'background';
+
+/**
+ * State that comes back after the system has ended the app, for this account alone. It is forgotten when it is
+ * `blank` again, and when the member leaves the screen. `name` must not change while the component is mounted.
+ */
+export function useDraft<T>(name: string, blank: T) {
+  const { drafts } = useSync();
+  const [draft, setDraft] = useState(() => (drafts.get(name) as T | undefined) ?? blank);
+
+  useEffect(
+    () => (draft === blank ? drafts.remove(name) : drafts.put(name, draft)),
+    [drafts, name, draft, blank],
+  );
+  useEffect(
+    () => () => {
+      if (wasLeftOnPurpose()) drafts.remove(name);
+    },
+    [drafts, name],
+  );
+
+  return [draft, setDraft] as const;
+}
+
+/** Keeps a form's changed fields as a draft, and puts them back as changes. */
+export function useFormDraft<Values extends FieldValues>(
+  name: string,
+  { setValue, subscribe }: Pick<UseFormReturn<Values>, 'setValue' | 'subscribe'>,
+) {
+  const [draft, setDraft] = useDraft<FieldValues | null>(name, null);
+  const [returned] = useState(draft);
+
+  useEffect(() => {
+    for (const [field, value] of Object.entries(returned ?? {})) {
+      setValue(field as Path<Values>, value, { shouldDirty: true });
+    }
+    return subscribe({
+      formState: { values: true },
+      callback({ values, defaultValues }) {
+        const changed = Object.entries(values).filter(
+          ([field, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues?.[field]),
+        );
+        setDraft(changed.length > 0 ? Object.fromEntries(changed) : null);
+      },
+    });
+  }, [returned, setDraft, setValue, subscribe]);
+}
