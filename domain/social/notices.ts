@@ -2,6 +2,21 @@ import type { Emoji } from './thread';
 
 export type ReminderKind = 'morning' | 'deadline' | 'inactivity';
 
+/** `admitted` and `removed` happened to the reader, and `joined` and `left` to the actor. */
+export type GroupChange =
+  | 'admitted'
+  | 'removed'
+  | 'joined'
+  | 'left'
+  | 'ruleAdded'
+  | 'ruleChanged'
+  | 'rulePaused'
+  | 'ruleResumed'
+  | 'ruleEnded'
+  | 'challengeSet'
+  | 'challengeCalledOff'
+  | 'rematchAsked';
+
 /**
  * What another member did. It holds their id and none of their words, so their new name shows, and
  * nothing of them outlasts their account. `subject` is the commitment's title or the group's name.
@@ -9,8 +24,11 @@ export type ReminderKind = 'morning' | 'deadline' | 'inactivity';
 export type ActivityEvent = { actorId: string } & (
   | { kind: 'reaction'; commitmentId: string; subject: string; emoji: Emoji }
   | { kind: 'comment' | 'nudge'; commitmentId: string; subject: string }
-  | { kind: 'peerRequest' | 'peerAccepted' }
+  // One that came by a group's link names that group, and accepting it also gives a seat.
+  | { kind: 'peerRequest'; subject?: string }
+  | { kind: 'peerAccepted' }
   | { kind: 'groupInvite'; groupId: string; subject: string }
+  | { kind: 'groupChange'; groupId: string; subject: string; change: GroupChange; ruleTitle?: string }
 );
 
 export type ReminderText = { kind: ReminderKind; commitmentId: string | null; title: string; body: string };
@@ -25,6 +43,7 @@ export const ACTIVITY_KINDS: ActivityEvent['kind'][] = [
   'peerRequest',
   'peerAccepted',
   'groupInvite',
+  'groupChange',
 ];
 
 export const isActivityEvent = (notice: Notice): notice is Notice & ActivityEvent => 'actorId' in notice;
@@ -38,6 +57,8 @@ export function placeOf(notice: ActivityEvent | ReminderText) {
       return `/people/${notice.actorId}`;
     case 'groupInvite':
       return '/groups';
+    case 'groupChange':
+      return notice.change === 'removed' ? '/groups' : `/groups/${notice.groupId}`;
     default:
       return notice.commitmentId ? `/commitments/${notice.commitmentId}` : '/';
   }

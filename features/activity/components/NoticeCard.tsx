@@ -22,6 +22,7 @@ const ICONS: Record<Notice['kind'], IconName> = {
   peerRequest: 'person-add-outline',
   peerAccepted: 'checkmark-outline',
   groupInvite: 'people-outline',
+  groupChange: 'people-outline',
   morning: 'sunny-outline',
   deadline: 'alarm-outline',
   inactivity: 'leaf-outline',

@@ -1,4 +1,19 @@
-import type { ActivityEvent } from '@/domain/social/notices';
+import type { ActivityEvent, GroupChange } from '@/domain/social/notices';
+
+const GROUP_DEEDS: Record<GroupChange, string> = {
+  admitted: 'accepted your request to join',
+  removed: 'removed you from a group',
+  joined: 'joined your group',
+  left: 'is no longer in your group',
+  ruleAdded: 'added a group commitment',
+  ruleChanged: 'changed a group commitment',
+  rulePaused: 'paused a group commitment',
+  ruleResumed: 'resumed a group commitment',
+  ruleEnded: 'ended a group commitment',
+  challengeSet: 'set a challenge',
+  challengeCalledOff: 'called off the challenge',
+  rematchAsked: 'wants a rematch',
+};
 
 /** `deed` follows the actor's name. */
 export function describeEvent(event: ActivityEvent): { deed: string; detail: string } {
@@ -10,10 +25,16 @@ export function describeEvent(event: ActivityEvent): { deed: string; detail: str
     case 'nudge':
       return { deed: 'nudged you', detail: event.subject };
     case 'peerRequest':
+      if (event.subject) return { deed: 'asked to be your peer and join your group', detail: event.subject };
       return { deed: 'asked to be your peer', detail: 'Peers see each other’s commitments.' };
     case 'peerAccepted':
       return { deed: 'is now your peer', detail: 'See what they’ve committed to.' };
     case 'groupInvite':
       return { deed: 'invited you to a group', detail: event.subject };
+    case 'groupChange':
+      return {
+        deed: GROUP_DEEDS[event.change],
+        detail: event.ruleTitle ? `${event.ruleTitle} · ${event.subject}` : event.subject,
+      };
   }
 }
