@@ -1,3 +1,4 @@
+import type { Access, Audience } from './access';
 import type { Emoji } from './thread';
 
 export type ReminderKind = 'morning' | 'deadline' | 'inactivity';
@@ -18,12 +19,22 @@ export type GroupChange =
   | 'rematchAsked';
 
 /**
- * What another member did. It holds their id and none of their words, so their new name shows, and
- * nothing of them outlasts their account. `subject` is the commitment's title or the group's name.
+ * What another member did. It holds their id, so their new name shows. `subject` is the title of the reader's own
+ * commitment, or a group's name. Comments and other people's commitments are only named by id: a device reads
+ * their words under the security rules, so no copy outlasts them or the reader's access.
  */
 export type ActivityEvent = { actorId: string } & (
   | { kind: 'reaction'; commitmentId: string; subject: string; emoji: Emoji }
-  | { kind: 'comment' | 'nudge'; commitmentId: string; subject: string }
+  // Format 1 has no `commentId`.
+  | { kind: 'comment'; commitmentId: string; subject: string; commentId?: string }
+  // A comment on someone else's post, on which the reader has commented too.
+  | { kind: 'reply'; commitmentId: string; ownerId: string; commentId: string }
+  | { kind: 'nudge'; commitmentId: string; subject: string }
+  // The actor kept a commitment that the reader had nudged.
+  | { kind: 'kept'; commitmentId: string }
+  // The actor deleted commitments, whose titles are now nowhere else. It goes with the two members' link.
+  | ({ kind: 'deleted'; titles: string[] } & Audience)
+  | { kind: 'thinkingOfYou' }
   // One that came by a group's link names that group, and accepting it also gives a seat.
   | { kind: 'peerRequest'; subject?: string }
   | { kind: 'peerAccepted' }
@@ -39,7 +50,11 @@ export type Notice = { id: string; createdAt: number } & (ActivityEvent | Remind
 export const ACTIVITY_KINDS: ActivityEvent['kind'][] = [
   'reaction',
   'comment',
+  'reply',
   'nudge',
+  'kept',
+  'deleted',
+  'thinkingOfYou',
   'peerRequest',
   'peerAccepted',
   'groupInvite',
@@ -48,17 +63,29 @@ export const ACTIVITY_KINDS: ActivityEvent['kind'][] = [
 
 export const isActivityEvent = (notice: Notice): notice is Notice & ActivityEvent => 'actorId' in notice;
 
+/** Whether it is a request or an invitation that the reader has accepted. One that they decline is removed. */
+export const isAccepted = (event: ActivityEvent, { peerIds, groupIds }: Access) =>
+  (event.kind === 'peerRequest' && peerIds.includes(event.actorId)) ||
+  (event.kind === 'groupInvite' && groupIds.includes(event.groupId));
+
+export const deletedNoticeId = (ownerId: string) => `deleted_${ownerId}`;
+
 /** The screen that a notice opens. */
 export function placeOf(notice: ActivityEvent | ReminderText) {
   switch (notice.kind) {
     case 'peerRequest':
       return '/peers';
     case 'peerAccepted':
+    case 'deleted':
+    case 'thinkingOfYou':
       return `/people/${notice.actorId}`;
     case 'groupInvite':
       return '/groups';
     case 'groupChange':
       return notice.change === 'removed' ? '/groups' : `/groups/${notice.groupId}`;
+    case 'comment':
+    case 'reply':
+      return `/commitments/${notice.commitmentId}${notice.commentId ? `?comment=${notice.commentId}` : ''}`;
     default:
       return notice.commitmentId ? `/commitments/${notice.commitmentId}` : '/';
   }

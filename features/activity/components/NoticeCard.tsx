@@ -18,7 +18,11 @@ import { openPlace } from '../services/openPlace';
 const ICONS: Record<Notice['kind'], IconName> = {
   reaction: 'heart-outline',
   comment: 'chatbubble-outline',
+  reply: 'chatbubble-outline',
   nudge: 'hand-right-outline',
+  kept: 'checkmark-outline',
+  deleted: 'trash-outline',
+  thinkingOfYou: 'heart-outline',
   peerRequest: 'person-add-outline',
   peerAccepted: 'checkmark-outline',
   groupInvite: 'people-outline',

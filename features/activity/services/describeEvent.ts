@@ -22,8 +22,19 @@ export function describeEvent(event: ActivityEvent): { deed: string; detail: str
       return { deed: `reacted ${event.emoji}`, detail: event.subject };
     case 'comment':
       return { deed: 'commented', detail: event.subject };
+    case 'reply':
+      return { deed: 'replied', detail: 'On a post that you commented on.' };
     case 'nudge':
       return { deed: 'nudged you', detail: event.subject };
+    case 'kept':
+      return { deed: 'kept it after your nudge', detail: 'A cheer would go down well.' };
+    case 'deleted':
+      return {
+        deed: `deleted ${event.titles.length > 1 ? 'commitments' : 'a commitment'} that you backed`,
+        detail: event.titles.join(' · '),
+      };
+    case 'thinkingOfYou':
+      return { deed: 'is thinking of you', detail: 'One small commitment is enough to start again.' };
     case 'peerRequest':
       if (event.subject) return { deed: 'asked to be your peer and join your group', detail: event.subject };
       return { deed: 'asked to be your peer', detail: 'Peers see each other’s commitments.' };
