@@ -1,5 +1,5 @@
 import type { Commitment } from '../commitments/commitment';
-import { type Photo, photoOwner, type PhotoUse } from '../commitments/photo';
+import { type LoosePhoto, type Photo, photoOwner, type PhotoUse } from '../commitments/photo';
 import { Refusal } from '../input/refusals';
 import type { ChangeSet } from '../store/changeSet';
 import { paths } from '../store/paths';
@@ -13,6 +13,22 @@ export function attachPhoto(docs: ChangeSet, memberId: string, key: string, use:
   if (record.use) throw new Refusal('not-allowed', 'That photo is already in use.');
   docs.set(paths.photos.doc(key), { ...record, use, expiresAt: null });
   return { key, width: record.width, height: record.height };
+}
+
+/** Longer than any function runs, so whoever wrote the note has stopped by then. */
+const LOOSE_PATIENCE = 10 * MINUTE;
+
+export const noteLoose = (
+  docs: Pick<ChangeSet, 'set'>,
+  key: string,
+  arriving: LoosePhoto['arriving'],
+  now: number,
+) => docs.set(paths.loosePhotos.doc(key), { id: key, arriving, abandonedAt: now + LOOSE_PATIENCE });
+
+/** From here on the photo can't be fetched or attached. The server then removes its bytes. */
+export function withdrawPhoto(docs: Pick<ChangeSet, 'set' | 'remove'>, key: string, now: number) {
+  docs.remove(paths.photos.doc(key));
+  noteLoose(docs, key, null, now);
 }
 
 /** Removes a commitment, and notes that its thread is to be swept. The minute job sweeps what nobody else has. */

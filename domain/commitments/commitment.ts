@@ -14,6 +14,8 @@ export type Completion = {
   caption: string;
   context: string;
   photo: Photo | null;
+  /** It had a photo, which was taken down. */
+  photoRemoved?: true;
   focusSessionId: string | null;
   focusMinutes: number | null;
   completedAt: number;

@@ -27,3 +27,14 @@ export type PhotoRecord = {
   /** When it is cleared away. Null while it is in use. */
   expiresAt: number | null;
 };
+
+/**
+ * The media store can't join a transaction, yet a photo's record promises that its bytes are there.
+ * So bytes on their way in or out are noted here instead, and the hourly job clears what a crash leaves.
+ */
+export type LoosePhoto = {
+  id: string;
+  /** The SHA-256 of the bytes that are arriving. Null for bytes on their way out. */
+  arriving: string | null;
+  abandonedAt: number;
+};

@@ -7,6 +7,8 @@ export type Access = {
   /** When the member joined each of those groups. */
   joinedAt: Record<string, number>;
   blockedIds: string[];
+  /** When a photo that the member could see was last taken down. Their devices then clear their copies. */
+  photoRemovedAt?: number;
 };
 
 export const newAccess = (id: string): Access => ({

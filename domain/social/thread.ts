@@ -10,6 +10,9 @@ export type Reaction = { id: string; userId: string; emoji: Emoji };
 
 export type Comment = { id: string; commitmentId: string; userId: string; body: string; createdAt: number };
 
+/** A member who is not to be told of a thread's comments. Its id is theirs. */
+export type Mute = { id: string; userId: string };
+
 export const commentField = requiredText('comment', TEXT_LIMITS.comment);
 
 /** A deleted commitment whose thread and notices are yet to be cleared away. Its id is the commitment's. */

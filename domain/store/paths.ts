@@ -1,14 +1,14 @@
 import type { Account, Preferences } from '../accounts/account';
 import type { Commitment, Completion } from '../commitments/commitment';
 import type { StoredFocusSession } from '../commitments/focus';
-import type { PhotoRecord } from '../commitments/photo';
+import type { LoosePhoto, PhotoRecord } from '../commitments/photo';
 import type { Group, GroupMember } from '../groups/group';
 import type { Standing } from '../groups/leaderboard';
 import type { RecurringRule } from '../recurrence/rule';
 import type { Access } from '../social/access';
 import type { Notice } from '../social/notices';
 import type { PeerLink, Profile } from '../social/people';
-import type { Comment, Reaction, ThreadSweep } from '../social/thread';
+import type { Comment, Mute, Reaction, ThreadSweep } from '../social/thread';
 import type { LedgerYear } from '../streaks/ledger';
 import type { SharedStreak } from '../streaks/streak';
 import type { LocalDate } from '../time';
@@ -46,8 +46,10 @@ export const paths = {
   completions: (commitmentId: string) => collectionAt<Completion>(`commitments/${commitmentId}/completions`),
   comments: (commitmentId: string) => collectionAt<Comment>(`commitments/${commitmentId}/comments`),
   reactions: (commitmentId: string) => collectionAt<Reaction>(`commitments/${commitmentId}/reactions`),
+  mutes: (commitmentId: string) => collectionAt<Mute>(`commitments/${commitmentId}/mutes`),
   focusSessions: collectionAt<StoredFocusSession>('focusSessions'),
   photos: collectionAt<PhotoRecord>('photos'),
+  loosePhotos: collectionAt<LoosePhoto>('loosePhotos'),
   groups: collectionAt<Group>('groups'),
   members: (groupId: string) => collectionAt<GroupMember>(`groups/${groupId}/members`),
   standings: (groupId: string) => collectionAt<Standing>(`groups/${groupId}/standings`),

@@ -1,7 +1,6 @@
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 import { clearExpiredUploads } from '@/functions/src/modules/photos/clearPhotos';
-import { loosePhotos } from '@/functions/src/modules/photos/loosePhotos';
 import { UPLOAD_LIFETIME } from '@/functions/src/modules/photos/storeUpload';
 
 import { greyJpeg } from '../support/jpeg';
@@ -11,7 +10,7 @@ import { expect, test } from '../support/server';
 
 /** The keys of which bytes, a record or a note exist. */
 async function keysHeld(sandbox: Sandbox) {
-  const docs = [...(await sandbox.all(paths.photos)), ...(await sandbox.all(loosePhotos))];
+  const docs = [...(await sandbox.all(paths.photos)), ...(await sandbox.all(paths.loosePhotos))];
   return [...new Set([...sandbox.files.keys(), ...docs.map(({ id }) => id)])];
 }
 

@@ -7,6 +7,7 @@ import type { Handler, ServerModule } from '../../platform/module';
 import { runChangeSet } from '../../platform/runChangeSet';
 import { transact } from '../../platform/store';
 import { sweepDropped } from '../outcomes/sweepThread';
+import { removeWithdrawn } from '../photos/loosePhotos';
 
 /** One transaction takes the whole batch, so nobody glimpses a state between its actions. */
 const sendActions: Handler<'sendActions'> = async (ctx, { actions, deviceTime }) => {
@@ -23,7 +24,7 @@ const sendActions: Handler<'sendActions'> = async (ctx, { actions, deviceTime })
     ),
   );
   for (const error of result.errors) logger.error('An action could not be applied', error);
-  await sweepDropped(ctx, changes);
+  await Promise.all([sweepDropped(ctx, changes), removeWithdrawn(ctx, changes)]);
   return result.results;
 };
 

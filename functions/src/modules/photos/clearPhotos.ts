@@ -1,10 +1,11 @@
+import { withdrawPhoto } from '@/domain/actions/effects';
 import type { Doc } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
 import { forEachDue } from '../../platform/jobs';
 import type { JobStep } from '../../platform/module';
 import { transact } from '../../platform/store';
-import { removePhoto, withdrawPhoto } from './loosePhotos';
+import { removePhoto } from './loosePhotos';
 import { abandonedPhotos, expiredUploads } from './queries';
 
 function clearing<T extends Doc>(

@@ -1,8 +1,6 @@
-import type { PhotoRecord } from '@/domain/commitments/photo';
+import type { LoosePhoto, PhotoRecord } from '@/domain/commitments/photo';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
-
-import { type LoosePhoto, loosePhotos } from './loosePhotos';
 
 export const expiredUploads = (now: number): QuerySpec<PhotoRecord> => ({
   from: paths.photos,
@@ -12,7 +10,7 @@ export const expiredUploads = (now: number): QuerySpec<PhotoRecord> => ({
 });
 
 export const abandonedPhotos = (now: number): QuerySpec<LoosePhoto> => ({
-  from: loosePhotos,
+  from: paths.loosePhotos,
   where: [['abandonedAt', '<=', now]],
   orderBy: ['abandonedAt', 'asc'],
   limit: 50,

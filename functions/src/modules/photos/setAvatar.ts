@@ -1,11 +1,11 @@
-import { attachPhoto } from '@/domain/actions/effects';
+import { attachPhoto, withdrawPhoto } from '@/domain/actions/effects';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
 
 import type { Handler } from '../../platform/module';
 import { runChangeSet } from '../../platform/runChangeSet';
 import { transact } from '../../platform/store';
-import { removePhoto, withdrawPhoto } from './loosePhotos';
+import { removePhoto } from './loosePhotos';
 
 export const setAvatar: Handler<'setAvatar'> = async (ctx, { photoKey }) => {
   const { db, uid, now } = ctx;

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { noteLoose, withdrawPhoto } from '@/domain/actions/effects';
 import { type Photo, photoKeyField, photoOwner } from '@/domain/commitments/photo';
 import type { Size } from '@/domain/commitments/photoSize';
 import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/input/limits';
@@ -12,7 +13,7 @@ import type { CallerContext } from '../../platform/module';
 import { limitRate, type Rate } from '../../platform/rateLimits';
 import { transact } from '../../platform/store';
 import { jpegSize } from './jpegSize';
-import { loosePhotos, noteLoose, removePhoto, withdrawPhoto } from './loosePhotos';
+import { removePhoto } from './loosePhotos';
 
 /** More than a photo for each of a day's occurrences at every limit, all sent on one reconnect. */
 export const UPLOAD_RATE: Rate = { calls: 300, per: HOUR };
@@ -33,7 +34,7 @@ function measure(bytes: Buffer): Size {
 function reserve({ db, now }: CallerContext, key: string, bytes: Buffer) {
   const digest = createHash('sha256').update(bytes).digest('hex');
   return transact(db, async (tx) => {
-    const [record, loose] = await tx.getAll(paths.photos.doc(key), loosePhotos.doc(key));
+    const [record, loose] = await tx.getAll(paths.photos.doc(key), paths.loosePhotos.doc(key));
     if (record) {
       if (!record.use) tx.update(paths.photos.doc(key), { expiresAt: now + UPLOAD_LIFETIME });
       return 'already-stored';
@@ -49,7 +50,7 @@ function reserve({ db, now }: CallerContext, key: string, bytes: Buffer) {
 function register({ db, now, uid }: CallerContext, key: string, size: Size) {
   return transact(db, async (tx) => {
     const path = paths.photos.doc(key);
-    const [access, record, loose] = await tx.getAll(paths.access.doc(uid), path, loosePhotos.doc(key));
+    const [access, record, loose] = await tx.getAll(paths.access.doc(uid), path, paths.loosePhotos.doc(key));
     if (record) return 'stored';
     if (!access?.active || !loose?.arriving) {
       withdrawPhoto(tx, key, now);
@@ -57,7 +58,7 @@ function register({ db, now, uid }: CallerContext, key: string, size: Size) {
     }
     const expiresAt = now + UPLOAD_LIFETIME;
     tx.set(path, { id: key, ownerId: uid, ...size, createdAt: now, use: null, expiresAt });
-    tx.remove(loosePhotos.doc(key));
+    tx.remove(paths.loosePhotos.doc(key));
     return 'stored';
   });
 }

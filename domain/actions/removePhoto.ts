@@ -1,0 +1,43 @@
+import { z } from 'zod/v3';
+
+import type { Commitment } from '../commitments/commitment';
+import { photoKeyField } from '../commitments/photo';
+import { Refusal } from '../input/refusals';
+import type { ChangeSet } from '../store/changeSet';
+import { paths } from '../store/paths';
+import { defineAction } from './defineAction';
+import { withdrawPhoto } from './effects';
+import { onPost, postField } from './lookups';
+
+function othersWhoSee(docs: ChangeSet, { ownerId, visibility, groupId }: Commitment) {
+  if (groupId !== null) return docs.get(paths.groups.doc(groupId))?.memberIds ?? [];
+  return visibility === 'peers' ? (docs.get(paths.access.doc(ownerId))?.peerIds ?? []) : [];
+}
+
+/** Takes a post's photo down if it has one, and tells the devices that may hold a copy. The outcome stands. */
+export function takePhotoDown(docs: ChangeSet, commitmentId: string, now: number) {
+  const path = paths.commitments.doc(commitmentId);
+  const commitment = docs.get(path);
+  if (!commitment?.completion?.photo) return;
+
+  const completion = { ...commitment.completion, photo: null, photoRemoved: true as const };
+  docs.update(path, { completion });
+  docs.set(paths.completions(commitmentId).doc(completion.id), completion);
+  withdrawPhoto(docs, commitment.completion.photo.key, now);
+  for (const id of [commitment.ownerId, ...othersWhoSee(docs, commitment)]) {
+    docs.update(paths.access.doc(id), { photoRemovedAt: now });
+  }
+}
+
+export const removePhoto = defineAction({
+  // It names the photo, since the completion that stands may turn out to be another device's.
+  schema: z.object({ post: postField, photoKey: photoKeyField }),
+  quota: [50, 'removed photos'],
+  ...onPost,
+
+  apply(docs, { post, photoKey }, { member, arrivedAt }) {
+    const commitment = docs.get(paths.commitments.doc(post.id));
+    if (commitment?.ownerId !== member.id) throw new Refusal('commitment-gone');
+    if (commitment.completion?.photo?.key === photoKey) takePhotoDown(docs, post.id, arrivedAt);
+  },
+});
