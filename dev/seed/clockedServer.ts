@@ -28,7 +28,10 @@ export function clockedServer(parts: Omit<ServerContext, 'now'>) {
     advance: (duration: number) => setTime(now + duration),
     async runJob(instant: Instant = now) {
       setTime(instant);
-      await Promise.all([runMinuteJob(context()), runHourlyJob(context())]);
+      const runs = [runMinuteJob(context()), runHourlyJob(context())];
+      // Neither is left running when the other fails.
+      await Promise.allSettled(runs);
+      await Promise.all(runs);
     },
   };
 }

@@ -60,7 +60,9 @@ test('a completion that lands after the job found it overdue stays done, and the
   ]);
 });
 
-test("a damaged account holds up nobody else's misses", async ({ sandbox }) => {
+test("a damaged account fails the run, after everyone else's misses and the later steps", async ({
+  sandbox,
+}) => {
   const [ann, damaged, cat] = [
     await sandbox.addMember(),
     await sandbox.addMember(),
@@ -68,11 +70,12 @@ test("a damaged account holds up nobody else's misses", async ({ sandbox }) => {
   ];
   const overdue = await Promise.all([ann, damaged, cat].map((member) => sandbox.addCommitment(member)));
   await sandbox.update(paths.accounts.doc(damaged.id), { timezone: 'Mars/Olympus' });
-  sandbox.advance(HOUR);
-  await failOverdue(sandbox.context());
+  await sandbox.update(paths.streaks.doc(ann.id), { current: 3, lapsesAt: sandbox.now() });
+  await expect(sandbox.runJob(sandbox.now() + HOUR)).rejects.toThrow('The job failed at: deadlines.');
 
   const stored = await Promise.all(overdue.map(({ id }) => sandbox.get(paths.commitments.doc(id))));
   expect(stored.map((commitment) => commitment?.state)).toEqual(['failed', 'open', 'failed']);
+  expect(await sandbox.get(paths.streaks.doc(ann.id))).toMatchObject({ current: 0 });
 });
 
 test('the job writes nothing for an account that is no longer active', async ({ sandbox }) => {

@@ -76,7 +76,7 @@ test('overlapping job runs finish a purge that the media store broke off', async
   const { media } = sandbox.services;
   sandbox.services.media = { ...media, remove: outage };
   await sandbox.command(ann, 'deleteAccount', { handle: ann.handle });
-  await sandbox.runJob(sandbox.now() + 2 * HOUR);
+  await expect(sandbox.runJob(sandbox.now() + 2 * HOUR)).rejects.toThrow('resumePurges');
   expect(sandbox.files.size).toBe(2);
 
   sandbox.services.media = media;

@@ -94,7 +94,7 @@ test("a photo that is being cleared can't be attached, and can be sent again aft
   const ann = await sandbox.addMember();
   const photoKey = await addPhoto(sandbox, ann);
   beforeNext(sandbox.services.media, 'remove', crash);
-  await sandbox.runJob(sandbox.now() + UPLOAD_LIFETIME);
+  await expect(sandbox.runJob(sandbox.now() + UPLOAD_LIFETIME)).rejects.toThrow('clearExpiredUploads');
   const commitment = await sandbox.addCommitment(ann, { requiresProof: true, deadline: sandbox.now() + DAY });
 
   await expect(sandbox.complete(commitment, { photoKey })).rejects.toMatchObject({ code: 'photo-missing' });

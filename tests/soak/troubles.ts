@@ -22,7 +22,8 @@ async function runJobs(world: World, runs: number, transactions: number) {
     db.runTransaction = (work) =>
       transactions-- > 0 ? inALull(world, () => world.db.runTransaction(work)) : new Promise(ended);
     const run = () => (world.job ?? runMinuteJob)({ ...world.server.context(), db });
-    Promise.all(Array.from({ length: runs }, run)).then(ended);
+    // A run that lost a fight for a lock fails, and leaves its work to the next.
+    Promise.allSettled(Array.from({ length: runs }, run)).then(ended);
   });
   await world.exclusively(async () => undefined);
 }

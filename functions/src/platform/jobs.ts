@@ -12,8 +12,8 @@ import { pagesOf } from './store';
 export const JOB_TIME_LIMIT = 5 * MINUTE;
 
 /**
- * Handles a page of due documents at once, but those with the same key in turn. One that fails is logged,
- * and is still due on the next run.
+ * Handles a page of due documents at once, but those with the same key in turn. One that fails stops no
+ * other, fails the step at its end, and is still due on the next run.
  */
 export async function forEachDue<T extends Doc>(
   { db }: ServerContext,
@@ -21,22 +21,35 @@ export async function forEachDue<T extends Doc>(
   handle: (doc: T) => Promise<unknown>,
   keyOf = ({ id }: T) => id,
 ) {
+  let failures = 0;
   for await (const page of pagesOf(db, due)) {
     const lastByKey = new Map<string, Promise<unknown>>();
     for (const snapshot of page) {
       const doc = snapshot.data();
       const handled = Promise.resolve(lastByKey.get(keyOf(doc)))
         .then(() => handle(doc))
-        .catch((error: unknown) => logger.error(`A job could not handle ${snapshot.ref.path}`, error));
+        .catch((error: unknown) => {
+          logger.error(`A job could not handle ${snapshot.ref.path}`, error);
+          failures += 1;
+        });
       lastByKey.set(keyOf(doc), handled);
     }
     await Promise.all(lastByKey.values());
   }
+  if (failures > 0) throw new Error(`${failures} of the due documents could not be handled.`);
 }
 
-/** In turn, since side by side they would fight over the same accounts. A failing step stops no other. */
+/**
+ * In turn, since side by side they would fight over the same accounts. A failing step stops no other. It
+ * fails the run at its end, which is what Cloud Scheduler and the operator's alerts see.
+ */
 export async function runSteps(steps: Record<string, JobStep>, ctx: ServerContext) {
+  const failed: string[] = [];
   for (const [name, step] of Object.entries(steps)) {
-    await step(ctx).catch((error: unknown) => logger.error(`The job step ${name} failed`, error));
+    await step(ctx).catch((error: unknown) => {
+      logger.error(`The job step ${name} failed`, error);
+      failed.push(name);
+    });
   }
+  if (failed.length > 0) throw new Error(`The job failed at: ${failed.join(', ')}.`);
 }
