@@ -1,3 +1,4 @@
+import { Refusal } from '@/domain/input/refusals';
 import { localDate } from '@/domain/time';
 import { clock } from '@/shared/services/clock/clock';
 import { useOnline } from '@/shared/services/device/online';
@@ -37,11 +38,13 @@ export async function runExport({ handle, zone, signal, onProgress, onFailedStep
       return await unlessCancelled(work);
     } catch (error) {
       const online = useOnline.getState();
+      // Past the day's limit every further photo would fail too, so leaving one out is no help.
+      const overLimit = error instanceof Refusal && error.code === 'quota-reached';
       const next = await unlessCancelled(
         () =>
           new Promise<() => Result | Promise<Result>>((choose) => {
             const retry = () => choose(() => persist(work, instead));
-            if (online && instead)
+            if (online && instead && !overLimit)
               onFailedStep({ message: PHOTO_FAILURE, retry, skip: () => choose(instead) });
             else onFailedStep({ message: failureMessage(online ? error : new OfflineError()), retry });
           }),

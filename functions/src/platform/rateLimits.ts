@@ -21,7 +21,8 @@ export async function spendRate(tx: Tx, uid: string, id: string, { calls, per }:
 }
 
 export async function limitRate({ db, now }: ServerContext, uid: string, id: string, rate: Rate) {
-  if (!(await transact(db, (tx) => spendRate(tx, uid, id, rate, now)))) throw new Refusal('too-frequent');
+  if (await transact(db, (tx) => spendRate(tx, uid, id, rate, now))) return;
+  throw new Refusal(rate.per < DAY ? 'too-frequent' : 'quota-reached');
 }
 
 const USUAL_RATE: Rate = { calls: 120, per: MINUTE };
@@ -33,9 +34,10 @@ const RATES: Partial<Record<CommandName, Rate>> = {
   createGroup: { calls: 40, per: HOUR },
   report: { calls: 20, per: HOUR },
   setTimezone: { calls: 10, per: HOUR },
-  // A long-offline queue and a long history arrive in bursts.
+  // A long-offline queue arrives in a burst.
   sendActions: { calls: 600, per: MINUTE },
-  exportPage: { calls: 600, per: MINUTE },
+  // A page holds 300 records, so this is several exports of a very long history.
+  exportPage: { calls: 600, per: DAY },
 };
 
 export const limitCommandRate = (ctx: ServerContext, uid: string, name: CommandName) =>

@@ -10,6 +10,7 @@ import { paths } from '@/domain/store/paths';
 import type { Deployment, ServerContext } from '../../platform/context';
 import type { MemberContext } from '../../platform/module';
 import { reader } from '../../platform/store';
+import { checkByteQuota } from './byteQuota';
 import { storeUpload } from './storeUpload';
 
 async function maySee({ db, uid, access }: MemberContext, { ownerId, use }: PhotoRecord) {
@@ -23,8 +24,13 @@ async function maySee({ db, uid, access }: MemberContext, { ownerId, use }: Phot
 /** Null alike for a photo that is missing and for one that the member may not see. */
 export async function visiblePhoto(ctx: MemberContext, key: string): Promise<Buffer | null> {
   if (!photoKeyField.safeParse(key).success) return null;
-  const record = await reader(ctx.db).get(paths.photos.doc(key));
-  return record && (await maySee(ctx, record)) ? ctx.services.media.get(key) : null;
+  const [record, countBytes] = await Promise.all([
+    reader(ctx.db).get(paths.photos.doc(key)),
+    checkByteQuota(ctx, 'downloads'),
+  ]);
+  const bytes = record && (await maySee(ctx, record)) ? await ctx.services.media.get(key) : null;
+  if (bytes) await countBytes(bytes.length);
+  return bytes;
 }
 
 const BAD_TOKEN = [
@@ -42,6 +48,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   'not-allowed': 403,
   'photo-missing': 404,
   'too-frequent': 429,
+  'quota-reached': 429,
 };
 
 async function callerOf({ auth }: ServerContext, request: Request) {

@@ -12,6 +12,7 @@ import { DAY, HOUR } from '@/domain/time';
 import type { CallerContext } from '../../platform/module';
 import { limitRate, type Rate } from '../../platform/rateLimits';
 import { transact } from '../../platform/store';
+import { checkByteQuota } from './byteQuota';
 import { jpegSize } from './jpegSize';
 import { removePhoto } from './loosePhotos';
 
@@ -68,7 +69,9 @@ export async function storeUpload(ctx: CallerContext, key: string, bytes: Buffer
   const { media } = ctx.services;
   if (photoOwner(parseInput(photoKeyField, key)) !== ctx.uid) throw new Refusal('not-allowed');
   const size = measure(bytes);
+  const countBytes = await checkByteQuota(ctx, 'uploads');
   await limitRate(ctx, ctx.uid, 'upload', UPLOAD_RATE);
+  await countBytes(bytes.length);
 
   if ((await reserve(ctx, key, bytes)) === 'already-stored') {
     if (!(await media.get(key))?.equals(bytes)) throw keyTaken();
