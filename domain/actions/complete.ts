@@ -25,7 +25,7 @@ import { isCounted, sharedStreak, withCountedDate } from '../streaks/streak';
 import { clamp, type LocalDate, localDate } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
 import { attachPhoto, withThreadOf } from './effects';
-import { findCommitment, findOrigin, routineBehind, wasDeleted } from './lookups';
+import { findCommitment, findOrigin, mayBeTold, routineBehind, wasDeleted } from './lookups';
 
 const schema = completionWordsSchema.extend({
   commitment: shownCommitmentSchema,
@@ -122,6 +122,15 @@ function recordInStanding(docs: ChangeSet, done: Commitment, { member, arrivedAt
   }
 }
 
+function tellNudgers(docs: ChangeSet, done: Commitment, createdAt: number) {
+  const { id: commitmentId, ownerId: actorId } = done;
+  const id = `kept_${commitmentId}`;
+  for (const nudgerId of done.nudgerIds) {
+    if (!mayBeTold(docs, nudgerId, done, actorId)) continue;
+    docs.set(paths.inbox(nudgerId).doc(id), { id, kind: 'kept', actorId, commitmentId, createdAt });
+  }
+}
+
 export const complete = defineAction({
   schema,
   quota: [500, 'completions'],
@@ -165,6 +174,7 @@ export const complete = defineAction({
     docs.set(paths.completions(done.id).doc(completionId), completion);
     countDate(docs, completion.date, context);
     recordInStanding(docs, done, context);
+    tellNudgers(docs, done, arrivedAt);
     docs.addToLedger({ memberId: member.id, date: completion.date, figure: 'done', amount: 1 });
     if (stored.state === 'failed') {
       const date = dateAt(member, stored.deadline);

@@ -14,8 +14,10 @@ import { deleteCommitment } from './delete';
 import { edit } from './edit';
 import { endRoutine } from './endRoutine';
 import { focus } from './focus';
+import { mute } from './mute';
 import { prefer } from './prefer';
 import { react } from './react';
+import { removePhoto } from './removePhoto';
 import { rename } from './rename';
 import { saveRoutine } from './saveRoutine';
 import { sessionPhoto } from './sessionPhoto';
@@ -57,6 +59,8 @@ export const ACTIONS = {
   react,
   comment,
   uncomment,
+  mute,
+  removePhoto,
   focus,
   sessionPhoto,
   saveRoutine,

@@ -1,12 +1,13 @@
 import { z } from 'zod/v3';
 
 import type { ActiveMember } from '../accounts/account';
-import { type Commitment, visibilityField } from '../commitments/commitment';
+import { type Commitment, listsEveryComment, visibilityField } from '../commitments/commitment';
 import { idField } from '../input/fields';
+import { MAX_COMMENTS } from '../input/limits';
 import { Refusal } from '../input/refusals';
 import { occurrenceOn, parseOccurrenceId } from '../recurrence/occurrences';
 import { EARLIEST_STORED } from '../recurrence/rule';
-import { canSee } from '../social/access';
+import { canSee, hasBlocked } from '../social/access';
 import type { Documents } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { rulesWithIds } from '../store/queries';
@@ -51,10 +52,16 @@ export const onPost = {
   reliesOn: ({ post }: OnPost, memberId: string) => routineBehind(post.id, memberId),
 };
 
-/** A commitment that the member may comment on and react to. */
-export function findOpenThread(docs: Documents, id: string, context: ActionContext): Commitment {
+/** A commitment that the member may see. Any other is refused as gone. */
+export function findVisible(docs: Documents, id: string, context: ActionContext): Commitment {
   const commitment = findCommitment(docs, id, context.member, context.arrivedAt + EARLIEST_STORED);
   if (!commitment || !canSee(context.member, commitment)) throw new Refusal('commitment-gone');
+  return commitment;
+}
+
+/** A commitment that the member may comment on and react to. */
+export function findOpenThread(docs: Documents, id: string, context: ActionContext): Commitment {
+  const commitment = findVisible(docs, id, context);
 
   // Only the server has this document. One refusal serves every cause, so that none gives a block away.
   const owner = docs.get(paths.access.doc(commitment.ownerId));
@@ -64,4 +71,18 @@ export function findOpenThread(docs: Documents, id: string, context: ActionConte
     throw new Refusal('thread-closed');
   }
   return commitment;
+}
+
+/** Everyone who has a comment on it. */
+export function commentersOn(docs: Documents, commitment: Commitment) {
+  const ids = listsEveryComment(commitment)
+    ? Object.values(commitment.commentAuthors ?? {})
+    : docs.list({ from: paths.comments(commitment.id), limit: MAX_COMMENTS }).map(({ userId }) => userId);
+  return [...new Set(ids)];
+}
+
+/** Whether someone can still see a commitment, and is willing to hear from the one who acted on it. */
+export function mayBeTold(docs: Documents, personId: string, commitment: Commitment, actorId: string) {
+  const access = docs.get(paths.access.doc(personId));
+  return access !== undefined && canSee(access, commitment) && !hasBlocked(access, actorId);
 }

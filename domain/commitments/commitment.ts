@@ -150,6 +150,14 @@ export function changeRefusal(commitment: Commitment, now: number): RefusalCode 
 
 export const inEditWindow = ({ createdAt }: Commitment, now: number) => now - createdAt <= EDIT_WINDOW;
 
+/** Whether deleting it tells those who nudged, reacted or commented. */
+export const deletionIsTold = (commitment: Commitment, now: number) =>
+  commitment.visibility === 'peers' && !inEditWindow(commitment, now);
+
+/** False for a thread with comments from format 1, whose authors only the comments themselves name. */
+export const listsEveryComment = ({ commentAuthors = {}, commentCount }: Commitment) =>
+  Object.keys(commentAuthors).length >= commentCount;
+
 /** Those of the terms that differ from the commitment's. */
 export const changedTerms = (
   commitment: Commitment,

@@ -8,7 +8,15 @@ export type Emoji = (typeof EMOJI)[number];
 /** Its id is its author's, so each member has one at most. */
 export type Reaction = { id: string; userId: string; emoji: Emoji };
 
-export type Comment = { id: string; commitmentId: string; userId: string; body: string; createdAt: number };
+export type Comment = {
+  id: string;
+  commitmentId: string;
+  /** Format 1 lacks it. */
+  postOwnerId?: string;
+  userId: string;
+  body: string;
+  createdAt: number;
+};
 
 /** A member who is not to be told of a thread's comments. Its id is theirs. */
 export type Mute = { id: string; userId: string };

@@ -1,8 +1,9 @@
 import type { Commitment } from '../commitments/commitment';
 import type { StoredFocusSession } from '../commitments/focus';
 import type { Group } from '../groups/group';
-import { MAX_GROUP_RULES, MAX_GROUPS } from '../input/limits';
+import { MAX_COMMENTS, MAX_GROUP_RULES, MAX_GROUPS } from '../input/limits';
 import { MAX_STORED_RULES, type RecurringRule } from '../recurrence/rule';
+import type { Notice } from '../social/notices';
 import type { Profile } from '../social/people';
 import { paths } from './paths';
 import type { QuerySpec } from './query';
@@ -69,4 +70,13 @@ export const peerProfiles = (peerIds: string[]): QuerySpec<Profile> => ({
   from: paths.profiles,
   where: [['id', 'in', peerIds]],
   limit: 30,
+});
+
+export const replyNotices = (memberId: string, commitmentId: string): QuerySpec<Notice> => ({
+  from: paths.inbox(memberId),
+  where: [
+    ['commitmentId', '==', commitmentId],
+    ['kind', '==', 'reply'],
+  ],
+  limit: MAX_COMMENTS,
 });

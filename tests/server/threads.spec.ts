@@ -82,7 +82,7 @@ test('a malformed comment or reaction is refused, and neither can name its autho
   const claims = { id: ann.id, userId: ann.id, createdAt: sandbox.now() + HOUR, extra: true };
   await sandbox.send(ben, forged(comment(run, 'Go!', id), claims), forged(react(run, '🔥'), claims));
   expect(await comments()).toEqual([
-    { id, commitmentId: run.id, userId: ben.id, body: 'Go!', createdAt: sandbox.now() },
+    { id, commitmentId: run.id, postOwnerId: ann.id, userId: ben.id, body: 'Go!', createdAt: sandbox.now() },
   ]);
   expect(await reactions()).toEqual([{ id: ben.id, userId: ben.id, emoji: '🔥' }]);
 });

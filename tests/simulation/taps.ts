@@ -20,6 +20,8 @@ const WEIGHTS: Record<ActionKind, number> = {
   react: 1,
   comment: 4,
   uncomment: 2,
+  mute: 0.5,
+  removePhoto: 1,
   focus: 3,
   sessionPhoto: 1,
   saveRoutine: 3,
@@ -84,6 +86,12 @@ export function tapper({ pick, chance, weighted }: Dice) {
       comment: () => on(posts, (post) => intents.comment(post, text(), newId())),
       uncomment: () =>
         on(posts, (post) => on(Object.keys(post.commentAuthors ?? {}), (id) => intents.uncomment(post, id))),
+      mute: () => on(posts, (post) => intents.mute(post, chance(0.5))),
+      removePhoto: () =>
+        on(
+          commitments.filter(({ completion }) => completion?.photo),
+          (post) => intents.removePhoto(post, post.completion!.photo!.key),
+        ),
       focus() {
         const running = device.sessions().find(({ state }) => state === 'running');
         if (!running) {

@@ -74,6 +74,16 @@ export const uncomment = (post: Commitment, commentId: string): Intent<'uncommen
   payload: { post, commentId },
 });
 
+export const mute = (post: Commitment, muted = true): Intent<'mute'> => ({
+  kind: 'mute',
+  payload: { post, muted },
+});
+
+export const removePhoto = (post: Commitment, photoKey: string): Intent<'removePhoto'> => ({
+  kind: 'removePhoto',
+  payload: { post, photoKey },
+});
+
 export const focus = (session: FocusSession): Intent<'focus'> => ({ kind: 'focus', payload: { session } });
 
 export const photoAt = (key: string) => ({ key, width: 1, height: 1 });

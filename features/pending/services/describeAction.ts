@@ -82,6 +82,13 @@ export function describeAction({ kind, payload }: Intent, sync: Sync): Descripti
       };
     case 'uncomment':
       return { icon: 'trash-outline', title: `Delete a comment on ${nameOfPost(sync, payload.post)}` };
+    case 'mute':
+      return {
+        icon: 'notifications-outline',
+        title: `${payload.muted ? 'Mute' : 'Unmute'} the comments on ${nameOfPost(sync, payload.post)}`,
+      };
+    case 'removePhoto':
+      return { icon: 'trash-outline', title: `Remove the photo from ${nameOfPost(sync, payload.post)}` };
     case 'focus': {
       const { plannedMinutes, state, commitmentId: id, ownerId } = payload.session;
       const link = id ? ` for ${nameOfPost(sync, { id, ownerId })}` : '';
