@@ -121,6 +121,10 @@ service cloud.firestore {
       match /comments/{commentId} {
         allow read: if canSeeThread();
       }
+
+      match /mutes/{userId} {
+        allow get: if isSelf(userId);
+      }
     }
 
     // ---- Groups

@@ -148,6 +148,7 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
     change: { emoji: '👏' },
     open: readBy(PEERS),
   },
+  mutes: { in: paths.mutes(forPeers.id), doc: { id: 'peer', userId: 'peer' }, open: { get: ['peer'] } },
 
   groups: {
     in: paths.groups,
@@ -180,11 +181,11 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   },
 
   tombstones: serverOnly(paths.tombstones('owner').path),
+  loosePhotos: serverOnly(paths.loosePhotos.path),
   threadSweeps: serverOnly(paths.threadSweeps.path),
   ...Object.fromEntries(
     [
       'mediaChunks',
-      'loosePhotos',
       'codes',
       'appleGrants',
       'handles',

@@ -5,7 +5,7 @@ import type { Standing } from '@/domain/groups/leaderboard';
 import type { RecurringRule } from '@/domain/recurrence/rule';
 import type { Notice } from '@/domain/social/notices';
 import type { PeerLink } from '@/domain/social/people';
-import type { Comment, Reaction } from '@/domain/social/thread';
+import type { Comment, Mute, Reaction } from '@/domain/social/thread';
 import { paths, type StreakDay } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 import type { LedgerYear } from '@/domain/streaks/ledger';
@@ -29,6 +29,13 @@ export const commentsOf = (uid: string): QuerySpec<Comment> => ({
 
 export const reactionsOf = (uid: string): QuerySpec<Reaction> => ({
   from: paths.reactions('*'),
+  collectionGroup: true,
+  where: [['userId', '==', uid]],
+  limit,
+});
+
+export const mutesOf = (uid: string): QuerySpec<Mute> => ({
+  from: paths.mutes('*'),
   collectionGroup: true,
   where: [['userId', '==', uid]],
   limit,

@@ -34,6 +34,11 @@ export const noticesCausedBy = (uid: string): QuerySpec<Notice> => ({
   limit: PURGE_PAGE,
 });
 
+export const noticesAboutPostsOf = (uid: string): QuerySpec<Notice> => ({
+  ...noticesCausedBy(uid),
+  where: [['ownerId', '==', uid]],
+});
+
 export const blockersOf = (uid: string): QuerySpec<Access> => ({
   from: paths.access,
   where: [['blockedIds', 'array-contains', uid]],

@@ -20,6 +20,7 @@ import {
   blockersOf,
   commitmentsNudgedBy,
   everythingIn,
+  noticesAboutPostsOf,
   noticesCausedBy,
   PURGE_PAGE,
   reportsMentioning,
@@ -76,8 +77,10 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
 
   yield* clearMatches(db, own.linksOf(uid));
   yield* clearMatches(db, noticesCausedBy(uid));
+  yield* clearMatches(db, noticesAboutPostsOf(uid));
   yield* clearFromThreads(db, own.commentsOf(uid), removeComment);
   yield* clearFromThreads(db, own.reactionsOf(uid), removeReaction);
+  yield* clearMatches(db, own.mutesOf(uid));
   yield* clearMatches(db, commitmentsNudgedBy(uid), unlistFrom('nudgerIds'));
   yield* clearMatches(db, blockersOf(uid), unlistFrom('blockedIds'));
   yield* clearMatches(db, own.commitmentsOf(uid), removeWithThread);

@@ -63,6 +63,7 @@ export const parts = {
   commitments: paged(own.commitmentsOf),
   comments: paged(own.commentsOf),
   reactions: paged(own.reactionsOf, 'commitmentId'),
+  mutes: paged(own.mutesOf, 'commitmentId'),
   focusSessions: paged(own.focusSessionsOf),
   streakDays: paged(own.streakDaysOf),
   ledger: paged(own.ledgerOf),

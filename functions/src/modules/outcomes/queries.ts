@@ -1,6 +1,6 @@
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { Notice } from '@/domain/social/notices';
-import type { Comment, Reaction, ThreadSweep } from '@/domain/social/thread';
+import type { Comment, Mute, Reaction, ThreadSweep } from '@/domain/social/thread';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
@@ -31,8 +31,14 @@ export const reactionsToSweep = (commitmentId: string): QuerySpec<Reaction> => (
   limit: 150,
 });
 
-export const noticesToSweep = (ownerId: string, commitmentId: string): QuerySpec<Notice> => ({
-  from: paths.inbox(ownerId),
+export const mutesToSweep = (commitmentId: string): QuerySpec<Mute> => ({
+  from: paths.mutes(commitmentId),
+  limit: 150,
+});
+
+export const noticesToSweep = (commitmentId: string): QuerySpec<Notice> => ({
+  from: paths.inbox('*'),
+  collectionGroup: true,
   where: [['commitmentId', '==', commitmentId]],
   limit: 150,
 });

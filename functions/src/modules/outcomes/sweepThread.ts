@@ -1,32 +1,33 @@
-import type { Commitment } from '@/domain/commitments/commitment';
 import { type Changes, withChanges } from '@/domain/store/changeSet';
 import { type Doc, paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
 import type { ServerContext } from '../../platform/context';
-import { transact, type Tx } from '../../platform/store';
-import { commentsToSweep, noticesToSweep, reactionsToSweep } from './queries';
-
-type Dropped = Pick<Commitment, 'id' | 'ownerId'>;
+import { toQuery, transact, type Tx } from '../../platform/store';
+import { commentsToSweep, mutesToSweep, noticesToSweep, reactionsToSweep } from './queries';
 
 const pathsOf = async <T extends Doc>(tx: Tx, spec: QuerySpec<T>) =>
   (await tx.list(spec)).map(({ id }) => spec.from.doc(id));
 
-async function leftoversOf(tx: Tx, { id, ownerId }: Dropped): Promise<string[]> {
+async function leftoversOf({ db }: ServerContext, tx: Tx, { id }: Doc): Promise<string[]> {
   const madeAgainOnRejoining = await tx.get(paths.commitments.doc(id));
   if (madeAgainOnRejoining) return [];
   const parts = await Promise.all([
     pathsOf(tx, commentsToSweep(id)),
     pathsOf(tx, reactionsToSweep(id)),
-    pathsOf(tx, noticesToSweep(ownerId, id)),
+    pathsOf(tx, mutesToSweep(id)),
+    // A notice does not say whose inbox it is in.
+    toQuery(db, noticesToSweep(id))
+      .get()
+      .then(({ docs }) => docs.map(({ ref }) => ref.path)),
   ]);
   return parts.flat();
 }
 
-/** Clears away a dropped commitment's comments, reactions and notices. */
-export async function sweepThread(ctx: ServerContext, dropped: Dropped): Promise<void> {
+/** Clears away a dropped commitment's comments, reactions, mutes and notices. */
+export async function sweepThread(ctx: ServerContext, dropped: Doc): Promise<void> {
   const removed = await transact(ctx.db, async (tx) => {
-    const leftovers = await leftoversOf(tx, dropped);
+    const leftovers = await leftoversOf(ctx, tx, dropped);
     leftovers.forEach(tx.remove);
     if (leftovers.length === 0) tx.remove(paths.threadSweeps.doc(dropped.id));
     return leftovers.length;
