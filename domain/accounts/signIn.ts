@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { cleanedField } from '../input/fields';
+import { cleanedField, uuidField } from '../input/fields';
 import { cleanIdentifier } from '../input/text';
 
 export const SIGN_IN_PROVIDERS = ['apple', 'google'] as const;
@@ -51,4 +51,8 @@ export const codeField = cleanedField(
 
 export const codeRequestSchema = z.object({ email: emailField });
 
-export const codeCheckSchema = codeRequestSchema.extend({ code: codeField });
+export const codeCheckSchema = codeRequestSchema.extend({
+  code: codeField,
+  /** A secret of the device's, with which it can repeat a sign-in whose reply was lost. */
+  attemptId: uuidField.optional(),
+});

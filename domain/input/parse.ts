@@ -6,12 +6,20 @@ import { Refusal } from './refusals';
 /** Many times the largest honest request, and checked before any text is cleaned or counted. */
 const MAX_INPUT_LENGTH = 100_000;
 
+const MAX_INPUT_DEPTH = 32;
+
+/** Whatever walks such a value to its end, as `JSON.stringify` does, can run out of stack. */
+export const isNestedTooDeep = (value: unknown, depth = 0): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth >= MAX_INPUT_DEPTH || Object.values(value).some((inner) => isNestedTooDeep(inner, depth + 1)));
+
 export function parseInput<Output>(
   schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
   input: unknown,
   maxLength = MAX_INPUT_LENGTH,
 ): Output {
-  if (JSON.stringify(input ?? null).length > maxLength) {
+  if (isNestedTooDeep(input) || JSON.stringify(input ?? null).length > maxLength) {
     throw new Refusal('invalid-input', 'That is too much to send at once.');
   }
   const parsed = schema.safeParse(input, {

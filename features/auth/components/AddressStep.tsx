@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { CODE_LENGTH, codeRequestSchema } from '@/domain/accounts/signIn';
 import { Refusal } from '@/domain/input/refusals';
+import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { failureMessage } from '@/shared/services/failures';
 
@@ -11,12 +12,16 @@ import { EntryHeading } from './EntryPage';
 import { ProviderButtons } from './ProviderButtons';
 import { SubmitButton } from './SubmitButton';
 
-type Props = { startWith: string; onMailed(email: string): void };
+type Props = {
+  /** Where a code has gone already, or ''. */
+  mailedTo: string;
+  onMailed(email: string): void;
+};
 
-export function AddressStep({ startWith, onMailed }: Props) {
+export function AddressStep({ mailedTo, onMailed }: Props) {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(codeRequestSchema),
-    defaultValues: { email: startWith },
+    defaultValues: { email: mailedTo },
   });
   const { isSubmitting, errors } = formState;
 
@@ -25,7 +30,8 @@ export function AddressStep({ startWith, onMailed }: Props) {
       await mailCodeTo(email);
       onMailed(email);
     } catch (error) {
-      setError(error instanceof Refusal ? 'email' : 'root', { message: failureMessage(error) });
+      const blamesAddress = error instanceof Refusal && error.code !== 'mail-failed';
+      setError(blamesAddress ? 'email' : 'root', { message: failureMessage(error) });
     }
   });
 
@@ -41,11 +47,20 @@ export function AddressStep({ startWith, onMailed }: Props) {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus={startWith !== ''}
+        autoFocus={mailedTo !== ''}
         enterKeyHint="send"
         onSubmitEditing={isSubmitting ? undefined : () => submit()}
       />
       <SubmitButton label="Send code" busy={isSubmitting} failure={errors.root?.message} onPress={submit} />
+      {mailedTo !== '' && (
+        <Button
+          compact
+          variant="quiet"
+          label="Back to the code"
+          onPress={() => onMailed(mailedTo)}
+          className="-my-2 self-center"
+        />
+      )}
       <ProviderButtons />
     </>
   );

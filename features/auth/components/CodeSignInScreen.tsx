@@ -16,11 +16,6 @@ export function CodeSignInScreen() {
     void mailedAddress.read().then((email) => email && setStep({ email, mailed: true }));
   }, []);
 
-  function changeAddress() {
-    setStep({ email, mailed: false });
-    void mailedAddress.erase();
-  }
-
   return (
     <EntryPage
       title="Sign in"
@@ -35,9 +30,9 @@ export function CodeSignInScreen() {
       }
     >
       {mailed ? (
-        <CodeStep email={email} onChangeAddress={changeAddress} />
+        <CodeStep email={email} onChangeAddress={() => setStep({ email, mailed: false })} />
       ) : (
-        <AddressStep startWith={email} onMailed={(email) => setStep({ email, mailed: true })} />
+        <AddressStep mailedTo={email} onMailed={(email) => setStep({ email, mailed: true })} />
       )}
     </EntryPage>
   );

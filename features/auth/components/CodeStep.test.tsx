@@ -7,6 +7,7 @@ import { signInWithToken } from '@/shared/session/signIn';
 
 import { CodeStep } from './CodeStep';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@/shared/session/signIn', () => ({ signInWithToken: jest.fn() }));
 jest.mock('@/shared/services/firebase/callServer', () => ({
   ...jest.requireActual('@/shared/services/firebase/callServer'),
@@ -28,7 +29,9 @@ it.each(['123456', ' 123 456\n', '１２３－４５６', '١٢٣٤٥٦'])(
     await userEvent.paste(input(), pasted);
 
     await waitFor(() => expect(signInWithToken).toHaveBeenCalledWith('token'));
-    expect(jest.mocked(callServer).mock.calls).toEqual([['verifyCode', { email, code: '123456' }]]);
+    expect(jest.mocked(callServer).mock.calls).toEqual([
+      ['verifyCode', { email, code: '123456', attemptId: expect.any(String) }],
+    ]);
   },
 );
 
@@ -51,11 +54,12 @@ it('spends one attempt on a wrong code that is followed by a space and Enter, an
   expect(callServer).toHaveBeenCalledTimes(1);
 });
 
-it('does not need a new code when only the last step of signing in fails', async () => {
+it('repeats the same attempt when only the last step of signing in fails', async () => {
   jest.mocked(signInWithToken).mockRejectedValueOnce(new TimeLimitError());
   await userEvent.paste(input(), '123456');
   await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   await waitFor(() => expect(signInWithToken).toHaveBeenCalledTimes(2));
-  expect(callServer).toHaveBeenCalledTimes(1);
+  const [first, second] = jest.mocked(callServer).mock.calls;
+  expect(second).toEqual(first);
 });

@@ -66,7 +66,6 @@ export function CodeStep({ email, onChangeAddress }: Props) {
     ),
   );
 
-  // Five wrong codes lock the address, so one code must not be sent twice at once.
   const submitIfIdle = () => void (isSubmitting || submit());
 
   const wholeCode = codeField.safeParse(useWatch({ control, name: 'code' })).data;

@@ -1,38 +1,54 @@
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
 
-import type { SignInProvider } from '@/domain/accounts/signIn';
+import { SIGN_IN_PROVIDERS, type SignInProvider } from '@/domain/accounts/signIn';
 import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
 import { failureMessage } from '@/shared/services/failures';
 import { services } from '@/shared/services/registry';
 
-const BUTTONS = {
-  apple: { label: 'Continue with Apple', icon: 'logo-apple' },
-  google: { label: 'Continue with Google', icon: 'logo-google' },
-} as const;
+import { AppleButton, type ProviderButtonProps } from './AppleButton';
 
-const loadFlow = () => import('../services/signInWith');
+const GoogleButton = (props: ProviderButtonProps) => (
+  <Button label="Continue with Google" icon="logo-google" variant="neutral" {...props} />
+);
+
+const BUTTONS = { apple: AppleButton, google: GoogleButton };
+
+const prepare = async (provider: SignInProvider) =>
+  (await import('../services/signInWith')).prepareSignIn(provider);
 
 export function ProviderButtons() {
   const providers = services().signInProviders;
   const [underWay, setUnderWay] = useState<SignInProvider>();
+  const prepared = useRef(new Map<SignInProvider, () => Promise<void>>());
 
   useEffect(() => {
-    // Ahead of the tap, as a browser blocks a window that opens late. The tap reports a failure.
-    if (providers.length > 0) loadFlow().catch(() => undefined);
-  }, [providers]);
+    if (underWay) return;
+    for (const provider of providers) {
+      // After a failure here, the tap tries again and reports it.
+      prepare(provider).then(
+        (signIn) => prepared.current.set(provider, signIn),
+        () => undefined,
+      );
+    }
+  }, [providers, underWay]);
 
-  function begin(provider: SignInProvider) {
+  async function begin(provider: SignInProvider) {
     setUnderWay(provider);
-    loadFlow()
-      .then(({ signInWith }) => signInWith(provider))
-      .catch((error: unknown) => showToast(failureMessage(error), 'error'))
-      .finally(() => setUnderWay(undefined));
+    try {
+      const signIn = prepared.current.get(provider) ?? (await prepare(provider));
+      prepared.current.delete(provider);
+      await signIn();
+    } catch (error) {
+      showToast(failureMessage(error), 'error');
+    }
+    setUnderWay(undefined);
   }
 
-  if (providers.length === 0) return null;
+  // The App Store allows another company's sign-in only beside Apple's.
+  if (Platform.OS === 'ios' ? !providers.includes('apple') : providers.length === 0) return null;
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -42,16 +58,17 @@ export function ProviderButtons() {
         </Text>
         <View className="h-px flex-1 bg-line" />
       </View>
-      {providers.map((provider) => (
-        <Button
-          key={provider}
-          {...BUTTONS[provider]}
-          variant="neutral"
-          busy={underWay === provider}
-          disabled={underWay !== undefined}
-          onPress={() => begin(provider)}
-        />
-      ))}
+      {SIGN_IN_PROVIDERS.filter((provider) => providers.includes(provider)).map((provider) => {
+        const ProviderButton = BUTTONS[provider];
+        return (
+          <ProviderButton
+            key={provider}
+            busy={underWay === provider}
+            disabled={underWay !== undefined}
+            onPress={() => begin(provider)}
+          />
+        );
+      })}
     </View>
   );
 }

@@ -1,22 +1,22 @@
 import { callServer } from '@/shared/services/firebase/callServer';
 import { signInWithToken } from '@/shared/session/signIn';
+import { newId } from '@/shared/utils/newId';
 
-import { mailedAddress } from './notes';
+import { codeAttempt, mailedAddress } from './notes';
 
 export async function mailCodeTo(email: string) {
   await callServer('requestCode', { email });
   await mailedAddress.write(email);
 }
 
-/** A code works once, so its token is held for another try until Firebase has taken it. */
-let redeemed: { email: string; code: string; token: string } | undefined;
+let attemptId: string | undefined;
 
+/** A code works once, but the server repeats its answer to the same attempt, so trying again is safe. */
 export async function signInWithCode(email: string, code: string) {
-  if (redeemed?.email !== email || redeemed.code !== code) {
-    const { token } = await callServer<{ token: string }>('verifyCode', { email, code });
-    redeemed = { email, code, token };
-  }
-  await signInWithToken(redeemed.token);
-  redeemed = undefined;
-  await mailedAddress.erase();
+  attemptId ??= (await codeAttempt.read()) ?? newId();
+  await codeAttempt.write(attemptId);
+  const { token } = await callServer<{ token: string }>('verifyCode', { email, code, attemptId });
+  await signInWithToken(token);
+  attemptId = undefined;
+  await Promise.all([mailedAddress.erase(), codeAttempt.erase()]);
 }

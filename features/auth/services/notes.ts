@@ -22,5 +22,8 @@ const note = (key: string, lifetime: number) => ({
 /** The address that a code is on its way to. */
 export const mailedAddress = note('address', 10 * MINUTE);
 
+/** What this device's tries at that code go by. */
+export const codeAttempt = note('attempt', 10 * MINUTE);
+
 /** The link that was opened before signing in, such as an invitation. */
 export const openedLink = note('link', HOUR);

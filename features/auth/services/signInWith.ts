@@ -22,18 +22,35 @@ function explainClash(error: { code?: string }): never {
   );
 }
 
-/** Does nothing if the person cancels. */
-export async function signInWith(provider: SignInProvider) {
-  if (!useOnline.getState()) throw new OfflineError();
+function explainBlock(error: { code?: string }): never {
+  if (error.code !== 'ERR_WEB_BROWSER_BLOCKED') throw error;
+  throw new Refusal(
+    'sign-in-failed',
+    'Your browser blocked the sign-in window. Allow pop-ups and try again.',
+  );
+}
+
+const ownServer = () => ({ authorizationEndpoint: `${services().backend.functionsUrl}/signInReturn/begin` });
+
+/**
+ * Does all that takes time, since a browser blocks a window that opens after the tap. The result opens it
+ * at once, and is good for one sign-in.
+ */
+export async function prepareSignIn(provider: SignInProvider) {
   const rawNonce = newId();
   const request = new AuthRequest({
     clientId: provider,
     redirectUri: makeRedirectUri({ path: SIGN_IN_RETURN_PATH, native: `upheld://${SIGN_IN_RETURN_PATH}` }),
     extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce) },
   });
-  const answer = await request.promptAsync({
-    authorizationEndpoint: `${services().backend.functionsUrl}/signInReturn/begin`,
-  });
+  await request.makeAuthUrlAsync(ownServer());
+  return () => signInWith(provider, request, rawNonce);
+}
+
+/** Does nothing if the person cancels. */
+async function signInWith(provider: SignInProvider, request: AuthRequest, rawNonce: string) {
+  if (!useOnline.getState()) throw new OfflineError();
+  const answer = await request.promptAsync(ownServer()).catch(explainBlock);
   if (answer.type === 'error' && answer.error?.code !== 'access_denied') throw new Refusal('sign-in-failed');
   if (answer.type !== 'success') return;
 

@@ -1,4 +1,10 @@
-import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/https';
+import {
+  type CallableOptions,
+  type CallableRequest,
+  HttpsError,
+  type HttpsFunction,
+  onCall,
+} from 'firebase-functions/https';
 import { z } from 'zod/v3';
 
 import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
@@ -9,7 +15,7 @@ import {
   isServed,
   type Reply,
 } from '@/domain/api/commands';
-import { parseInput } from '@/domain/input/parse';
+import { isNestedTooDeep, parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
 
@@ -18,21 +24,31 @@ import { type Handlers, NEWCOMER_COMMANDS } from './module';
 import { limitCommandRate } from './rateLimits';
 import { reader } from './store';
 
+/** The SDK walks a body before any handler sees it. A bottomless one is emptied first, and so refused as malformed. */
+function guardingDepth<Endpoint extends HttpsFunction>(endpoint: Endpoint): Endpoint {
+  return Object.assign((...[request, response]: Parameters<HttpsFunction>) => {
+    if (isNestedTooDeep(request.body?.data)) request.body.data = null;
+    return endpoint(request, response);
+  }, endpoint);
+}
+
 /** A refusal travels in `details`, where the app can tell it from a fault. */
 export const callable = <Result>(
   options: CallableOptions,
   answer: (request: CallableRequest<unknown>) => Promise<Result>,
 ) =>
-  onCall(options, async (request): Promise<Reply<Result>> => {
-    try {
-      return { result: await answer(request), serverTime: Date.now() };
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      const { code, message } = error;
-      const status = code === 'invalid-input' ? 'invalid-argument' : 'failed-precondition';
-      throw new HttpsError(status, message, { code, message });
-    }
-  });
+  guardingDepth(
+    onCall(options, async (request): Promise<Reply<Result>> => {
+      try {
+        return { result: await answer(request), serverTime: Date.now() };
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const { code, message } = error;
+        const status = code === 'invalid-input' ? 'invalid-argument' : 'failed-precondition';
+        throw new HttpsError(status, message, { code, message });
+      }
+    }),
+  );
 
 /** Checks a command's input, its caller and its rate, and then runs it. */
 export const commandRunner =

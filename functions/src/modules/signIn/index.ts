@@ -13,7 +13,9 @@ export const signInEndpoints = ({ context, options }: Deployment) => ({
   requestCode: callable(options, ({ data, rawRequest }) =>
     requestCode(context(), data, callerNetwork(rawRequest.get('X-Forwarded-For'))),
   ),
-  verifyCode: callable(options, ({ data }) => verifyCode(context(), data)),
+  verifyCode: callable(options, ({ data, rawRequest }) =>
+    verifyCode(context(), data, callerNetwork(rawRequest.get('X-Forwarded-For'))),
+  ),
 });
 
 const clearStaleCodes: JobStep = (ctx) =>

@@ -1,17 +1,15 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { logger } from 'firebase-functions/logger';
 
 import { CODE_LENGTH, codeRequestSchema } from '@/domain/accounts/signIn';
 import { parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
-import { HOUR, MINUTE } from '@/domain/time';
 
 import type { Mail, ServerContext } from '../../platform/context';
-import { codeHash, refuseIfLocked, withCodeRecord } from './codeRecords';
+import { CODE_MINUTES, codeHash, newSecret, spendAllowance, withCodeRecord } from './codeRecords';
 
 const CODES_PER_HOUR = 5;
-const CODE_MINUTES = 10;
 
 const BUSY_NETWORK =
   'Too many codes were requested from this network. Try again later, or on another network.';
@@ -30,31 +28,26 @@ const codeMail = (to: string, code: string): Mail => ({
 export async function requestCode(ctx: ServerContext, input: unknown, network: string): Promise<void> {
   const { email } = parseInput(codeRequestSchema, input);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const send = { id: randomUUID(), at: ctx.now };
 
-  const countAgainst = (address: string, limit: number, message?: string) =>
-    withCodeRecord(ctx, address, (record, save) => {
-      refuseIfLocked(record, ctx.now);
-      const sends = record.sends.filter(({ at }) => ctx.now - at < HOUR);
-      if (sends.length >= limit) throw new Refusal('too-many-codes', message);
-      save({ sends: [...sends, send] });
-    });
   // The network first, so that a caller over its limit uses up no address's codes.
-  await countAgainst(network, ctx.services.codesPerNetwork, BUSY_NETWORK);
-  await countAgainst(email, CODES_PER_HOUR);
+  await spendAllowance(
+    ctx,
+    network,
+    ctx.services.codesPerNetwork,
+    new Refusal('too-many-codes', BUSY_NETWORK),
+  );
+  const giveBack = await spendAllowance(ctx, email, CODES_PER_HOUR, new Refusal('too-many-codes'));
 
   try {
     await ctx.services.mailer.send(codeMail(email, code));
   } catch (error) {
     logger.error('A sign-in code could not be mailed', String(error).replaceAll(email, '(address)'));
-    await withCodeRecord(ctx, email, ({ sends }, save) =>
-      save({ sends: sends.filter(({ id }) => id !== send.id) }),
-    );
+    await giveBack();
     throw new Refusal('mail-failed');
   }
 
   // Only a code that went out replaces the one before it.
   await withCodeRecord(ctx, email, (_, save) =>
-    save({ code: { hash: codeHash(ctx, email, code), expiresAt: ctx.now + CODE_MINUTES * MINUTE } }),
+    save({ code: newSecret(codeHash(ctx, email, code), ctx.now) }),
   );
 }
