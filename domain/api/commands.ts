@@ -37,6 +37,7 @@ export const commandSchemas = {
 
   sendActions: batchSchema,
   nudge: commitment,
+  thinkOf: person,
 
   searchPeople: z.object({ prefix: handleField }),
   requestPeer: person,
@@ -45,6 +46,8 @@ export const commandSchemas = {
   removePeer: person,
   block: person,
   unblock: person,
+  /** From all of the caller's own posts. */
+  removeCommentsBy: person,
   report: z.object({
     reportId: uuidField,
     target: z.discriminatedUnion('kind', [
@@ -81,6 +84,8 @@ type Results = {
   sendActions: ActionResult[];
   checkHandle: { available: boolean };
   searchPeople: Profile[];
+  /** Whether that person has comments on the caller's posts. */
+  block: { hasComments: boolean };
   requestPeer: { status: 'pending' | 'accepted' };
   /** One stretch of one part of the member's data, and the cursor of the next. */
   exportPage: { part: string; docs: Doc[]; next: string | null };

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { cleanedField, requiredText, zoneField } from '../input/fields';
 import { TEXT_LIMITS } from '../input/limits';
 import { cleanIdentifier } from '../input/text';
+import { DAY } from '../time';
 
 /** What any member may know of a person whose id they hold. */
 export type Profile = { id: string; handle: string; displayName: string; avatarKey: string | null };
@@ -16,10 +17,18 @@ export type PeerLink = {
   status: 'pending' | 'accepted' | 'declined';
   createdAt: number;
   answeredAt: number | null;
+  /** When each of the two last told the other that they were thinking of them. */
+  thoughtAt?: Record<string, number>;
 };
 
 /** The same for both directions, so a pair has one link at most. */
 export const peerLinkId = (one: string, other: string) => [one, other].sort().join('_');
+
+/** How long a peer keeps nothing before they count as quiet, and the wait between two thoughts of them. */
+export const QUIET_SPELL = 3 * DAY;
+
+export const hasThoughtLately = ({ thoughtAt }: PeerLink, memberId: string, now: number) =>
+  now - (thoughtAt?.[memberId] ?? -Infinity) < QUIET_SPELL;
 
 export const cleanHandle = (typed: string) => cleanIdentifier(typed).replace(/^@\s*/, '');
 

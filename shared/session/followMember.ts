@@ -7,7 +7,7 @@ import type { Session } from './sessionStore';
 
 type Followers = {
   onSession(session: Session): void;
-  /** A peer or a group is gone. */
+  /** A peer, a group or a photo is gone. */
   onAccessRevoked(): void;
   onDeleted(): void;
 };
@@ -39,6 +39,7 @@ export function followMember(sync: Sync, { onSession, onAccessRevoked, onDeleted
       sync.watches.expire();
       onAccessRevoked();
     }
+    if (before && before.photoRemovedAt !== access.photoRemovedAt) onAccessRevoked();
 
     const account = cache.getDoc(own.account);
     const profile = cache.getDoc(own.profile);

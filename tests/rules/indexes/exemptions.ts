@@ -6,7 +6,7 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   commitments: ['commentAuthors', 'completion', 'note', 'reactions', 'title'],
   completions: ['caption', 'context', 'photo'],
   focusSessions: ['photo'],
-  inbox: ['body', 'subject', 'title'],
+  inbox: ['body', 'subject', 'title', 'titles'],
   ledger: ['days'],
   mediaChunks: ['bytes'],
   rates: ['days'],

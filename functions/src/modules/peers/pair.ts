@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { MAX_PEERS } from '@/domain/input/limits';
 import { Refusal } from '@/domain/input/refusals';
 import type { Access } from '@/domain/social/access';
+import { deletedNoticeId } from '@/domain/social/notices';
 import { type PeerLink, peerLinkId } from '@/domain/social/people';
 import { paths } from '@/domain/store/paths';
 
@@ -47,5 +48,9 @@ export function endLink(tx: Writer, link: PeerLink | undefined) {
   if (!link || link.status === 'declined') return;
   tx.remove(paths.peerLinks.doc(link.id));
   retractRequestNotice(tx, link);
-  if (link.status === 'accepted') changeBothSides(tx, link, FieldValue.arrayRemove);
+  if (link.status !== 'accepted') return;
+  changeBothSides(tx, link, FieldValue.arrayRemove);
+  // These hold titles that the reader may no longer see.
+  tx.remove(paths.inbox(link.requesterId).doc(deletedNoticeId(link.addresseeId)));
+  tx.remove(paths.inbox(link.addresseeId).doc(deletedNoticeId(link.requesterId)));
 }

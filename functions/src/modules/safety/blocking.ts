@@ -6,15 +6,16 @@ import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
 import { groupsSeating } from '@/domain/store/queries';
 
-import type { Handler } from '../../platform/module';
+import type { Handler, MemberContext } from '../../platform/module';
 import { transact } from '../../platform/store';
 import { vacateSeat } from '../groups/leaving';
 import { endLink, readPair } from '../peers/pair';
+import { hasCommentsBy } from './theirComments';
 
 const invites = ({ creatorId, seatIds, memberIds }: Group, inviterId: string, inviteeId: string) =>
   creatorId === inviterId && seatIds.includes(inviteeId) && !memberIds.includes(inviteeId);
 
-export const block: Handler<'block'> = ({ db, uid }, { personId }) =>
+const addBlock = ({ db, uid }: MemberContext, personId: string) =>
   transact(db, async (tx) => {
     const { mine, theirs, link } = await readPair(tx, uid, personId);
     if (mine.blockedIds.includes(personId)) return;
@@ -28,6 +29,11 @@ export const block: Handler<'block'> = ({ db, uid }, { personId }) =>
     endLink(tx, link);
     tx.update(paths.access.doc(uid), { blockedIds: [...mine.blockedIds, personId] });
   });
+
+export const block: Handler<'block'> = async (ctx, { personId }) => {
+  await addBlock(ctx, personId);
+  return { hasComments: await hasCommentsBy(ctx, personId) };
+};
 
 export const unblock: Handler<'unblock'> = async ({ db, uid }, { personId }) => {
   await db.doc(paths.access.doc(uid)).update({ blockedIds: FieldValue.arrayRemove(personId) });

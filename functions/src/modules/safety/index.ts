@@ -2,8 +2,9 @@ import type { ServerModule } from '../../platform/module';
 import { block, unblock } from './blocking';
 import { mailWaitingReports } from './mailReport';
 import { report } from './report';
+import { removeCommentsBy } from './theirComments';
 
 export const safetyModule = {
-  commands: { block, unblock, report },
+  commands: { block, unblock, removeCommentsBy, report },
   minuteSteps: { mailWaitingReports },
 } satisfies ServerModule;

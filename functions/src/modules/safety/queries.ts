@@ -1,3 +1,5 @@
+import type { Comment } from '@/domain/social/thread';
+import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
 import { type Report, reports } from './reports';
@@ -7,4 +9,22 @@ export const unmailedReports = (now: number): QuerySpec<Report> => ({
   where: [['mailDueAt', '<=', now]],
   orderBy: ['mailDueAt', 'asc'],
   limit: 10,
+});
+
+export const commentsBetween = (authorId: string, postOwnerId: string): QuerySpec<Comment> => ({
+  from: paths.comments('*'),
+  collectionGroup: true,
+  where: [
+    ['userId', '==', authorId],
+    ['postOwnerId', '==', postOwnerId],
+  ],
+  limit: 50,
+});
+
+export const oldestCommentsBy = (authorId: string): QuerySpec<Comment> => ({
+  from: paths.comments('*'),
+  collectionGroup: true,
+  where: [['userId', '==', authorId]],
+  orderBy: ['createdAt', 'asc'],
+  limit: 50,
 });
