@@ -25,7 +25,7 @@ const foldersIn = (parent) =>
 
 /** Sibling folders, lowest first. Each may import only those before it, so no two form a circle. */
 const ORDER = {
-  domain: 'time input social commitments groups streaks accounts recurrence reminders store actions api',
+  domain: 'time input social commitments streaks accounts recurrence groups reminders store actions api',
   shared: 'utils services theme components sync session hooks',
   'shared/services': 'device clock firebase crashes media push updates',
   'shared/components': 'ui feedback photos',
@@ -37,7 +37,7 @@ const ORDER = {
   ),
   'functions/src': 'platform modules',
   'functions/src/modules':
-    'signIn openId photos peers streaks outcomes recurring reminders actions accounts groups nudges safety exports deletion',
+    'signIn openId photos peers streaks outcomes recurring reminders actions accounts groups joining challenges nudges safety exports deletion',
 };
 
 /** All that the rest of the app may import of a feature. On the web, lazy.ts is not in the first download. */

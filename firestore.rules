@@ -130,7 +130,7 @@ service cloud.firestore {
     // ---- Groups
 
     match /groups/{groupId} {
-      // An invited person holds a seat, and sees this document and nothing beneath it.
+      // An invited person holds a seat, and sees this document and the commitments that they would take on.
       allow read: if isActive() && me() in resource.data.seatIds;
 
       match /members/{userId} {
@@ -141,9 +141,18 @@ service cloud.firestore {
         allow read: if isInGroup(groupId);
       }
 
-      match /recurring/{ruleId} {
+      match /results/{challengeId} {
         allow read: if isInGroup(groupId);
       }
+
+      match /recurring/{ruleId} {
+        allow read: if isInGroup(groupId)
+          || (isActive() && me() in get(/databases/$(database)/documents/groups/$(groupId)).data.seatIds);
+      }
+    }
+
+    match /groupLinks/{groupId} {
+      allow read: if isSelf(resource.data.creatorId);
     }
 
     // One query finds a member's routines and the recurring commitments of all their groups.

@@ -48,6 +48,8 @@ export type Preferences = {
   activitySeenAt: number;
   /** The last milestone shown, with a date in its run. */
   celebrated: { milestone: number; date: string } | null;
+  /** The latest challenges of the member's groups whose podium has been shown. */
+  podiumsSeen?: string[];
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {

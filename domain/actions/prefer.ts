@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-import { instantField } from '../input/fields';
-import { CLOCK_TOLERANCE } from '../input/limits';
+import { instantField, uuidField } from '../input/fields';
+import { CLOCK_TOLERANCE, MAX_GROUPS } from '../input/limits';
 import { paths } from '../store/paths';
 import { isLocalDate } from '../time';
 import { defineAction } from './defineAction';
@@ -10,6 +10,7 @@ const preferencesSchema = z.object({
   haptics: z.boolean(),
   nudgesOn: z.boolean(),
   activitySeenAt: instantField,
+  podiumsSeen: z.array(uuidField).max(MAX_GROUPS),
   celebrated: z
     .object({ milestone: z.number().int().min(1), date: z.string().refine(isLocalDate) })
     .nullable(),

@@ -2,11 +2,13 @@ import { z } from 'zod/v3';
 
 import { type ActionResult, batchSchema } from '../actions/batch';
 import { photoKeyField } from '../commitments/photo';
+import { challengeFields } from '../groups/challenge';
 import { groupNameField } from '../groups/group';
+import { type GroupLink, type GroupPreview, linkHolderSchema } from '../groups/groupLink';
 import { idField, optionalText, timeField, uuidField, zoneField } from '../input/fields';
 import { TEXT_LIMITS } from '../input/limits';
 import { ruleEditSchema } from '../recurrence/rule';
-import { handleField, newMemberSchema, type Profile } from '../social/people';
+import { displayNameField, handleField, newMemberSchema, type Profile } from '../social/people';
 import type { Doc } from '../store/paths';
 
 /** Far above every list's own limit, which has a message of its own. */
@@ -16,10 +18,12 @@ const person = z.object({ personId: idField });
 const commitment = z.object({ commitmentId: idField });
 const group = z.object({ groupId: uuidField });
 const seat = group.extend(person.shape);
+const challenge = group.extend({ challengeId: uuidField });
 
 /** All that a signed-in member can ask of the server. Asking twice is the same as asking once. */
 export const commandSchemas = {
   checkHandle: z.object({ handle: handleField }),
+  suggestHandle: z.object({ displayName: displayNameField }),
   onboard: newMemberSchema,
   checkIn: z.object({}),
   setTimezone: z.object({ timezone: zoneField }),
@@ -42,7 +46,7 @@ export const commandSchemas = {
   searchPeople: z.object({ prefix: handleField }),
   requestPeer: person,
   answerRequest: person.extend({ accept: z.boolean() }),
-  /** Ends a link, or withdraws the caller's request. */
+  withdrawRequest: person,
   removePeer: person,
   block: person,
   unblock: person,
@@ -67,9 +71,19 @@ export const commandSchemas = {
   renameGroup: group.extend({ name: groupNameField }),
   inviteToGroup: seat,
   answerInvite: group.extend({ accept: z.boolean() }),
-  /** Removes a member, or withdraws an invitation. */
+  withdrawInvite: seat,
   removeFromGroup: seat,
   leaveGroup: group,
+
+  /** Gives the group's link, and makes one if none is live. */
+  makeGroupLink: group,
+  revokeGroupLink: group,
+  openGroupLink: linkHolderSchema,
+  joinByLink: linkHolderSchema,
+
+  setChallenge: challengeFields.extend(challenge.shape),
+  callOffChallenge: challenge,
+  askForRematch: group,
 
   saveRule: ruleEditSchema.extend(group.shape),
   endRule: group.extend({ ruleId: uuidField }),
@@ -83,10 +97,13 @@ type Results = {
   /** One for each action, in their order. */
   sendActions: ActionResult[];
   checkHandle: { available: boolean };
+  suggestHandle: { handle: string };
   searchPeople: Profile[];
   /** Whether that person has comments on the caller's posts. */
   block: { hasComments: boolean };
   requestPeer: { status: 'pending' | 'accepted' };
+  makeGroupLink: GroupLink;
+  openGroupLink: GroupPreview & { groupId: string; creatorId: string };
   /** One stretch of one part of the member's data, and the cursor of the next. */
   exportPage: { part: string; docs: Doc[]; next: string | null };
 };

@@ -1,6 +1,7 @@
 import { requiredText } from '../input/fields';
 import { TEXT_LIMITS } from '../input/limits';
 import { Refusal } from '../input/refusals';
+import type { Challenge } from './challenge';
 
 export type Group = {
   id: string;
@@ -11,6 +12,12 @@ export type Group = {
   memberIds: string[];
   /** Active and invited members. */
   seatIds: string[];
+  /** The one that is coming, running or waiting for late syncs. */
+  challenge?: Challenge | null;
+  /** When the job next looks whether that challenge is final. */
+  challengeDueAt?: number | null;
+  /** The latest challenge to become final. */
+  lastResult?: { id: string; settledAt: number };
 };
 
 /** Its id is the member's. */
@@ -20,6 +27,8 @@ export type GroupMember = {
   status: 'invited' | 'active';
   joinedAt: number | null;
 };
+
+export const invitedIds = ({ seatIds, memberIds }: Group) => seatIds.filter((id) => !memberIds.includes(id));
 
 export const groupNameField = requiredText('name', TEXT_LIMITS.groupName);
 

@@ -1,7 +1,13 @@
 import type { Commitment } from '../commitments/commitment';
-import { DAY } from '../time';
+import { parseOccurrenceId } from '../recurrence/occurrences';
+import { DAY, type LocalDate, localDate } from '../time';
 
 const WINDOW = 30 * DAY;
+
+/** Room for the longest challenge, and for a job that is late in settling it. */
+const TALLY_MEMORY = 120 * DAY;
+
+export type Tally = { done: number; failed: number };
 
 type Outcome = { deadline: number; done: boolean };
 
@@ -12,6 +18,8 @@ export type Standing = {
   outcomes: Record<string, Outcome>;
   /** The group streak that the outcomes no longer listed had reached. */
   carried?: number;
+  /** Those outcomes, by the date they were due on. A challenge counts from here, so it costs no further reads. */
+  days?: Record<LocalDate, Tally>;
 };
 
 export type LeaderboardPlace = {
@@ -35,16 +43,29 @@ const streakThrough = (outcomes: Outcome[], carried = 0) =>
     .sort((a, b) => a.deadline - b.deadline || Number(b.done) - Number(a.done))
     .reduce((streak, { done }) => (done ? streak + 1 : 0), carried);
 
-/** Folds the outcomes that have left the window into the carried streak. */
-function compactStanding({ id, outcomes, carried }: Standing, now: number): Required<Standing> {
-  const isRecent = ({ deadline }: Outcome) => deadline > now - WINDOW;
+/** All that a standing remembers, by the date that each was due on the member's own calendar. */
+export function talliesByDate({ outcomes, days }: Omit<Standing, 'id'>) {
+  const tallies = { ...days };
+  for (const [id, outcome] of Object.entries(outcomes)) {
+    const date = parseOccurrenceId(id)?.date;
+    if (!date) continue;
+    const { done, failed } = tallies[date] ?? { done: 0, failed: 0 };
+    tallies[date] = outcome.done ? { done: done + 1, failed } : { done, failed: failed + 1 };
+  }
+  return tallies;
+}
+
+/** Folds the outcomes that have left the window into the carried streak and the tallies. */
+function compactStanding({ id, outcomes, carried, days }: Standing, now: number): Required<Standing> {
+  const isRecent = ([, { deadline }]: [string, Outcome]) => deadline > now - WINDOW;
+  const older = Object.fromEntries(Object.entries(outcomes).filter((entry) => !isRecent(entry)));
+  const tallies = Object.entries(talliesByDate({ outcomes: older, days }));
+  const firstRemembered = localDate(now - TALLY_MEMORY, 'UTC');
   return {
     id,
-    outcomes: Object.fromEntries(Object.entries(outcomes).filter(([, outcome]) => isRecent(outcome))),
-    carried: streakThrough(
-      Object.values(outcomes).filter((outcome) => !isRecent(outcome)),
-      carried,
-    ),
+    outcomes: Object.fromEntries(Object.entries(outcomes).filter(isRecent)),
+    carried: streakThrough(Object.values(older), carried),
+    days: Object.fromEntries(tallies.filter(([date]) => date >= firstRemembered)),
   };
 }
 
@@ -68,11 +89,17 @@ export function keptPercent(done: number, failed: number): number | null {
 
 type Score = Pick<LeaderboardPlace, 'done' | 'failed' | 'streak'>;
 
-const exactRate = ({ done, failed }: Score) => (done + failed === 0 ? -1 : done / (done + failed));
+export const exactRate = ({ done, failed }: Tally) => (done + failed === 0 ? -1 : done / (done + failed));
 
 const byMerit = (a: Score, b: Score) => exactRate(b) - exactRate(a) || b.streak - a.streak;
 
-/** Ranks by the exact 30-day rate, then the group streak. Equals share a rank. */
+/** Best first. Equals share a rank, and the next rank leaves room for them all. */
+export const withRanks = <T>(scores: T[], compare: (a: T, b: T) => number) =>
+  [...scores]
+    .sort(compare)
+    .map((score) => ({ ...score, rank: 1 + scores.filter((other) => compare(other, score) < 0).length }));
+
+/** Ranks by the exact 30-day rate, then the group streak. */
 export function rankMembers(memberIds: string[], standings: Standing[], now: number): LeaderboardPlace[] {
   const scores = memberIds.map((id) => {
     const standing = standings.find((candidate) => candidate.id === id) ?? { id, outcomes: {} };
@@ -82,7 +109,5 @@ export function rankMembers(memberIds: string[], standings: Standing[], now: num
     const failed = recent.length - done;
     return { id, done, failed, streak: streakThrough(recent, carried), percent: keptPercent(done, failed) };
   });
-  return scores
-    .sort(byMerit)
-    .map((score) => ({ ...score, rank: 1 + scores.filter((other) => byMerit(other, score) < 0).length }));
+  return withRanks(scores, byMerit);
 }

@@ -14,19 +14,20 @@ export const todayIn = ({ id, memberIds }: Roster, occurrences: Commitment[], no
 export const countDone = (occurrences: Commitment[]) =>
   occurrences.filter(({ state }) => state === 'done').length;
 
-/** The leaderboard, with outcomes that the server has yet to record. A miss never replaces what it has recorded. */
-export function leaderboardWith(
-  group: Roster,
-  standings: Standing[],
-  occurrences: Commitment[],
-  now: number,
-) {
-  const current = group.memberIds.map((memberId) => {
+/** Each member's standing, with outcomes that the server has yet to record. A miss never replaces what it has. */
+export function standingsWith(group: Roster, standings: Standing[], occurrences: Commitment[], now: number) {
+  return group.memberIds.map((memberId) => {
     const standing = standings.find(({ id }) => id === memberId);
     const outcomes = occurrences
       .filter(({ groupId, ownerId }) => groupId === group.id && ownerId === memberId)
       .filter(({ id, state }) => state === 'done' || (state === 'failed' && !standing?.outcomes[id]));
     return withOutcomes(memberId, standing, outcomes, now);
   });
-  return rankMembers(group.memberIds, current, now);
 }
+
+export const leaderboardWith = (
+  group: Roster,
+  standings: Standing[],
+  occurrences: Commitment[],
+  now: number,
+) => rankMembers(group.memberIds, standingsWith(group, standings, occurrences, now), now);

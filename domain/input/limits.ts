@@ -9,6 +9,7 @@ export const TEXT_LIMITS = {
   comment: 500,
   displayName: 40,
   groupName: 40,
+  stake: 80,
   reportDetails: 500,
 } as const;
 

@@ -66,6 +66,10 @@ const MAX_VERSIONS = 20;
 
 export const latestTerms = ({ versions }: RecurringRule) => versions.reduce((_, version) => version);
 
+/** Those that have not ended, oldest first. */
+export const currentRules = (rules: RecurringRule[]) =>
+  rules.filter(({ endedAt }) => endedAt === null).sort((a, b) => a.createdAt - b.createdAt);
+
 /** The terms at an instant. Before the rule existed, they are its first. */
 export const termsAt = ({ versions }: RecurringRule, instant: number) =>
   versions.reduce((found, version) => (version.savedAt <= instant ? version : found));

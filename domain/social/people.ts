@@ -17,6 +17,8 @@ export type PeerLink = {
   status: 'pending' | 'accepted' | 'declined';
   createdAt: number;
   answeredAt: number | null;
+  /** The group whose link the request came by. Accepting it also gives a seat there. */
+  groupId?: string;
   /** When each of the two last told the other that they were thinking of them. */
   thoughtAt?: Record<string, number>;
 };

@@ -2,7 +2,9 @@ import type { Account, Preferences } from '../accounts/account';
 import type { Commitment, Completion } from '../commitments/commitment';
 import type { StoredFocusSession } from '../commitments/focus';
 import type { LoosePhoto, PhotoRecord } from '../commitments/photo';
+import type { ChallengeResult } from '../groups/challenge';
 import type { Group, GroupMember } from '../groups/group';
+import type { GroupLink } from '../groups/groupLink';
 import type { Standing } from '../groups/leaderboard';
 import type { RecurringRule } from '../recurrence/rule';
 import type { Access } from '../social/access';
@@ -51,6 +53,8 @@ export const paths = {
   photos: collectionAt<PhotoRecord>('photos'),
   loosePhotos: collectionAt<LoosePhoto>('loosePhotos'),
   groups: collectionAt<Group>('groups'),
+  groupLinks: collectionAt<GroupLink>('groupLinks'),
+  results: (groupId: string) => collectionAt<ChallengeResult>(`groups/${groupId}/results`),
   members: (groupId: string) => collectionAt<GroupMember>(`groups/${groupId}/members`),
   standings: (groupId: string) => collectionAt<Standing>(`groups/${groupId}/standings`),
   recurring: ({ holderId, groupId }: Pick<RecurringRule, 'holderId' | 'groupId'>) =>

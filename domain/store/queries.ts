@@ -1,6 +1,7 @@
 import type { Commitment } from '../commitments/commitment';
 import type { StoredFocusSession } from '../commitments/focus';
 import type { Group } from '../groups/group';
+import type { GroupLink } from '../groups/groupLink';
 import { MAX_COMMENTS, MAX_GROUP_RULES, MAX_GROUPS } from '../input/limits';
 import { MAX_STORED_RULES, type RecurringRule } from '../recurrence/rule';
 import type { Notice } from '../social/notices';
@@ -21,6 +22,12 @@ export const groupsSeating = (personId: string): QuerySpec<Group> => ({
   from: paths.groups,
   where: [['seatIds', 'array-contains', personId]],
   limit: 2 * MAX_GROUPS,
+});
+
+export const groupLinksBy = (creatorId: string): QuerySpec<GroupLink> => ({
+  from: paths.groupLinks,
+  where: [['creatorId', '==', creatorId]],
+  limit: MAX_GROUPS,
 });
 
 export const rulesWithIds = (ruleIds: string[]): QuerySpec<RecurringRule> => ({

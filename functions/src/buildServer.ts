@@ -5,6 +5,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { SECOND } from '@/domain/time';
 
+import { joiningEndpoints } from './modules/joining';
 import { openIdEndpoints } from './modules/openId/endpoints';
 import { photoEndpoints } from './modules/photos/endpoints';
 import { signInEndpoints } from './modules/signIn';
@@ -39,6 +40,7 @@ export function buildServer(
     ...signInEndpoints(deployment),
     ...openIdEndpoints(deployment),
     ...commandEndpoints(deployment, runCommand),
+    ...joiningEndpoints(deployment),
     ...photoEndpoints(deployment),
     minuteJob: scheduled('* * * * *', runMinuteJob),
     hourlyJob: scheduled('17 * * * *', runHourlyJob),

@@ -1,8 +1,10 @@
 import { accountsModule } from './modules/accounts';
 import { actionsModule } from './modules/actions';
+import { challengesModule } from './modules/challenges';
 import { deletionModule } from './modules/deletion';
 import { exportsModule } from './modules/exports';
 import { groupsModule } from './modules/groups';
+import { joiningModule } from './modules/joining';
 import { nudgesModule } from './modules/nudges';
 import { outcomesModule } from './modules/outcomes';
 import { peersModule } from './modules/peers';
@@ -27,7 +29,8 @@ export const runCommand = commandRunner({
   ...actionsModule.commands,
   ...photosModule.commands,
   ...groupsModule.commands,
-  ...recurringModule.commands,
+  ...joiningModule.commands,
+  ...challengesModule.commands,
   ...deletionModule.commands,
   ...exportsModule.commands,
 });
@@ -39,6 +42,7 @@ const minuteSteps: Record<string, JobStep> = {
   ...recurringModule.minuteSteps,
   ...remindersModule.minuteSteps,
   ...safetyModule.minuteSteps,
+  ...challengesModule.minuteSteps,
   ...deletionModule.minuteSteps,
 };
 

@@ -172,7 +172,20 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   recurring: {
     in: paths.recurring({ holderId: GROUP_ID, groupId: GROUP_ID }),
     doc: { id: 'rule', holderId: GROUP_ID },
+    open: readBy([...MEMBERS, 'invited']),
+  },
+  results: {
+    in: paths.results(GROUP_ID),
+    doc: { id: 'challenge', memberIds: ['owner', 'removedMember'] },
+    change: { places: [] },
     open: readBy(MEMBERS),
+  },
+  groupLinks: {
+    in: paths.groupLinks,
+    doc: { id: GROUP_ID, token: 'secret', creatorId: 'creator' },
+    where: [['creatorId', '==', 'creator']],
+    change: { expiresAt: Number.MAX_SAFE_INTEGER },
+    open: readBy(['creator']),
   },
   routines: {
     in: paths.recurring({ holderId: 'owner', groupId: null }),

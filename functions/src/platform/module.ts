@@ -4,7 +4,7 @@ import type { Access } from '@/domain/social/access';
 import type { ServerContext } from './context';
 
 /** The commands that are open to someone who has signed in but has no profile yet. */
-export const NEWCOMER_COMMANDS = ['checkHandle', 'onboard'] as const;
+export const NEWCOMER_COMMANDS = ['checkHandle', 'suggestHandle', 'onboard'] as const;
 
 export type CallerContext = ServerContext & { uid: string };
 

@@ -31,6 +31,8 @@ const USUAL_RATE: Rate = { calls: 120, per: MINUTE };
 const RATES: Partial<Record<CommandName, Rate>> = {
   requestPeer: { calls: 100, per: HOUR },
   inviteToGroup: { calls: 100, per: HOUR },
+  joinByLink: { calls: 40, per: HOUR },
+  setChallenge: { calls: 40, per: HOUR },
   createGroup: { calls: 40, per: HOUR },
   report: { calls: 20, per: HOUR },
   setTimezone: { calls: 10, per: HOUR },

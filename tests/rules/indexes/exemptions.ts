@@ -13,7 +13,8 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   receipts: ['expiresAt', 'verdict'],
   recurring: ['versions'],
   reports: ['content', 'details'],
-  standings: ['outcomes'],
+  results: ['places', 'stake'],
+  standings: ['days', 'outcomes'],
 };
 
 /** Firestore deletes a document some time after the date in this field. */

@@ -1,6 +1,7 @@
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { StoredFocusSession } from '@/domain/commitments/focus';
 import type { PhotoRecord } from '@/domain/commitments/photo';
+import type { ChallengeResult } from '@/domain/groups/challenge';
 import type { Standing } from '@/domain/groups/leaderboard';
 import type { RecurringRule } from '@/domain/recurrence/rule';
 import type { Notice } from '@/domain/social/notices';
@@ -69,6 +70,13 @@ export const standingsOf = (uid: string): QuerySpec<Standing> => ({
   from: paths.standings('*'),
   collectionGroup: true,
   where: [['id', '==', uid]],
+  limit,
+});
+
+export const resultsOf = (uid: string): QuerySpec<ChallengeResult> => ({
+  from: paths.results('*'),
+  collectionGroup: true,
+  where: [['memberIds', 'array-contains', uid]],
   limit,
 });
 

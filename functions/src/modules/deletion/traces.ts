@@ -15,6 +15,7 @@ import type { ServerContext } from '../../platform/context';
 import { runChangeSet } from '../../platform/runChangeSet';
 import { pagesOf, transact } from '../../platform/store';
 import * as own from '../accounts/queries';
+import { removeFromResult } from '../challenges/results';
 import { removePhoto } from '../photos/loosePhotos';
 import {
   blockersOf,
@@ -86,6 +87,7 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
   yield* clearMatches(db, own.commitmentsOf(uid), removeWithThread);
   yield* clearMatches(db, own.photosOf(uid), ({ id }) => removePhoto(ctx, id));
   yield* clearMatches(db, own.standingsOf(uid));
+  yield* clearMatches(db, own.resultsOf(uid), ({ ref }) => removeFromResult(ctx, ref.path, uid));
   yield* clearMatches(db, own.focusSessionsOf(uid));
   yield* clearMatches(db, own.streakDaysOf(uid));
   yield* clearMatches(db, reportsMentioning(uid));

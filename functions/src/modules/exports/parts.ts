@@ -1,5 +1,5 @@
 import { type Collection, type Doc, paths } from '@/domain/store/paths';
-import { groupsSeating } from '@/domain/store/queries';
+import { groupLinksBy, groupsSeating } from '@/domain/store/queries';
 import type { QuerySpec } from '@/domain/store/query';
 
 import type { MemberContext } from '../../platform/module';
@@ -54,6 +54,19 @@ const peers: Part = async (ctx, after) => {
   return { docs: docs.map((link, index) => ({ ...link, person: people[index] ?? null })), last };
 };
 
+/** The member's own place in each, and nobody else's. */
+const challenges: Part = async (ctx, after) => {
+  const { docs, last } = await paged(own.resultsOf, 'groupId')(ctx, after);
+  return {
+    docs: docs.map(({ places, memberIds, ...challenge }) => ({
+      ...challenge,
+      place: places.find(({ id }) => id === ctx.uid),
+      placeCount: memberIds.length,
+    })),
+    last,
+  };
+};
+
 /** In the order in which they are sent. */
 export const parts = {
   profile,
@@ -71,6 +84,8 @@ export const parts = {
   peers,
   groups: paged(groupsSeating),
   standings: paged(own.standingsOf, 'groupId'),
+  groupLinks: paged(groupLinksBy),
+  challenges,
   inbox: paged(own.inboxOf),
   photos: paged(own.photosOf),
 };

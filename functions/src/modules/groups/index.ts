@@ -4,8 +4,9 @@ import { paths } from '@/domain/store/paths';
 import type { ServerModule } from '../../platform/module';
 import { transact } from '../../platform/store';
 import { createGroup } from './createGroup';
-import { answerInvite, inviteToGroup } from './invitations';
+import { answerInvite, inviteToGroup, withdrawInvite } from './invitations';
 import { removeFromGroup } from './leaving';
+import { endGroupRule, saveGroupRule } from './ruleCommands';
 
 export const groupsModule = {
   commands: {
@@ -17,7 +18,10 @@ export const groupsModule = {
       }),
     inviteToGroup,
     answerInvite,
+    withdrawInvite,
     removeFromGroup: (ctx, { groupId, personId }) => removeFromGroup(ctx, groupId, personId, ctx.uid),
     leaveGroup: (ctx, { groupId }) => removeFromGroup(ctx, groupId, ctx.uid),
+    saveRule: saveGroupRule,
+    endRule: endGroupRule,
   },
 } satisfies ServerModule;

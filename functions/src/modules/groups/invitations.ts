@@ -1,14 +1,15 @@
-import { creatorsGroup } from '@/domain/groups/group';
+import { creatorsGroup, invitedIds } from '@/domain/groups/group';
 import { GROUP_SEATS } from '@/domain/input/limits';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
-import { rulesOf } from '@/domain/store/queries';
+import { groupsSeating } from '@/domain/store/queries';
 
 import { activeCaller } from '../../platform/members';
 import type { Handler } from '../../platform/module';
-import { transact } from '../../platform/store';
+import { transact, type Tx } from '../../platform/store';
+import { announceChange } from './announceChange';
 import { vacateSeat } from './leaving';
-import { announceInvite, holdSeat, requireInvitable, takeSeat } from './seats';
+import { admit, announceInvite, holdSeat, requireInvitable } from './seats';
 
 export const inviteToGroup: Handler<'inviteToGroup'> = async (ctx, { groupId, personId }) => {
   await transact(ctx.db, async (tx) => {
@@ -22,18 +23,34 @@ export const inviteToGroup: Handler<'inviteToGroup'> = async (ctx, { groupId, pe
   await announceInvite(ctx, groupId, personId);
 };
 
-export const answerInvite: Handler<'answerInvite'> = ({ db, uid, now }, { groupId, accept }) =>
-  transact(db, async (tx) => {
+export const answerInvite: Handler<'answerInvite'> = async (ctx, { groupId, accept }) => {
+  const { db, uid, now } = ctx;
+  const joined = await transact(db, async (tx) => {
     const group = await tx.get(paths.groups.doc(groupId));
     const isMember = group?.memberIds.includes(uid) ?? false;
     if (isMember || !group?.seatIds.includes(uid)) {
       const answeredAlike = accept === isMember;
-      if (answeredAlike) return;
+      if (answeredAlike) return null;
       throw new Refusal('invite-gone');
     }
-    if (!accept) return vacateSeat(tx, group, uid);
-
-    const [member, rules] = await Promise.all([activeCaller(tx, uid), tx.list(rulesOf(groupId))]);
-    await takeSeat(tx, member, { groupId, role: 'member', rules }, now);
-    tx.update(paths.groups.doc(groupId), { memberIds: [...group.memberIds, uid] });
+    if (accept) return admit(tx, group, uid, now);
+    vacateSeat(tx, group, uid);
+    return null;
   });
+  if (joined) await announceChange(ctx, joined, { change: 'joined', actorId: uid });
+};
+
+export const withdrawInvite: Handler<'withdrawInvite'> = ({ db, uid }, { groupId, personId }) =>
+  transact(db, async (tx) => {
+    const group = creatorsGroup(await tx.get(paths.groups.doc(groupId)), uid);
+    if (group.memberIds.includes(personId)) throw new Refusal('invite-accepted');
+    if (group.seatIds.includes(personId)) vacateSeat(tx, group, personId);
+  });
+
+/** Ends the open invitations from either of two people to the other. It makes its transaction's last read. */
+export async function lapseInvitations(tx: Tx, oneId: string, otherId: string) {
+  for (const group of await tx.list(groupsSeating(oneId))) {
+    const inviteeId = { [oneId]: otherId, [otherId]: oneId }[group.creatorId];
+    if (inviteeId && invitedIds(group).includes(inviteeId)) vacateSeat(tx, group, inviteeId);
+  }
+}

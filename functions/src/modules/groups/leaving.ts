@@ -5,26 +5,31 @@ import { paths } from '@/domain/store/paths';
 import { groupsSeating, rulesOf } from '@/domain/store/queries';
 
 import type { ServerContext } from '../../platform/context';
-import { pagesOf, transact, type Tx, type Writer } from '../../platform/store';
+import { pagesOf, reader, transact, type Tx, type Writer } from '../../platform/store';
 import { recordMisses } from '../outcomes/recordMisses';
 import { sweepThread } from '../outcomes/sweepThread';
+import { endLink } from '../peers/pair';
+import { requestsTo } from '../peers/queries';
 import { openDays } from '../recurring/openDays';
-import { openOccurrencesIn, standingsIn } from './queries';
+import { announceChange } from './announceChange';
+import { openOccurrencesIn, resultsIn, standingsIn } from './queries';
 import { clearSeat } from './seats';
 
-/** Frees a seat. The longest-standing member who remains is the creator; with none, the group ends. */
+/**
+ * Frees a seat. A creator's invitations and link go with them, and the longest-standing member who remains
+ * takes over. With none, the group ends.
+ */
 export function vacateSeat(write: Writer, group: Group, personId: string) {
-  const seatIds = group.seatIds.filter((id) => id !== personId);
+  const wasCreator = personId === group.creatorId;
   const memberIds = group.memberIds.filter((id) => id !== personId);
+  const seatIds = wasCreator ? memberIds : group.seatIds.filter((id) => id !== personId);
+  for (const id of group.seatIds) if (!seatIds.includes(id)) clearSeat(write, group.id, id);
+  if (wasCreator) write.remove(paths.groupLinks.doc(group.id));
+
   const [creatorId] = memberIds;
-  if (!creatorId) {
-    for (const id of group.seatIds) clearSeat(write, group.id, id);
-    return write.remove(paths.groups.doc(group.id));
-  }
-  clearSeat(write, group.id, personId);
+  if (!creatorId) return write.remove(paths.groups.doc(group.id));
   write.update(paths.groups.doc(group.id), { seatIds, memberIds, creatorId });
-  if (creatorId !== group.creatorId)
-    write.update(paths.members(group.id).doc(creatorId), { role: 'creator' });
+  if (wasCreator) write.update(paths.members(group.id).doc(creatorId), { role: 'creator' });
 }
 
 function withdrawAccess(write: Writer, { id, groupIds, joinedAt }: Access, groupId: string) {
@@ -34,12 +39,17 @@ function withdrawAccess(write: Writer, { id, groupIds, joinedAt }: Access, group
   });
 }
 
-/** The rules and standings that go when the last member does. */
+/** The rules, standings and results that go when the last member does. */
 async function remainsOf(tx: Tx, groupId: string, lastMemberId: string): Promise<string[]> {
-  const [rules, standings] = await Promise.all([tx.list(rulesOf(groupId)), tx.list(standingsIn(groupId))]);
+  const [rules, standings, results] = await Promise.all([
+    tx.list(rulesOf(groupId)),
+    tx.list(standingsIn(groupId)),
+    tx.list(resultsIn(groupId)),
+  ]);
   return [
     ...rules.map(({ id }) => paths.recurring({ holderId: groupId, groupId }).doc(id)),
     ...[lastMemberId, ...standings.map(({ id }) => id)].map(paths.standings(groupId).doc),
+    ...results.map(({ id }) => paths.results(groupId).doc(id)),
   ];
 }
 
@@ -64,6 +74,15 @@ async function endMembership(tx: Tx, { id: groupId, memberIds }: Group, memberId
   return dropped;
 }
 
+async function announceDeparture(ctx: ServerContext, group: Group, personId: string, callerId: string) {
+  // A deleted account is named nowhere.
+  if (!(await reader(ctx.db).get(paths.access.doc(personId)))?.active) return;
+  const onlookerIds = group.memberIds.filter((id) => id !== callerId);
+  await announceChange(ctx, group, { change: 'left', actorId: personId }, onlookerIds);
+  if (callerId !== personId)
+    await announceChange(ctx, group, { change: 'removed', actorId: callerId }, [personId]);
+}
+
 /** Takes a member or an invited person out of a group, by their own wish or the creator's. */
 export async function removeFromGroup(
   ctx: ServerContext,
@@ -73,15 +92,22 @@ export async function removeFromGroup(
 ) {
   // An occurrence that a late job has yet to make may already have been missed.
   await openDays(ctx, personId);
-  const dropped = await transact(ctx.db, async (tx) => {
+  const ended = await transact(ctx.db, async (tx) => {
     const stored = await tx.get(paths.groups.doc(groupId));
     const group = callerId === personId ? stored : creatorsGroup(stored, callerId);
-    if (!group?.seatIds.includes(personId)) return [];
-    const open = group.memberIds.includes(personId) ? await endMembership(tx, group, personId, ctx.now) : [];
+    if (!group?.seatIds.includes(personId)) return null;
+    const requests = personId === group.creatorId ? await tx.list(requestsTo(personId)) : [];
+    const isMember = group.memberIds.includes(personId);
+    const dropped = isMember ? await endMembership(tx, group, personId, ctx.now) : [];
     vacateSeat(tx, group, personId);
-    return open;
+    for (const request of requests) if (request.groupId === groupId) endLink(tx, request);
+    // The link would let a removed peer straight back in.
+    if (isMember && callerId !== personId) tx.remove(paths.groupLinks.doc(groupId));
+    return isMember ? { group, dropped } : null;
   });
-  await Promise.all(dropped.map((occurrence) => sweepThread(ctx, occurrence)));
+  if (!ended) return;
+  await announceDeparture(ctx, ended.group, personId, callerId);
+  await Promise.all(ended.dropped.map((occurrence) => sweepThread(ctx, occurrence)));
 }
 
 /** Gives up all of a person's memberships and invitations, also when their account is no longer active. */

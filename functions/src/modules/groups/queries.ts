@@ -1,4 +1,5 @@
 import type { Commitment } from '@/domain/commitments/commitment';
+import type { ChallengeResult } from '@/domain/groups/challenge';
 import type { Standing } from '@/domain/groups/leaderboard';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
@@ -23,4 +24,9 @@ export const openOccurrencesIn = (groupId: string, memberId: string): QuerySpec<
 export const standingsIn = (groupId: string): QuerySpec<Standing> => ({
   from: paths.standings(groupId),
   limit: 1000,
+});
+
+export const resultsIn = (groupId: string): QuerySpec<ChallengeResult> => ({
+  from: paths.results(groupId),
+  limit: 2000,
 });

@@ -2,16 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { ActiveMember } from '@/domain/accounts/account';
 import { startRules } from '@/domain/actions/ruleChanges';
-import type { GroupMember } from '@/domain/groups/group';
-import { MAX_GROUPS } from '@/domain/input/limits';
+import type { Group, GroupMember } from '@/domain/groups/group';
+import { GROUP_SEATS, MAX_GROUPS } from '@/domain/input/limits';
 import { Refusal } from '@/domain/input/refusals';
 import type { RecurringRule } from '@/domain/recurrence/rule';
 import type { Access } from '@/domain/social/access';
 import type { ActivityEvent } from '@/domain/social/notices';
 import { paths } from '@/domain/store/paths';
-import { groupsSeating } from '@/domain/store/queries';
+import { groupsSeating, rulesOf } from '@/domain/store/queries';
 
 import type { ServerContext } from '../../platform/context';
+import { activeCaller } from '../../platform/members';
 import { runChangeSet } from '../../platform/runChangeSet';
 import { type Reader, reader, transact, type Tx, type Writer } from '../../platform/store';
 
@@ -78,6 +79,19 @@ export async function takeSeat(
   tx.update(paths.access.doc(id), joined);
   tx.set(paths.members(groupId).doc(id), { id, role, status: 'active', joinedAt: now });
   tx.remove(paths.inbox(id).doc(inviteNoticeId(groupId)));
+}
+
+/** Makes someone a member, in the seat that is held for them or a free one. It makes its transaction's last read. */
+export async function admit(tx: Tx, group: Group, personId: string, now: number): Promise<Group> {
+  const roster = {
+    memberIds: [...group.memberIds, personId],
+    seatIds: [...new Set([...group.seatIds, personId])],
+  };
+  if (roster.seatIds.length > GROUP_SEATS) throw new Refusal('group-full');
+  const [member, rules] = await Promise.all([activeCaller(tx, personId), tx.list(rulesOf(group.id))]);
+  await takeSeat(tx, member, { groupId: group.id, role: 'member', rules }, now);
+  tx.update(paths.groups.doc(group.id), roster);
+  return { ...group, ...roster };
 }
 
 export function clearSeat(write: Writer, groupId: string, personId: string) {

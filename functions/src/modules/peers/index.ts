@@ -1,7 +1,4 @@
 import type { ServerModule } from '../../platform/module';
-import { answerRequest, removePeer, requestPeer } from './requests';
 import { searchPeople } from './searchPeople';
 
-export const peersModule = {
-  commands: { searchPeople, requestPeer, answerRequest, removePeer },
-} satisfies ServerModule;
+export const peersModule = { commands: { searchPeople } } satisfies ServerModule;

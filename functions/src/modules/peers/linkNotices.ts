@@ -8,12 +8,13 @@ const noticeId = (kind: 'peerRequest' | 'peerAccepted', { id, createdAt }: PeerL
   `${kind}_${id}_${createdAt}`;
 
 /** Tells the addressee of a pending link, or the requester of an accepted one. */
-export function announceLink({ services, now }: ServerContext, link: PeerLink) {
+export function announceLink({ services, now }: ServerContext, link: PeerLink, groupName?: string) {
   const [kind, actorId, recipientId] =
     link.status === 'pending'
       ? (['peerRequest', link.requesterId, link.addresseeId] as const)
       : (['peerAccepted', link.addresseeId, link.requesterId] as const);
-  return services.push.send(recipientId, { id: noticeId(kind, link), kind, actorId, createdAt: now });
+  const notice = { id: noticeId(kind, link), kind, actorId, createdAt: now };
+  return services.push.send(recipientId, { ...notice, ...(groupName && { subject: groupName }) });
 }
 
 /** So that asking and withdrawing over and over can't fill an inbox. */

@@ -5,10 +5,8 @@ import { forEachDue } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
 import { openDays } from './openDays';
 import { accountsWithDayDue, rulesEndedBy } from './queries';
-import { endGroupRule, saveGroupRule } from './ruleCommands';
 
 export const recurringModule = {
-  commands: { saveRule: saveGroupRule, endRule: endGroupRule },
   minuteSteps: {
     occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
   },

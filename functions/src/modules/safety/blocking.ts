@@ -1,19 +1,14 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { Group } from '@/domain/groups/group';
 import { MAX_BLOCKED } from '@/domain/input/limits';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
-import { groupsSeating } from '@/domain/store/queries';
 
 import type { Handler, MemberContext } from '../../platform/module';
 import { transact } from '../../platform/store';
-import { vacateSeat } from '../groups/leaving';
+import { lapseInvitations } from '../groups/invitations';
 import { endLink, readPair } from '../peers/pair';
 import { hasCommentsBy } from './theirComments';
-
-const invites = ({ creatorId, seatIds, memberIds }: Group, inviterId: string, inviteeId: string) =>
-  creatorId === inviterId && seatIds.includes(inviteeId) && !memberIds.includes(inviteeId);
 
 const addBlock = ({ db, uid }: MemberContext, personId: string) =>
   transact(db, async (tx) => {
@@ -22,10 +17,7 @@ const addBlock = ({ db, uid }: MemberContext, personId: string) =>
     if (!theirs?.active) throw new Refusal('person-gone');
     if (mine.blockedIds.length >= MAX_BLOCKED) throw new Refusal('too-many-blocked');
 
-    for (const group of await tx.list(groupsSeating(uid))) {
-      if (invites(group, uid, personId)) vacateSeat(tx, group, personId);
-      if (invites(group, personId, uid)) vacateSeat(tx, group, uid);
-    }
+    await lapseInvitations(tx, uid, personId);
     endLink(tx, link);
     tx.update(paths.access.doc(uid), { blockedIds: [...mine.blockedIds, personId] });
   });
