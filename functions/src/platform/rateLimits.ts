@@ -1,7 +1,7 @@
 import type { CommandName } from '@/domain/api/commands';
 import { Refusal } from '@/domain/input/refusals';
 import { collectionAt } from '@/domain/store/paths';
-import { HOUR, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import type { ServerContext } from './context';
 import { transact, type Tx } from './store';
