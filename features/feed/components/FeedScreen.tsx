@@ -1,3 +1,7 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+
 import type { Commitment } from '@/domain/commitments/commitment';
 import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
@@ -19,11 +23,15 @@ const buildOf = ({ state, completion }: Commitment) => (completion?.photo ? 'pho
 function FeedPage() {
   const { listKey, outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
   const readingPlace = useReadingPlace(listKey);
+  const list = useRef<FlashListRef<Commitment>>(null);
+  useScrollToTop(list);
   const empty = outcomes.length === 0;
 
   return (
     <Page title="Feed" header="tab" scroll={false}>
       <PageList
+        ref={list}
+        newItemsLabel="New posts"
         data={outcomes}
         keyExtractor={idOf}
         getItemType={buildOf}

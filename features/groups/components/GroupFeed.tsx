@@ -25,6 +25,7 @@ export function GroupFeed({ feed }: { feed: LiveList<Commitment> }) {
 
   return (
     <PageList
+      newItemsLabel="New posts"
       data={posts}
       keyExtractor={({ id }) => id}
       getItemType={({ state }) => state}

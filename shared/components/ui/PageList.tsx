@@ -1,14 +1,23 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useLayoutEffect, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef, useFlashListContext } from '@shopify/flash-list';
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
 
+import { FLOATING_SHADOW } from '@/shared/theme/shadows';
+
+import { Icon } from './Icon';
+import { SlideIn } from './SlideIn';
 import { Spinner } from './Spinner';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useGutter } from './useGutter';
-import { useReadingOrder } from './useReadingOrder';
+import { rowNumber, useReadingOrder } from './useReadingOrder';
 
 type Props<Item> = FlashListProps<Item> & {
   /** Shows a spinner after the last item. */
   loadingMore?: boolean;
+  /** The words of a pill that tells a reader further down of new items at the top. */
+  newItemsLabel?: string;
   ref?: RefObject<FlashListRef<Item> | null>;
 };
 
@@ -25,9 +34,61 @@ const LoadingMore = () => (
   </View>
 );
 
+function NewItemsPill({ label, onPress }: { label: string; onPress(): void }) {
+  useAnnouncement(label);
+  return (
+    <View role="status" className="absolute top-2 z-10 self-center">
+      <SlideIn from={-8}>
+        <View className="rounded-full bg-card" style={FLOATING_SHADOW}>
+          <Tappable
+            onPress={onPress}
+            className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-flame px-4"
+          >
+            <Icon name="arrow-up" size={18} tone="on-flame" />
+            <Text variant="label" tone="on-flame" maxFontSizeMultiplier={1.5}>
+              {label}
+            </Text>
+          </Tappable>
+        </View>
+      </SlideIn>
+    </View>
+  );
+}
+
+/** A row's size is reported a moment late. If the list has shrunk past the row by then, FlashList throws. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  return (
+    <View
+      {...props}
+      {...rowNumber(index)}
+      onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)}
+    />
+  );
+}
+
+/** Calls back when a list gets another first item, with whether that item is new to the list. */
+function useFirstItemChange<Item>(
+  { data, keyExtractor }: FlashListProps<Item>,
+  onChange: (isNew: boolean) => void,
+) {
+  const shown = useRef(data);
+  const compare = useEffectEvent((before: typeof data) => {
+    if (!keyExtractor || !data?.[0] || !before?.[0]) return;
+    const firstKey = keyExtractor(data[0], 0);
+    const formerIndex = before.findIndex((item, index) => keyExtractor(item, index) === firstKey);
+    if (formerIndex !== 0) onChange(formerIndex === -1);
+  });
+  useLayoutEffect(() => {
+    compare(shown.current);
+    shown.current = data;
+  }, [data]);
+}
+
 /** A long list, as the last child of `<Page scroll={false}>`. Its rows are recycled. */
 export function PageList<Item>({
   loadingMore = false,
+  newItemsLabel,
   ListFooterComponent,
   onScroll,
   ref,
@@ -39,20 +100,20 @@ export function PageList<Item>({
   const frame = useRef<View>(null);
   const readingOrder = useReadingOrder(frame);
   const atTop = useRef(true);
-  const first = props.data?.[0];
-  const firstKey = first === undefined ? undefined : props.keyExtractor?.(first, 0);
-  const shownFirstKey = useRef(firstKey);
+  const [hasNewItems, setHasNewItems] = useState(false);
+  const toTop = (animated: boolean) => list.current?.scrollToOffset({ offset: 0, animated });
 
   // FlashList keeps the reader's place when items arrive above it. A reader at the top wants to see them.
-  useLayoutEffect(() => {
-    if (atTop.current && shownFirstKey.current !== undefined && shownFirstKey.current !== firstKey) {
-      setTimeout(() => list.current?.scrollToOffset({ offset: 0, animated: true }), REVEAL_DELAY_MS);
-    }
-    shownFirstKey.current = firstKey;
-  }, [firstKey, list]);
+  useFirstItemChange(props, (isNew) => {
+    if (atTop.current) setTimeout(() => toTop(true), REVEAL_DELAY_MS);
+    else if (isNew) setHasNewItems(true);
+  });
 
   return (
     <View ref={frame} className="flex-1" style={{ marginHorizontal: -gutter }}>
+      {hasNewItems && newItemsLabel !== undefined && (
+        <NewItemsPill label={newItemsLabel} onPress={() => toTop(false)} />
+      )}
       <FlashList
         ref={list}
         // A list without controls must also scroll from the keyboard.
@@ -64,9 +125,11 @@ export function PageList<Item>({
         keyboardShouldPersistTaps="handled"
         onScroll={(event) => {
           atTop.current = event.nativeEvent.contentOffset.y < NEAR_TOP;
+          if (atTop.current) setHasNewItems(false);
           onScroll?.(event);
         }}
         onEndReachedThreshold={0.6}
+        CellRendererComponent={Cell}
         {...readingOrder}
         {...props}
       />

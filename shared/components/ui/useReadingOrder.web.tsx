@@ -1,9 +1,7 @@
 import type { RefObject } from 'react';
-import { View, type ViewProps } from 'react-native';
 
-function NumberedRow({ index, ...props }: ViewProps & { index: number }) {
-  return <View {...props} {...{ dataSet: { row: index } }} />;
-}
+/** Props for each row's own view. */
+export const rowNumber = (index: number) => ({ dataSet: { row: index } });
 
 const precedes = (one: Node, other: Node) =>
   Boolean(one.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_FOLLOWING);
@@ -28,6 +26,5 @@ function sortRows(frame: HTMLElement) {
  * readers follow the elements, so these props put them back in order.
  */
 export const useReadingOrder = (frame: RefObject<HTMLElement | null>) => ({
-  CellRendererComponent: NumberedRow,
   onCommitLayoutEffect: () => frame.current && sortRows(frame.current),
 });
