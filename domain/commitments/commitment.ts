@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { idField, instantField, optionalText, requiredText } from '../input/fields';
 import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from '../input/limits';
 import type { RefusalCode } from '../input/refusals';
-import type { Visibility } from '../social/access';
+import { type Access, hasBlocked, type Visibility } from '../social/access';
 import type { Emoji } from '../social/thread';
 import { HOUR, type LocalDate } from '../time';
 import type { Photo } from './photo';
@@ -157,6 +157,13 @@ export const deletionIsTold = (commitment: Commitment, now: number) =>
 /** False for a thread with comments from format 1, whose authors only the comments themselves name. */
 export const listsEveryComment = ({ commentAuthors = {}, commentCount }: Commitment) =>
   Object.keys(commentAuthors).length >= commentCount;
+
+/** How many comments its thread shows to a member. Undefined where only reading them can tell. */
+export function commentCountFor(access: Access, commitment: Commitment) {
+  if (access.blockedIds.length > 0 && !listsEveryComment(commitment)) return undefined;
+  const hidden = Object.values(commitment.commentAuthors ?? {}).filter((id) => hasBlocked(access, id));
+  return commitment.commentCount - hidden.length;
+}
 
 /** Those of the terms that differ from the commitment's. */
 export const changedTerms = (

@@ -1,3 +1,6 @@
 export { Byline } from './components/Byline';
+export { NudgeButton } from './components/NudgeButton';
 export { ReactionPills } from './components/ReactionPills';
 export { ThreadPage } from './components/ThreadPage';
+export { useLatestComment } from './hooks/useComments';
+export { useIsThreadOpen } from './hooks/useIsThreadOpen';

@@ -35,6 +35,7 @@ export const sampleViewer = (id = '1') =>
 /** For the lists that take something other than an id. */
 const ARGUMENTS: Record<string, (id: string) => unknown> = {
   commentsList: (id) => sampleCommitment({ id, ownerId: id }),
+  latestCommentsList: (id) => sampleCommitment({ id, ownerId: id }),
   standingsList: (id) => ({ id, memberIds: [id] }),
   recentLinksList: (id) => [id],
   spentSessionsList: Number,

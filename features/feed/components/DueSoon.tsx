@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { DAY } from '@/domain/time';
+import { NudgeButton } from '@/features/thread/lazy';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
@@ -11,9 +12,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Row } from '@/shared/components/ui/Row';
 import { Text } from '@/shared/components/ui/Text';
 import { useClock } from '@/shared/hooks/useClock';
-import { useCommand } from '@/shared/hooks/useCommand';
 import { useCommitments } from '@/shared/hooks/useCommitments';
-import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 import { dueSoonList } from '@/shared/sync/queries/posts';
@@ -36,18 +35,9 @@ function useDueSoon(wanted: number) {
 }
 
 function DueSoonRow({ commitment }: { commitment: Commitment }) {
-  const { id: commitmentId, ownerId, title, deadline, nudgerIds } = commitment;
+  const { id: commitmentId, ownerId, title, deadline } = commitment;
   const owner = usePerson(ownerId);
   const left = useClock((now) => formatCountdown(deadline, now));
-  const haptics = useHaptics();
-  const { mutate, isPending, isSuccess } = useCommand('nudge');
-  const nudged = nudgerIds.includes(useMember().id) || isPending || isSuccess;
-  const label = nudged ? 'Nudged' : 'Nudge';
-
-  function nudge() {
-    haptics.tap();
-    mutate({ commitmentId });
-  }
 
   return (
     <Row
@@ -56,16 +46,7 @@ function DueSoonRow({ commitment }: { commitment: Commitment }) {
       lines={2}
       leading={<PersonAvatar person={owner} size="sm" />}
       onPress={() => router.navigate(`/commitments/${commitmentId}`)}
-      trailing={
-        <Button
-          compact
-          variant="secondary"
-          label={label}
-          accessibilityLabel={`${label} ${nameOf(owner)} about ${title}`}
-          disabled={nudged}
-          onPress={nudge}
-        />
-      }
+      trailing={<NudgeButton compact commitment={commitment} />}
     />
   );
 }

@@ -9,8 +9,8 @@ import { ProofPhoto } from './ProofPhoto';
 /** What its owner posted with a completion. It draws nothing if they posted nothing. */
 export function CompletionPost({ commitment: { title, completion } }: { commitment: Commitment }) {
   if (!completion) return null;
-  const { photo, caption, context, focusMinutes, syncedLate } = completion;
-  const hasTags = focusMinutes !== null || syncedLate;
+  const { photo, photoRemoved, caption, context, focusMinutes, syncedLate } = completion;
+  const hasTags = focusMinutes !== null || syncedLate || photoRemoved;
   if (!photo && !caption && !context && !hasTags) return null;
 
   return (
@@ -29,6 +29,7 @@ export function CompletionPost({ commitment: { title, completion } }: { commitme
           {focusMinutes !== null && (
             <Tag tone="calm" icon="timer-outline" label={`Focused for ${focusMinutes} min`} />
           )}
+          {photoRemoved && <Tag icon="image-outline" label="The photo was removed" />}
           {syncedLate && <Tag icon="cloud-done-outline" label="Synced after the deadline" />}
         </View>
       )}

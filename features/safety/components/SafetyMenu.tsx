@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { CommandInput } from '@/domain/api/commands';
-import { ActionMenu } from '@/shared/components/ui/ActionMenu';
+import { ActionMenu, type MenuAction } from '@/shared/components/ui/ActionMenu';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePerson } from '@/shared/hooks/usePeople';
@@ -9,11 +9,22 @@ import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 import { useBlocking } from '../hooks/useBlocking';
 import { ReportSheet } from './ReportSheet';
 
-type Subject = { personId: string; target: CommandInput<'report'>['target'] };
+type Subject = {
+  personId: string;
+  target: CommandInput<'report'>['target'];
+  /** These come first in the menu. */
+  actions?: MenuAction[];
+};
 
 type Step = 'menu' | 'report' | 'closed';
 
-function SafetySheets({ personId, target, step, goTo }: Subject & { step: Step; goTo(step: Step): void }) {
+function SafetySheets({
+  personId,
+  target,
+  actions = [],
+  step,
+  goTo,
+}: Subject & { step: Step; goTo(step: Step): void }) {
   const name = nameOf(usePerson(personId));
   const { blocked, verb, toggle } = useBlocking(personId, name);
   const close = () => goTo('closed');
@@ -25,6 +36,7 @@ function SafetySheets({ personId, target, step, goTo }: Subject & { step: Step; 
         title={name}
         onClose={close}
         actions={[
+          ...actions,
           { label: `Report this ${target.kind}`, icon: 'flag-outline', onPress: () => goTo('report') },
           { label: verb, icon: 'ban-outline', destructive: !blocked, onPress: toggle },
         ]}

@@ -22,18 +22,35 @@ const WORDS = {
 /** Blocks the person, or unblocks them if they are blocked, after saying what that does. */
 export function useBlocking(personId: string, name: string) {
   const blocked = hasBlocked(useMember().access, personId);
-  const change = blocked ? 'unblock' : 'block';
-  const { mutateAsync, isPending } = useCommand(change);
-  const { verb, outcome, message } = WORDS[change];
+  const command = blocked ? 'unblock' : 'block';
+  const { mutateAsync, isPending } = useCommand(command);
+  const removeComments = useCommand('removeCommentsBy');
+  const { verb, outcome, message } = WORDS[command];
+
+  async function offerToRemoveComments() {
+    const confirmed = await askToConfirm({
+      title: 'Remove their comments too?',
+      message: `${name} has commented on your posts, where your friends can still read it. Removing deletes those comments for everyone.`,
+      confirmLabel: 'Remove comments',
+      cancelLabel: 'Keep them',
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await removeComments.mutateAsync({ personId });
+    showToast('Their comments are removed.', 'success');
+  }
+
+  // The row that asked is gone before the reply, so only the promise can tell.
+  async function change() {
+    const result = await mutateAsync({ personId });
+    showToast(`${name} ${outcome}.`, 'success');
+    if (result?.hasComments) await offerToRemoveComments();
+  }
 
   async function toggle() {
     const question = { title: `${verb} ${name}?`, message, confirmLabel: verb, destructive: !blocked };
-    if (!(await askToConfirm(question))) return;
-    // The row that asked is gone before the reply, so only the promise can tell. A failure has its own toast.
-    await mutateAsync({ personId }).then(
-      () => showToast(`${name} ${outcome}.`, 'success'),
-      () => undefined,
-    );
+    // A failure has its own toast.
+    if (await askToConfirm(question)) await change().catch(() => undefined);
   }
 
   return { blocked, verb, toggle, busy: isPending };

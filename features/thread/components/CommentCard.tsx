@@ -2,19 +2,26 @@ import { View } from 'react-native';
 
 import { SafetyMenu } from '@/features/safety/lazy';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
+import type { MenuAction } from '@/shared/components/ui/ActionMenu';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { Text } from '@/shared/components/ui/Text';
+import { MemberText } from '@/shared/components/ui/MemberText';
 import { useMember } from '@/shared/hooks/useMember';
 
 import type { ShownComment } from '../hooks/useComments';
 import { Byline } from './Byline';
 
-type Props = { comment: ShownComment; onDelete(commentId: string): void };
+type Props = {
+  comment: ShownComment;
+  postOwnerId: string;
+  /** It is the one that the member came for. */
+  marked: boolean;
+  onDelete(commentId: string): void;
+};
 
-export function CommentCard({ comment, onDelete }: Props) {
+export function CommentCard({ comment, postOwnerId, marked, onDelete }: Props) {
   const { id: commentId, commitmentId, userId, body, createdAt, waiting } = comment;
-  const own = useMember().id === userId;
+  const memberId = useMember().id;
 
   async function askToDelete() {
     const confirmed = await askToConfirm({
@@ -26,16 +33,20 @@ export function CommentCard({ comment, onDelete }: Props) {
     if (confirmed) onDelete(commentId);
   }
 
+  const deletion: MenuAction = { label: 'Delete comment', icon: 'trash-outline', onPress: askToDelete };
+
   return (
-    <Card role="article" className="pb-3 pl-3 pr-1 pt-2">
+    <Card role="article" className={`pb-3 pl-3 pr-1 pt-2 ${marked ? 'border-flame' : ''}`}>
       <View className="flex-row items-center justify-between">
         <Byline personId={userId} at={createdAt} size="sm" note={waiting ? 'Not sent yet' : undefined} />
-        {own && <IconButton icon="trash-outline" label="Delete comment" tone="quiet" onPress={askToDelete} />}
-        <SafetyMenu personId={userId} target={{ kind: 'comment', commitmentId, commentId }} />
+        {memberId === userId && <IconButton {...deletion} tone="quiet" />}
+        <SafetyMenu
+          personId={userId}
+          target={{ kind: 'comment', commitmentId, commentId }}
+          actions={memberId === postOwnerId ? [deletion] : []}
+        />
       </View>
-      <Text selectable tone={waiting ? 'quiet' : 'ink'} className="pl-11 pr-3">
-        {body}
-      </Text>
+      <MemberText selectable text={body} lines={8} tone={waiting ? 'quiet' : 'ink'} className="pl-11 pr-3" />
     </Card>
   );
 }

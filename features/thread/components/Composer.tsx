@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { refusalMessage } from '@/domain/input/refusals';
@@ -10,6 +11,7 @@ import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { newId } from '@/shared/utils/newId';
 
 type Props = {
+  inputRef?: Ref<TextInput>;
   /** The thread takes nothing new. A draft that was begun before stays, to be copied. */
   closed?: boolean;
   /** Resolves to whether the comment was stored. If it was not, the text stays. */
@@ -18,7 +20,7 @@ type Props = {
 
 const CLOSED = refusalMessage('thread-closed');
 
-export function Composer({ closed = false, onSend }: Props) {
+export function Composer({ inputRef, closed = false, onSend }: Props) {
   // A draft has one id, so a double tap makes one comment.
   const [draftId, setDraftId] = useState(newId);
   const [text, setText] = useState('');
@@ -38,6 +40,7 @@ export function Composer({ closed = false, onSend }: Props) {
 
   return (
     <TextField
+      ref={inputRef}
       label="Comment"
       hideLabel
       placeholder="Add a comment"

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { Button } from '@/shared/components/ui/Button';
@@ -18,6 +18,7 @@ import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
 import { reactorsSeenBy } from '../services/reactions';
 import { CommentCard } from './CommentCard';
 import { Composer } from './Composer';
+import { MuteButton } from './MuteButton';
 import { ReactionPills } from './ReactionPills';
 import { Reactors } from './Reactors';
 
@@ -39,11 +40,22 @@ type Props = {
   onServer: boolean;
   title: string;
   actions?: ReactNode;
+  /** The comment to open on. */
+  commentId?: string;
+  composerRef?: Ref<TextInput>;
   children: ReactNode;
 };
 
 /** A page of `children`, then the commitment's reactions and comments, with the composer in the footer. */
-export function ThreadPage({ commitment, onServer, title, actions, children }: Props) {
+export function ThreadPage({
+  commitment,
+  onServer,
+  title,
+  actions,
+  commentId,
+  composerRef,
+  children,
+}: Props) {
   const { comments, status, retry, hasMore, loadingMore, loadMore, add, remove } = useComments(
     commitment,
     onServer,
@@ -59,23 +71,56 @@ export function ThreadPage({ commitment, onServer, title, actions, children }: P
     list.current?.scrollToEnd();
   }, [comments]);
 
+  const [drawn, setDrawn] = useState(false);
+  const reachedId = useRef<string>(undefined);
+  const liesFurtherBack = hasMore && Object.hasOwn(commitment.commentAuthors ?? {}, commentId ?? '');
+  useEffect(() => {
+    if (!drawn || reachedId.current === commentId) return;
+    const index = comments.findIndex(({ id }) => id === commentId);
+    if (index >= 0) {
+      reachedId.current = commentId;
+      void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    } else if (liesFurtherBack) loadMore();
+  }, [drawn, commentId, comments, liesFurtherBack, loadMore]);
+
+  const memberId = useMember().id;
+  const { ownerId, visibility, commentAuthors = {} } = commitment;
+  const talkers = [ownerId, ...Object.values(commentAuthors), ...comments.map(({ userId }) => userId)];
+  const hearsOfComments = visibility !== 'private' && isOpen && talkers.includes(memberId);
+
   function send(id: string, body: string) {
     justSentId.current = id;
     return add(id, body);
   }
 
   return (
-    <Page title={title} actions={actions} scroll={false} footer={<Composer closed={!isOpen} onSend={send} />}>
+    <Page
+      title={title}
+      actions={actions}
+      scroll={false}
+      footer={<Composer inputRef={composerRef} closed={!isOpen} onSend={send} />}
+    >
       <PageList
         ref={list}
         data={comments}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CommentCard comment={item} onDelete={remove} />}
+        renderItem={({ item }) => (
+          <CommentCard
+            comment={item}
+            postOwnerId={ownerId}
+            marked={item.id === commentId}
+            onDelete={remove}
+          />
+        )}
+        onLoad={() => setDrawn(true)}
         ListHeaderComponent={
           <View className="gap-4">
             {children}
             <ReactionsCard commitment={commitment} />
-            <SectionHeading title="Comments" />
+            <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between">
+              <SectionHeading title="Comments" />
+              {hearsOfComments && <MuteButton commitment={commitment} />}
+            </View>
             {status !== 'ready' && <NotReadyView status={status} retry={retry} />}
             {hasMore && (
               <Button

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
 import { payloadsOf } from '@/domain/actions';
-import type { Commitment } from '@/domain/commitments/commitment';
+import { commentCountFor, type Commitment } from '@/domain/commitments/commitment';
+import { withoutBlocked } from '@/domain/social/access';
 import type { Comment } from '@/domain/social/thread';
 import { useList, useSameData } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
@@ -34,5 +35,23 @@ export function useComments(commitment: Commitment, onServer: boolean) {
     add: (commentId: string, body: string) =>
       enqueue({ kind: 'comment', payload: { post: commitment, commentId, body } }),
     remove: (commentId: string) => enqueue({ kind: 'uncomment', payload: { post: commitment, commentId } }),
+  };
+}
+
+/** What a card says of a thread: how many comments would open, and the last of them. Either may be unknown as yet. */
+export function useLatestComment(commitment: Commitment) {
+  const member = useMember();
+  const descriptor = useSameData(latestCommentsList(member, commitment));
+  const count = commentCountFor(member.access, commitment);
+  const { docs, status } = useList(descriptor, { paused: count === 0 });
+  const known = withoutBlocked(
+    member.access,
+    useOverlaid(docs, descriptor.queries[0]!),
+    ({ userId }) => userId,
+  );
+
+  return {
+    count: count ?? (status === 'ready' ? known.length : undefined),
+    latest: [...known].sort((a, b) => a.createdAt - b.createdAt).at(-1),
   };
 }

@@ -1,4 +1,4 @@
-import type { Commitment } from '@/domain/commitments/commitment';
+import { commentCountFor, type Commitment } from '@/domain/commitments/commitment';
 import { membersOf, peersOf } from '@/domain/social/access';
 import type { Comment } from '@/domain/social/thread';
 import { paths } from '@/domain/store/paths';
@@ -102,3 +102,17 @@ export const commentsList = (
   audience: { ownerId, visibility, groupId },
   hideBlocked: 'userId',
 });
+
+/**
+ * For a card: enough of a thread to hold the last comment that the member would see, and all of it if it has to
+ * be counted. Never saved, since a comment can be deleted while nobody listens.
+ */
+export function latestCommentsList(viewer: Viewer, commitment: Commitment): ListDescriptor<Comment> {
+  const { queries, audience } = commentsList(viewer, commitment);
+  const limit = 1 + commitment.commentCount - (commentCountFor(viewer.access, commitment) ?? 0);
+  return {
+    key: `${paths.commitments.doc(commitment.id)}/latest`,
+    queries: [{ ...queries[0]!, limit }],
+    audience,
+  };
+}
