@@ -35,9 +35,12 @@ service cloud.firestore {
 
     // The same test as canSee in domain/social/access.ts.
     function canSee(commitment) {
-      return isActive() && (
-        commitment.ownerId == me()
-        || (commitment.visibility == 'peers' && commitment.ownerId in access().peerIds)
+      return isActive() && (commitment.ownerId == me() || isSharedWithMe(commitment));
+    }
+
+    function isSharedWithMe(commitment) {
+      return !('suspension' in access()) && (
+        (commitment.visibility == 'peers' && commitment.ownerId in access().peerIds)
         || (commitment.visibility == 'group' && commitment.groupId in access().groupIds)
       );
     }

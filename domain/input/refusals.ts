@@ -11,6 +11,7 @@ const MESSAGES = {
   'invalid-input': "That doesn't look right. Check it and try again.",
   'not-allowed': "You can't do that any more.",
   'no-account': 'This account is no longer active.',
+  suspended: 'Your account is suspended.',
   'app-outdated': 'Update Upheld to go on. What you have done is saved on this device.',
   'quota-reached': 'That is all for today. Try again tomorrow.',
   'too-frequent': "That's a lot at once. Wait a little and try again.",

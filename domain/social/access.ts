@@ -7,6 +7,8 @@ export type Access = {
   /** When the member joined each of those groups. */
   joinedAt: Record<string, number>;
   blockedIds: string[];
+  /** The operator's doing. The account stays active, but can only be read by its member, exported or deleted. */
+  suspension?: { reason: string };
   /** When a photo that the member could see was last taken down. Their devices then clear their copies. */
   photoRemovedAt?: number;
 };
@@ -32,6 +34,7 @@ export const membersOf = (groupId: string): Audience => ({ ownerId: null, visibi
 export function canSee(access: Access, { ownerId, visibility, groupId }: Audience): boolean {
   if (!access.active) return false;
   if (ownerId === access.id) return true;
+  if (access.suspension) return false;
   if (visibility === 'peers') return ownerId !== null && access.peerIds.includes(ownerId);
   return visibility === 'group' && groupId !== null && access.groupIds.includes(groupId);
 }

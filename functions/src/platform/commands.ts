@@ -20,7 +20,7 @@ import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
 
 import type { Deployment, ServerContext } from './context';
-import { type Handlers, NEWCOMER_COMMANDS } from './module';
+import { type Handlers, NEWCOMER_COMMANDS, SUSPENDED_COMMANDS } from './module';
 import { limitCommandRate } from './rateLimits';
 import { reader } from './store';
 
@@ -65,6 +65,8 @@ export const commandRunner =
     const access = await reader(ctx.db).get(paths.access.doc(uid));
     const allowed = access ? access.active : NEWCOMER_COMMANDS.some((open) => open === name);
     if (!allowed) throw new Refusal('no-account');
+    // The whole call is refused, so a batch gets no verdicts and stays in its device's queue.
+    if (access?.suspension && !SUSPENDED_COMMANDS.includes(name)) throw new Refusal('suspended');
 
     await limitCommandRate(ctx, uid, name);
     return handlers[name]({ ...ctx, uid, access } as never, input as never);

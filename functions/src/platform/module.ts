@@ -6,6 +6,9 @@ import type { ServerContext } from './context';
 /** The commands that are open to someone who has signed in but has no profile yet. */
 export const NEWCOMER_COMMANDS = ['checkHandle', 'suggestHandle', 'onboard'] as const;
 
+/** All that is left to a suspended member. */
+export const SUSPENDED_COMMANDS: CommandName[] = ['checkIn', 'exportPage', 'deleteAccount'];
+
 export type CallerContext = ServerContext & { uid: string };
 
 /** `access` is as the request found it. A transaction that depends on it reads it again. */

@@ -46,6 +46,7 @@ const METHODS = ['GET', 'PUT'];
 const STATUSES: Partial<Record<RefusalCode, number>> = {
   'no-account': 403,
   'not-allowed': 403,
+  suspended: 403,
   'photo-missing': 404,
   'too-frequent': 429,
   'quota-reached': 429,
@@ -67,6 +68,7 @@ async function answer(ctx: ServerContext, uid: string, request: Request, respons
   const key = request.path.slice(request.path.lastIndexOf('/') + 1);
 
   if (request.method === 'PUT') {
+    if (access.suspension) throw new Refusal('suspended');
     // A request with no body has no rawBody, whatever its type says.
     response.json(await storeUpload(member, key, request.rawBody ?? Buffer.alloc(0)));
     return;

@@ -1,11 +1,13 @@
 import { type Changes, withChanges } from '@/domain/store/changeSet';
 import { paths } from '@/domain/store/paths';
 
-import type { ServerContext } from '../../platform/context';
+import type { ServerContext, ServerServices } from '../../platform/context';
 import { writer } from '../../platform/store';
 
+type PhotoStores = Pick<ServerContext, 'db'> & { services: Pick<ServerServices, 'media'> };
+
 /** For a photo that nothing can attach any more. The bytes go first, so a crash leaves a trace to retry from. */
-export async function removePhoto({ db, services }: ServerContext, key: string) {
+export async function removePhoto({ db, services }: PhotoStores, key: string) {
   await services.media.remove(key);
   const batch = db.batch();
   const { remove } = writer(db, batch);
@@ -15,7 +17,7 @@ export async function removePhoto({ db, services }: ServerContext, key: string) 
 }
 
 /** Removes the bytes of the photos that a stored change set has withdrawn. */
-export async function removeWithdrawn(ctx: ServerContext, changes: Changes) {
+export async function removeWithdrawn(ctx: PhotoStores, changes: Changes) {
   await Promise.all(
     withChanges([], changes, { from: paths.loosePhotos }).map(({ id }) => removePhoto(ctx, id)),
   );
