@@ -203,6 +203,7 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
       'appleGrants',
       'handles',
       'reports',
+      'decisions',
       'deletions',
       'accounts/owner/receipts',
       'accounts/owner/rates',

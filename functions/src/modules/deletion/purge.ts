@@ -11,6 +11,7 @@ import { reader, transact } from '../../platform/store';
 import { leaveEveryGroup } from '../groups/leaving';
 import { revokeAppleGrant } from '../openId/appleGrants';
 import { deletions } from './deletions';
+import { endAccess } from './endAccess';
 import { dueDeletions } from './queries';
 import { clearTraces } from './traces';
 
@@ -54,6 +55,8 @@ export async function purge(ctx: ServerContext, uid: string, budget: number) {
 
 export const resumePurges: JobStep = (ctx) =>
   forEachDue(ctx, dueDeletions(ctx.now), async ({ id }) => {
+    // A deletion that the operator has ordered begins here.
+    await endAccess(ctx, id);
     await removeAuthUser(ctx.auth, id);
     await purge(ctx, id, DOCUMENTS_PER_RUN);
   });

@@ -17,6 +17,7 @@ import { pagesOf, transact } from '../../platform/store';
 import * as own from '../accounts/queries';
 import { removeFromResult } from '../challenges/results';
 import { removePhoto } from '../photos/loosePhotos';
+import { decisionsAbout } from '../safety/queries';
 import {
   blockersOf,
   commitmentsNudgedBy,
@@ -91,5 +92,6 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
   yield* clearMatches(db, own.focusSessionsOf(uid));
   yield* clearMatches(db, own.streakDaysOf(uid));
   yield* clearMatches(db, reportsMentioning(uid));
+  yield* clearMatches(db, decisionsAbout(uid));
   yield* clearBeneath(db.doc(paths.accounts.doc(uid)));
 }

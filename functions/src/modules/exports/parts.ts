@@ -5,6 +5,7 @@ import type { QuerySpec } from '@/domain/store/query';
 import type { MemberContext } from '../../platform/module';
 import { reader, toQuery } from '../../platform/store';
 import * as own from '../accounts/queries';
+import { decisionsAbout } from '../safety/queries';
 
 /** `last` is the path to go on from, or null at the end of the part. */
 type Part<T = Doc> = (
@@ -67,6 +68,16 @@ const challenges: Part = async (ctx, after) => {
   };
 };
 
+/** What the member was told by mail. A dismissal would give away that someone had reported them. */
+const decisions: Part = async (ctx, after) => {
+  const { docs, last } = await paged(decisionsAbout)(ctx, after);
+  const told = docs.filter(({ act }) => act !== 'dismiss');
+  return {
+    docs: told.map(({ id, act, parts, reason, createdAt }) => ({ id, act, parts, reason, createdAt })),
+    last,
+  };
+};
+
 /** In the order in which they are sent. */
 export const parts = {
   profile,
@@ -87,6 +98,7 @@ export const parts = {
   groupLinks: paged(groupLinksBy),
   challenges,
   inbox: paged(own.inboxOf),
+  decisions,
   photos: paged(own.photosOf),
 };
 

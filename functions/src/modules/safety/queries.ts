@@ -2,6 +2,7 @@ import type { Comment } from '@/domain/social/thread';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
+import { type Decision, decisions } from './decisions';
 import { type Report, reports } from './reports';
 
 export const unmailedReports = (now: number): QuerySpec<Report> => ({
@@ -27,4 +28,10 @@ export const oldestCommentsBy = (authorId: string): QuerySpec<Comment> => ({
   where: [['userId', '==', authorId]],
   orderBy: ['createdAt', 'asc'],
   limit: 50,
+});
+
+export const decisionsAbout = (uid: string): QuerySpec<Decision> => ({
+  from: decisions,
+  where: [['erasedWith', '==', uid]],
+  limit: 300,
 });
