@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { GROUP_SEATS } from '@/domain/input/limits';
 import type { Profile } from '@/domain/social/people';
-import { answersTo } from '@/domain/social/relationships';
+import { answersTo } from '@/domain/social/search';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';

@@ -1,6 +1,7 @@
 import type { Access } from '@/domain/social/access';
 import type { PeerLink, Profile } from '@/domain/social/people';
-import { answersTo, type Relationship, relationshipTo } from '@/domain/social/relationships';
+import { type Relationship, relationshipTo } from '@/domain/social/relationships';
+import { answersTo } from '@/domain/social/search';
 
 export type RosterPerson = { id: string; profile: Profile | undefined; relationship: Relationship };
 

@@ -1,5 +1,6 @@
 import database from '@vvo/tzdb/raw-time-zones.json';
 
+import { fold } from '@/domain/input/fold';
 import { cleanIdentifier } from '@/domain/input/text';
 import { isZone, MINUTE, zoneOffset } from '@/domain/time';
 import { currentZoneName } from '@/domain/time/zoneNames';
@@ -9,19 +10,8 @@ import { cityOf } from './zoneWords';
 
 export type ZoneChoice = { zone: string; places: string };
 
-/** Letters that have no accent to take off. */
-const PLAIN_LETTERS: Record<string, string> = { æ: 'ae', ð: 'd', đ: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o' };
-
 /** Summer time moves no clock further than this from its standard offset. */
 const WIDEST_SHIFT_MINUTES = 120;
-
-const fold = (text: string) =>
-  cleanIdentifier(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’.]/g, '')
-    .replace(/[æðđħıłø]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[\s_/,()-]+/g, ' ')
-    .trim();
 
 const ENTRIES = [
   ...database.map((entry) => {
