@@ -98,6 +98,16 @@ service cloud.firestore {
       allow get: if isSelfOrPeer(userId);
     }
 
+    // Apart from the profile, which any member can get.
+    match /absences/{userId} {
+      function sharesGroup() {
+        return get(/databases/$(database)/documents/access/$(userId)).data.groupIds.hasAny(access().groupIds);
+      }
+
+      allow get: if isSelfOrPeer(userId) || (isActive() && sharesGroup());
+      allow list: if isSelfOrPeer(resource.data.id);
+    }
+
     match /peerLinks/{linkId} {
       allow read: if isActive() && me() in resource.data.memberIds;
     }
@@ -128,6 +138,11 @@ service cloud.firestore {
       match /mutes/{userId} {
         allow get: if isSelf(userId);
       }
+    }
+
+    match /trackRecords/{recordId} {
+      // A rule has none until its first outcome.
+      allow get: if (isActive() && resource == null) || canSee(resource.data);
     }
 
     // ---- Groups

@@ -1,6 +1,7 @@
 import type { Access } from '../social/access';
 import type { StreakRecord } from '../streaks/streak';
 import { localDate, type LocalTime } from '../time';
+import type { Absence } from './absence';
 
 export type ZoneHistory = {
   timezone: string;
@@ -24,6 +25,10 @@ export type Account = ZoneHistory &
     streak: StreakRecord;
     /** The start of the first local day whose occurrences are yet to be made. Null with nothing recurring. */
     dayDueAt: number | null;
+    /** Recent and planned time away, oldest first. */
+    absences?: Absence[];
+    /** When they last came back after so long that their routines had paused. */
+    returnedAt?: number;
     morningDueAt: number;
     inactivityDueAt: number | null;
   };

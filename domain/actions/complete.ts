@@ -6,6 +6,7 @@ import {
   type Completion,
   completionWordsSchema,
   doneFields,
+  failedFields,
   openCommitment,
   proofRefusal,
   type ShownCommitment,
@@ -13,19 +14,21 @@ import {
 } from '../commitments/commitment';
 import { focusSessionSchema, sessionEnd, sessionProves, sessionsOverlap } from '../commitments/focus';
 import { photoSchema } from '../commitments/photo';
+import { isKeptOn } from '../commitments/week';
 import { withOutcomes } from '../groups/leaderboard';
 import { uuidField } from '../input/fields';
 import { CLOCK_TOLERANCE, MAX_DEADLINE_LEAD } from '../input/limits';
 import { Refusal } from '../input/refusals';
-import { occurrenceOn, parseOccurrenceId } from '../recurrence/occurrences';
+import { occurrenceOn, parseOccurrenceId, turnAfter } from '../recurrence/occurrences';
 import type { ChangeSet } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { proofSessionsBefore } from '../store/queries';
 import { isCounted, sharedStreak, withCountedDate } from '../streaks/streak';
-import { clamp, type LocalDate, localDate } from '../time';
+import { clamp, dayEnd, type LocalDate, localDate } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
 import { attachPhoto, withThreadOf } from './effects';
-import { findCommitment, findOrigin, mayBeTold, routineBehind, wasDeleted } from './lookups';
+import { findCommitment, findOrigin, mayBeTold, routineBehind, storedTurns, wasDeleted } from './lookups';
+import { trackOutcome } from './occurrenceChanges';
 
 const schema = completionWordsSchema.extend({
   commitment: shownCommitmentSchema,
@@ -69,9 +72,9 @@ function fromShown(docs: ChangeSet, { commitment: shown, completionId }: Payload
   if (!occurrence && wasDeleted(docs, shown.id, member.id)) throw new Refusal('commitment-deleted');
   if (shown.deadline - arrivedAt > MAX_DEADLINE_LEAD) throw new Refusal('deadline-too-far');
 
-  // A wrong clock can show a later day's occurrence, whose id must stay free for that day.
-  const isEarly = occurrence !== null && occurrence.date > dateAt(member, arrivedAt);
-  const id = isEarly ? `${completionId}-early` : shown.id;
+  // A wrong clock can show a later day's occurrence, whose id must stay free for that day. So must a week's.
+  const isReserved = occurrence && (occurrence.turn || occurrence.date > dateAt(member, arrivedAt));
+  const id = isReserved ? `${completionId}-early` : shown.id;
   const visibility = occurrence || shown.visibility !== 'peers' ? 'private' : 'peers';
   const createdAt = Math.max(Math.min(shown.createdAt, judgedAt), member.createdAt);
   const made = openCommitment({ ...shown, id, ownerId: member.id, visibility, createdAt });
@@ -79,9 +82,24 @@ function fromShown(docs: ChangeSet, { commitment: shown, completionId }: Payload
   return docs.get(path) ?? withThreadOf(committed.get(path), made);
 }
 
-function findProof(docs: ChangeSet, sessionId: string, commitment: Commitment, completedAt: number) {
-  const session = docs.get(paths.focusSessions.doc(sessionId));
-  if (!session || !sessionProves(session, commitment, completedAt)) return null;
+/** A weekly target's completion goes to whichever occurrence is next, as another device may have kept a day. */
+function findNext(docs: ChangeSet, { commitment: shown, completionId }: Payload, context: ActionContext) {
+  const named = docs.get(paths.commitments.doc(shown.id));
+  if (named && named.state !== 'done') return named;
+  const turns = storedTurns(docs, shown.id);
+  return (
+    turns.find(({ completion }) => completion?.id === completionId) ??
+    turns.find(({ state }) => state !== 'done') ??
+    findCommitment(docs, shown.id, context.member, context.arrivedAt)
+  );
+}
+
+function findProof(docs: ChangeSet, offered: Payload, commitment: Commitment, completedAt: number) {
+  const session = offered.session && docs.get(paths.focusSessions.doc(offered.session.id));
+  if (!session) return null;
+  // An unspent session follows its completion to another occurrence of the week.
+  const id = session.usedAsProof ? commitment.id : offered.commitment.id;
+  if (!sessionProves(session, { ...commitment, id }, completedAt)) return null;
   // Sessions used as proof never overlap, so only the last to start before this one ends can reach into it.
   const [neighbour] = docs.list(proofSessionsBefore(session.ownerId, sessionEnd(session), 1));
   return neighbour && neighbour.id !== session.id && sessionsOverlap(neighbour, session) ? null : session;
@@ -89,7 +107,7 @@ function findProof(docs: ChangeSet, sessionId: string, commitment: Commitment, c
 
 /** Spends the offered proof. A session that doesn't hold is left out, and refused only if it is needed. */
 function spendProof(docs: ChangeSet, commitment: Commitment, offered: Payload, completedAt: number) {
-  const session = offered.session && findProof(docs, offered.session.id, commitment, completedAt);
+  const session = findProof(docs, offered, commitment, completedAt);
   const focusMinutes = session?.plannedMinutes ?? null;
   const refusal = proofRefusal(commitment, {
     hasPhoto: offered.photo !== null,
@@ -131,6 +149,19 @@ function tellNudgers(docs: ChangeSet, done: Commitment, createdAt: number) {
   }
 }
 
+/** A weekly target's occurrence belongs to the day that it was kept on. */
+const weekFields = ({ week }: Commitment, date: LocalDate, zone: string) =>
+  week && { week: { ...week, keptOn: [...week.keptOn, date] }, dayEndsAt: dayEnd(date, zone) };
+
+/** Hands what is left of a week to its next occurrence, which has failed if the week already had. */
+function passWeekOn(docs: ChangeSet, stored: Commitment, done: Commitment) {
+  const next = done.week && turnAfter(done.week.keptOn, stored);
+  if (!next || docs.get(paths.commitments.doc(next.id))) return;
+  const rest = stored.state === 'failed' ? { ...next, ...failedFields(next) } : next;
+  docs.set(paths.commitments.doc(rest.id), rest);
+  trackOutcome(docs, rest);
+}
+
 export const complete = defineAction({
   schema,
   quota: [500, 'completions'],
@@ -145,7 +176,7 @@ export const complete = defineAction({
   apply(docs, payload, context) {
     const { commitment: shown, completionId, caption } = payload;
     const { member, madeAt, judgedAt, arrivedAt } = context;
-    const found = findCommitment(docs, shown.id, member, arrivedAt);
+    const found = findNext(docs, payload, context);
     const isForLater = found?.recurringId && found.createdAt > arrivedAt + CLOCK_TOLERANCE;
     const stored = found && !isForLater ? found : fromShown(docs, payload, context);
     if (stored.ownerId !== member.id) throw new Refusal('commitment-gone');
@@ -156,6 +187,7 @@ export const complete = defineAction({
     const commitment = onShownTerms(docs, stored, shown, context);
     const completedAt = clamp(judgedAt, commitment.createdAt, arrivedAt);
     if (completedAt >= commitment.deadline) throw new Refusal('deadline-passed');
+    if (isKeptOn(commitment, dateAt(member, completedAt))) throw new Refusal('day-counted');
 
     const completion: Completion = {
       id: completionId,
@@ -168,11 +200,14 @@ export const complete = defineAction({
     };
     const writtenAsPrivate = shown.visibility === 'private' && commitment.groupId === null;
     const visibility = writtenAsPrivate ? 'private' : commitment.visibility;
-    const done = { ...commitment, ...doneFields(completion), visibility };
+    const inWeek = weekFields(commitment, completion.date, member.timezone);
+    const done = { ...commitment, ...doneFields(completion), ...inWeek, visibility };
 
     docs.set(paths.commitments.doc(done.id), done);
     docs.set(paths.completions(done.id).doc(completionId), completion);
     countDate(docs, completion.date, context);
+    trackOutcome(docs, done);
+    passWeekOn(docs, stored, done);
     recordInStanding(docs, done, context);
     tellNudgers(docs, done, arrivedAt);
     docs.addToLedger({ memberId: member.id, date: completion.date, figure: 'done', amount: 1 });

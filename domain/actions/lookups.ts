@@ -5,7 +5,7 @@ import { type Commitment, listsEveryComment, visibilityField } from '../commitme
 import { idField } from '../input/fields';
 import { MAX_COMMENTS } from '../input/limits';
 import { Refusal } from '../input/refusals';
-import { occurrenceOn, parseOccurrenceId } from '../recurrence/occurrences';
+import { occurrenceOn, parseOccurrenceId, turnIds } from '../recurrence/occurrences';
 import { EARLIEST_STORED } from '../recurrence/rule';
 import { canSee, hasBlocked } from '../social/access';
 import type { Documents } from '../store/changeSet';
@@ -26,13 +26,24 @@ export function findCommitment(docs: Documents, id: string, member: ActiveMember
   const stored = docs.get(paths.commitments.doc(id));
   if (stored) return stored;
   const origin = findOrigin(docs, id, member.id);
-  return (origin && occurrenceOn(origin.date, origin.rule, member, appearedBy)) ?? undefined;
+  const unmade = origin && occurrenceOn(origin.date, origin.rule, member, appearedBy);
+  return unmade?.id === id ? unmade : undefined;
 }
 
-/** The path of the routine that a commitment may be an occurrence of. */
+/** What is stored of a weekly occurrence's week, in order. Any other commitment is its own only turn. */
+export function storedTurns(docs: Documents, id: string) {
+  const parts = parseOccurrenceId(id);
+  const ids = parts?.turn ? turnIds(parts.ruleId, parts.memberId, parts.date) : [id];
+  return ids.flatMap((turnId) => docs.get(paths.commitments.doc(turnId)) ?? []);
+}
+
+/** The paths of what a commitment may follow from: its routine, and the earlier occurrences of its week. */
 export function routineBehind(commitmentId: string, holderId: string) {
-  const ruleId = parseOccurrenceId(commitmentId)?.ruleId;
-  return ruleId ? [paths.recurring({ holderId, groupId: null }).doc(ruleId)] : [];
+  const parts = parseOccurrenceId(commitmentId);
+  if (!parts) return [];
+  const { ruleId, memberId, date, turn = 1 } = parts;
+  const earlier = turnIds(ruleId, memberId, date).slice(0, Number(turn) - 1);
+  return [paths.recurring({ holderId, groupId: null }).doc(ruleId), ...earlier.map(paths.commitments.doc)];
 }
 
 /** Nothing may be made under such an id. Whoever took another's could read what is left of its thread. */

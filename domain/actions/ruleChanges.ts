@@ -1,11 +1,8 @@
-import { type ActiveMember, dateAt } from '../accounts/account';
-import { changedTerms, type Commitment, editedFields } from '../commitments/commitment';
+import type { ActiveMember } from '../accounts/account';
 import { EDIT_WINDOW } from '../input/limits';
 import { Refusal } from '../input/refusals';
-import { occurrenceId, occurrenceOn, occurrencesBetween } from '../recurrence/occurrences';
 import {
   changedRuleTerms,
-  EARLIEST_STORED,
   latestTerms,
   newRule,
   type RecurringRule,
@@ -17,38 +14,18 @@ import {
 import type { ChangeSet, Documents } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { rulesOf, rulesWithIds } from '../store/queries';
-import { datesFrom, dayEnd, daysBetween, localDate } from '../time';
-import { dropCommitment, withThreadOf } from './effects';
+import { makeOccurrences, mendOccurrences, nextMidnight, type Span } from './occurrenceChanges';
 
-// How a rule is made, changed and ended, for routines and groups alike, and what that does to its occurrences.
+// How a rule is made, changed and ended, for routines and groups alike.
 
-/** Who keeps a rule, the instant from which a change to it counts, and the present. */
-export type RuleScope = {
-  members: ActiveMember[];
-  since: number;
-  now: number;
-  /** What was stored before the changes that came with this one, which may have withdrawn an occurrence. */
-  committed?: Documents;
-};
+/** With those who keep the rule. */
+export type RuleScope = Span & { members: ActiveMember[] };
 
 export type RuleAddress = Pick<RecurringRule, 'id' | 'holderId' | 'groupId'>;
 
 export const routineAt = (id: string, holderId: string): RuleAddress => ({ id, holderId, groupId: null });
 
 export const rulePath = (rule: RuleAddress) => paths.recurring(rule).doc(rule.id);
-
-export const nextMidnight = ({ timezone }: ActiveMember, now: number) =>
-  dayEnd(localDate(now, timezone), timezone);
-
-/** The job may have opened a member's next day while a request was on its way. */
-const openedThrough = ({ dayDueAt }: ActiveMember, now: number) => Math.max(now, (dayDueAt ?? now) - 1);
-
-/** The member's dates from an instant to the last that may have occurrences. */
-export function datesSince(member: ActiveMember, since: number, now: number) {
-  // A switch of zone can make the later instant the earlier date.
-  const [first, last] = [since, now + EARLIEST_STORED].map((instant) => dateAt(member, instant)).sort();
-  return datesFrom(first!, daysBetween(first!, last!) + 1);
-}
 
 export const inFirstHour = ({ createdAt }: RecurringRule, instant: number) =>
   instant - createdAt <= EDIT_WINDOW;
@@ -59,62 +36,21 @@ export function requireFreeRuleIds(docs: Documents, ruleIds: string[]) {
   if (taken || new Set(ruleIds).size < ruleIds.length) throw new Refusal('invalid-input');
 }
 
-/** Stores those that don't exist yet. */
-export function makeOccurrences(docs: ChangeSet, occurrences: Commitment[]) {
-  for (const occurrence of occurrences) {
-    const path = paths.commitments.doc(occurrence.id);
-    if (!docs.get(path)) docs.set(path, occurrence);
-  }
-}
-
 /** Starts members on rules that are new to them, and leaves their later days to the minute job. */
-export function startRules(docs: ChangeSet, rules: RecurringRule[], { members, since, now }: RuleScope) {
-  for (const member of members) {
-    makeOccurrences(docs, occurrencesBetween(rules, member, since, openedThrough(member, now)));
+export function startRules(docs: ChangeSet, rules: RecurringRule[], scope: RuleScope) {
+  for (const member of scope.members) {
+    for (const rule of rules) makeOccurrences(docs, rule, member, scope);
     if (member.dayDueAt === null) {
-      docs.update(paths.accounts.doc(member.id), { dayDueAt: nextMidnight(member, now) });
+      docs.update(paths.accounts.doc(member.id), { dayDueAt: nextMidnight(member, scope.now) });
     }
   }
 }
 
-function withdraw(docs: ChangeSet, member: ActiveMember, occurrence: Commitment, now: number) {
-  dropCommitment(docs, occurrence, now);
-  if (occurrence.state !== 'failed') return;
-  const date = dateAt(member, occurrence.deadline);
-  docs.addToLedger({ memberId: member.id, date, figure: 'failed', amount: -1 });
-}
-
-function withTermsOf(revised: Commitment, stored: Commitment): Commitment {
-  const { title, note, deadline, requiresProof, visibility, focusMinutes } = revised;
-  const changes = changedTerms(stored, { title, note, deadline, requiresProof });
-  return withThreadOf(stored, { ...stored, ...editedFields(changes), visibility, focusMinutes });
-}
-
-/** Stores a revised rule, and mends the occurrences that it would have made otherwise. A done one stays. */
-function revise(
-  docs: ChangeSet,
-  rule: RecurringRule,
-  revised: RecurringRule,
-  { members, since, now, committed }: RuleScope,
-) {
+/** Stores a revised rule, and mends the occurrences that it would have made otherwise. */
+function revise(docs: ChangeSet, rule: RecurringRule, revised: RecurringRule, scope: RuleScope) {
   docs.set(rulePath(rule), revised);
-  for (const member of members) {
-    for (const date of datesSince(member, since, now)) {
-      const before = occurrenceOn(date, rule, member, Infinity);
-      const after = occurrenceOn(date, revised, member, Infinity);
-      if (JSON.stringify(before) === JSON.stringify(after)) continue;
-
-      const path = paths.commitments.doc(occurrenceId(rule.id, member.id, date));
-      const stored = docs.get(path);
-      if (!stored) {
-        const isDue = after && !before && after.createdAt <= openedThrough(member, now);
-        if (isDue) docs.set(path, withThreadOf(committed?.get(path), after));
-      } else if (stored.state !== 'done' && stored.deadline > since) {
-        if (!after) withdraw(docs, member, stored, now);
-        else if (stored.state === 'open') docs.set(path, withTermsOf(after, stored));
-      }
-    }
-  }
+  for (const member of scope.members)
+    mendOccurrences(docs, { rule, member }, { rule: revised, member }, scope);
 }
 
 function createRule(docs: ChangeSet, address: RuleAddress, { versionId, terms }: RuleEdit, scope: RuleScope) {

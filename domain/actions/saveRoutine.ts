@@ -1,6 +1,6 @@
 import { MAX_DEADLINE_LEAD, SYNC_WINDOW } from '../input/limits';
 import { Refusal } from '../input/refusals';
-import { occurrenceId } from '../recurrence/occurrences';
+import { occurrenceId, turnIds } from '../recurrence/occurrences';
 import {
   changedRuleTerms,
   latestTerms,
@@ -14,7 +14,8 @@ import type { ChangeSet } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { clamp } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
-import { datesSince, hasVersion, routineAt, rulePath, saveRule } from './ruleChanges';
+import { datesSince } from './occurrenceChanges';
+import { hasVersion, routineAt, rulePath, saveRule } from './ruleChanges';
 
 /** Private holds at once: for the occurrence of the day it was chosen on, and for all since. */
 function makePrivate(docs: ChangeSet, rule: RecurringRule, { member, madeAt, arrivedAt }: ActionContext) {
@@ -23,6 +24,9 @@ function makePrivate(docs: ChangeSet, rule: RecurringRule, { member, madeAt, arr
   const since = clamp(madeAt, Math.max(rule.createdAt, arrivedAt - MAX_DEADLINE_LEAD), arrivedAt);
   for (const date of datesSince(member, since, arrivedAt)) {
     docs.update(paths.commitments.doc(occurrenceId(rule.id, member.id, date)), { visibility: 'private' });
+    for (const path of turnIds(rule.id, member.id, date).map(paths.commitments.doc)) {
+      if ((docs.get(path)?.dayEndsAt ?? 0) > since) docs.update(path, { visibility: 'private' });
+    }
   }
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { absenceSchema } from '../accounts/absence';
 import { type ActionResult, batchSchema } from '../actions/batch';
 import { photoKeyField } from '../commitments/photo';
 import { challengeFields } from '../groups/challenge';
@@ -87,6 +88,8 @@ export const commandSchemas = {
 
   saveRule: ruleEditSchema.extend(group.shape),
   endRule: group.extend({ ruleId: uuidField }),
+  /** Replaces whatever time away was planned after today. */
+  setAway: z.object({ absence: absenceSchema.nullable() }),
 };
 
 export type CommandName = keyof typeof commandSchemas;

@@ -25,6 +25,15 @@ export type Completion = {
   syncedLate: boolean;
 };
 
+/** Where a weekly target stands. */
+export type Week = {
+  target: number;
+  /** The dates that have counted, up to and including this occurrence's own. */
+  keptOn: LocalDate[];
+  /** The dates that the member has for it: not those before joining, paused or away. */
+  days: LocalDate[];
+};
+
 export type Commitment = {
   id: string;
   ownerId: string;
@@ -46,6 +55,10 @@ export type Commitment = {
   dayEndsAt: number | null;
   /** For a session-based occurrence: the shortest focus session that completes it. */
   focusMinutes: number | null;
+  /** For an occurrence of a weekly target. */
+  week?: Week;
+  /** For an occurrence: when its rule was made, which orders those that are due together. */
+  ruleCreatedAt?: number;
 
   completion: Completion | null;
   reactions: Record<string, Emoji>;

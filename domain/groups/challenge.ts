@@ -1,17 +1,15 @@
 import { z } from 'zod/v3';
 
 import type { ZoneHistory } from '../accounts/account';
-import { cleanedField, optionalText } from '../input/fields';
+import { cleanedField, dateField, optionalText } from '../input/fields';
 import { SYNC_WINDOW, TEXT_LIMITS } from '../input/limits';
 import { oneLine } from '../input/text';
-import { addDays, datesFrom, dayEnd, daysBetween, dayStart, isLocalDate, type LocalDate } from '../time';
+import { addDays, datesFrom, dayEnd, daysBetween, dayStart, type LocalDate } from '../time';
 import { exactRate, type Standing, type Tally, talliesByDate, withRanks } from './leaderboard';
 
 export const MIN_CHALLENGE_DAYS = 3;
 export const MAX_CHALLENGE_DAYS = 100;
 const MAX_DAYS_AHEAD = 60;
-
-const dateField = z.string().refine(isLocalDate, 'Pick a date.');
 
 export const challengeFields = z.object({
   firstDate: dateField,

@@ -1,5 +1,5 @@
 import type { Commitment } from '../commitments/commitment';
-import { parseOccurrenceId } from '../recurrence/occurrences';
+import { parseOccurrenceId, turnIds } from '../recurrence/occurrences';
 import { DAY, type LocalDate, localDate } from '../time';
 
 const WINDOW = 30 * DAY;
@@ -32,10 +32,15 @@ export type LeaderboardPlace = {
   percent: number | null;
 };
 
-const outcomeOf = ({ deadline, state }: Pick<Commitment, 'deadline' | 'state'>): Outcome => ({
-  deadline,
-  done: state === 'done',
-});
+/** A weekly target's completion is placed when it was made, and its miss is that of every turn that was left. */
+function outcomesOf({ id, deadline, state, week, resolvedAt }: Commitment): [string, Outcome][] {
+  const done = state === 'done';
+  if (!week) return [[id, { deadline, done }]];
+  if (done) return [[id, { deadline: resolvedAt ?? deadline, done }]];
+  const { ruleId, memberId, date } = parseOccurrenceId(id)!;
+  const missed = turnIds(ruleId, memberId, date).slice(week.keptOn.length, week.target);
+  return missed.map((turnId) => [turnId, { deadline, done }]);
+}
 
 /** Of two due together, the miss comes last: it happened at the deadline, and the other before. */
 const streakThrough = (outcomes: Outcome[], carried = 0) =>
@@ -76,7 +81,7 @@ export function withOutcomes(
   occurrences: Commitment[],
   now: number,
 ) {
-  const added = Object.fromEntries(occurrences.map((occurrence) => [occurrence.id, outcomeOf(occurrence)]));
+  const added = Object.fromEntries(occurrences.flatMap(outcomesOf));
   return compactStanding({ ...standing, id, outcomes: { ...standing?.outcomes, ...added } }, now);
 }
 

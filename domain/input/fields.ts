@@ -1,7 +1,7 @@
 // Zod's version 3 entry: Metro shakes nothing out of version 4, which is seven times the download.
 import { z } from 'zod/v3';
 
-import { isLocalTime, isZone } from '../time';
+import { isLocalDate, isLocalTime, isZone } from '../time';
 import { currentZoneName } from '../time/zoneNames';
 import { characterCount, cleanText, hasVisibleText, oneLine } from './text';
 
@@ -33,6 +33,8 @@ export const uuidField = z.string().regex(new RegExp(`^${UUID_PATTERN}$`));
 export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 
 export const instantField = z.number().int().min(0).max(Date.UTC(2200, 0));
+
+export const dateField = z.string().refine(isLocalDate, 'Pick a date.');
 
 export const timeField = z.string().refine(isLocalTime, 'Pick a time.');
 

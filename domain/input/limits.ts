@@ -20,6 +20,8 @@ export const MAX_GROUPS = 20;
 export const GROUP_SEATS = 5;
 export const MAX_GROUP_RULES = 10;
 export const MAX_ROUTINES = 20;
+export const MAX_TIMES_A_WEEK = 6;
+export const MAX_AWAY_DAYS = 30;
 export const MAX_COMMENTS = 1000;
 
 export const MIN_DEADLINE_LEAD = 10 * MINUTE;
@@ -29,6 +31,8 @@ export const EDIT_WINDOW = HOUR;
 export const CLOCK_TOLERANCE = 30 * SECOND;
 /** How long a device's timestamp is believed. */
 export const SYNC_WINDOW = DAY;
+/** Unseen for this long, a member's routines pause and their mail stops. */
+export const ABANDONED_AFTER = 30 * DAY;
 
 export const MIN_FOCUS_MINUTES = 5;
 export const MAX_FOCUS_MINUTES = 180;

@@ -37,6 +37,7 @@ const MESSAGES = {
   'deadline-too-far': 'Pick a deadline within 365 days.',
   'edit-window-closed': 'After the first hour only the note can change.',
   'already-done': 'That commitment was already completed on another device.',
+  'day-counted': 'That day has already counted. A weekly target takes one a day.',
   'occurrence-fixed': "A repeating commitment's occurrence can't be edited or deleted.",
   'proof-missing': 'This commitment needs a photo or a finished focus session.',
   'session-missing': 'This commitment needs a finished focus session of the full length.',
@@ -58,6 +59,7 @@ const MESSAGES = {
   'their-requests-full': 'That person has too many requests waiting.',
   'too-many-blocked': `You can block up to ${MAX_BLOCKED} people.`,
   'nudges-off': 'That person has turned nudges off.',
+  'person-away': 'That person is away, so they can’t be nudged.',
   'nudge-too-late': 'That commitment is no longer open.',
 
   'group-gone': 'That group is no longer available.',

@@ -3,30 +3,54 @@ import { z } from 'zod/v3';
 import { commitmentTermsSchema } from '../commitments/commitment';
 import { focusMinutesField } from '../commitments/focus';
 import { timeField, uuidField } from '../input/fields';
-import { MAX_GROUP_RULES, MAX_ROUTINES } from '../input/limits';
+import { MAX_GROUP_RULES, MAX_ROUTINES, MAX_TIMES_A_WEEK } from '../input/limits';
 import { Refusal } from '../input/refusals';
 import { DAY } from '../time';
 
 export const ruleFields = commitmentTermsSchema.omit({ deadline: true }).extend({
-  cadence: z.enum(['daily', 'weekly']),
+  cadence: z.enum(['daily', 'weekly', 'target']),
   /** 1 is Monday. Read only for the weekly cadence. */
   weekdays: z.array(z.number().int().min(1).max(7)).max(7),
+  /** Read only for the target cadence. Format 1 has none. */
+  timesAWeek: z.number().int().min(1).max(MAX_TIMES_A_WEEK).optional(),
   // An occurrence appears at midnight, and every commitment gets more than ten minutes.
   dueTime: timeField.refine((time) => time > '00:10', 'Pick a time more than 10 minutes after midnight.'),
   focusMinutes: focusMinutesField.nullable(),
   active: z.boolean(),
 });
 
-export const ruleTermsSchema = ruleFields.refine(
-  ({ cadence, weekdays }) => cadence === 'daily' || weekdays.length > 0,
-  {
+export const ruleTermsSchema = ruleFields
+  .refine(({ cadence, weekdays }) => cadence !== 'weekly' || weekdays.length > 0, {
     path: ['weekdays'],
     message: 'Pick at least one day.',
-  },
-);
+  })
+  .refine(({ cadence, timesAWeek }) => cadence !== 'target' || timesAWeek !== undefined, {
+    path: ['timesAWeek'],
+    message: 'Pick how many times a week.',
+  });
 
 /** A group's rule ignores `visibility`: its occurrences are the group's. */
 export type RuleTerms = z.infer<typeof ruleTermsSchema>;
+
+/** How often a rule asks: every day, on chosen weekdays, or on any so many days of each week. */
+export type Cadence =
+  | { cadence: 'daily' }
+  | { cadence: 'weekly'; weekdays: number[] }
+  | { cadence: 'target'; timesAWeek: number };
+
+/** The terms keep the fields of every cadence, as their form does. This is the part that holds. */
+export function cadenceOf({ cadence, weekdays, timesAWeek }: RuleTerms): Cadence {
+  switch (cadence) {
+    case 'daily':
+      return { cadence };
+    case 'weekly':
+      return { cadence, weekdays: [...weekdays].sort() };
+    case 'target':
+      return { cadence, timesAWeek: timesAWeek! };
+  }
+}
+
+export const isTarget = ({ cadence }: RuleTerms) => cadence === 'target';
 
 /** A form's terms, with those that it opened on. Only the difference is saved. A new rule was `shown` none. */
 export const ruleEditSchema = z.object({
@@ -107,7 +131,9 @@ export function withChange(
   changes: Partial<RuleTerms>,
   { id, savedAt }: Pick<RuleVersion, 'id' | 'savedAt'>,
 ): RecurringRule {
-  const oldestNeeded = rule.versions.indexOf(termsAt(rule, savedAt - RECURRENCE_MEMORY));
+  // A weekly target also looks back to the Monday before.
+  const memory = RECURRENCE_MEMORY + (rule.versions.some(isTarget) ? 7 * DAY : 0);
+  const oldestNeeded = rule.versions.indexOf(termsAt(rule, savedAt - memory));
   const needed = rule.versions.slice(oldestNeeded);
   const versions = [
     ...needed.filter((version) => version.savedAt <= savedAt),
@@ -123,17 +149,14 @@ export const withTermsThroughout = (rule: RecurringRule, changes: Partial<RuleTe
   versions: rule.versions.map((version) => ({ ...version, ...changes })),
 });
 
-const daysOf = ({ cadence, weekdays }: RuleTerms) =>
-  cadence === 'weekly' ? [...weekdays].sort().join() : cadence;
+const SIMPLE_TERMS = ruleFields.omit({ cadence: true, weekdays: true, timesAWeek: true }).keyof().options;
 
-const SIMPLE_TERMS = ruleFields.omit({ cadence: true, weekdays: true }).keyof().options;
-
-/** Those of the new terms that differ. The cadence and its weekdays are one term. */
+/** Those of the new terms that differ. The cadence, with its days or its number, is one term. */
 export function changedRuleTerms(before: RuleTerms, after: RuleTerms): Partial<RuleTerms> {
   const changed = SIMPLE_TERMS.filter((name) => before[name] !== after[name]);
   return {
     ...Object.fromEntries(changed.map((name) => [name, after[name]])),
-    ...(daysOf(before) !== daysOf(after) && { cadence: after.cadence, weekdays: after.weekdays }),
+    ...(JSON.stringify(cadenceOf(before)) !== JSON.stringify(cadenceOf(after)) && cadenceOf(after)),
   };
 }
 

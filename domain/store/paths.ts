@@ -1,3 +1,4 @@
+import type { SharedAbsence } from '../accounts/absence';
 import type { Account, Preferences } from '../accounts/account';
 import type { Commitment, Completion } from '../commitments/commitment';
 import type { StoredFocusSession } from '../commitments/focus';
@@ -7,6 +8,7 @@ import type { Group, GroupMember } from '../groups/group';
 import type { GroupLink } from '../groups/groupLink';
 import type { Standing } from '../groups/leaderboard';
 import type { RecurringRule } from '../recurrence/rule';
+import type { TrackRecord } from '../recurrence/trackRecord';
 import type { Access } from '../social/access';
 import type { Notice } from '../social/notices';
 import type { PeerLink, Profile } from '../social/people';
@@ -38,6 +40,8 @@ export const paths = {
   settings: collectionAt<Preferences & Doc>('settings'),
   streaks: collectionAt<SharedStreak>('streaks'),
   streakDays: collectionAt<StreakDay>('streakDays'),
+  absences: collectionAt<SharedAbsence>('absences'),
+  trackRecords: collectionAt<TrackRecord>('trackRecords'),
   inbox: (userId: string) => collectionAt<Notice>(`accounts/${userId}/inbox`),
   ledger: (userId: string) => collectionAt<LedgerYear>(`accounts/${userId}/ledger`),
   /** Ids of deleted commitments and comments, which keep a create that is sent again from bringing one back. */

@@ -4,6 +4,7 @@ import type { Group } from '../groups/group';
 import type { GroupLink } from '../groups/groupLink';
 import { MAX_COMMENTS, MAX_GROUP_RULES, MAX_GROUPS } from '../input/limits';
 import { MAX_STORED_RULES, type RecurringRule } from '../recurrence/rule';
+import type { Keeper } from '../recurrence/trackRecord';
 import type { Notice } from '../social/notices';
 import type { Profile } from '../social/people';
 import { paths } from './paths';
@@ -35,6 +36,18 @@ export const rulesWithIds = (ruleIds: string[]): QuerySpec<RecurringRule> => ({
   collectionGroup: true,
   where: [['id', 'in', ruleIds]],
   limit: MAX_GROUP_RULES,
+});
+
+/** What a track record starts from. Only a rule of format 1 has outcomes before it has a record. */
+export const occurrencesOf = ({ ruleId, ownerId, groupId }: Keeper): QuerySpec<Commitment> => ({
+  from: paths.commitments,
+  where: [
+    ['ownerId', '==', ownerId],
+    ['recurringId', '==', ruleId],
+    ['groupId', '==', groupId],
+    ['visibility', 'in', groupId ? ['group'] : ['peers', 'private']],
+  ],
+  limit: 2000,
 });
 
 /** The member's sessions that were used as proof, latest first. */

@@ -1,11 +1,9 @@
 import { asActiveMember, dateAt, DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
 import type { Action } from '@/domain/actions';
 import { type ActionResult, applyBatch, batchSchema, parseBatch } from '@/domain/actions/batch';
-import { makeOccurrences, nextMidnight } from '@/domain/actions/ruleChanges';
+import { openDueDays } from '@/domain/actions/openDays';
 import { failedFields } from '@/domain/commitments/commitment';
 import { CLOCK_TOLERANCE } from '@/domain/input/limits';
-import { occurrencesBetween } from '@/domain/recurrence/occurrences';
-import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
 import { canSee, newAccess } from '@/domain/social/access';
 import { type ChangeSet, createChangeSet, type Documents } from '@/domain/store/changeSet';
 import { type Collection, type Doc, type DocPath, paths } from '@/domain/store/paths';
@@ -56,9 +54,7 @@ export function memoryServer() {
   function openDays(docs: ChangeSet) {
     const [ann, now] = [member(), Date.now()];
     if (ann.dayDueAt === null || ann.dayDueAt > now) return;
-    const since = Math.max(ann.dayDueAt, now - RECURRENCE_MEMORY);
-    makeOccurrences(docs, occurrencesBetween(committed.list(rulesOf(ann.id)), ann, since, now));
-    docs.update(paths.accounts.doc(ann.id), { dayDueAt: nextMidnight(ann, now) });
+    docs.update(paths.accounts.doc(ann.id), openDueDays(docs, ann, committed.list(rulesOf(ann.id)), now));
   }
 
   function failOverdue(docs: ChangeSet) {

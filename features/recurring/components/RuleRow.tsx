@@ -6,17 +6,27 @@ import type { RuleStatus } from '@/domain/recurrence/ruleStatus';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { Row } from '@/shared/components/ui/Row';
 import { Tag } from '@/shared/components/ui/Tag';
+import { useMember } from '@/shared/hooks/useMember';
 import type { Tone } from '@/shared/theme/tones';
+import { nameDay } from '@/shared/utils/format/dates';
 
 import { describeSchedule } from '../services/describeSchedule';
 
 const STATUS_TAGS = {
   paused: { label: 'Paused', tone: 'quiet' },
-  pausing: { label: 'Paused from tomorrow', tone: 'quiet' },
-  starting: { label: 'From tomorrow', tone: 'calm' },
-  changing: { label: 'Changed from tomorrow', tone: 'calm' },
-  resuming: { label: 'Resumes tomorrow', tone: 'calm' },
+  pausing: { label: 'Paused from', tone: 'quiet' },
+  starting: { label: 'From', tone: 'calm' },
+  changing: { label: 'Changed from', tone: 'calm' },
+  resuming: { label: 'Resumes', tone: 'calm' },
+  away: { label: 'Away until', tone: 'calm' },
 } as const;
+
+function StatusTag({ status }: { status: RuleStatus }) {
+  const { today } = useMember();
+  if (status.kind === 'running') return null;
+  const { label, tone } = STATUS_TAGS[status.kind];
+  return <Tag tone={tone} label={'date' in status ? `${label} ${nameDay(status.date, today)}` : label} />;
+}
 
 function lookOf({ active, focusMinutes }: RuleTerms): { icon: IconName; tone: Tone } {
   if (!active) return { icon: 'pause', tone: 'quiet' };
@@ -26,7 +36,7 @@ function lookOf({ active, focusMinutes }: RuleTerms): { icon: IconName; tone: To
 type Props = { terms: RuleTerms; status?: RuleStatus; onPress?: () => void; trailing?: ReactNode };
 
 /** A routine or a group's recurring commitment, inside a RowGroup. */
-export function RuleRow({ terms, status = 'running', onPress, trailing }: Props) {
+export function RuleRow({ terms, status = { kind: 'running' }, onPress, trailing }: Props) {
   const isPrivate = terms.visibility === 'private';
 
   return (
@@ -37,9 +47,9 @@ export function RuleRow({ terms, status = 'running', onPress, trailing }: Props)
       onPress={onPress}
       trailing={trailing && <View className="-mx-2">{trailing}</View>}
     >
-      {(status !== 'running' || isPrivate) && (
+      {(status.kind !== 'running' || isPrivate) && (
         <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-          {status !== 'running' && <Tag {...STATUS_TAGS[status]} />}
+          <StatusTag status={status} />
           {isPrivate && <Tag icon="lock-closed-outline" label="Private" />}
         </View>
       )}

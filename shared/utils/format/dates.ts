@@ -30,6 +30,10 @@ export function formatDate(date: string, today: string): string {
   return near ?? (yearOf(date) === yearOf(today) ? withWeekday(date) : formatFullDate(date));
 }
 
+/** As `formatDate`, within a sentence: "tomorrow". */
+export const nameDay = (date: string, today: string) =>
+  NEAR_DAYS[daysBetween(today, date)]?.toLowerCase() ?? formatDate(date, today);
+
 /** As `formatDate`, for an instant. */
 export const formatDay = (instant: number, now: number, zone: string) =>
   formatDate(localDate(instant, zone), localDate(now, zone));

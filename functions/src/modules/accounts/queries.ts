@@ -4,6 +4,7 @@ import type { PhotoRecord } from '@/domain/commitments/photo';
 import type { ChallengeResult } from '@/domain/groups/challenge';
 import type { Standing } from '@/domain/groups/leaderboard';
 import type { RecurringRule } from '@/domain/recurrence/rule';
+import type { TrackRecord } from '@/domain/recurrence/trackRecord';
 import type { Notice } from '@/domain/social/notices';
 import type { PeerLink } from '@/domain/social/people';
 import type { Comment, Mute, Reaction } from '@/domain/social/thread';
@@ -77,6 +78,12 @@ export const resultsOf = (uid: string): QuerySpec<ChallengeResult> => ({
   from: paths.results('*'),
   collectionGroup: true,
   where: [['memberIds', 'array-contains', uid]],
+  limit,
+});
+
+export const trackRecordsOf = (uid: string): QuerySpec<TrackRecord> => ({
+  from: paths.trackRecords,
+  where: [['ownerId', '==', uid]],
   limit,
 });
 

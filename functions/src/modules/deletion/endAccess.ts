@@ -33,7 +33,7 @@ export async function endAccess(ctx: ServerContext, uid: string) {
       tx.update(paths.access.doc(peerId), { peerIds: FieldValue.arrayRemove(uid) });
       tx.remove(paths.peerLinks.doc(peerLinkId(uid, peerId)));
     }
-    for (const { doc } of [paths.profiles, paths.accounts, paths.settings, paths.streaks])
+    for (const { doc } of [paths.profiles, paths.accounts, paths.settings, paths.streaks, paths.absences])
       tx.remove(doc(uid));
     // These go now or never: by the time of the purge they may be a new account's.
     tx.remove(handleClaims.doc(handleClaimId(profile.handle)));

@@ -89,6 +89,7 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
   yield* clearMatches(db, own.photosOf(uid), ({ id }) => removePhoto(ctx, id));
   yield* clearMatches(db, own.standingsOf(uid));
   yield* clearMatches(db, own.resultsOf(uid), ({ ref }) => removeFromResult(ctx, ref.path, uid));
+  yield* clearMatches(db, own.trackRecordsOf(uid));
   yield* clearMatches(db, own.focusSessionsOf(uid));
   yield* clearMatches(db, own.streakDaysOf(uid));
   yield* clearMatches(db, reportsMentioning(uid));

@@ -92,6 +92,8 @@ export const parts = {
   streakDays: paged(own.streakDaysOf),
   ledger: paged(own.ledgerOf),
   routines: paged(own.routinesOf),
+  trackRecords: paged(own.trackRecordsOf),
+  absence: single(paths.absences),
   peers,
   groups: paged(groupsSeating),
   standings: paged(own.standingsOf, 'groupId'),

@@ -16,8 +16,12 @@ export const createGroup: Handler<'createGroup'> = async (ctx, { groupId, name, 
   const inviteeIds = [...new Set(input.inviteeIds)];
   if (inviteeIds.length >= GROUP_SEATS) throw new Refusal('group-full');
   if (input.rules.length > MAX_GROUP_RULES) throw new Refusal('too-many-rules');
-  const rules = input.rules.map(({ ruleId, versionId, terms }) =>
-    newRule({ id: ruleId, holderId: groupId, groupId }, { ...terms, id: versionId, savedAt: now }),
+  // Rules are listed oldest first, so these are dated a millisecond apart.
+  const rules = input.rules.map(({ ruleId, versionId, terms }, index, { length }) =>
+    newRule(
+      { id: ruleId, holderId: groupId, groupId },
+      { ...terms, id: versionId, savedAt: now - (length - 1 - index) },
+    ),
   );
 
   await transact(db, async (tx) => {

@@ -1,3 +1,4 @@
+import { isAwayAt } from '@/domain/accounts/absence';
 import { asOf } from '@/domain/commitments/commitment';
 import { Refusal } from '@/domain/input/refusals';
 import { canSee, hasBlocked } from '@/domain/social/access';
@@ -10,8 +11,10 @@ import { readPair } from '../peers/pair';
 
 // Each notice is written with the mark that it was sent, so that asking again can never send a second.
 
-async function requireNudgesOn(read: Reader, personId: string) {
-  if (!(await read.get(paths.settings.doc(personId)))?.nudgesOn) throw new Refusal('nudges-off');
+async function requireNudgeable(read: Reader, personId: string, now: number) {
+  const [settings, absence] = await read.getAll(paths.settings.doc(personId), paths.absences.doc(personId));
+  if (!settings?.nudgesOn) throw new Refusal('nudges-off');
+  if (isAwayAt(absence, now)) throw new Refusal('person-away');
 }
 
 const nudge: Handler<'nudge'> = ({ db, uid, now }, { commitmentId }) =>
@@ -26,7 +29,7 @@ const nudge: Handler<'nudge'> = ({ db, uid, now }, { commitmentId }) =>
     if (!theirs?.active || hasBlocked(mine, ownerId)) throw new Refusal('person-gone');
     if (nudgerIds.includes(uid)) return;
     if (asOf(commitment, now).state !== 'open') throw new Refusal('nudge-too-late');
-    await requireNudgesOn(tx, ownerId);
+    await requireNudgeable(tx, ownerId, now);
 
     tx.update(path, { nudgerIds: [...nudgerIds, uid] });
     // To a blocked group mate it looks like any other nudge. The owner's screens leave it out.
@@ -47,7 +50,7 @@ const thinkOf: Handler<'thinkOf'> = ({ db, uid, now }, { personId }) =>
     const { link } = await readPair(tx, uid, personId);
     if (link?.status !== 'accepted') throw new Refusal('not-allowed');
     if (hasThoughtLately(link, uid, now)) return;
-    await requireNudgesOn(tx, personId);
+    await requireNudgeable(tx, personId, now);
 
     tx.update(paths.peerLinks.doc(link.id), { thoughtAt: { ...link.thoughtAt, [uid]: now } });
     const id = `thinkingOfYou_${uid}`;

@@ -1,14 +1,16 @@
 import { dateAt } from '@/domain/accounts/account';
+import { trackOutcome } from '@/domain/actions/occurrenceChanges';
 import { type Commitment, failedFields } from '@/domain/commitments/commitment';
+import { missCount } from '@/domain/commitments/week';
 import { withOutcomes } from '@/domain/groups/leaderboard';
 import { paths } from '@/domain/store/paths';
 
 import { groupBy } from '../../platform/groupBy';
 import { activeMembers } from '../../platform/members';
-import { addToLedger } from '../../platform/runChangeSet';
+import { addToLedger, runChangeSet } from '../../platform/runChangeSet';
 import type { Tx } from '../../platform/store';
 
-/** Fails open commitments, with their owners' ledgers and standings. It makes its transaction's last read. */
+/** Fails open commitments, with their owners' ledgers, standings and track records. It makes its transaction's last read. */
 export async function recordMisses(tx: Tx, overdue: Commitment[], now: number) {
   const byOwner = groupBy(overdue, ({ ownerId }) => ownerId);
   const owners = (await activeMembers(tx, [...byOwner.keys()])).map((owner) => ({
@@ -21,14 +23,17 @@ export async function recordMisses(tx: Tx, overdue: Commitment[], now: number) {
     ),
   );
   const standings = await tx.getAll(...seats.map(({ path }) => path));
+  const failed = owners.flatMap(({ misses }) => misses.map((miss) => ({ ...miss, ...failedFields(miss) })));
+  await runChangeSet(tx, (docs) => failed.forEach((miss) => trackOutcome(docs, miss)));
 
   seats.forEach(({ memberId, path, inGroup }, index) =>
     tx.set(path, withOutcomes(memberId, standings[index], inGroup, now)),
   );
   for (const { owner, misses } of owners) {
     for (const miss of misses) tx.update(paths.commitments.doc(miss.id), failedFields(miss));
-    for (const [date, { length }] of groupBy(misses, ({ deadline }) => dateAt(owner, deadline))) {
-      addToLedger(tx, { memberId: owner.id, date, figure: 'failed', amount: length });
+    for (const [date, onDate] of groupBy(misses, ({ deadline }) => dateAt(owner, deadline))) {
+      const amount = onDate.reduce((sum, miss) => sum + missCount(miss), 0);
+      addToLedger(tx, { memberId: owner.id, date, figure: 'failed', amount });
     }
   }
 }

@@ -3,10 +3,11 @@ import { paths } from '@/domain/store/paths';
 
 import { forEachDue } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
-import { openDays } from './openDays';
+import { openDays, setAway } from './openDays';
 import { accountsWithDayDue, rulesEndedBy } from './queries';
 
 export const recurringModule = {
+  commands: { setAway },
   minuteSteps: {
     occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
   },

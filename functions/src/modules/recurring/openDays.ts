@@ -1,25 +1,35 @@
-import { makeOccurrences, nextMidnight } from '@/domain/actions/ruleChanges';
-import { occurrencesBetween } from '@/domain/recurrence/occurrences';
-import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
+import { absenceFlaw } from '@/domain/accounts/absence';
+import { chooseAbsence, openDueDays } from '@/domain/actions/openDays';
+import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
 import { rulesOf } from '@/domain/store/queries';
+import { localDate } from '@/domain/time';
 
 import type { ServerContext } from '../../platform/context';
-import { activeMember } from '../../platform/members';
+import { activeCaller, activeMember } from '../../platform/members';
+import type { Handler } from '../../platform/module';
 import { runChangeSet } from '../../platform/runChangeSet';
 import { transact } from '../../platform/store';
+import { sweepDropped } from '../outcomes/sweepThread';
 
-/** Makes the occurrences of the days that have begun for a member, and moves `dayDueAt` past them. */
 export const openDays = ({ db, now }: ServerContext, uid: string) =>
   transact(db, async (tx) => {
     const member = await activeMember(tx, uid);
     if (!member || member.dayDueAt === null || member.dayDueAt > now) return;
-
     const rules = await tx.list(rulesOf(uid, member.groupIds));
-    const since = Math.max(member.dayDueAt, now - RECURRENCE_MEMORY);
-    const occurrences = occurrencesBetween(rules, member, since, now);
-    await runChangeSet(tx, (docs) => makeOccurrences(docs, occurrences));
-
-    const recurs = member.groupIds.length > 0 || rules.some(({ endedAt }) => (endedAt ?? Infinity) > now);
-    tx.update(paths.accounts.doc(uid), { dayDueAt: recurs ? nextMidnight(member, now) : null });
+    const { result } = await runChangeSet(tx, (docs) => openDueDays(docs, member, rules, now));
+    tx.update(paths.accounts.doc(uid), result);
   });
+
+export const setAway: Handler<'setAway'> = async (ctx, { absence: chosen }) => {
+  const { db, uid, now } = ctx;
+  await openDays(ctx, uid);
+  const { changes } = await transact(db, async (tx) => {
+    const member = await activeCaller(tx, uid);
+    const flaw = chosen && absenceFlaw(chosen, localDate(now, member.timezone));
+    if (flaw) throw new Refusal('invalid-input', flaw);
+    const rules = await tx.list(rulesOf(uid, member.groupIds));
+    return runChangeSet(tx, (docs) => chooseAbsence(docs, member, { rules, chosen, now }));
+  });
+  await sweepDropped(ctx, changes);
+};
