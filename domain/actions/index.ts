@@ -105,10 +105,23 @@ export function shiftAction<Shifted extends Action>(action: Shifted, by: number)
   return { ...action, madeAt, payload };
 }
 
-export type Arrival = { memberId: string; arrivedAt: number; committed: Documents };
+/** Runs `apply` on the documents, and throws a Refusal if it would share words that are not allowed. */
+export type WordFilter = (docs: ChangeSet, apply: (docs: ChangeSet) => void) => void;
+
+export type Arrival = {
+  memberId: string;
+  arrivedAt: number;
+  committed: Documents;
+  /** The server's. On a device the forms have judged the words, so that Home need not load the word list. */
+  wordFilter?: WordFilter;
+};
 
 /** The one judge of an action, on the device and on the server. Gives its refusal, if it has one. */
-export function applyAction(docs: ChangeSet, action: Action, { memberId, arrivedAt, committed }: Arrival) {
+export function applyAction(
+  docs: ChangeSet,
+  action: Action,
+  { memberId, arrivedAt, committed, wordFilter }: Arrival,
+) {
   const member = asActiveMember(docs.get(paths.access.doc(memberId)), docs.get(paths.accounts.doc(memberId)));
   if (!member) return new Refusal('no-account');
   const madeAt = Math.min(action.madeAt, arrivedAt + CLOCK_TOLERANCE);
@@ -120,7 +133,9 @@ export function applyAction(docs: ChangeSet, action: Action, { memberId, arrived
   let refusal: Refusal | null = null;
   try {
     spendQuota(step, action.kind, definitionOf(action).quota, context);
-    definitionOf(action).apply(step, action.payload, context);
+    const apply = (target: ChangeSet) => definitionOf(action).apply(target, action.payload, context);
+    if (wordFilter) wordFilter(step, apply);
+    else apply(step);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     refusal = error;

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { idField, instantField, optionalText, requiredText } from '../input/fields';
+import { idField, instantField, optionalText, requiredLine } from '../input/fields';
 import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from '../input/limits';
 import type { RefusalCode } from '../input/refusals';
 import { type Access, hasBlocked, type Visibility } from '../social/access';
@@ -68,7 +68,7 @@ export type Commitment = {
   nudgerIds: string[];
 };
 
-const titleField = requiredText('title', TEXT_LIMITS.title);
+const titleField = requiredLine('title', TEXT_LIMITS.title);
 
 export const commitmentTermsSchema = z.object({
   title: titleField,

@@ -1,4 +1,4 @@
-import { requiredText } from '../input/fields';
+import { requiredLine } from '../input/fields';
 import { TEXT_LIMITS } from '../input/limits';
 import { Refusal } from '../input/refusals';
 import type { Challenge } from './challenge';
@@ -30,7 +30,7 @@ export type GroupMember = {
 
 export const invitedIds = ({ seatIds, memberIds }: Group) => seatIds.filter((id) => !memberIds.includes(id));
 
-export const groupNameField = requiredText('name', TEXT_LIMITS.groupName);
+export const groupNameField = requiredLine('name', TEXT_LIMITS.groupName);
 
 /** The group, provided that this member is its creator. */
 export function creatorsGroup(group: Group | undefined, memberId: string): Group {

@@ -1,4 +1,12 @@
-import { idField, instantField, optionalText, requiredText, uuidField, zoneField } from './fields';
+import {
+  idField,
+  instantField,
+  optionalText,
+  requiredLine,
+  requiredText,
+  uuidField,
+  zoneField,
+} from './fields';
 
 const title = requiredText('title', 3);
 
@@ -10,8 +18,14 @@ test('text is trimmed, then counted in code points', () => {
 });
 
 test('blank or invisible text is no text', () => {
-  expect(['', ' \n\u3000', '\u200b \u2060'].map(messageFor)).toEqual(Array(3).fill('Enter a title.'));
+  expect(['', ' \n\u3000', '\u200b \u2060', '\u3164'].map(messageFor)).toEqual(
+    Array(4).fill('Enter a title.'),
+  );
   expect(optionalText('note', 3).parse('  ')).toBe('');
+});
+
+test('a name or title is one line', () => {
+  expect(requiredLine('name', 9).parse('Bo\r\n\nDiaz\n')).toBe('Bo Diaz');
 });
 
 test('half of a surrogate pair becomes a character that can be stored', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { cleanedField, requiredText, zoneField } from '../input/fields';
+import { cleanedField, requiredLine, zoneField } from '../input/fields';
 import { TEXT_LIMITS } from '../input/limits';
 import { cleanIdentifier } from '../input/text';
 import { DAY } from '../time';
@@ -43,7 +43,7 @@ export const handleField = cleanedField(
     .max(20, 'A handle has at most 20 characters.'),
 );
 
-export const displayNameField = requiredText('name', TEXT_LIMITS.displayName);
+export const displayNameField = requiredLine('name', TEXT_LIMITS.displayName);
 
 export const newMemberSchema = z.object({
   handle: handleField,

@@ -15,6 +15,7 @@ import {
   isServed,
   type Reply,
 } from '@/domain/api/commands';
+import { commandWordsRefusal } from '@/domain/api/sharedWords';
 import { isNestedTooDeep, parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
@@ -69,6 +70,8 @@ export const commandRunner =
     if (access?.suspension && !SUSPENDED_COMMANDS.includes(name)) throw new Refusal('suspended');
 
     await limitCommandRate(ctx, uid, name);
+    const refusal = commandWordsRefusal(name, input as never);
+    if (refusal) throw refusal;
     return handlers[name]({ ...ctx, uid, access } as never, input as never);
   };
 

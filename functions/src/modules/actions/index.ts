@@ -1,6 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 
 import { applyBatch, firstReadsOf, parseBatch } from '@/domain/actions/batch';
+import { filterActionWords } from '@/domain/api/sharedWords';
 import { CLOCK_TOLERANCE } from '@/domain/input/limits';
 
 import type { Handler, ServerModule } from '../../platform/module';
@@ -19,7 +20,8 @@ const sendActions: Handler<'sendActions'> = async (ctx, { actions, deviceTime })
   const { result, changes } = await transact(db, (tx) =>
     runChangeSet(
       tx,
-      (docs, committed) => applyBatch(docs, batch, { memberId, arrivedAt, committed }),
+      (docs, committed) =>
+        applyBatch(docs, batch, { memberId, arrivedAt, committed, wordFilter: filterActionWords }),
       firstReadsOf(batch, memberId),
     ),
   );
