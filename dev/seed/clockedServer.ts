@@ -1,5 +1,5 @@
 import type { ServerContext } from '@/functions/src/platform/context';
-import { runCommand, runHourlyJob, runMinuteJob } from '@/functions/src/registry';
+import { runCommand, runHourlyJob, runMailJob, runMinuteJob } from '@/functions/src/registry';
 
 import { actionsOn } from './actions';
 
@@ -32,6 +32,7 @@ export function clockedServer(parts: Omit<ServerContext, 'now'>) {
       // Neither is left running when the other fails.
       await Promise.allSettled(runs);
       await Promise.all(runs);
+      await runMailJob(context());
     },
   };
 }

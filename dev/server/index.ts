@@ -11,7 +11,7 @@ declare const STACK_ADDRESSES: Addresses;
 
 const CALLED_BY_THE_APP = ['requestCode', 'verifyCode', 'api', 'media', 'signInReturn', 'previewGroup'];
 
-const { minuteJob, hourlyJob, ...functions } = buildServer((db, auth) =>
+const { minuteJob, hourlyJob, mailJob, ...functions } = buildServer((db, auth) =>
   standInServices({ db: retryAborted(db), auth }, STACK_ADDRESSES),
 );
 const onProductionServices = Object.entries(
@@ -20,9 +20,10 @@ const onProductionServices = Object.entries(
 
 module.exports = {
   ...functions,
-  // The emulator never fires a schedule, so the dev runner and the tests call this. It runs both jobs.
+  // The emulator never fires a schedule, so the dev runner and the tests call this. It runs every job.
   runMinuteJob: onCall(async () => {
-    for (const job of [minuteJob, hourlyJob]) await job.run({ scheduleTime: new Date().toISOString() });
+    for (const job of [minuteJob, hourlyJob, mailJob])
+      await job.run({ scheduleTime: new Date().toISOString() });
   }),
   production: Object.fromEntries(onProductionServices.filter(([name]) => CALLED_BY_THE_APP.includes(name))),
 };

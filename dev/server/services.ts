@@ -6,7 +6,7 @@ import type {
 } from '@/functions/src/platform/context';
 import { createFirestoreMediaStore } from '@/functions/src/platform/firestoreMediaStore';
 import { createInboxPush } from '@/functions/src/platform/inboxPush';
-import { createSmtpMailer } from '@/functions/src/platform/smtpMailer';
+import { smtpServices } from '@/functions/src/platform/smtpMailer';
 
 import { type Addresses, LOOPBACK } from '../addresses';
 import { connectStandIns } from '../standIns/api';
@@ -14,7 +14,7 @@ import { recordPush } from '../standIns/recordingPush';
 
 type Project = Pick<ServerContext, 'db' | 'auth'>;
 
-function localSmtpMailer({ ports }: Addresses) {
+function localSmtp({ ports }: Addresses) {
   // The local mailbox speaks TLS with a self-signed certificate.
   const transport = {
     host: LOOPBACK,
@@ -22,7 +22,7 @@ function localSmtpMailer({ ports }: Addresses) {
     requireTLS: true,
     tls: { rejectUnauthorized: false },
   };
-  return createSmtpMailer(transport, 'Upheld <hello@upheld.test>');
+  return smtpServices(transport, 'Upheld <hello@upheld.test>');
 }
 
 const localOpenIdClient = (clientId: string, { host, ports }: Addresses): OpenIdClient => ({
@@ -50,14 +50,14 @@ function sharedMemoryMediaStore(addresses: Addresses): MediaStore {
 
 /** The services that production runs, pointed at servers on this computer. */
 export function productionServices(
-  { db, auth }: Project,
+  { db }: Project,
   addresses: Addresses,
-  mailer = localSmtpMailer(addresses),
+  mail = localSmtp(addresses),
 ): ServerServices {
   return {
-    mailer,
+    ...mail,
     media: createFirestoreMediaStore(db),
-    push: createInboxPush({ db, auth, mailer, webUrl: addresses.webUrl }),
+    push: createInboxPush(db),
     openId: { apple: localOpenIdClient('apple', addresses), google: localOpenIdClient('google', addresses) },
     hashKey: 'a-key-for-development-only',
     // Nothing here names a caller's address, so all devices and tests share one allowance.

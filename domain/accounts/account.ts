@@ -11,14 +11,21 @@ export type ZoneHistory = {
 
 export type ReminderChoices = {
   reminderTime: LocalTime;
+  eveningOn: boolean;
+  eveningTime: LocalTime;
   warnLeadMinutes: 60 | 180;
   inactivityOn: boolean;
   emailReminders: boolean;
+  emailActivity: boolean;
 };
+
+/** An account of format 1 lacks the later choices, so read them through `reminderChoicesOf`. */
+type StoredChoices = Partial<ReminderChoices> &
+  Omit<ReminderChoices, 'eveningOn' | 'eveningTime' | 'emailActivity'>;
 
 /** A member's private record. Only the server writes it, because it moves what the minute job has due. */
 export type Account = ZoneHistory &
-  ReminderChoices & {
+  StoredChoices & {
     id: string;
     createdAt: number;
     lastSeenAt: number;
@@ -30,7 +37,11 @@ export type Account = ZoneHistory &
     /** When they last came back after so long that their routines had paused. */
     returnedAt?: number;
     morningDueAt: number;
+    /** An account of format 1 gets it with its next morning. */
+    eveningDueAt?: number | null;
     inactivityDueAt: number | null;
+    /** Mail about friends: the newest notice that it has covered, and when the last few went. */
+    activityMails?: { through: number; sentAt: number[] };
   };
 
 export type ActiveMember = Account & Access;
@@ -41,10 +52,18 @@ export const asActiveMember = (access?: Access, account?: Account): ActiveMember
 
 export const DEFAULT_REMINDERS: ReminderChoices = {
   reminderTime: '08:00',
+  eveningOn: true,
+  eveningTime: '20:00',
   warnLeadMinutes: 60,
   inactivityOn: true,
   emailReminders: false,
+  emailActivity: true,
 };
+
+export const reminderChoicesOf = (account: StoredChoices): ReminderChoices => ({
+  ...DEFAULT_REMINDERS,
+  ...account,
+});
 
 /** The private choices that the minute job has no use for. */
 export type Preferences = {

@@ -31,6 +31,9 @@ export const create = defineAction({
     if (refusal) throw new Refusal(refusal);
     // It keeps its own date however late it arrives, or what was done for it since would come before it.
     const createdAt = clamp(madeAt, member.createdAt, arrivedAt);
-    docs.set(paths.commitments.doc(id), openCommitment({ ...terms, id, ownerId: member.id, createdAt }));
+    docs.set(
+      paths.commitments.doc(id),
+      openCommitment({ ...terms, id, ownerId: member.id, createdAt }, member.warnLeadMinutes),
+    );
   },
 });

@@ -72,6 +72,6 @@ export const edit = defineAction({
 
     const publishes = changes.visibility === 'peers' && seen?.visibility === 'private';
     if (publishes && holdsUnseenWords(commitment, shown, wanted)) throw new Refusal('changed-elsewhere');
-    docs.set(path, { ...commitment, ...editedFields(changes) });
+    docs.set(path, { ...commitment, ...editedFields(changes, member.warnLeadMinutes, moment) });
   },
 });

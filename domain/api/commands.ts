@@ -31,9 +31,12 @@ export const commandSchemas = {
   setReminders: z
     .object({
       reminderTime: timeField,
+      eveningOn: z.boolean(),
+      eveningTime: timeField,
       warnLeadMinutes: z.union([z.literal(60), z.literal(180)]),
       inactivityOn: z.boolean(),
       emailReminders: z.boolean(),
+      emailActivity: z.boolean(),
     })
     .partial(),
   setAvatar: z.object({ photoKey: photoKeyField.nullable() }),

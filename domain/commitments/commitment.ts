@@ -5,7 +5,7 @@ import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from '
 import type { RefusalCode } from '../input/refusals';
 import { type Access, hasBlocked, type Visibility } from '../social/access';
 import type { Emoji } from '../social/thread';
-import { HOUR, type LocalDate } from '../time';
+import { HOUR, type LocalDate, MINUTE } from '../time';
 import type { Photo } from './photo';
 
 /** A completion. The server keeps a copy on its commitment, so a feed card costs one read. */
@@ -46,7 +46,7 @@ export type Commitment = {
   createdAt: number;
   /** The moment of completion, or the deadline that was missed. */
   resolvedAt: number | null;
-  /** When the minute job next looks at its deadline warning. */
+  /** When its deadline warning is due. Null once it has gone, or if there is to be none. */
   warnAt: number | null;
 
   groupId: string | null;
@@ -96,11 +96,15 @@ export const shownCommitmentSchema = commitmentTermsSchema.extend({
 
 export type ShownCommitment = z.infer<typeof shownCommitmentSchema>;
 
-/** The longest lead that a member can choose. */
-const earliestWarning = (deadline: number) => deadline - 3 * HOUR;
+const SHORTEST_LEAD_MINUTES = 60;
+
+/** The chosen lead if it is still ahead at `now`, failing that the shortest, and failing that no warning. */
+export const warningTime = (deadline: number, leadMinutes: number, now: number) =>
+  [leadMinutes, SHORTEST_LEAD_MINUTES].map((lead) => deadline - lead * MINUTE).find((at) => at > now) ?? null;
 
 export function openCommitment(
   fields: Pick<Commitment, 'id' | 'ownerId' | 'createdAt' | keyof CommitmentTerms>,
+  warnLeadMinutes = SHORTEST_LEAD_MINUTES,
 ): Commitment {
   const { id, ownerId, createdAt, title, note, deadline, visibility, requiresProof } = fields;
   return {
@@ -114,7 +118,7 @@ export function openCommitment(
     requiresProof,
     state: 'open',
     resolvedAt: null,
-    warnAt: earliestWarning(deadline),
+    warnAt: warningTime(deadline, warnLeadMinutes, createdAt),
     groupId: null,
     recurringId: null,
     dayEndsAt: null,
@@ -126,8 +130,14 @@ export function openCommitment(
   };
 }
 
-export const editedFields = (changes: Partial<CommitmentTerms>) =>
-  changes.deadline === undefined ? changes : { ...changes, warnAt: earliestWarning(changes.deadline) };
+export const editedFields = (
+  changes: Partial<CommitmentTerms>,
+  warnLeadMinutes = SHORTEST_LEAD_MINUTES,
+  now = 0,
+) =>
+  changes.deadline === undefined
+    ? changes
+    : { ...changes, warnAt: warningTime(changes.deadline, warnLeadMinutes, now) };
 
 export const failedFields = ({ deadline }: Pick<Commitment, 'deadline'>) =>
   ({ state: 'failed', resolvedAt: deadline, warnAt: null }) as const;

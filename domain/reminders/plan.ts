@@ -3,12 +3,29 @@ import type { Commitment } from '../commitments/commitment';
 import { occurrencesBetween, type Participant } from '../recurrence/occurrences';
 import type { RecurringRule } from '../recurrence/rule';
 import type { ReminderText } from '../social/notices';
-import { datesFrom, dayEnd, daysBetween, localDate, MINUTE, zonedInstant } from '../time';
-import { INACTIVITY_GAP, latestWarning } from './times';
-import { INACTIVITY_WORDS, morningWords, warningWords } from './words';
+import { runLength, type StreakRecord } from '../streaks/streak';
+import {
+  addDays,
+  datesFrom,
+  dayEnd,
+  daysBetween,
+  type LocalDate,
+  localDate,
+  type LocalTime,
+  localTime,
+  MINUTE,
+  zonedInstant,
+} from '../time';
+import { dailyTimesOf, INACTIVITY_GAP } from './times';
+import { eveningWords, INACTIVITY_WORDS, morningWords, warningTitle } from './words';
 
 /** Its id stays the same when a setting moves its time, so whoever remembers ids gives it once. */
-export type Reminder = ReminderText & { id: string; at: number };
+export type Reminder = ReminderText & {
+  id: string;
+  at: number;
+  /** The day that a morning or evening reminder belongs to. */
+  date?: LocalDate;
+};
 
 export type Situation = {
   member: Account & Participant;
@@ -16,32 +33,72 @@ export type Situation = {
   commitments: Commitment[];
   /** For the occurrences that the server has yet to make. */
   rules: RecurringRule[];
+  /** How a device shows times. The server doesn't know, and uses the 24-hour clock. */
+  formatClock?(time: LocalTime): string;
 };
 
-type Planner = (member: Account, open: Commitment[], now: number, until: number) => Reminder[];
+type Planner = (situation: Situation, open: Commitment[], now: number, until: number) => Reminder[];
 
-const mornings: Planner = ({ reminderTime, timezone }, open, now, until) => {
-  const today = localDate(now, timezone);
-  return datesFrom(today, daysBetween(today, localDate(until, timezone)) + 1).flatMap((date) => {
+function datesBetween(now: number, until: number, zone: string) {
+  const today = localDate(now, zone);
+  return datesFrom(today, daysBetween(today, localDate(until, zone)) + 1);
+}
+
+const mornings: Planner = ({ member: { reminderTime, timezone } }, open, now, until) =>
+  datesBetween(now, until, timezone).flatMap((date) => {
     const [at, end] = [zonedInstant(date, reminderTime, timezone), dayEnd(date, timezone)];
-    const due = open.filter(({ deadline }) => deadline > at && deadline < end);
+    // As on Home, the midnight that ends a day belongs to it.
+    const due = open.filter(({ deadline }) => deadline > at && deadline <= end);
     if (!due[0]) return [];
     const words = morningWords(due.map(({ title }) => title));
-    return { id: `morning_${date}`, kind: 'morning', at, commitmentId: due[1] ? null : due[0].id, ...words };
+    return {
+      id: `morning_${date}`,
+      kind: 'morning',
+      at,
+      date,
+      commitmentId: due[1] ? null : due[0].id,
+      ...words,
+    };
+  });
+
+/** The length of the streak that ends unless this date is counted, or 0. */
+export function streakAtRisk({ runs }: StreakRecord, date: LocalDate) {
+  const newest = runs.at(-1);
+  return newest?.to === addDays(date, -1) ? runLength(newest) : 0;
+}
+
+const evenings: Planner = ({ member }, _open, now, until) => {
+  const { evening, zone } = dailyTimesOf(member);
+  return datesBetween(now, until, zone).flatMap((date) => {
+    const streak = streakAtRisk(member.streak, date);
+    if (evening === null || streak === 0) return [];
+    const at = zonedInstant(date, evening, zone);
+    return { id: `evening_${date}`, kind: 'evening', at, date, commitmentId: null, ...eveningWords(streak) };
   });
 };
 
-const warnings: Planner = ({ warnLeadMinutes }, open, now) =>
-  open.flatMap(({ id, title, deadline, createdAt, warnAt }) => {
-    const chosen = deadline - warnLeadMinutes * MINUTE;
-    if (warnAt === null || chosen <= createdAt) return [];
-    // A lead made longer after its time has passed keeps the later warning, or there would be none.
-    const at = warnAt === latestWarning(deadline) ? warnAt : chosen;
-    const words = warningWords(title, deadline - Math.max(at, now));
-    return { id: `deadline_${id}_${deadline}`, kind: 'deadline', at, commitmentId: id, ...words };
+/** A stored time can be too early: the lead was made shorter since, or format 1 stored it. */
+export const warningAt = ({ warnAt, deadline }: Commitment, { warnLeadMinutes }: Account) =>
+  warnAt === null ? null : Math.max(warnAt, deadline - warnLeadMinutes * MINUTE);
+
+const warnings: Planner = ({ member, formatClock = String }, open) =>
+  open.flatMap((commitment) => {
+    const { id, recurringId, title, deadline } = commitment;
+    const at = warningAt(commitment, member);
+    if (at === null) return [];
+    const words = { title: warningTitle(formatClock(localTime(deadline, member.timezone))), body: title };
+    // A rule's occurrences that share a deadline share a warning.
+    return {
+      id: `deadline_${recurringId ?? id}_${deadline}`,
+      kind: 'deadline',
+      at,
+      commitmentId: id,
+      deadline,
+      ...words,
+    };
   });
 
-const absences: Planner = ({ inactivityDueAt, lastSeenAt }, _open, now, until) => {
+const absences: Planner = ({ member: { inactivityDueAt, lastSeenAt } }, _open, now, until) => {
   const times: number[] = [];
   for (let at = inactivityDueAt ?? Infinity; at <= until; at += INACTIVITY_GAP) {
     if (at > now - INACTIVITY_GAP) times.push(at);
@@ -56,7 +113,8 @@ const absences: Planner = ({ inactivityDueAt, lastSeenAt }, _open, now, until) =
  * A member's reminders through `until`, soonest first, if nothing changes. Those whose time has passed
  * are included while they are still true: the server sends these, and a phone schedules the rest.
  */
-export function planReminders({ member, commitments, rules }: Situation, now: number, until: number) {
+export function planReminders(situation: Situation, now: number, until: number) {
+  const { member, commitments, rules } = situation;
   const known = new Set(commitments.map(({ id }) => id));
   const unmade = occurrencesBetween(rules, member, now, until).filter(
     ({ id, createdAt }) => !known.has(id) && createdAt >= (member.dayDueAt ?? 0),
@@ -65,8 +123,8 @@ export function planReminders({ member, commitments, rules }: Situation, now: nu
     .filter(({ state, deadline }) => state === 'open' && deadline > now)
     .sort((a, b) => a.deadline - b.deadline);
 
-  return [mornings, warnings, absences]
-    .flatMap((plan) => plan(member, open, now, until))
-    .filter(({ at }) => at <= until)
+  return [mornings, evenings, warnings, absences]
+    .flatMap((plan) => plan(situation, open, now, until))
+    .filter(({ id, at }, index, all) => at <= until && all.findIndex((first) => first.id === id) === index)
     .sort((a, b) => a.at - b.at);
 }

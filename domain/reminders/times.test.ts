@@ -1,4 +1,4 @@
-import { nextMorning } from './times';
+import { nextTimeOfDay } from './times';
 
 test.each([
   ['later the same day', '08:00', 'Asia/Tokyo', '2027-02-10T22:59Z', '2027-02-10T23:00Z'],
@@ -15,5 +15,5 @@ test.each([
     '2027-11-08T06:30Z',
   ],
 ])('the next morning reminder is %s', (_, time, zone, after, expected) => {
-  expect(nextMorning(time, zone, Date.parse(after))).toBe(Date.parse(expected));
+  expect(nextTimeOfDay(time, zone, Date.parse(after))).toBe(Date.parse(expected));
 });

@@ -1,7 +1,7 @@
 import type { Access, Audience } from './access';
 import type { Emoji } from './thread';
 
-export type ReminderKind = 'morning' | 'deadline' | 'inactivity';
+export type ReminderKind = 'morning' | 'evening' | 'deadline' | 'inactivity';
 
 /** `admitted` and `removed` happened to the reader, and `joined` and `left` to the actor. */
 export type GroupChange =
@@ -42,7 +42,14 @@ export type ActivityEvent = { actorId: string } & (
   | { kind: 'groupChange'; groupId: string; subject: string; change: GroupChange; ruleTitle?: string }
 );
 
-export type ReminderText = { kind: ReminderKind; commitmentId: string | null; title: string; body: string };
+export type ReminderText = {
+  kind: ReminderKind;
+  commitmentId: string | null;
+  title: string;
+  body: string;
+  /** What a warning warns of, so that a device can show the time as it shows all others. */
+  deadline?: number;
+};
 
 /** An entry in a member's inbox. Its id is made of its cause, so one cause makes one entry. */
 export type Notice = { id: string; createdAt: number } & (ActivityEvent | ReminderText);

@@ -6,13 +6,14 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { SECOND } from '@/domain/time';
 
 import { joiningEndpoints } from './modules/joining';
+import { mailEndpoints } from './modules/mail/unsubscribe';
 import { openIdEndpoints } from './modules/openId/endpoints';
 import { photoEndpoints } from './modules/photos/endpoints';
 import { signInEndpoints } from './modules/signIn';
 import { commandEndpoints } from './platform/commands';
 import type { Deployment, ServerServices } from './platform/context';
 import { JOB_TIME_LIMIT } from './platform/jobs';
-import { runCommand, runHourlyJob, runMinuteJob } from './registry';
+import { runCommand, runHourlyJob, runMailJob, runMinuteJob } from './registry';
 
 /** Every Cloud Function, on the services that an entry point hands in. */
 export function buildServer(
@@ -42,7 +43,9 @@ export function buildServer(
     ...commandEndpoints(deployment, runCommand),
     ...joiningEndpoints(deployment),
     ...photoEndpoints(deployment),
+    ...mailEndpoints(deployment),
     minuteJob: scheduled('* * * * *', runMinuteJob),
+    mailJob: scheduled('* * * * *', runMailJob),
     hourlyJob: scheduled('17 * * * *', runHourlyJob),
   };
 }

@@ -5,14 +5,14 @@ import { openIdClients } from './modules/openId/clients';
 import { readParameters, secrets } from './parameters';
 import { createFirestoreMediaStore } from './platform/firestoreMediaStore';
 import { createInboxPush } from './platform/inboxPush';
-import { createSmtpMailer } from './platform/smtpMailer';
+import { smtpServices } from './platform/smtpMailer';
 
 const IMPLICIT_TLS_PORT = 465;
 
 module.exports = buildServer(
-  (db, auth) => {
+  (db) => {
     const given = readParameters();
-    const mailer = createSmtpMailer(
+    const mail = smtpServices(
       {
         host: given.SMTP_HOST,
         port: given.SMTP_PORT,
@@ -23,9 +23,9 @@ module.exports = buildServer(
       given.MAIL_FROM,
     );
     return {
-      mailer,
+      ...mail,
       media: createFirestoreMediaStore(db),
-      push: createInboxPush({ db, auth, mailer, webUrl: given.WEB_URL }),
+      push: createInboxPush(db),
       openId: openIdClients(given.PROVIDER_KEYS),
       hashKey: given.HASH_KEY,
       // As many as the sign-ups that Firebase Authentication allows one IP address.

@@ -5,6 +5,7 @@ import { deletionModule } from './modules/deletion';
 import { exportsModule } from './modules/exports';
 import { groupsModule } from './modules/groups';
 import { joiningModule } from './modules/joining';
+import { mailModule } from './modules/mail';
 import { nudgesModule } from './modules/nudges';
 import { outcomesModule } from './modules/outcomes';
 import { peersModule } from './modules/peers';
@@ -41,7 +42,6 @@ const minuteSteps: Record<string, JobStep> = {
   ...streaksModule.minuteSteps,
   ...recurringModule.minuteSteps,
   ...remindersModule.minuteSteps,
-  ...safetyModule.minuteSteps,
   ...challengesModule.minuteSteps,
   ...deletionModule.minuteSteps,
 };
@@ -51,8 +51,11 @@ const hourlySteps: Record<string, JobStep> = {
   ...photosModule.hourlySteps,
   ...recurringModule.hourlySteps,
   ...remindersModule.hourlySteps,
+  ...safetyModule.hourlySteps,
 };
 
 export const runMinuteJob = (ctx: ServerContext) => runSteps(minuteSteps, ctx);
+
+export const runMailJob = (ctx: ServerContext) => runSteps(mailModule.mailSteps, ctx);
 
 export const runHourlyJob = (ctx: ServerContext) => runSteps(hourlySteps, ctx);

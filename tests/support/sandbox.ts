@@ -18,8 +18,10 @@ export function openSandbox() {
   const notices: SentNotice[] = [];
   const files = new Map<string, Buffer>();
 
+  const mailer = { send: async (mail: Mail) => void mails.push(mail), close() {} };
   const production = productionServices({ db, auth }, addresses, {
-    send: async (mail) => void mails.push(mail),
+    mailer,
+    openMailPool: () => mailer,
   });
   const services = {
     ...production,

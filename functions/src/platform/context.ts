@@ -5,9 +5,13 @@ import type { GlobalOptions } from 'firebase-functions/options';
 import type { SignInProvider } from '@/domain/accounts/signIn';
 import type { Notice } from '@/domain/social/notices';
 
-export type Mail = { to: string; subject: string; text: string };
+import type { OutboxMail } from './outbox';
+
+export type Mail = { to: string; subject: string; text: string; unsubscribeUrl?: string };
 
 export type Mailer = { send(mail: Mail): Promise<void> };
+
+export type MailPool = Mailer & { close(): void };
 
 /** Where photo bytes are kept. The media function decides who may reach them. */
 export type MediaStore = {
@@ -17,7 +21,7 @@ export type MediaStore = {
 };
 
 /** The server's half of the push service. Sending a notice with the same id again changes nothing. */
-export type PushService = { send(userId: string, notice: Notice): Promise<void> };
+export type PushService = { send(userId: string, notice: Notice, mail?: OutboxMail): Promise<void> };
 
 export type OpenIdClient = {
   clientId: string;
@@ -28,7 +32,9 @@ export type OpenIdClient = {
 };
 
 export type ServerServices = {
+  /** Sends at once, on a connection of its own. It is for sign-in codes: all other mail goes by the outbox. */
   mailer: Mailer;
+  openMailPool(): MailPool;
   media: MediaStore;
   push: PushService;
   openId: Partial<Record<SignInProvider, OpenIdClient>>;

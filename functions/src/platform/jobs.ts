@@ -7,6 +7,7 @@ import { MINUTE } from '@/domain/time';
 import type { ServerContext } from './context';
 import type { JobStep } from './module';
 import { pagesOf } from './store';
+import type { Found } from './updateAsFound';
 
 /** How long one run of a job may last. What a run has claimed and not finished by then is another's to take. */
 export const JOB_TIME_LIMIT = 5 * MINUTE;
@@ -18,7 +19,7 @@ export const JOB_TIME_LIMIT = 5 * MINUTE;
 export async function forEachDue<T extends Doc>(
   { db }: ServerContext,
   due: QuerySpec<T>,
-  handle: (doc: T) => Promise<unknown>,
+  handle: (doc: T, found: Found<T>) => Promise<unknown>,
   keyOf = ({ id }: T) => id,
 ) {
   let failures = 0;
@@ -27,7 +28,7 @@ export async function forEachDue<T extends Doc>(
     for (const snapshot of page) {
       const doc = snapshot.data();
       const handled = Promise.resolve(lastByKey.get(keyOf(doc)))
-        .then(() => handle(doc))
+        .then(() => handle(doc, snapshot))
         .catch((error: unknown) => {
           logger.error(`A job could not handle ${snapshot.ref.path}`, error);
           failures += 1;

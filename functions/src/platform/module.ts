@@ -29,6 +29,8 @@ export type ServerModule = {
   commands?: Partial<Handlers>;
   /** Run every minute. Each costs a read even when nothing is due. */
   minuteSteps?: Record<string, JobStep>;
-  /** Housekeeping that no member waits for, run every hour. */
+  /** Run every minute in a function of their own, so that a slow mail server holds up nothing else. */
+  mailSteps?: Record<string, JobStep>;
+  /** What no member waits for, run every hour. */
   hourlySteps?: Record<string, JobStep>;
 };

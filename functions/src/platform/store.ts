@@ -1,10 +1,11 @@
-import type {
-  Firestore,
-  PartialWithFieldValue,
-  Query,
-  QueryDocumentSnapshot,
-  Transaction,
-  WriteBatch,
+import {
+  type Firestore,
+  GrpcStatus,
+  type PartialWithFieldValue,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Transaction,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 
 import type { Doc, DocPath } from '@/domain/store/paths';
@@ -80,3 +81,8 @@ export type Tx = Reader & Writer;
 /** Every read comes before the first write, and `work` runs again when it meets another transaction. */
 export const transact = <Result>(db: Firestore, work: (tx: Tx) => Promise<Result>) =>
   db.runTransaction((transaction) => work({ ...reader(db, transaction), ...writer(db, transaction) }));
+
+/** For the catch of a `create` that is to happen once. */
+export function ignoreExisting(error: { code?: unknown }) {
+  if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+}

@@ -1,7 +1,7 @@
 /** Bytes, long text, maps and lists that grow, and rising times. An index of their own would serve no query. */
 export const EXEMPT_FIELDS: Record<string, string[]> = {
   access: ['groupIds', 'joinedAt', 'peerIds'],
-  accounts: ['formerZones', 'streak'],
+  accounts: ['activityMails', 'formerZones', 'streak'],
   comments: ['body'],
   commitments: ['commentAuthors', 'completion', 'note', 'reactions', 'title'],
   completions: ['caption', 'context', 'photo'],
@@ -9,6 +9,7 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   inbox: ['body', 'subject', 'title', 'titles'],
   ledger: ['days'],
   mediaChunks: ['bytes'],
+  outbox: ['reminder', 'subject', 'text', 'to'],
   rates: ['days'],
   receipts: ['expiresAt', 'verdict'],
   recurring: ['versions'],

@@ -1,6 +1,6 @@
 import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
 import { Refusal } from '@/domain/input/refusals';
-import { nextInactivity, nextMorning } from '@/domain/reminders/times';
+import { nextInactivity, nextTimeOfDay } from '@/domain/reminders/times';
 import { newAccess } from '@/domain/social/access';
 import { paths } from '@/domain/store/paths';
 import { NO_STREAK } from '@/domain/streaks/streak';
@@ -47,7 +47,8 @@ export const onboard: Handler<'onboard'> = async (
       lastSeenAt: now,
       streak: NO_STREAK,
       dayDueAt: null,
-      morningDueAt: nextMorning(DEFAULT_REMINDERS.reminderTime, timezone, now),
+      morningDueAt: nextTimeOfDay(DEFAULT_REMINDERS.reminderTime, timezone, now),
+      eveningDueAt: nextTimeOfDay(DEFAULT_REMINDERS.eveningTime, timezone, now),
       inactivityDueAt: nextInactivity(DEFAULT_REMINDERS.inactivityOn, now),
     });
   });

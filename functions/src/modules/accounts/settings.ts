@@ -1,17 +1,21 @@
 import type { Account } from '@/domain/accounts/account';
 import { Refusal } from '@/domain/input/refusals';
 import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
-import { nextInactivity, nextMorning } from '@/domain/reminders/times';
+import { movedDailyReminders, nextInactivity } from '@/domain/reminders/times';
 import { paths } from '@/domain/store/paths';
 import { sharedStreak } from '@/domain/streaks/streak';
 import { HOUR, localDate } from '@/domain/time';
 
 import type { Handler, MemberContext } from '../../platform/module';
-import { transact, type Writer } from '../../platform/store';
+import { transact, type Tx } from '../../platform/store';
 import { openDays } from '../recurring/openDays';
+import { lengthenWarnings } from '../reminders/steps';
 
 /** A transaction on the caller's own account. */
-const withAccount = <Result>({ db, uid }: MemberContext, work: (account: Account, tx: Writer) => Result) =>
+const withAccount = <Result>(
+  { db, uid }: MemberContext,
+  work: (account: Account, tx: Tx) => Result | Promise<Result>,
+) =>
   transact(db, async (tx) => {
     const account = await tx.get(paths.accounts.doc(uid));
     if (!account) throw new Refusal('no-account');
@@ -28,15 +32,13 @@ export const checkIn: Handler<'checkIn'> = (ctx) =>
   });
 
 export const setReminders: Handler<'setReminders'> = (ctx, choices) =>
-  withAccount(ctx, (account, tx) => {
-    const { reminderTime, inactivityOn } = { ...account, ...choices };
-    // A due time moves only with its own choice, so a reminder that the job is about to send stays due.
+  withAccount(ctx, async (account, tx) => {
+    const { warnLeadMinutes, inactivityOn } = { ...account, ...choices };
+    if (warnLeadMinutes > account.warnLeadMinutes)
+      await lengthenWarnings(tx, account.id, warnLeadMinutes, ctx.now);
     tx.update(paths.accounts.doc(account.id), {
       ...choices,
-      morningDueAt:
-        reminderTime === account.reminderTime
-          ? account.morningDueAt
-          : nextMorning(reminderTime, account.timezone, ctx.now),
+      ...movedDailyReminders(account, choices, ctx.now),
       inactivityDueAt:
         inactivityOn === account.inactivityOn
           ? account.inactivityDueAt
@@ -52,7 +54,7 @@ export const setTimezone: Handler<'setTimezone'> = async (ctx, { timezone }) => 
     tx.update(paths.accounts.doc(uid), {
       timezone,
       formerZones: [...remembered, { zone: account.timezone, until: now }],
-      morningDueAt: nextMorning(account.reminderTime, timezone, now),
+      ...movedDailyReminders(account, { timezone }, now),
       // It may already be tomorrow in the new zone.
       dayDueAt: account.dayDueAt === null ? null : Math.min(account.dayDueAt, now),
     });

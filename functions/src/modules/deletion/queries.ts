@@ -4,6 +4,7 @@ import type { Notice } from '@/domain/social/notices';
 import { collectionAt, type Doc, paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
+import { outbox, type OutboxMail } from '../../platform/outbox';
 import { type Report, reports } from '../safety/reports';
 import { type Deletion, deletions } from './deletions';
 
@@ -47,6 +48,12 @@ export const blockersOf = (uid: string): QuerySpec<Access> => ({
 
 export const reportsMentioning = (uid: string): QuerySpec<Report> => ({
   from: reports,
+  where: [['personIds', 'array-contains', uid]],
+  limit: PURGE_PAGE,
+});
+
+export const mailMentioning = (uid: string): QuerySpec<OutboxMail> => ({
+  from: outbox,
   where: [['personIds', 'array-contains', uid]],
   limit: PURGE_PAGE,
 });

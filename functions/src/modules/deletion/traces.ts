@@ -23,6 +23,7 @@ import {
   commitmentsNudgedBy,
   everythingIn,
   noticesAboutPostsOf,
+  mailMentioning,
   noticesCausedBy,
   PURGE_PAGE,
   reportsMentioning,
@@ -93,6 +94,7 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
   yield* clearMatches(db, own.focusSessionsOf(uid));
   yield* clearMatches(db, own.streakDaysOf(uid));
   yield* clearMatches(db, reportsMentioning(uid));
+  yield* clearMatches(db, mailMentioning(uid));
   yield* clearMatches(db, decisionsAbout(uid));
   yield* clearBeneath(db.doc(paths.accounts.doc(uid)));
 }

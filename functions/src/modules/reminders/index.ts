@@ -3,7 +3,7 @@ import { DAY } from '@/domain/time';
 import type { JobStep, ServerModule } from '../../platform/module';
 import { pagesOf } from '../../platform/store';
 import { noticesSentBy } from './queries';
-import { deadlineWarnings, inactivityReminders, morningReminders } from './steps';
+import { deadlineWarnings, eveningReminders, inactivityReminders, morningReminders } from './steps';
 
 const KEPT_FOR = 30 * DAY;
 
@@ -14,6 +14,6 @@ const clearOldNotices: JobStep = async ({ db, now }) => {
 };
 
 export const remindersModule = {
-  minuteSteps: { morningReminders, deadlineWarnings, inactivityReminders },
-  hourlySteps: { clearOldNotices },
+  minuteSteps: { morningReminders, deadlineWarnings, eveningReminders },
+  hourlySteps: { inactivityReminders, clearOldNotices },
 } satisfies ServerModule;

@@ -1,11 +1,13 @@
 import type { Account } from '@/domain/accounts/account';
 import type { Commitment } from '@/domain/commitments/commitment';
-import { MOST_COUNTED } from '@/domain/reminders/words';
 import type { Notice } from '@/domain/social/notices';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
-const accountsDue = (field: 'morningDueAt' | 'inactivityDueAt', now: number): QuerySpec<Account> => ({
+const accountsDue = (
+  field: 'morningDueAt' | 'eveningDueAt' | 'inactivityDueAt',
+  now: number,
+): QuerySpec<Account> => ({
   from: paths.accounts,
   where: [[field, '<=', now]],
   orderBy: [field, 'asc'],
@@ -13,6 +15,8 @@ const accountsDue = (field: 'morningDueAt' | 'inactivityDueAt', now: number): Qu
 });
 
 export const accountsWithMorningDue = (now: number) => accountsDue('morningDueAt', now);
+
+export const accountsWithEveningDue = (now: number) => accountsDue('eveningDueAt', now);
 
 export const accountsWithInactivityDue = (now: number) => accountsDue('inactivityDueAt', now);
 
@@ -26,17 +30,18 @@ export const commitmentsWithWarningDue = (now: number): QuerySpec<Commitment> =>
 export const openCommitmentsBetween = (
   ownerId: string,
   from: number,
-  until: number,
+  through: number,
+  limit: number,
 ): QuerySpec<Commitment> => ({
   from: paths.commitments,
   where: [
     ['ownerId', '==', ownerId],
     ['state', '==', 'open'],
     ['deadline', '>', from],
-    ['deadline', '<', until],
+    ['deadline', '<=', through],
   ],
   orderBy: ['deadline', 'asc'],
-  limit: MOST_COUNTED + 1,
+  limit,
 });
 
 export const noticesSentBy = (instant: number): QuerySpec<Notice> => ({

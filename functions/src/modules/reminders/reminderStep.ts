@@ -1,14 +1,20 @@
-import type { ActiveMember } from '@/domain/accounts/account';
-import { planReminders, type Situation } from '@/domain/reminders/plan';
+import type { Account } from '@/domain/accounts/account';
+import { planReminders, type Reminder, type Situation } from '@/domain/reminders/plan';
 import type { ReminderKind } from '@/domain/social/notices';
-import type { Doc } from '@/domain/store/paths';
+import { type Doc, paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
+import { dayEnd, HOUR, localDate } from '@/domain/time';
 
 import type { ServerContext } from '../../platform/context';
 import { forEachDue, JOB_TIME_LIMIT } from '../../platform/jobs';
-import { activeMember } from '../../platform/members';
 import type { JobStep } from '../../platform/module';
-import { type Reader, transact } from '../../platform/store';
+import { outboxMail } from '../../platform/outbox';
+import { type Reader, reader } from '../../platform/store';
+import { type Found, updateAsFound } from '../../platform/updateAsFound';
+import { takesMail } from '../mail/draft';
+
+/** `account` reads each member's once in a run. */
+export type RunReader = Reader & { account(id: string): Promise<Account | undefined> };
 
 type Plan<Field extends string, T extends Doc> = {
   kind: ReminderKind;
@@ -16,47 +22,76 @@ type Plan<Field extends string, T extends Doc> = {
   /** The field by which a document is due. */
   field: Field;
   memberIdOf(doc: T): string;
-  /** What the reminder is about. */
-  gather?(read: Reader, member: ActiveMember, now: number, doc: T): Promise<Partial<Situation>>;
-  nextDue(doc: T, now: number, sent: boolean): number | null;
+  /** What the reminder is about. Undefined for a deleted account. */
+  gather(read: RunReader, doc: T, now: number): Promise<Situation | undefined>;
+  /** The due times that follow this one. */
+  next(doc: T, now: number, member: Account): Partial<T>;
 };
+
+function runReader({ db }: ServerContext): RunReader {
+  const [read, accounts] = [reader(db), new Map<string, Promise<Account | undefined>>()];
+  return {
+    ...read,
+    account(id) {
+      if (!accounts.has(id)) accounts.set(id, read.get(paths.accounts.doc(id)));
+      return accounts.get(id)!;
+    },
+  };
+}
+
+const WORTH_MAILING_FOR = 4 * HOUR;
+
+function send({ services, now }: ServerContext, member: Account, { at, date, ...text }: Reminder) {
+  const { id: memberId, timezone } = member;
+  const reminder = { ...text, createdAt: now };
+  const expiresAt =
+    text.deadline ?? Math.min(now + WORTH_MAILING_FOR, dayEnd(localDate(now, timezone), timezone));
+  const mail = takesMail(member, 'emailReminders', now)
+    ? outboxMail(
+        { id: `${memberId}_${text.id}`, kind: 'reminder', to: { memberId }, reminder, expiresAt },
+        now,
+      )
+    : undefined;
+  return services.push.send(memberId, reminder, mail);
+}
 
 /**
  * A run claims a reminder by putting its due time off a little, sends it, and then moves the time on.
  * So an overlapping run finds nothing due, and one that dies half-way leaves it to a later one.
  */
-export function reminderStep<Field extends string, T extends Doc & Record<Field, number | null>>({
+export function reminderStep<Field extends string, T extends Doc & { [Name in Field]?: number | null }>({
   kind,
   due,
   field,
   memberIdOf,
   gather,
-  nextDue,
+  next,
 }: Plan<Field, T>): JobStep {
-  async function handle({ db, services, now }: ServerContext, found: T) {
-    const path = due(now).from.doc(found.id);
+  const dueAt = (instant: number | null) => ({ [field]: instant }) as Partial<T>;
+
+  async function handle(ctx: ServerContext, read: RunReader, found: Found<T>) {
+    const { now } = ctx;
     const retryAt = now + JOB_TIME_LIMIT;
-    const dueAt = (instant: number | null): object => ({ [field]: instant });
+    let owed = undefined as { member: Account; reminder: Reminder } | undefined;
 
-    const claim = await transact(db, async (tx) => {
-      const [doc, member] = await Promise.all([tx.get(path), activeMember(tx, memberIdOf(found))]);
-      if (!doc || !member || (doc[field] ?? Infinity) > now) return null;
-      const situation = { member, commitments: [], rules: [], ...(await gather?.(tx, member, now, doc)) };
-      const reminder = planReminders(situation, now, now).find((planned) => planned.kind === kind);
-      const next = nextDue(doc, now, reminder !== undefined);
-      tx.update<object>(path, dueAt(reminder ? retryAt : next));
-      return reminder && { reminder, next };
+    const claimed = await updateAsFound(found, async (doc) => {
+      if ((doc[field] ?? Infinity) > now) return null;
+      const situation = await gather(read, doc, now);
+      const reminder = situation && planReminders(situation, now, now).find((one) => one.kind === kind);
+      owed = reminder && { member: situation.member, reminder };
+      if (!situation) return dueAt(null);
+      return reminder ? dueAt(retryAt) : next(doc, now, situation.member);
     });
-    if (!claim) return;
+    if (!claimed || !owed) return;
 
-    const { at, ...text } = claim.reminder;
-    await services.push.send(memberIdOf(found), { ...text, createdAt: now });
-    await transact(db, async (tx) => {
-      // A completion, an edit or a new setting in the meantime has the last word.
-      if ((await tx.get(path))?.[field] === retryAt) tx.update<object>(path, dueAt(claim.next));
-    });
+    const { member, reminder } = owed;
+    await send(ctx, member, reminder);
+    // A completion, an edit or a new setting in the meantime has the last word.
+    await updateAsFound(claimed, (doc) => (doc[field] === retryAt ? next(doc, now, member) : null));
   }
 
-  // A member's reminders go in turn, or their transactions would fight over the count of their mail.
-  return (ctx) => forEachDue(ctx, due(ctx.now), (found) => handle(ctx, found), memberIdOf);
+  return (ctx) => {
+    const read = runReader(ctx);
+    return forEachDue(ctx, due(ctx.now), (_, found) => handle(ctx, read, found), memberIdOf);
+  };
 }

@@ -1,30 +1,45 @@
-import type { ActiveMember } from '@/domain/accounts/account';
+import type { Account } from '@/domain/accounts/account';
+import { type Commitment, warningTime } from '@/domain/commitments/commitment';
+import { MAX_DEADLINE_LEAD } from '@/domain/input/limits';
 import { occurrencesBetween } from '@/domain/recurrence/occurrences';
-import { latestWarning, nextInactivity, nextMorning } from '@/domain/reminders/times';
+import { type Situation, warningAt } from '@/domain/reminders/plan';
+import { nextEvening, nextInactivity, nextTimeOfDay } from '@/domain/reminders/times';
+import { MOST_COUNTED } from '@/domain/reminders/words';
 import { paths } from '@/domain/store/paths';
 import { rulesOf } from '@/domain/store/queries';
 import { dayEnd, localDate } from '@/domain/time';
 
-import type { Reader } from '../../platform/store';
+import type { Tx } from '../../platform/store';
 import {
+  accountsWithEveningDue,
   accountsWithInactivityDue,
   accountsWithMorningDue,
   commitmentsWithWarningDue,
   openCommitmentsBetween,
 } from './queries';
-import { reminderStep } from './reminderStep';
+import { reminderStep, type RunReader } from './reminderStep';
 
-async function gatherToday(read: Reader, member: ActiveMember, now: number) {
-  const { id, groupIds, timezone, dayDueAt } = member;
-  const open = await read.list(openCommitmentsBetween(id, now, dayEnd(localDate(now, timezone), timezone)));
-  if (dayDueAt === null || dayDueAt > now) return { commitments: open };
+/** With no rules to work occurrences out from, the member's groups don't matter and need no read. */
+const situationOf = (account: Account, commitments: Commitment[] = []): Situation => ({
+  member: { ...account, joinedAt: {} },
+  commitments,
+  rules: [],
+});
+
+async function gatherToday(read: RunReader, account: Account, now: number) {
+  const { id, timezone, dayDueAt } = account;
+  const end = dayEnd(localDate(now, timezone), timezone);
+  const open = await read.list(openCommitmentsBetween(id, now, end, MOST_COUNTED + 1));
+  const access = (dayDueAt ?? Infinity) <= now && (await read.get(paths.access.doc(id)));
+  if (!access) return situationOf(account, open);
 
   // Today's occurrences are yet to be made, but for those that their completion has made.
-  const rules = await read.list(rulesOf(id, groupIds));
+  const member = { ...account, ...access };
+  const rules = await read.list(rulesOf(id, access.groupIds));
   const todays = occurrencesBetween(rules, member, now, now);
   const stored = await read.getAll(...todays.map((occurrence) => paths.commitments.doc(occurrence.id)));
   const finished = stored.flatMap((found) => (found && found.state !== 'open' ? found : []));
-  return { commitments: [...open, ...finished], rules };
+  return { member, commitments: [...open, ...finished], rules };
 }
 
 export const morningReminders = reminderStep({
@@ -33,18 +48,19 @@ export const morningReminders = reminderStep({
   field: 'morningDueAt',
   memberIdOf: ({ id }) => id,
   gather: gatherToday,
-  nextDue: ({ reminderTime, timezone }, now) => nextMorning(reminderTime, timezone, now),
+  next: (account, now) => ({
+    morningDueAt: nextTimeOfDay(account.reminderTime, account.timezone, now),
+    eveningDueAt: account.eveningDueAt ?? nextEvening(account, now),
+  }),
 });
 
-export const deadlineWarnings = reminderStep({
-  kind: 'deadline',
-  due: commitmentsWithWarningDue,
-  field: 'warnAt',
-  memberIdOf: ({ ownerId }) => ownerId,
-  gather: async (_read, _member, _now, commitment) => ({ commitments: [commitment] }),
-  // One that is skipped gets its second look too, as the member may yet choose the shorter lead.
-  nextDue: ({ deadline }, now, sent) =>
-    !sent && latestWarning(deadline) > now ? latestWarning(deadline) : null,
+export const eveningReminders = reminderStep({
+  kind: 'evening',
+  due: accountsWithEveningDue,
+  field: 'eveningDueAt',
+  memberIdOf: ({ id }) => id,
+  gather: async (_, account) => situationOf(account),
+  next: (account, now) => ({ eveningDueAt: nextEvening(account, now) }),
 });
 
 export const inactivityReminders = reminderStep({
@@ -52,5 +68,34 @@ export const inactivityReminders = reminderStep({
   due: accountsWithInactivityDue,
   field: 'inactivityDueAt',
   memberIdOf: ({ id }) => id,
-  nextDue: ({ inactivityOn }, now) => nextInactivity(inactivityOn, now),
+  gather: async (_, account) => situationOf(account),
+  next: ({ inactivityOn }, now) => ({ inactivityDueAt: nextInactivity(inactivityOn, now) }),
 });
+
+export const deadlineWarnings = reminderStep({
+  kind: 'deadline',
+  due: commitmentsWithWarningDue,
+  field: 'warnAt',
+  memberIdOf: ({ ownerId }) => ownerId,
+  async gather(read, commitment) {
+    const account = await read.account(commitment.ownerId);
+    return account && situationOf(account, [commitment]);
+  },
+  next(commitment, now, member) {
+    const at = warningAt({ ...commitment, warnAt: now }, member);
+    return { warnAt: at === now ? null : at };
+  },
+});
+
+/** Any beyond these keep the warning that they had. */
+const MOST_MOVED = 300;
+
+/** Brings a member's coming warnings forward to a longer lead. It makes its transaction's last read. */
+export async function lengthenWarnings(tx: Tx, memberId: string, leadMinutes: number, now: number) {
+  const open = await tx.list(openCommitmentsBetween(memberId, now, now + MAX_DEADLINE_LEAD, MOST_MOVED));
+  for (const { id, deadline, warnAt } of open) {
+    const earlier = warningTime(deadline, leadMinutes, now);
+    if (warnAt !== null && earlier !== null && earlier < warnAt)
+      tx.update(paths.commitments.doc(id), { warnAt: earlier });
+  }
+}

@@ -6,5 +6,5 @@ import { removeCommentsBy } from './theirComments';
 
 export const safetyModule = {
   commands: { block, unblock, removeCommentsBy, report },
-  minuteSteps: { mailWaitingReports },
+  hourlySteps: { mailWaitingReports },
 } satisfies ServerModule;

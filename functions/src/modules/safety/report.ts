@@ -1,5 +1,3 @@
-import { logger } from 'firebase-functions/logger';
-
 import { Refusal } from '@/domain/input/refusals';
 import { type Access, canSee } from '@/domain/social/access';
 import { paths } from '@/domain/store/paths';
@@ -44,17 +42,15 @@ export const report: Handler<'report'> = async (ctx, { reportId, ...complaint })
     if (await tx.get(reports.doc(id))) return;
     const reported = await readTarget(tx, access, complaint.target);
     if (reported.reportedId === uid) throw new Refusal('own-handle');
-    tx.set(reports.doc(id), {
+    const stored: Report = {
       id,
       ...complaint,
       ...reported,
       reporterId: uid,
       personIds: [uid, ...reported.personIds],
       createdAt: now,
-      mailDueAt: now,
-    });
+    };
+    tx.set(reports.doc(id), stored);
+    mailReport(tx, ctx, stored);
   });
-  await mailReport(ctx, id).catch((error: unknown) =>
-    logger.error('A report is stored, and the minute job will mail it', error),
-  );
 };

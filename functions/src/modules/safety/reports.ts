@@ -10,8 +10,8 @@ export type Report = Omit<CommandInput<'report'>, 'reportId'> & {
   /** What was reported, as it stood then. */
   content: Record<string, string | null>;
   createdAt: number;
-  /** When mailing it is next tried. Null once the operator has it. */
-  mailDueAt: number | null;
+  /** Only in format 1, where a time means that it has yet to be mailed. */
+  mailDueAt?: number | null;
 };
 
 export const reports = collectionAt<Report>('reports');

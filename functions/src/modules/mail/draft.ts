@@ -1,0 +1,20 @@
+import { type Account, reminderChoicesOf } from '@/domain/accounts/account';
+import { DAY } from '@/domain/time';
+
+/** The kinds of mail that a member can turn off, by the choice that does so. */
+export const TOPICS = {
+  emailReminders: 'reminders by e-mail',
+  emailActivity: 'e-mail about friends',
+};
+
+export type Topic = keyof typeof TOPICS;
+
+export type Draft = { subject: string; text: string; unsubscribeUrl?: string; onSent?(): Promise<unknown> };
+
+/** What becomes of a mail that is due: it goes, it waits, or it is dropped. */
+export type Composed = Draft | { notBefore: number } | null;
+
+const UNSEEN_LIMIT = 30 * DAY;
+
+export const takesMail = (member: Account, topic: Topic, now: number) =>
+  reminderChoicesOf(member)[topic] && now - member.lastSeenAt < UNSEEN_LIMIT;
