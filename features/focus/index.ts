@@ -1,1 +1,2 @@
 export { FocusHost } from './components/FocusHost';
+export { useSavedProof } from './hooks/useRecentSessions';

@@ -2,14 +2,13 @@ import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ActionKind, Intent } from '@/domain/actions';
+import type { Action, ActionKind } from '@/domain/actions';
 import { Refusal } from '@/domain/input/refusals';
 import type { Doc } from '@/domain/store/paths';
 import { collectionName, type QuerySpec } from '@/domain/store/query';
 import { showToast } from '@/shared/components/feedback/toast';
-import type { ClockReading } from '@/shared/services/clock/createClock';
 import { laidOver } from '@/shared/sync/openOverlay';
-import { isRefused, isWaiting } from '@/shared/sync/queue/queuedAction';
+import { isHeld, isRefused, isWaiting, type QueuedAction } from '@/shared/sync/queue/queuedAction';
 
 import { useSync } from './useMember';
 
@@ -23,10 +22,12 @@ export function useOverlaid<T extends Doc>(
 }
 
 /** What the member would count as waiting to sync. Preferences are left out: the app also sets them by itself. */
+export const isPending = (action: QueuedAction) => isWaiting(action) && action.kind !== 'prefer';
+
 export const useWaitingActions = () =>
   useStore(
     useSync().queue.store,
-    useShallow(({ actions }) => actions.filter((action) => isWaiting(action) && action.kind !== 'prefer')),
+    useShallow(({ actions }) => actions.filter(isPending)),
   );
 
 export const useRefusedActions = () =>
@@ -35,10 +36,21 @@ export const useRefusedActions = () =>
     useShallow(({ actions }) => actions.filter(isRefused)),
   );
 
-/** Whether the member has lately done one of these on this device. */
+/** The completions that were made with one tap and can still be undone here, oldest first. */
+export function useHeldCompletions() {
+  const { queue } = useSync();
+  return useStore(
+    queue.store,
+    useShallow(({ actions }): Action<'complete'>[] =>
+      actions.filter(queue.holds.isHeldHere).filter((action) => action.kind === 'complete'),
+    ),
+  );
+}
+
+/** Whether the member has lately done one of these on this device, and can no longer undo it. */
 export const useHasQueued = (...kinds: ActionKind[]) =>
   useStore(useSync().queue.store, ({ actions }) =>
-    actions.some((action) => kinds.includes(action.kind) && !isRefused(action)),
+    actions.some((action) => kinds.includes(action.kind) && !isRefused(action) && !isHeld(action)),
   );
 
 const NO_ROOM = "This device couldn't save that. Free up some space and try again.";
@@ -47,9 +59,9 @@ const NO_ROOM = "This device couldn't save that. Free up some space and try agai
 export function useEnqueue() {
   const { queue } = useSync();
   return useCallback(
-    async (intent: Intent, reading?: ClockReading) => {
+    async (...action: Parameters<typeof queue.add>) => {
       try {
-        await queue.add(intent, reading);
+        await queue.add(...action);
         return true;
       } catch (error) {
         showToast(error instanceof Refusal ? error.message : NO_ROOM, 'error');

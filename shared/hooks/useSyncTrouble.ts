@@ -3,12 +3,14 @@ import { useStore } from 'zustand';
 import { type Intent, subjectOf } from '@/domain/actions';
 import { paths } from '@/domain/store/paths';
 import { SECOND } from '@/domain/time';
+import { useTick } from '@/shared/services/clock/clock';
 import { useOnline } from '@/shared/services/device/online';
+import { isHeld } from '@/shared/sync/queue/queuedAction';
 
 import { useClock } from './useClock';
 import { useDayAndTime } from './useDayAndTime';
 import { useSync } from './useMember';
-import { useWaitingActions } from './useQueue';
+import { isPending } from './useQueue';
 
 /** One failure is not worth a word. */
 const FAILURES_WHEN_FAILING = 2;
@@ -21,23 +23,30 @@ export function useSyncTrouble(): SyncTrouble | null {
   const { queue, connection } = useSync();
   const online = useOnline();
   const outdated = useStore(connection, ({ appOutdated }) => appOutdated);
-  const waiting = useWaitingActions();
-  const failing = useStore(queue.progress, (progress) =>
-    waiting.some(({ id }) => (progress[id]?.failures ?? 0) >= FAILURES_WHEN_FAILING),
-  );
-  const slow = useClock((now) => waiting.some(({ madeAt }) => now - madeAt > ORDINARY_WAIT));
+
+  function findDelay(now: number) {
+    const due = queue.store.getState().actions.filter((action) => isPending(action) && !isHeld(action));
+    const progress = queue.progress.getState();
+    if (due.some(({ id }) => (progress[id]?.failures ?? 0) >= FAILURES_WHEN_FAILING)) return 'failing';
+    return due.some(({ madeAt, releasedAt = madeAt }) => now - releasedAt > ORDINARY_WAIT) ? 'slow' : null;
+  }
+
+  // Every row asks, so each subscription selects the answer itself, and an ordinary write redraws nothing.
+  useClock(findDelay);
+  useStore(queue.progress, () => findDelay(useTick.getState()));
+  const delay = useStore(queue.store, () => findDelay(useTick.getState()));
   if (!online) return 'offline';
-  if (outdated) return 'outdated';
-  if (failing) return 'failing';
-  return slow ? 'slow' : null;
+  return outdated ? 'outdated' : delay;
 }
 
 /** Whether a change to the commitment itself is being held up. */
 export function useIsHeldUp(commitmentId: string) {
-  const { memberId } = useSync();
-  const waits = useWaitingActions().some(
-    (action) =>
-      !('post' in action.payload) && subjectOf(action, memberId) === paths.commitments.doc(commitmentId),
+  const { memberId, queue } = useSync();
+  const path = paths.commitments.doc(commitmentId);
+  const waits = useStore(queue.store, ({ actions }) =>
+    actions.some(
+      (action) => isPending(action) && !('post' in action.payload) && subjectOf(action, memberId) === path,
+    ),
   );
   return useSyncTrouble() !== null && waits;
 }

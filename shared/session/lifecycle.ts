@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { showToast } from '@/shared/components/feedback/toast';
 import { clock, startClock } from '@/shared/services/clock/clock';
 import { useOnline } from '@/shared/services/device/online';
+import { leftForOwnDialog } from '@/shared/services/device/ownDialogs';
 import { watchNetwork } from '@/shared/services/device/watchNetwork';
 import { loadClient } from '@/shared/services/firebase/callServer';
 import type { Client } from '@/shared/services/firebase/createClient';
@@ -127,6 +128,7 @@ async function launch() {
   useOnline.subscribe(checkIn);
   useSession.subscribe(({ stage }, before) => stage !== before.stage && checkIn());
   AppState.addEventListener('change', (state) => {
+    if (state === 'background' && !leftForOwnDialog()) void useSession.getState().sync?.queue.holds.release();
     if (state !== 'active') return;
     useSession.getState().sync?.queue.sendNow();
     checkIn();

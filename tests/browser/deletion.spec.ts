@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { DAY } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
-import { button, commitFromHome } from '../support/commitments';
+import { button, commitFromHome, completeFromHome } from '../support/commitments';
 import { setUpProfile, signInByMail } from '../support/entry';
 
 const handleInput = (page: Page) => page.getByLabel('Type your handle to confirm');
@@ -27,8 +27,7 @@ test('acceptance 12: deleting the account signs every device out, and signing in
   await other.route('**/api', (route) =>
     route.request().postData()?.includes('"complete"') ? route.abort() : route.fallback(),
   );
-  await button(other, 'Complete Half done').click();
-  await button(other, 'Complete').click();
+  await completeFromHome(other, 'Half done');
   await expect.poll(() => other.evaluate(() => upheldDev.push.scheduled)).not.toEqual([]);
 
   const page = await openApp({ as: ann, push, path: '/settings' });

@@ -176,7 +176,6 @@ test('a newcomer signs up, commits, completes and reacts by keyboard alone', asy
   await press(button(page, 'Save'));
   await expect(row(page, 'Stretch')).toContainText('Tomorrow');
   await press(button(page, 'Complete Stretch'));
-  await press(button(page, 'Complete'));
   await expect(row(page, 'Stretch')).toContainText('Done');
 
   await press(button(page, 'Profile'));

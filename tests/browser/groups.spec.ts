@@ -114,7 +114,6 @@ test('three accounts in three zones go from creating a group to its leaderboard'
   await expect(dayOf(anns, 'Bo')).toContainText('1 of 2');
   await expect(dayOf(anns, 'Cy')).toContainText('0 of 2');
   await button(anns, 'Complete Stretch').click();
-  await button(anns, 'Complete').click();
   await expect(row(cys, 'Early birds')).toContainText('2 of 6 done today');
 
   await choose(anns, 'Leaderboard');

@@ -13,6 +13,7 @@ import {
   row,
   shown,
   storedCommitments,
+  tickAndAddMore,
 } from '../support/commitments';
 import { storedOn, writeComment } from '../support/feed';
 import { pressInDialog } from '../support/groupScreens';
@@ -150,12 +151,12 @@ test('an action that keeps failing can be retried, sent without its photo or dis
   const page = await openApp({ as: ann });
   await page.route('**/media/*', (route) => route.abort());
 
-  await button(page, 'Complete Bake bread').click();
+  await tickAndAddMore(page, 'Bake bread');
   const chooser = page.waitForEvent('filechooser');
   await button(page, /library/i).click();
   await (await chooser).setFiles({ name: 'loaf.jpg', mimeType: 'image/jpeg', buffer: greyJpeg() });
   await expect(button(page, /^Remove/)).toBeVisible();
-  await button(page, 'Complete').click();
+  await button(page, 'Save').click();
 
   await button(page, 'Can’t sync · 1 action pending').click(AFTER_RETRIES);
   await expect(shown(page, 'Complete “Bake bread” with a photo')).toBeVisible();

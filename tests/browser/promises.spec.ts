@@ -19,6 +19,7 @@ import {
   row,
   shown,
   storedCommitments,
+  tickAndAddMore,
 } from '../support/commitments';
 import { sampleSession } from '../support/domainSamples';
 import { comment, storedOn, writeComment } from '../support/feed';
@@ -54,12 +55,12 @@ async function editFromHome(page: Page, title: string, change: () => Promise<unk
 }
 
 async function completeWithPhoto(page: Page, title: string, caption: string, audience = /will see this/) {
-  await button(page, `Complete ${title}`).click();
+  await tickAndAddMore(page, title);
   await pickPhoto(page);
   await page.getByLabel('Caption').fill(caption);
   await expect(shown(page, audience)).toBeVisible();
   await expect(button(page, /^Remove/)).toBeVisible();
-  await button(page, 'Complete').click();
+  await button(page, 'Save').click();
   await expect(row(page, title)).toContainText('Done');
 }
 

@@ -23,7 +23,6 @@ const expectFlame = (page: Page, words: string) =>
 
 async function completeAndCelebrate(page: Page, title: string) {
   await button(page, `Complete ${title}`).click();
-  await button(page, 'Complete').click();
   await expect(celebration(page)).toContainText('A whole week');
   await button(page, 'Keep going').click();
 }

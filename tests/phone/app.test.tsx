@@ -189,7 +189,8 @@ test('offline, a phone opens what the first release stored, shows every screen a
   expect([...phone.scheduled.values()].map(({ content }) => content.body)).toContain('Read a chapter');
 
   await tap('Complete Read a chapter');
-  await tap('Complete');
+  await tap('Add photo or note');
+  await tap('Save');
   await screen.findByText(/^A whole week/);
   await tap('Keep going');
   expect(screen.getByLabelText('Streak: 7 days, today counted')).toBeVisible();

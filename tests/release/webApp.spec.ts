@@ -9,7 +9,14 @@ import { paths } from '@/domain/store/paths';
 import { writeServiceWorker } from '@/scripts/writeServiceWorker';
 
 import { chromiumLaunchOptions } from '../support/chromium';
-import { button, commitFromHome, daytimeZone, row, storedCommitments } from '../support/commitments';
+import {
+  button,
+  commitFromHome,
+  daytimeZone,
+  row,
+  storedCommitments,
+  tickAndAddMore,
+} from '../support/commitments';
 import { peersTab, setUpProfile, signInByMail, visitor } from '../support/entry';
 import { greyJpeg } from '../support/jpeg';
 import { pickPhoto } from '../support/proof';
@@ -79,9 +86,9 @@ test('on the production services, a member signs up, starts offline and syncs a 
   await untilKeptOnDevice(page);
   await setOffline(true);
   await page.goto(SETTINGS.UPHELD_WEB_URL);
-  await button(page, 'Complete Paint the gate').click();
+  await tickAndAddMore(page, 'Paint the gate');
   await pickPhoto(page, greyJpeg(400, 300));
-  await button(page, 'Complete').click();
+  await button(page, 'Save').click();
   await expect(row(page, 'Paint the gate')).toBeVisible();
   await expect(page).toHaveURL(SETTINGS.UPHELD_WEB_URL);
   await page.reload();

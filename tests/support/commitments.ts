@@ -40,10 +40,17 @@ export async function commitFromHome(page: Page, title: string) {
   await expect(button(page, `Complete ${title}`)).toBeVisible();
 }
 
-export async function completeFromHome(page: Page, title: string, caption = '') {
+/** Ticks a commitment that needs no proof, and goes on to the form. Its button is Save. */
+export async function tickAndAddMore(page: Page, title: string) {
   await button(page, `Complete ${title}`).click();
+  await button(page, 'Add photo or note').click();
+}
+
+/** Goes by way of the form, which sends the completion without waiting for the bar to go. */
+export async function completeFromHome(page: Page, title: string, caption = '') {
+  await tickAndAddMore(page, title);
   await page.getByLabel('Caption').fill(caption);
-  await button(page, 'Complete').click();
+  await button(page, 'Save').click();
   await expect(row(page, title)).toContainText('Done');
 }
 

@@ -2,43 +2,65 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { type Commitment, proofRefusal } from '@/domain/commitments/commitment';
+import { useSavedProof } from '@/features/focus';
 import { Card } from '@/shared/components/ui/Card';
-import { Icon } from '@/shared/components/ui/Icon';
 import { Tappable } from '@/shared/components/ui/Tappable';
+import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
+import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
+import { clock } from '@/shared/services/clock/clock';
+import { newId } from '@/shared/utils/newId';
 
 import { CommitmentSummary, type SummaryProps } from './CommitmentSummary';
 import { StateMark } from './StateMark';
 
-const MARK_BOX = 'w-[58px] items-center justify-center pl-0.5';
+const MARK_BOX = 'w-[54px] items-center justify-center pl-0.5';
 
-/** A commitment in any list. The member's own open ones have a round check that leads to Complete. */
+/** Completes at once, held back while `UndoBar` shows. What needs proof opens the form instead. */
+function Check({ commitment }: { commitment: Commitment }) {
+  const enqueue = useEnqueue();
+  const haptics = useHaptics();
+  const findProof = useSavedProof();
+  const needsProof = proofRefusal(commitment, { hasPhoto: false, sessionMinutes: null }) !== null;
+
+  const { saveOnce: complete } = useSaveOnce<void>(async () => {
+    const session = findProof(commitment);
+    const payload = { commitment, completionId: newId(), caption: '', context: '', photo: null, session };
+    const queued = await enqueue({ kind: 'complete', payload }, clock.read(), { held: true });
+    if (queued) haptics.success();
+    return queued;
+  });
+
+  return (
+    <Tappable
+      aria-label={`Complete ${commitment.title}`}
+      onPress={needsProof ? () => router.navigate(`/commitments/${commitment.id}/complete`) : complete}
+      className={`ring-inside rounded-l-card ${MARK_BOX}`}
+    >
+      <View className="h-7 w-7 rounded-full border-2 border-flame" />
+    </Tappable>
+  );
+}
+
+/** A commitment in any list. The member's own open ones have a round check. */
 export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup }: SummaryProps) {
-  const { id, ownerId, title, state } = commitment;
+  const { id, ownerId, state } = commitment;
   const own = useMember().id === ownerId;
 
   return (
     <Card className="flex-row p-0">
       {own && state === 'open' ? (
-        <Tappable
-          aria-label={`Complete ${title}`}
-          onPress={() => router.navigate(`/commitments/${id}/complete`)}
-          className={`ring-inside rounded-l-card ${MARK_BOX}`}
-        >
-          <View className="h-[30px] w-[30px] items-center justify-center rounded-full border-2 border-flame">
-            <View className="opacity-50">
-              <Icon name="checkmark" size={18} tone="flame" />
-            </View>
-          </View>
-        </Tappable>
+        <Check key={id} commitment={commitment} />
       ) : (
         <View className={MARK_BOX}>
-          <StateMark state={state} />
+          <StateMark state={state} size={28} />
         </View>
       )}
       <Tappable
         onPress={() => router.navigate(`/commitments/${id}`)}
-        className="ring-inside flex-1 rounded-r-card py-3.5 pr-4"
+        className="ring-inside flex-1 rounded-r-card py-1.5 pr-4"
       >
         <CommitmentSummary commitment={commitment} hideGroup={hideGroup} />
       </Tappable>

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
+import type { Action } from '@/domain/actions';
 import {
   type Commitment,
   type Completion,
@@ -21,7 +22,8 @@ import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { useHaptics } from '@/shared/hooks/useHaptics';
-import { useEnqueue } from '@/shared/hooks/useQueue';
+import { useSync } from '@/shared/hooks/useMember';
+import { useEnqueue, useHeldCompletions } from '@/shared/hooks/useQueue';
 import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
 import { clock } from '@/shared/services/clock/clock';
 import { newId } from '@/shared/utils/newId';
@@ -51,6 +53,17 @@ function useComplete(commitment: Commitment, photoDraft: PhotoDraft, session: Fo
   };
 }
 
+/** Adds to a completion that was made with one tap, which keeps that tap's time. */
+function useAmend(photoDraft: PhotoDraft) {
+  const { holds } = useSync().queue;
+  return ({ id, payload }: Action<'complete'>, words: CompletionWords) =>
+    photoDraft.queueWith((photo) =>
+      holds.amend(id, { kind: 'complete', payload: { ...payload, ...words, photo } }),
+    );
+}
+
+const SENT_MEANWHILE = 'It’s done, and was sent while you were away. You can still comment on it.';
+
 const TITLE = 'Mark it done';
 
 const WHO_SEES = {
@@ -72,20 +85,26 @@ function CompleteForm({ latest }: { latest: Commitment }) {
   const photo = usePhotoDraft();
   const session = useProofSession(commitment);
   const complete = useComplete(commitment, photo, session);
+  const amend = useAmend(photo);
+  const held = useHeldCompletions().find(({ payload }) => payload.commitment.id === latest.id);
+  const [tick] = useState(held);
+  const [wantsContext, setWantsContext] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(completionWordsSchema),
     defaultValues: { caption: '', context: '' },
   });
   const leave = useDiscardGuard(formState.isDirty || photo.hasPhoto);
   const { saveOnce, saving } = useSaveOnce(async (words: CompletionWords) => {
-    const queued = await complete(words);
+    const queued = await (tick ? amend(tick, words) : complete(words));
     if (queued) leave();
     return queued;
   });
 
   const sessionMinutes = session?.plannedMinutes ?? null;
   const missingProof = proofRefusal(commitment, { hasPhoto: photo.hasPhoto, sessionMinutes });
-  const obstacle = saving ? null : obstacleOf(commitment, missingProof);
+  const tooLate = tick && SENT_MEANWHILE;
+  const obstacle = saving || held ? null : (tooLate ?? obstacleOf(commitment, missingProof));
+  const hasContext = useWatch({ control, name: 'context', compute: Boolean });
 
   const footer = (
     <>
@@ -97,7 +116,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
         </Text>
       )}
       <Button
-        label="Complete"
+        label={tick ? 'Save' : 'Complete'}
         icon="checkmark"
         busy={saving}
         disabled={obstacle !== null || photo.busy}
@@ -107,7 +126,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
   );
 
   return (
-    <Page title={TITLE} header="close" footer={footer}>
+    <Page title={tick ? 'Add photo or note' : TITLE} header="close" footer={footer}>
       <Card>
         <CommitmentSummary commitment={commitment} />
       </Card>
@@ -128,15 +147,28 @@ function CompleteForm({ latest }: { latest: Commitment }) {
         multiline
         minLines={2}
       />
-      <FormTextField
-        control={control}
-        name="context"
-        label="Context"
-        placeholder="Optional: where, with whom, what it took"
-        limit={TEXT_LIMITS.context}
-        multiline
-        minLines={2}
-      />
+      {wantsContext || hasContext ? (
+        <FormTextField
+          control={control}
+          name="context"
+          label="Context"
+          placeholder="Optional: where, with whom, what it took"
+          limit={TEXT_LIMITS.context}
+          multiline
+          autoFocus={!hasContext}
+          onFocus={() => setWantsContext(true)}
+          minLines={2}
+        />
+      ) : (
+        <Button
+          compact
+          variant="quiet"
+          icon="add"
+          label="Add context"
+          onPress={() => setWantsContext(true)}
+          className="self-start"
+        />
+      )}
     </Page>
   );
 }

@@ -3,7 +3,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { payloadsOf } from '@/domain/actions';
+import type { Commitment } from '@/domain/commitments/commitment';
 import type { StoredFocusSession } from '@/domain/commitments/focus';
+import { bestProof } from '@/domain/commitments/focusTimer';
 import { paths } from '@/domain/store/paths';
 import { useEntry, useList } from '@/shared/hooks/useList';
 import { useMember, useSync } from '@/shared/hooks/useMember';
@@ -25,6 +27,16 @@ export function useRecentSessions() {
 
 /** The recent sessions as this device last knew them. It costs no read. */
 export const useSavedSessions = () => useEntry<StoredFocusSession>(recentSessionsList(useMember()).key)?.docs;
+
+/** The function looks for a commitment's proof among the sessions that this device knows of. */
+export function useSavedProof() {
+  const { cache, overlay } = useSync();
+  const { key } = recentSessionsList(useMember());
+  return (commitment: Commitment) => {
+    const saved = cache.get<StoredFocusSession>(key)?.docs ?? [];
+    return bestProof(laidOver(saved, overlay.getState().expected.focusSessions, SESSIONS), commitment);
+  };
+}
 
 /** Adds each session that the server has taken to the saved list, to which only the Focus screen listens. */
 export function useSaveDeliveredSessions() {

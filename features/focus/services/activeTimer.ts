@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import type { Intent } from '@/domain/actions';
 import { SECOND } from '@/domain/time';
 import { clock } from '@/shared/services/clock/clock';
-import { ownDialogIsOpen } from '@/shared/services/device/ownDialogs';
+import { leftForOwnDialog } from '@/shared/services/device/ownDialogs';
 import { accountStorage } from '@/shared/services/storage';
 
 import { openTimer, type Timer } from './openTimer';
@@ -28,11 +28,9 @@ export function runTimer(memberId: string, enqueue: (intent: Intent) => Promise<
     (state) => state.restored && useActiveTimer.setState({ ...state, timer }, true),
   );
   const ticks = setInterval(() => timer.needsTicks() && timer.tick(), SECOND);
-  // iOS is only 'inactive' under a dialog, a call's banner or Control Centre, so there 'background' is always leaving.
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') void timer.arrive();
-    if (state === 'background')
-      void timer.leave({ forOwnDialog: Platform.OS !== 'ios' && ownDialogIsOpen() });
+    if (state === 'background') void timer.leave({ forOwnDialog: leftForOwnDialog() });
   });
   void timer.tick();
 

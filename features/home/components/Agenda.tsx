@@ -8,8 +8,9 @@ import { ProgressBar } from '@/shared/components/ui/ProgressBar';
 import { SkeletonRows } from '@/shared/components/ui/SkeletonRows';
 import { Text } from '@/shared/components/ui/Text';
 import { useList } from '@/shared/hooks/useList';
-import { useMember } from '@/shared/hooks/useMember';
+import { useAccount, useMember } from '@/shared/hooks/useMember';
 import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
+import { useHeldCompletions } from '@/shared/hooks/useQueue';
 import { useRules } from '@/shared/hooks/useRules';
 import { lastOutcomeList } from '@/shared/sync/queries/own';
 import { TINT_CLASS } from '@/shared/theme/tones';
@@ -20,10 +21,10 @@ import { RowList } from './RowList';
 
 /** Whether the member has any commitment or routine, past ones included. Undefined while that is being found out. */
 function useHasHistory(): boolean | undefined {
-  const member = useMember();
+  const hadStreak = useAccount().streak.best > 0;
   const count = useOwnCommitments().all.length + useRules().docs.length;
-  const { docs, status } = useList(lastOutcomeList(member));
-  if (member.account.streak.best > 0 || count > 0 || docs.length > 0) return true;
+  const { docs, status } = useList(lastOutcomeList(useMember()), { paused: hadStreak });
+  if (hadStreak || count > 0 || docs.length > 0) return true;
   return status === 'loading' ? undefined : false;
 }
 
@@ -33,7 +34,7 @@ function DaySummary({ tally }: { tally: DayProgress }) {
   const total = open + done + failed;
   if (open > 0) {
     return (
-      <View className="flex-row items-center gap-3">
+      <View className="mb-1 flex-row items-center gap-3">
         <ProgressBar tone="done" value={done / total} label="Today’s progress" className="flex-1" />
         <Text variant="label" tone="quiet">{`${done} of ${total} kept`}</Text>
       </View>
@@ -75,6 +76,7 @@ export function Agenda() {
   const { today, zone } = useMember();
   const { open, outcomesToday, status, retry, ...paging } = useOwnCommitments();
   const hasHistory = useHasHistory();
+  const justTicked = useHeldCompletions().map(({ payload }) => payload.commitment.id);
 
   if (open.length + outcomesToday.length === 0 && !paging.hasMore) {
     return status === 'ready' ? (
@@ -84,10 +86,15 @@ export function Agenda() {
     );
   }
 
-  const { dueToday, upcoming, tally } = agendaOf(open, outcomesToday, dayEnd(today, zone));
+  const { dueToday, upcoming, outcomes, tally } = agendaOf(
+    open,
+    outcomesToday,
+    dayEnd(today, zone),
+    justTicked,
+  );
   const endsToday = upcoming.length === 0;
   return (
-    <View className="gap-3">
+    <View className="gap-1.5">
       {status === 'ready' ? <DaySummary tally={tally} /> : <NotReadyView status={status} retry={retry} />}
       <RowList commitments={dueToday} shownAtFirst={30} paging={endsToday ? paging : undefined} />
       <RowList
@@ -96,7 +103,7 @@ export function Agenda() {
         shownAtFirst={10}
         paging={endsToday ? undefined : paging}
       />
-      <RowList title="Today’s outcomes" commitments={outcomesToday} shownAtFirst={10} />
+      <RowList title="Today’s outcomes" commitments={outcomes} shownAtFirst={10} />
     </View>
   );
 }

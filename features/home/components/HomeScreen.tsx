@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { weekdayOf } from '@/domain/time';
 import { ActivityBell } from '@/features/activity';
+import { UndoBar } from '@/features/commitments';
 import { ZoneSwitchOffer } from '@/features/settings';
 import { FlameButton, StreakAtStakeCallout } from '@/features/streak';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
@@ -58,7 +59,12 @@ export function HomeScreen() {
       subtitle={`${shortWeekdayName(weekdayOf(today))} ${formatDayOfMonth(today)}`}
       header="tab"
       actions={<HeaderButtons />}
-      footer={<FooterButtons />}
+      footer={
+        <>
+          <UndoBar />
+          <FooterButtons />
+        </>
+      }
     >
       <ZoneSwitchOffer />
       <StreakAtStakeCallout />

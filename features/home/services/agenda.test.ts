@@ -9,10 +9,22 @@ const atMidnight = sampleCommitment({ id: 'first', deadline: MIDNIGHT });
 const atNoon = sampleCommitment({ id: 'second', deadline: at('2027-02-11T12:00Z') });
 
 test('what is due by midnight is today’s, and only that counts toward the day', () => {
-  expect(agendaOf([atMidnight, atNoon], [sampleCommitment({ state: 'failed' })], MIDNIGHT)).toEqual({
+  const outcomes = [sampleCommitment({ state: 'failed' })];
+  expect(agendaOf([atMidnight, atNoon], outcomes, MIDNIGHT, [])).toEqual({
     dueToday: [atMidnight],
     upcoming: [atNoon],
+    outcomes,
     tally: { open: 1, done: 0, failed: 1 },
+  });
+});
+
+test('what can still be undone counts as kept, and keeps its place', () => {
+  const ticked = { ...atMidnight, state: 'done' as const };
+  expect(agendaOf([atNoon], [ticked], MIDNIGHT, [ticked.id])).toEqual({
+    dueToday: [ticked],
+    upcoming: [atNoon],
+    outcomes: [],
+    tally: { open: 0, done: 1, failed: 0 },
   });
 });
 

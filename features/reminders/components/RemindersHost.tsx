@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { openPlace } from '@/features/activity';
 import { useClock } from '@/shared/hooks/useClock';
-import { useMember, useSync } from '@/shared/hooks/useMember';
+import { useAccount, useMember, useSync } from '@/shared/hooks/useMember';
 import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
 import { useHasQueued } from '@/shared/hooks/useQueue';
 import { useRules } from '@/shared/hooks/useRules';
@@ -46,7 +46,8 @@ function usePermissionPrompt() {
 /** Plans again on every change, and on each return to the app. */
 function useReminderSchedule() {
   const sync = useSync();
-  const { account, access } = useMember();
+  const { access } = useMember();
+  const account = useAccount();
   const { all: commitments, status } = useOwnCommitments();
   const rules = useRules().docs;
   const permission = usePushPermission();

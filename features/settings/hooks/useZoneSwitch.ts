@@ -3,7 +3,7 @@ import { streakOn } from '@/domain/streaks/streak';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { showToast } from '@/shared/components/feedback/toast';
 import { useCommand } from '@/shared/hooks/useCommand';
-import { useMember } from '@/shared/hooks/useMember';
+import { useAccount, useMember } from '@/shared/hooks/useMember';
 import { clock } from '@/shared/services/clock/clock';
 
 import { cityOf } from '../services/zoneWords';
@@ -19,7 +19,8 @@ const askAboutLostDay = (zone: string, streak: number) =>
 
 /** Changes the member's timezone, after a question if that would cost them a day. */
 export function useZoneSwitch() {
-  const { account, today } = useMember();
+  const { today } = useMember();
+  const account = useAccount();
   const { mutateAsync, isPending } = useCommand('setTimezone');
 
   async function switchTo(timezone: string) {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 
+import { UndoHost } from '@/features/commitments';
 import { FocusHost } from '@/features/focus';
 import { SyncBanner } from '@/features/pending';
 import { useReturnFromPicker } from '@/features/proof';
@@ -20,19 +21,27 @@ function PickerHost() {
   return null;
 }
 
+/** A change to the member's documents redraws only what reads them. */
+const Screens = memo(function Screens() {
+  return (
+    <OwnCommitmentsProvider>
+      <SyncBanner />
+      <FocusHost />
+      <Stack screenOptions={{ headerShown: false }} />
+      <UndoHost />
+      <MilestoneHost />
+      <RemindersHost />
+      <PickerHost />
+    </OwnCommitmentsProvider>
+  );
+});
+
 /** Everything behind sign-in: the member's data, their screens, and what runs beside every screen. */
 export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
   useEffect(() => void afterFirstFrame().then(loadMemberScreens), []);
   return (
     <MemberProvider sync={sync} docs={docs}>
-      <OwnCommitmentsProvider>
-        <SyncBanner />
-        <FocusHost />
-        <Stack screenOptions={{ headerShown: false }} />
-        <MilestoneHost />
-        <RemindersHost />
-        <PickerHost />
-      </OwnCommitmentsProvider>
+      <Screens />
     </MemberProvider>
   );
 }

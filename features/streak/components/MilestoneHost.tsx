@@ -5,8 +5,9 @@ import { paths } from '@/domain/store/paths';
 import { isEarned, latestMilestone, type Milestone, milestoneToCelebrate } from '@/domain/streaks/milestones';
 import { SECOND } from '@/domain/time';
 import { useHaptics } from '@/shared/hooks/useHaptics';
-import { useMember, useSync } from '@/shared/hooks/useMember';
+import { useAccount, useMember, useSync } from '@/shared/hooks/useMember';
 import { useEnqueue, useHasQueued } from '@/shared/hooks/useQueue';
+import { isHeld } from '@/shared/sync/queue/queuedAction';
 
 import { useMotion } from './useMotion';
 
@@ -18,17 +19,19 @@ type Attempt = { due: Milestone; count: number; appeared: boolean };
 
 /** A milestone belongs to the device that earned it. Any other first waits to hear whether it has played. */
 function useWait() {
-  const { memberId, watches } = useSync();
+  const { memberId, queue, watches } = useSync();
+  const mayBeUndone = useStore(queue.store, ({ actions }) => actions.some(isHeld));
   const earnedHere = useHasQueued('complete');
   const hearing = useStore(watches.states, (states) => states[paths.settings.doc(memberId)] === 'live');
+  if (mayBeUndone) return null;
   if (earnedHere) return SCREEN_CHANGE;
   return hearing ? WORD_FROM_OTHER_DEVICE : null;
 }
 
 /** The milestone on screen. It is recorded as it appears, so that no restart plays it again. */
 function useCelebration() {
-  const { account, preferences, today } = useMember();
-  const { streak } = account;
+  const { preferences, today } = useMember();
+  const { streak } = useAccount();
   const { celebrated } = preferences;
   const enqueue = useEnqueue();
   const haptics = useHaptics();

@@ -9,7 +9,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
 import { Text } from '@/shared/components/ui/Text';
 import { useList } from '@/shared/hooks/useList';
-import { useMember } from '@/shared/hooks/useMember';
+import { useAccount, useMember } from '@/shared/hooks/useMember';
 import { countedDaysList } from '@/shared/sync/queries/own';
 import { formatFullDate, formatMonth } from '@/shared/utils/format/dates';
 import { firstWeekday } from '@/shared/utils/format/deviceHabits';
@@ -19,7 +19,7 @@ import { plural } from '@/shared/utils/format/words';
 /** A month's counted dates. The newest runs, pending completions included, are known without the server. */
 function useCountedDates(month: Month) {
   const member = useMember();
-  const { account } = member;
+  const account = useAccount();
   const { docs, status, retry } = useList(countedDaysList(member, month));
   const knownFrom = account.streak.runs[0]?.from ?? '';
 
@@ -85,7 +85,8 @@ function CalendarWeek({ week, countedDates, today }: Props) {
 }
 
 export function MonthCalendar() {
-  const { account, today, zone } = useMember();
+  const { today, zone } = useMember();
+  const account = useAccount();
   const [steps, setSteps] = useState(0);
   const month = shiftMonth(monthOf(today), steps);
   const { dates, status, retry } = useCountedDates(month);

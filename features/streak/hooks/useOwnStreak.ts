@@ -1,8 +1,9 @@
 import { isCounted, liveRun, streakOn } from '@/domain/streaks/streak';
-import { useMember } from '@/shared/hooks/useMember';
+import { useAccount, useMember } from '@/shared/hooks/useMember';
 
 export function useOwnStreak() {
-  const { account, today } = useMember();
+  const { today } = useMember();
+  const account = useAccount();
   const run = liveRun(account.streak, today);
   return {
     ...streakOn(account.streak, today),

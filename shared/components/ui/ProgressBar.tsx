@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { usePalette } from '@/shared/theme/palette';
-import { TINT_CLASS, type Tone } from '@/shared/theme/tones';
+import type { Tone } from '@/shared/theme/tones';
 
 type Props = {
   /** From 0 to 1. */
@@ -22,7 +22,7 @@ export function ProgressBar({ value, label, tone = 'flame', className = '' }: Pr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className={`h-2 overflow-hidden rounded-full ${TINT_CLASS[tone]} ${className}`}
+      className={`h-2 overflow-hidden rounded-full bg-line ${className}`}
     >
       <View
         className="h-full rounded-full"

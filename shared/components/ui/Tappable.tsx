@@ -1,4 +1,5 @@
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import type { Ref } from 'react';
+import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 
 import { useTapGuard } from './useTapGuard';
 
@@ -6,6 +7,7 @@ type Props = Omit<PressableProps, 'onPress'> & {
   onPress: () => void;
   /** The words on it, if they can change. A double tap then does not press it again under the new ones. */
   caption?: string;
+  ref?: Ref<View>;
 };
 
 // react-native-web presses only buttons with the space bar; radios, checkboxes and switches need it too.

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 let open = 0;
 
 /**
@@ -14,3 +16,6 @@ export async function withOwnDialog<Result>(show: () => Promise<Result>) {
 }
 
 export const ownDialogIsOpen = () => open > 0;
+
+/** iOS is only 'inactive' under a dialog, a call's banner or Control Centre, so there 'background' is always leaving. */
+export const leftForOwnDialog = () => Platform.OS !== 'ios' && ownDialogIsOpen();

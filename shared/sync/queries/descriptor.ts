@@ -10,7 +10,7 @@ import type { Retention } from '../cache/entry';
 export type Viewer = {
   id: string;
   access: Access;
-  account: Account;
+  account: Omit<Account, 'streak'>;
   preferences: Pick<Preferences, 'activitySeenAt'>;
   zone: string;
   today: LocalDate;

@@ -23,10 +23,10 @@ export const todaysOutcomesList = ({ id, today, zone }: Viewer): ListDescriptor<
   keep: 'always',
 });
 
-/** It tells whether there is a history at all, so a member who has had a streak needs no query. */
-export const lastOutcomeList = ({ id, account }: Viewer): ListDescriptor<Commitment> => ({
+/** It tells whether there is a history at all. */
+export const lastOutcomeList = ({ id }: Viewer): ListDescriptor<Commitment> => ({
   key: 'own/last-outcome',
-  queries: account.streak.best > 0 ? [] : [ownOutcomesSince(id, 0, 1)],
+  queries: [ownOutcomesSince(id, 0, 1)],
   keep: 'always',
 });
 

@@ -4,7 +4,7 @@ import { photoOf } from '@/domain/actions';
 import type { ScopedStorage } from '@/shared/services/storage';
 import { createMutex } from '@/shared/utils/mutex';
 
-import { isWaiting, type QueuedAction } from './queuedAction';
+import { isHeld, isWaiting, type QueuedAction } from './queuedAction';
 
 export type JournalOptions = {
   storage: ScopedStorage<QueuedAction>;
@@ -24,14 +24,19 @@ export async function openJournal({ storage, releasePhoto, onStorageFault }: Jou
   const actions = () => store.getState().actions;
   const exclusively = createMutex();
 
-  /** Takes in what other tabs have added or removed. */
+  /** Takes in what other tabs have added or removed, and the holds that they have renewed or ended. */
   async function catchUp() {
     const onDisk = new Set(await storage.keys());
-    const inMemory = new Set(actions().map(({ id }) => id));
-    const kept = actions().filter(({ id }) => onDisk.has(id));
-    const added = await storage.read([...onDisk].filter((id) => !inMemory.has(id)));
-    if (added.size === 0 && kept.length === inMemory.size) return;
-    store.setState({ actions: [...kept, ...added.values()].sort((a, b) => a.position - b.position) });
+    const inMemory = new Map(actions().map((action) => [action.id, action]));
+    const read = await storage.read(
+      [...onDisk].filter((id) => !inMemory.has(id) || isHeld(inMemory.get(id)!)),
+    );
+    const news = [...read.values()].filter(
+      ({ id, heldUntil }) => !inMemory.has(id) || inMemory.get(id)!.heldUntil !== heldUntil,
+    );
+    const kept = actions().filter(({ id }) => onDisk.has(id) && !news.some((fresh) => fresh.id === id));
+    if (news.length === 0 && kept.length === inMemory.size) return;
+    store.setState({ actions: [...kept, ...news].sort((a, b) => a.position - b.position) });
   }
 
   async function add(make: (position: number) => QueuedAction) {
@@ -93,3 +98,5 @@ export async function openJournal({ storage, releasePhoto, onStorageFault }: Jou
     remove: (ids: string[]) => exclusively(() => remove(ids)).catch(onStorageFault),
   };
 }
+
+export type Journal = Awaited<ReturnType<typeof openJournal>>;

@@ -7,8 +7,9 @@ import { type Clock, type ClockReading, timeOf } from '@/shared/services/clock/c
 import { backoff, failureMessage, isExpected, RequestError } from '@/shared/services/failures';
 
 import { forecast, type Knowledge, syncBy } from './forecast';
+import { openHolds } from './openHolds';
 import { type JournalOptions, openJournal } from './openJournal';
-import { isApplied, isWaiting, type QueuedAction } from './queuedAction';
+import { isApplied, isHeld, isWaiting, type QueuedAction } from './queuedAction';
 
 export type QueueOptions = JournalOptions &
   Knowledge & {
@@ -43,6 +44,7 @@ const ECHO_TIME = 4 * SECOND;
 export async function openQueue(options: QueueOptions) {
   const { memberId, clock, newId, send, uploadPhoto, caughtUp, onError } = options;
   const journal = await openJournal(options);
+  const holds = openHolds(journal, clock.now, () => void drain());
   const progress = createStore<Record<string, Progress>>(() => ({}));
   const backoffs = new Set<ReturnType<typeof setTimeout>>();
   const uploads = new Map<string, Promise<unknown>>();
@@ -56,7 +58,7 @@ export async function openQueue(options: QueueOptions) {
   const isAt =
     (...stages: Progress['stage'][]) =>
     (action: QueuedAction) =>
-      isWaiting(action) && stages.includes(progressOf(action.id).stage);
+      isWaiting(action) && !isHeld(action) && stages.includes(progressOf(action.id).stage);
   const isReady = isAt('ready', 'uploaded');
   const dueBatch = () => nextBatch(actions().filter(isWaiting), memberId, isReady);
 
@@ -222,15 +224,16 @@ export async function openQueue(options: QueueOptions) {
   return {
     store: journal.store,
     progress,
+    holds,
     /** Rejects with the Refusal that the server would give, or with the fault of a full disk. */
-    add: (intent: Intent, reading = clock.read()) =>
+    add: (intent: Intent, reading = clock.read(), { held = false } = {}) =>
       journal
         .add((position) => {
           const action = queued(intent, reading, position);
           // A session has happened, whatever is made of it.
           const refusal = action.kind !== 'focus' && refusalOf(action);
           if (refusal) throw refusal;
-          return action;
+          return held ? holds.hold(action) : action;
         })
         .then(() => void drain()),
     /** What would become of an action that was made now. */
@@ -268,6 +271,7 @@ export async function openQueue(options: QueueOptions) {
       closed = true;
       stopBackoffs();
       stopCorrecting();
+      holds.close();
       clearInterval(sweeper);
     },
   };

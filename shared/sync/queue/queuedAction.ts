@@ -10,6 +10,10 @@ export type QueuedAction = Action & {
   reading?: ClockReading;
   /** It has left the device, so the server may have it even if no reply came. */
   sent: boolean;
+  /** It is kept back, so that it can be undone. The tab that holds it renews this, so a killed one's hold lapses. */
+  heldUntil?: number;
+  /** When its hold ended. */
+  releasedAt?: number;
   /** An applied action stays until the listeners have caught up, and a refused one until it is dismissed. */
   verdict?: Verdict;
 };
@@ -17,6 +21,8 @@ export type QueuedAction = Action & {
 export type RefusedAction = QueuedAction & { verdict: Extract<Verdict, { status: 'refused' }> };
 
 export const isWaiting = ({ verdict }: QueuedAction) => !verdict;
+
+export const isHeld = ({ heldUntil }: QueuedAction) => heldUntil !== undefined;
 
 export const isApplied = ({ verdict }: QueuedAction) => verdict?.status === 'applied';
 
