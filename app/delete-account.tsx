@@ -1,5 +1,7 @@
-import { ArticleScreen, deletion } from '@/features/legal';
+import { memberScreen } from '@/features/shell';
+
+const ArticleScreen = memberScreen('ArticleScreen');
 
 export default function DeletionArticle() {
-  return <ArticleScreen article={deletion} />;
+  return <ArticleScreen name="deletion" />;
 }

@@ -1,5 +1,7 @@
-import { ArticleScreen, privacy } from '@/features/legal';
+import { memberScreen } from '@/features/shell';
+
+const ArticleScreen = memberScreen('ArticleScreen');
 
 export default function PrivacyArticle() {
-  return <ArticleScreen article={privacy} />;
+  return <ArticleScreen name="privacy" />;
 }

@@ -1,5 +1,7 @@
-import { ArticleScreen, support } from '@/features/legal';
+import { memberScreen } from '@/features/shell';
+
+const ArticleScreen = memberScreen('ArticleScreen');
 
 export default function SupportArticle() {
-  return <ArticleScreen article={support} />;
+  return <ArticleScreen name="support" />;
 }

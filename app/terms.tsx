@@ -1,5 +1,7 @@
-import { ArticleScreen, terms } from '@/features/legal';
+import { memberScreen } from '@/features/shell';
+
+const ArticleScreen = memberScreen('ArticleScreen');
 
 export default function TermsArticle() {
-  return <ArticleScreen article={terms} />;
+  return <ArticleScreen name="terms" />;
 }

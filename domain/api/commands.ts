@@ -63,7 +63,7 @@ export const commandSchemas = {
       commitment.extend({ kind: z.literal('post') }),
       commitment.extend({ kind: z.literal('comment'), commentId: uuidField }),
     ]),
-    reason: z.enum(['harassment', 'inappropriate', 'spam', 'other']),
+    reason: z.enum(['harassment', 'inappropriate', 'childSafety', 'spam', 'other']),
     details: optionalText('details', TEXT_LIMITS.reportDetails),
   }),
 

@@ -17,10 +17,11 @@ export {
   GroupsScreen,
   NewGroupScreen,
 } from '@/features/groups/lazy';
+export { ArticleScreen } from '@/features/legal/lazy';
 export { InviteScreen, PeersScreen, PersonScreen, QrScreen } from '@/features/peers/lazy';
 export { PendingScreen } from '@/features/pending/lazy';
 export { InsightsScreen, OwnProfileScreen } from '@/features/profile/lazy';
 export { RoutineScreen, RoutinesScreen } from '@/features/recurring/lazy';
 export { BlockedPeopleScreen } from '@/features/safety/lazy';
-export { EraseAccountScreen, MemberSettingsScreen } from '@/features/settings/lazy';
+export { EraseAccountScreen, MemberSettingsScreen, SuspendedScreen } from '@/features/settings/lazy';
 export { StreakScreen } from '@/features/streak/lazy';

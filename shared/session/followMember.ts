@@ -12,7 +12,8 @@ type Followers = {
   onDeleted(): void;
 };
 
-const audiencesOf = (access: Access | undefined) => (access ? [...access.peerIds, ...access.groupIds] : []);
+const audiencesOf = (access: Access | undefined) =>
+  access && !access.suspension ? [...access.peerIds, ...access.groupIds] : [];
 
 /** Works out the session's stage from the member's own documents, cached ones first. */
 export function followMember(sync: Sync, { onSession, onAccessRevoked, onDeleted }: Followers) {
@@ -40,6 +41,7 @@ export function followMember(sync: Sync, { onSession, onAccessRevoked, onDeleted
       onAccessRevoked();
     }
     if (before && before.photoRemovedAt !== access.photoRemovedAt) onAccessRevoked();
+    if (before?.suspension && !access.suspension) sync.queue.sendNow();
 
     const account = cache.getDoc(own.account);
     const profile = cache.getDoc(own.profile);

@@ -9,9 +9,16 @@ import { Text } from '@/shared/components/ui/Text';
 import { services } from '@/shared/services/registry';
 
 import type { Article } from '../article';
+import { childSafety } from '../texts/childSafety';
+import { deletion } from '../texts/deletion';
+import { privacy } from '../texts/privacy';
+import { support } from '../texts/support';
+import { terms } from '../texts/terms';
 import { PublicLinks } from './PublicLinks';
 
-function ContactCard({ prompt, subject }: Article['contact']) {
+const ARTICLES = { childSafety, deletion, privacy, support, terms };
+
+export function ContactCard({ prompt, subject }: Article['contact']) {
   const { supportEmail } = services();
   const write = () =>
     Linking.openURL(`mailto:${supportEmail}?subject=${encodeURIComponent(subject)}`).catch(() =>
@@ -29,7 +36,8 @@ function ContactCard({ prompt, subject }: Article['contact']) {
   );
 }
 
-export function ArticleScreen({ article: { title, lead, sections, contact } }: { article: Article }) {
+export function ArticleScreen({ name }: { name: keyof typeof ARTICLES }) {
+  const { title, lead, sections, contact } = ARTICLES[name];
   return (
     <Page title={title}>
       <Text selectable className="px-1 py-2 text-[19px] leading-[27px]">

@@ -26,7 +26,7 @@ export const deletion: Article = {
       icon: 'trash-outline',
       paragraphs: [
         'Your commitments with their threads, photos, routines, focus sessions, streak, activity and requests, and your comments and reactions on other people’s posts.',
-        'Erasing starts at once. It usually ends within two hours, and always within 30 days.',
+        'Erasing starts at once. It usually ends within two hours. The last backup that holds your data is gone within 30 days.',
         'Mail that has already been sent, such as a report, and our providers’ request logs are not part of your account and are not erased with it.',
       ],
     },

@@ -10,6 +10,7 @@ export const privacy: Article = {
       paragraphs: [
         'Your account: e-mail address, handle, display name, profile photo, timezone, settings, and when you last opened the app.',
         'What you do: commitments and their outcomes, routines, photos, focus sessions, streaks, comments, reactions, nudges, peers, groups, blocks and reports.',
+        'When we decide on a report about you, or suspend your account, we keep a record of what we did and why. It is erased with the account. If we delete an account ourselves, we keep the date, the reason and its former random id.',
         'A sign-in code is stored only as a hash, and works for 10 minutes. To limit misuse, a hash of the IP address that asked for it is kept for up to two hours after its last request. If you sign in with Apple or Google, we also keep what links your account to theirs.',
         'Photos are re-encoded on your device, which removes their location and other metadata. Upheld never reads your contacts or your location.',
       ],
@@ -30,7 +31,7 @@ export const privacy: Article = {
       icon: 'server-outline',
       paragraphs: [
         'Google’s Firebase runs sign-in, the database and our server, and logs requests with their IP addresses. A mail provider delivers sign-in codes, reports, and reminders if you ask for them by e-mail.',
-        'Sentry receives crash reports. They describe the fault and the device, and hold nothing that you wrote.',
+        'Sentry receives crash reports. They say where the fault happened and on what system, and name no account. When a phone’s own code crashes, the report also holds the phone’s model and state, a random id for that installation, and the system’s error message, which on rare occasions quotes something that was on screen.',
         'All traffic is encrypted with TLS.',
       ],
     },
@@ -46,7 +47,7 @@ export const privacy: Article = {
       heading: 'Your choices',
       icon: 'options-outline',
       paragraphs: [
-        'We keep your data for as long as you have an account. In Settings you can download it, or delete the account, which ends access at once and erases the data within 30 days.',
+        'We keep your data for as long as you have an account. In Settings you can download it, or delete the account, which ends access at once and erases the data within 30 days, from our backups too.',
         'Removing a peer hides what you share with peers from both sides at once.',
       ],
     },

@@ -17,7 +17,7 @@ export const terms: Article = {
       icon: 'create-outline',
       paragraphs: [
         'Your words and photos stay yours. You let us store them and show them to the people you share them with, and nothing more. Post only what you have the right to post.',
-        'An outcome is final. A commitment that is done or failed can’t be edited or deleted, except by deleting your account.',
+        'An outcome is final. A commitment that is done or failed can’t be edited or deleted, except by deleting your account. You can always take its photo down.',
       ],
     },
     {
@@ -25,8 +25,9 @@ export const terms: Article = {
       icon: 'hand-left-outline',
       paragraphs: [
         'We don’t tolerate harassment, threats, hate, sexual or violent content, encouragement of self-harm, spam, or anything unlawful.',
+        'Child sexual abuse and exploitation are forbidden in every form. We remove them and report them to the authorities, as our Child safety page says.',
         'Don’t try to reach data that is not yours, or to disrupt the service.',
-        'You can block anyone, and report a post, comment or person from its menu. We may remove content and close accounts that break these terms.',
+        'You can block anyone, and report a post, comment or person from its menu. We look at each report within 24 hours, and may remove content and suspend or close accounts that break these terms. We mail you the reason, and you can appeal.',
       ],
     },
     {

@@ -23,6 +23,7 @@ const complaintSchema = commandSchemas.report.pick({ reason: true, details: true
 const REASONS: { value: Report['reason']; label: string }[] = [
   { value: 'harassment', label: 'Harassment' },
   { value: 'inappropriate', label: 'Inappropriate content' },
+  { value: 'childSafety', label: 'A child is at risk' },
   { value: 'spam', label: 'Spam' },
   { value: 'other', label: 'Something else' },
 ];

@@ -3,41 +3,20 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { PublicLinks } from '@/features/legal';
-import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Page } from '@/shared/components/ui/Page';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
 import { useMember } from '@/shared/hooks/useMember';
-import { useWaitingActions } from '@/shared/hooks/useQueue';
-import { signOut } from '@/shared/session/signIn';
 import { chooseAppearance, useAppearanceChoice } from '@/shared/theme/appearance';
-import { plural } from '@/shared/utils/format/words';
 
 import { useZoneSwitch } from '../hooks/useZoneSwitch';
+import { AccountSection } from './AccountSection';
 import { ChoiceRow } from './ChoiceRow';
-import { ExportRow } from './ExportRow';
 import { PreferenceRow } from './PreferenceRow';
 import { ReminderSection } from './ReminderSection';
 import { ZonePickerRow } from './ZonePickerRow';
-
-const askAboutWaiting = (count: number) =>
-  askToConfirm({
-    title: `${plural(count, 'action')} still waiting to sync`,
-    message:
-      'What is waiting stays on this device, and is sent when you next sign in here. A completion keeps its time only if it syncs within 24 hours.',
-    confirmLabel: 'Sign out',
-    cancelLabel: 'Stay signed in',
-    destructive: true,
-  });
-
-function useSignOut() {
-  const waiting = useWaitingActions().length;
-  return async () => {
-    if (waiting === 0 || (await askAboutWaiting(waiting))) await signOut();
-  };
-}
 
 const APPEARANCES = [
   { value: 'system', label: 'System' },
@@ -70,8 +49,7 @@ function GeneralSection() {
 }
 
 export function MemberSettingsScreen() {
-  const { access, profile } = useMember();
-  const signOut = useSignOut();
+  const { access } = useMember();
 
   return (
     <Page title="Settings">
@@ -94,17 +72,7 @@ export function MemberSettingsScreen() {
         />
       </RowGroup>
 
-      <SectionHeading title="Account" detail={`@${profile.handle}`} />
-      <RowGroup>
-        <ExportRow />
-        <Row icon="log-out-outline" title="Sign out" chevron={false} onPress={signOut} />
-        <Row
-          icon="trash-outline"
-          tone="failed"
-          title="Delete my account"
-          onPress={() => router.navigate('/settings/delete')}
-        />
-      </RowGroup>
+      <AccountSection />
 
       <View>
         <PublicLinks />

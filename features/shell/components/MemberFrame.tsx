@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { memo, useEffect } from 'react';
+import { type ComponentProps, memo, type ReactNode, useEffect } from 'react';
 
 import { UndoHost } from '@/features/commitments';
 import { FocusHost } from '@/features/focus';
@@ -7,13 +7,27 @@ import { SyncBanner } from '@/features/pending';
 import { useReturnFromPicker } from '@/features/proof';
 import { RemindersHost } from '@/features/reminders';
 import { MilestoneHost } from '@/features/streak';
-import { MemberProvider } from '@/shared/hooks/useMember';
+import { MemberProvider, useMember } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
 import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 
-import { loadMemberScreens } from '../memberScreen';
+import { loadMemberScreens, memberScreen } from '../memberScreen';
+
+const SuspendedScreen = memberScreen('SuspendedScreen');
+
+function UnlessSuspended({ children, instead }: { children: ReactNode; instead?: ReactNode }) {
+  return useMember().access.suspension ? instead : children;
+}
+
+/** A suspension takes the place of every screen, but the one that deletes the account. */
+const screenLayout: ComponentProps<typeof Stack>['screenLayout'] = ({ route, children }) =>
+  route.name === 'settings/delete' ? (
+    children
+  ) : (
+    <UnlessSuspended instead={<SuspendedScreen />}>{children}</UnlessSuspended>
+  );
 
 /** Apart from the frame, which would otherwise redraw on every navigation. */
 function PickerHost() {
@@ -25,9 +39,11 @@ function PickerHost() {
 const Screens = memo(function Screens() {
   return (
     <OwnCommitmentsProvider>
-      <SyncBanner />
+      <UnlessSuspended>
+        <SyncBanner />
+      </UnlessSuspended>
       <FocusHost />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout} />
       <UndoHost />
       <MilestoneHost />
       <RemindersHost />

@@ -1,0 +1,1 @@
+export { ArticleScreen, ContactCard } from './components/ArticleScreen';
