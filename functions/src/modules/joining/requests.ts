@@ -110,9 +110,12 @@ export const answerRequest: Handler<'answerRequest'> = async (ctx, { personId, a
     const { mine, theirs, link } = await readPair(tx, uid, personId);
     if (link?.status === (accept ? 'accepted' : 'declined')) return { link };
     const isOpen = link?.status === 'pending' && link.addresseeId === uid;
-    if (!isOpen || !canReach(mine, theirs)) throw new Refusal('request-gone');
+    if (!isOpen) throw new Refusal('request-gone');
 
-    if (accept) return grantRequest(tx, { mine, theirs }, link, now);
+    if (accept) {
+      if (!canReach(mine, theirs)) throw new Refusal('request-gone');
+      return grantRequest(tx, { mine, theirs }, link, now);
+    }
     tx.update(paths.peerLinks.doc(link.id), { status: 'declined', answeredAt: now });
     retractRequestNotice(tx, link);
     return null;

@@ -22,9 +22,12 @@ export async function readPair(tx: Reader, uid: string, personId: string) {
   return { mine, theirs, link };
 }
 
-/** A block, in either direction, looks the same as an account that is gone. */
+/** A block in either direction, or a suspension, looks the same as an account that is gone. */
 export const canReach = (mine: Access, theirs: Access | undefined): theirs is Access =>
-  theirs?.active === true && !mine.blockedIds.includes(theirs.id) && !theirs.blockedIds.includes(mine.id);
+  theirs?.active === true &&
+  !theirs.suspension &&
+  !mine.blockedIds.includes(theirs.id) &&
+  !theirs.blockedIds.includes(mine.id);
 
 export function requireRoomForPeer(mine: Access, theirs: Access) {
   if (mine.peerIds.length >= MAX_PEERS) throw new Refusal('too-many-peers');
