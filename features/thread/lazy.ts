@@ -1,4 +1,4 @@
-export { Byline } from './components/Byline';
+export { Byline, useByline } from './components/Byline';
 export { NudgeButton } from './components/NudgeButton';
 export { ReactionPills } from './components/ReactionPills';
 export { ThreadPage } from './components/ThreadPage';

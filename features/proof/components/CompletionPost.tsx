@@ -6,15 +6,17 @@ import { Text } from '@/shared/components/ui/Text';
 
 import { ProofPhoto } from './ProofPhoto';
 
+type Props = { commitment: Commitment; className?: string };
+
 /** What its owner posted with a completion. It draws nothing if they posted nothing. */
-export function CompletionPost({ commitment: { title, completion } }: { commitment: Commitment }) {
+export function CompletionPost({ commitment: { title, completion }, className = '' }: Props) {
   if (!completion) return null;
   const { photo, photoRemoved, caption, context, focusMinutes, syncedLate } = completion;
   const hasTags = focusMinutes !== null || syncedLate || photoRemoved;
   if (!photo && !caption && !context && !hasTags) return null;
 
   return (
-    <View className="gap-3">
+    <View className={`gap-3 ${className}`}>
       {photo && <ProofPhoto photo={photo} label={`Proof photo for ${title}`} />}
       {Boolean(caption) && <Text>{caption}</Text>}
       {Boolean(context) && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { isolate } from '@/domain/input/text';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import type { DiscSize } from '@/shared/components/ui/InitialsDisc';
 import { Tappable } from '@/shared/components/ui/Tappable';
@@ -18,26 +19,36 @@ type Props = {
   size?: Extract<DiscSize, 'sm' | 'md'>;
 };
 
-/** Who and when, above a post or a comment. It opens the person. */
-export function Byline({ personId, at, note, size = 'md' }: Props) {
+export function useByline({ personId, at, note }: Omit<Props, 'size'>) {
   const { id, zone } = useMember();
   const person = usePerson(personId);
   const ago = useClock((now) => formatAgo(at, now, zone));
   const own = personId === id;
+  return {
+    person,
+    name: own ? 'You' : nameOf(person),
+    when: note ? `${ago} · ${isolate(note)}` : ago,
+    openPerson: () => router.navigate(own ? '/profile' : `/people/${personId}`),
+  };
+}
+
+/** Who and when, above a post or a comment. It opens the person. */
+export function Byline({ size = 'md', ...about }: Props) {
+  const { person, name, when, openPerson } = useByline(about);
 
   return (
     <Tappable
       role="link"
-      onPress={() => router.navigate(own ? '/profile' : `/people/${personId}`)}
+      onPress={openPerson}
       className="min-h-11 shrink flex-row items-center gap-3 rounded-xl"
     >
       <PersonAvatar person={person} size={size} />
       <View className="shrink">
         <Text variant={size === 'md' ? 'strong' : 'label'} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {own ? 'You' : nameOf(person)}
+          {name}
         </Text>
         <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {note ? `${ago} · ${note}` : ago}
+          {when}
         </Text>
       </View>
     </Tappable>

@@ -8,9 +8,11 @@ import { Callout } from '@/shared/components/ui/Callout';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { TextField } from '@/shared/components/ui/TextField';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useDraft } from '@/shared/hooks/useDraft';
 import { newId } from '@/shared/utils/newId';
 
 type Props = {
+  commitmentId: string;
   inputRef?: Ref<TextInput>;
   /** The thread takes nothing new. A draft that was begun before stays, to be copied. */
   closed?: boolean;
@@ -20,10 +22,10 @@ type Props = {
 
 const CLOSED = refusalMessage('thread-closed');
 
-export function Composer({ inputRef, closed = false, onSend }: Props) {
+export function Composer({ commitmentId, inputRef, closed = false, onSend }: Props) {
   // A draft has one id, so a double tap makes one comment.
   const [draftId, setDraftId] = useState(newId);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft(`comment/${commitmentId}`, '');
   const written = text.trim() !== '';
   const { data: body, error } = commentField.safeParse(text);
   useDiscardGuard(written);

@@ -98,7 +98,7 @@ export function ThreadPage({
       title={title}
       actions={actions}
       scroll={false}
-      footer={<Composer inputRef={composerRef} closed={!isOpen} onSend={send} />}
+      footer={<Composer commitmentId={commitment.id} inputRef={composerRef} closed={!isOpen} onSend={send} />}
     >
       <PageList
         ref={list}

@@ -7,7 +7,7 @@ import type { Comment } from '@/domain/social/thread';
 import { useList, useSameData } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue, useOverlaid, useWaitingActions } from '@/shared/hooks/useQueue';
-import { commentsList } from '@/shared/sync/queries/posts';
+import { commentsList, latestCommentsList } from '@/shared/sync/queries/posts';
 
 export type ShownComment = Comment & { waiting: boolean };
 
