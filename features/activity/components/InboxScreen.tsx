@@ -11,22 +11,17 @@ import { NoticeCard } from './NoticeCard';
 const TITLE = 'Activity';
 
 export function InboxScreen() {
-  const { notices, newAfter, status, retry, loadMore, loadingMore } = useActivity();
-  const people = usePeople(notices.filter(isActivityEvent).map(({ actorId }) => actorId));
+  const { entries, status, retry, loadMore, loadingMore } = useActivity();
+  // One request for a page's people.
+  usePeople(entries.flatMap(({ latest }) => (isActivityEvent(latest) ? latest.actorId : [])));
 
-  if (notices.length > 0) {
+  if (entries.length > 0 || loadingMore) {
     return (
       <Page title={TITLE} scroll={false}>
         <PageList
-          data={notices}
+          data={entries}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <NoticeCard
-              notice={item}
-              actor={isActivityEvent(item) ? people.get(item.actorId) : undefined}
-              isNew={isActivityEvent(item) && item.createdAt > newAfter}
-            />
-          )}
+          renderItem={({ item }) => <NoticeCard entry={item} />}
           onEndReached={loadMore}
           loadingMore={loadingMore}
         />

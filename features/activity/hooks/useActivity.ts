@@ -1,14 +1,18 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { isActivityEvent } from '@/domain/social/notices';
+import { isAccepted, isActivityEvent } from '@/domain/social/notices';
 import { useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
 import { useOnline } from '@/shared/services/device/online';
 import { activityList } from '@/shared/sync/queries/social';
 
+import { entriesOf } from '../services/entries';
 import { useUnread } from './useUnread';
+
+/** Enough to fill a screen, whose scrolling then asks for more. */
+const LEAST_ENTRIES = 10;
 
 /** The inbox, which counts as seen once it is on screen. What was new stays marked for the visit. */
 export function useActivity() {
@@ -32,5 +36,19 @@ export function useActivity() {
     }, [newest, seenAt, enqueue]),
   );
 
-  return { ...list, notices, newAfter };
+  const { access } = member;
+  const entries = useMemo(
+    () =>
+      entriesOf(
+        notices,
+        (one) => isActivityEvent(one) && one.createdAt > newAfter && !isAccepted(one, access),
+      ),
+    [notices, newAfter, access],
+  );
+  const { hasMore, loadMore } = list;
+  useEffect(() => {
+    if (hasMore && entries.length < LEAST_ENTRIES) loadMore();
+  }, [hasMore, entries, loadMore]);
+
+  return { ...list, entries };
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isActivityEvent } from '@/domain/social/notices';
+import { isAccepted, isActivityEvent } from '@/domain/social/notices';
 import { useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
 import { unreadList } from '@/shared/sync/queries/social';
@@ -11,7 +11,10 @@ export function useUnread() {
   const seenAt = member.preferences.activitySeenAt;
   const { docs } = useList(unreadList(member));
   return useMemo(
-    () => docs.filter(isActivityEvent).filter(({ createdAt }) => createdAt > seenAt),
-    [docs, seenAt],
+    () =>
+      docs
+        .filter(isActivityEvent)
+        .filter((event) => event.createdAt > seenAt && !isAccepted(event, member.access)),
+    [docs, seenAt, member.access],
   );
 }
