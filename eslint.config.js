@@ -13,9 +13,10 @@ const LAYERS = {
   app: ['features', 'shared', 'domain'],
   'index.tsx': ['features', 'shared', 'domain'],
   functions: ['domain'],
-  dev: ['features', 'shared', 'domain', 'functions'],
-  tests: ['features', 'shared', 'domain', 'functions', 'dev'],
-  bench: ['features', 'shared', 'domain', 'functions', 'dev', 'tests'],
+  ops: ['shared', 'domain', 'functions'],
+  dev: ['features', 'shared', 'domain', 'functions', 'ops'],
+  tests: ['features', 'shared', 'domain', 'functions', 'ops', 'dev'],
+  bench: ['features', 'shared', 'domain', 'functions', 'ops', 'dev', 'tests'],
 };
 
 const foldersIn = (parent) =>
@@ -35,6 +36,7 @@ const ORDER = {
   ...Object.fromEntries(
     foldersIn('features').map((name) => [`features/${name}`, 'texts services hooks components']),
   ),
+  ops: 'operator smoke',
   'functions/src': 'platform modules',
   'functions/src/modules':
     'signIn openId photos peers streaks outcomes recurring mail reminders actions accounts groups joining challenges nudges safety exports deletion',
@@ -130,7 +132,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['functions/src/**/*.ts'],
+    files: ['{functions/src,ops}/**/*.ts'],
     ignores: ['functions/src/platform/store.ts'],
     rules: {
       'no-restricted-syntax': [

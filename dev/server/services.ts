@@ -36,7 +36,7 @@ const localOpenIdClient = (clientId: string, { host, ports }: Addresses): OpenId
 const standInsAt = ({ ports }: Addresses) => connectStandIns(`http://${LOOPBACK}:${ports.standIns}`);
 
 /** Each emulated function is a process of its own, so the files are kept in the stand-ins' process. */
-function sharedMemoryMediaStore(addresses: Addresses): MediaStore {
+export function sharedMemoryMediaStore(addresses: Addresses): MediaStore {
   const standIns = standInsAt(addresses);
   return {
     put: (key, bytes) => standIns('putMedia', { key, base64: bytes.toString('base64') }),
