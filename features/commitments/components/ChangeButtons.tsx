@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { changeRefusal, type Commitment } from '@/domain/commitments/commitment';
+import { changeRefusal, type Commitment, deletionIsTold } from '@/domain/commitments/commitment';
 import { refusalMessage } from '@/domain/input/refusals';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { showToast } from '@/shared/components/feedback/toast';
@@ -34,9 +34,12 @@ export function ChangeButtons({ commitment }: { commitment: Commitment }) {
     const risk = syncBy
       ? `\n\nThis can’t be sent right now. If it syncs too late, the commitment stays as a miss.\n\nMust sync by: ${syncBy}`
       : '';
+    const telling = deletionIsTold(commitment, clock.now())
+      ? ' Anyone who nudged, reacted or commented is told.'
+      : '';
     const confirmed = await askToConfirm({
       title: 'Delete this commitment?',
-      message: `It goes for good, with its comments and reactions.${risk}`,
+      message: `It goes for good, with its comments and reactions.${telling}${risk}`,
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
-import { refusalMessage } from '@/domain/input/refusals';
+import { uuidField } from '@/domain/input/fields';
 import { SafetyMenu } from '@/features/safety/lazy';
-import { ThreadPage } from '@/features/thread/lazy';
+import { NudgeButton, ThreadPage } from '@/features/thread/lazy';
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
-import { Text } from '@/shared/components/ui/Text';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePeople } from '@/shared/hooks/usePeople';
 import { listNames } from '@/shared/utils/format/words';
@@ -16,7 +16,7 @@ import { useNudgerIds } from '../hooks/useNudgerIds';
 import { ChangeButtons } from './ChangeButtons';
 import { CommitmentCard } from './CommitmentCard';
 import { CommitmentGate } from './CommitmentGate';
-import { StartFocusButton } from './StartFocusButton';
+import { OwnerActions } from './OwnerActions';
 
 const MOST_NAMES = 3;
 
@@ -32,32 +32,19 @@ function NudgesCallout({ commitment }: { commitment: Commitment }) {
   );
 }
 
-/** What the owner can do next. */
-function OwnerActions({ commitment: { id, state, recurringId } }: { commitment: Commitment }) {
-  if (state === 'done' && recurringId !== null) return null;
-
+function FriendActions({ commitment }: { commitment: Commitment }) {
+  if (commitment.state !== 'open') return null;
   return (
-    <View className="gap-2">
-      {state === 'failed' && (
-        <Text variant="caption" tone="quiet" className="text-center">
-          {refusalMessage('deadline-passed')}
-        </Text>
-      )}
-      {state !== 'done' && (
+    <View className="flex-row flex-wrap gap-2">
+      <NudgeButton commitment={commitment} className="grow" />
+      {/* A group's commitment is already the member's too. */}
+      {commitment.groupId === null && (
         <Button
-          label="Complete"
-          icon="checkmark"
-          disabled={state === 'failed'}
-          onPress={() => router.navigate(`/commitments/${id}/complete`)}
-        />
-      )}
-      {state === 'open' && <StartFocusButton commitmentId={id} />}
-      {state !== 'open' && recurringId === null && (
-        <Button
-          label="Commit again"
-          icon="refresh"
+          label="I’m in too"
+          icon="add"
           variant="secondary"
-          onPress={() => router.navigate(`/commitments/new?from=${id}`)}
+          onPress={() => router.navigate(`/commitments/new?from=${commitment.id}`)}
+          className="grow"
         />
       )}
     </View>
@@ -66,7 +53,8 @@ function OwnerActions({ commitment: { id, state, recurringId } }: { commitment: 
 
 const TITLE = 'Commitment';
 
-export function CommitmentScreen({ id }: { id: unknown }) {
+export function CommitmentScreen({ id, commentId }: { id: unknown; commentId?: unknown }) {
+  const composer = useRef<TextInput>(null);
   const member = useMember();
 
   return (
@@ -83,10 +71,21 @@ export function CommitmentScreen({ id }: { id: unknown }) {
           />
         );
         return (
-          <ThreadPage title={TITLE} commitment={commitment} onServer={onServer} actions={actions}>
+          <ThreadPage
+            title={TITLE}
+            commitment={commitment}
+            onServer={onServer}
+            actions={actions}
+            commentId={uuidField.safeParse(commentId).data}
+            composerRef={composer}
+          >
             <CommitmentCard commitment={commitment} />
             <NudgesCallout commitment={commitment} />
-            {own && <OwnerActions commitment={commitment} />}
+            {own ? (
+              <OwnerActions commitment={commitment} onExplain={() => composer.current?.focus()} />
+            ) : (
+              <FriendActions commitment={commitment} />
+            )}
           </ThreadPage>
         );
       }}

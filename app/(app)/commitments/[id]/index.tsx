@@ -5,5 +5,6 @@ import { memberScreen } from '@/features/shell';
 const CommitmentScreen = memberScreen('CommitmentScreen');
 
 export default function CommitmentRoute() {
-  return <CommitmentScreen id={useLocalSearchParams().id} />;
+  const { id, comment } = useLocalSearchParams();
+  return <CommitmentScreen id={id} commentId={comment} />;
 }
