@@ -96,6 +96,7 @@ test('every route and the main sheets are accessible and fit a small phone, with
   await visit('/privacy', 'Privacy policy');
   await visit('/terms', 'Terms of use');
   await visit('/support', 'Support');
+  await visit('/child-safety', 'Child safety');
   await visit('/delete-account', 'Delete your account');
   await visit('/+not-found', 'Page not found');
   await visit('/sign-in-return', 'Sign in');

@@ -91,6 +91,7 @@ const TOUR: [string, ...(string | RegExp)[]][] = [
   ['/terms', 'Write to us'],
   ['/privacy', 'Write to us'],
   ['/support', 'Write to us'],
+  ['/child-safety', 'Write to us'],
   ['/delete-account', 'Write to us'],
   ['/nowhere', 'Page not found'],
   ['/sign-in', 'Run 5 km'],
