@@ -1,6 +1,6 @@
 import type { Access } from '../social/access';
 import type { StreakRecord } from '../streaks/streak';
-import { localDate, type LocalTime } from '../time';
+import { HOUR, localDate, type LocalTime } from '../time';
 import type { Absence } from './absence';
 
 export type ZoneHistory = {
@@ -49,6 +49,9 @@ export type ActiveMember = Account & Access;
 /** Undefined for a deleted account, for which nothing may be written. */
 export const asActiveMember = (access?: Access, account?: Account): ActiveMember | undefined =>
   account && access?.active ? { ...account, ...access } : undefined;
+
+/** A visit is written at most hourly. */
+export const isNewVisit = ({ lastSeenAt }: Account, now: number) => now - lastSeenAt >= HOUR;
 
 export const DEFAULT_REMINDERS: ReminderChoices = {
   reminderTime: '08:00',

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
+import { HOUR } from '@/domain/time';
 import { showToast } from '@/shared/components/feedback/toast';
 import { clock, startClock } from '@/shared/services/clock/clock';
 import { useOnline } from '@/shared/services/device/online';
@@ -126,6 +127,8 @@ async function launch() {
     else useOnline.setState(isUp);
   });
   useOnline.subscribe(checkIn);
+  // An app that stays open and only listens would otherwise pass for absent.
+  setInterval(checkIn, HOUR);
   useSession.subscribe(({ stage }, before) => stage !== before.stage && checkIn());
   AppState.addEventListener('change', (state) => {
     if (state === 'background' && !leftForOwnDialog()) void useSession.getState().sync?.queue.holds.release();

@@ -7,6 +7,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod/v3';
 
+import { isNewVisit } from '@/domain/accounts/account';
 import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
 import {
   type CommandName,
@@ -51,7 +52,7 @@ export const callable = <Result>(
     }),
   );
 
-/** Checks a command's input, its caller and its rate, and then runs it. */
+/** Checks a command's input, its caller and its rate, and then runs it. One from an open app is also a visit. */
 export const commandRunner =
   (handlers: Handlers) =>
   async <Name extends CommandName>(
@@ -59,11 +60,12 @@ export const commandRunner =
     uid: string,
     name: Name,
     rawInput: unknown,
+    { inBackground = false } = {},
   ): Promise<CommandResult<Name>> => {
     const maxLength = name === 'sendActions' ? MAX_BATCH_LENGTH : undefined;
     const input = parseInput<unknown>(commandSchemas[name], rawInput, maxLength);
     // A token outlives its account, so the access document has the last word.
-    const access = await reader(ctx.db).get(paths.access.doc(uid));
+    const [access, account] = await reader(ctx.db).getAll(paths.access.doc(uid), paths.accounts.doc(uid));
     const allowed = access ? access.active : NEWCOMER_COMMANDS.some((open) => open === name);
     if (!allowed) throw new Refusal('no-account');
     // The whole call is refused, so a batch gets no verdicts and stays in its device's queue.
@@ -72,7 +74,10 @@ export const commandRunner =
     await limitCommandRate(ctx, uid, name);
     const refusal = commandWordsRefusal(name, input as never);
     if (refusal) throw refusal;
-    return handlers[name]({ ...ctx, uid, access } as never, input as never);
+    const caller = { ...ctx, uid, access } as never;
+    if (account && !inBackground && name !== 'checkIn' && isNewVisit(account, ctx.now))
+      await handlers.checkIn(caller, {});
+    return handlers[name](caller, input as never);
   };
 
 const commandName = z.object(commandSchemas).keyof();
@@ -83,10 +88,12 @@ export const commandEndpoints = (
 ) => ({
   api: callable(options, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-    const { appVersion, name, input } = (data ?? {}) as Record<string, unknown>;
+    const { appVersion, name, input, inBackground } = (data ?? {}) as Record<string, unknown>;
     // Before all else, as an old app's request may be one that is no longer understood.
     if (!isServed(parseInput(z.string().regex(/^\d+\.\d+\.\d+/), appVersion)))
       throw new Refusal('app-outdated');
-    return runCommand(context(), auth.uid, parseInput(commandName, name), input);
+    return runCommand(context(), auth.uid, parseInput(commandName, name), input, {
+      inBackground: inBackground === true,
+    });
   }),
 });

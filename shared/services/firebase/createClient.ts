@@ -23,7 +23,12 @@ function rejectAsRefusalOrFault(error: FunctionsError) {
 }
 
 /** Firebase Authentication and the callable functions. */
-export function createClient(backend: Backend, clock: Clock, persistence: Persistence, appName?: string) {
+export function createClient(
+  backend: Backend & { isInBackground?(): boolean },
+  clock: Clock,
+  persistence: Persistence,
+  appName?: string,
+) {
   const app = initializeApp(backend.options, appName);
   const auth = initializeAuth(app, { persistence });
   backend.prepareAuth?.(auth);
@@ -45,7 +50,12 @@ export function createClient(backend: Backend, clock: Clock, persistence: Persis
       signInWithCredential(auth, new OAuthProvider(`${provider}.com`).credential(proof)),
     call,
     command: <Name extends CommandName>(name: Name, input: CommandInput<Name>) =>
-      call<CommandResult<Name>>('api', { appVersion: backend.appVersion, name, input }),
+      call<CommandResult<Name>>('api', {
+        appVersion: backend.appVersion,
+        name,
+        input,
+        inBackground: backend.isInBackground?.(),
+      }),
   };
 }
 
