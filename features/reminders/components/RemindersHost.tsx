@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { openPlace } from '@/features/activity';
 import { useClock } from '@/shared/hooks/useClock';
@@ -10,6 +12,7 @@ import { useHasQueued } from '@/shared/hooks/useQueue';
 import { useRules } from '@/shared/hooks/useRules';
 import { services } from '@/shared/services/registry';
 import { accountStorage } from '@/shared/services/storage';
+import { isWaiting } from '@/shared/sync/queue/queuedAction';
 
 import { askPermission, checkPermission, usePushPermission } from '../services/permission';
 import { scheduleReminders } from '../services/scheduleReminders';
@@ -52,6 +55,10 @@ function useReminderSchedule() {
   const rules = useRules().docs;
   const permission = usePushPermission();
   const clockLead = useClock(systemClockLead);
+  const unsent = useStore(
+    sync.queue.store,
+    useShallow(({ actions }) => actions.filter(isWaiting)),
+  );
 
   useEffect(() => {
     const { push, crashes } = services();
@@ -66,7 +73,7 @@ function useReminderSchedule() {
     plan();
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && plan());
     return () => subscription.remove();
-  }, [permission, status, sync, account, access, commitments, rules, clockLead]);
+  }, [permission, status, sync, account, access, commitments, rules, clockLead, unsent]);
 }
 
 export function RemindersHost() {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import type { ReminderChoices } from '@/domain/accounts/account';
+import { type ReminderChoices, reminderChoicesOf } from '@/domain/accounts/account';
 import type { LocalTime } from '@/domain/time';
 import { PermissionCard, PunctualityRow, remindersMayBeLate } from '@/features/reminders/lazy';
 import { Button } from '@/shared/components/ui/Button';
+import type { IconName } from '@/shared/components/ui/Icon';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
@@ -23,7 +24,7 @@ type Change = { name: Name; value: ReminderChoices[Name] };
 
 /** A choice shows at once, is saved in its turn, and goes back if that fails. */
 function useReminderChoices() {
-  const { account } = useMember();
+  const account = reminderChoicesOf(useMember().account);
   const { mutateAsync } = useCommand('setReminders');
   const [inOrder] = useState(createMutex);
   /** Oldest first. Each stays until the account shows it, which can be after the reply. */
@@ -49,7 +50,16 @@ function useReminderChoices() {
   return { choices, choose };
 }
 
-function MorningRow({ value, onChange }: { value: LocalTime; onChange(time: LocalTime): void }) {
+type TimeRowProps = {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  hint: string;
+  value: LocalTime;
+  onChange(time: LocalTime): void;
+};
+
+function TimeRow({ hint, value, onChange, ...row }: TimeRowProps) {
   const [draft, setDraft] = useState<LocalTime | null>(null);
 
   function save(time: LocalTime) {
@@ -59,21 +69,10 @@ function MorningRow({ value, onChange }: { value: LocalTime; onChange(time: Loca
 
   return (
     <>
-      <Row
-        icon="sunny-outline"
-        title="Morning reminder"
-        subtitle="On days with something due"
-        value={formatClock(value)}
-        onPress={() => setDraft(value)}
-      />
+      <Row {...row} value={formatClock(value)} onPress={() => setDraft(value)} />
       {draft !== null && (
-        <Sheet visible title="Morning reminder" onClose={() => setDraft(null)}>
-          <TimeField
-            label="Reminder time"
-            hint="It lists what is still due that day."
-            value={draft}
-            onChange={setDraft}
-          />
+        <Sheet visible title={row.title} onClose={() => setDraft(null)}>
+          <TimeField label="Reminder time" hint={hint} value={draft} onChange={setDraft} />
           <Button label="Save" onPress={() => save(draft)} />
         </Sheet>
       )}
@@ -95,7 +94,30 @@ export function ReminderSection() {
       <SectionHeading title="Reminders" detail={online ? undefined : 'Reconnect to change'} />
       <PermissionCard mailed={choices.emailReminders} />
       <RowGroup>
-        <MorningRow value={choices.reminderTime} onChange={(time) => choose('reminderTime', time)} />
+        <TimeRow
+          icon="sunny-outline"
+          title="Morning reminder"
+          subtitle="On days with something due"
+          hint="It lists what is still due that day."
+          value={choices.reminderTime}
+          onChange={(time) => choose('reminderTime', time)}
+        />
+        <SwitchRow
+          icon="moon-outline"
+          title="Evening reminder"
+          subtitle="When your streak is at risk"
+          value={choices.eveningOn}
+          onChange={(on) => choose('eveningOn', on)}
+        />
+        {choices.eveningOn && (
+          <TimeRow
+            icon="time-outline"
+            title="Evening time"
+            hint="It comes only if you have a streak and have completed nothing that day."
+            value={choices.eveningTime}
+            onChange={(time) => choose('eveningTime', time)}
+          />
+        )}
         <ChoiceRow
           icon="alarm-outline"
           label="Deadline warning"
@@ -118,6 +140,13 @@ export function ReminderSection() {
           subtitle="To your sign-in address"
           value={choices.emailReminders}
           onChange={(on) => choose('emailReminders', on)}
+        />
+        <SwitchRow
+          icon="people-outline"
+          title="E-mail about friends"
+          subtitle="Requests, nudges and replies that you haven’t seen"
+          value={choices.emailActivity}
+          onChange={(on) => choose('emailActivity', on)}
         />
       </RowGroup>
     </>

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
 
 import { SECOND } from '@/domain/time';
 import { createMutex } from '@/shared/utils/mutex';
@@ -8,8 +9,8 @@ import type { LocalNotification, PushPermission, PushService } from '../registry
 
 /** Android lets a member silence each of these by itself. */
 const CHANNELS = {
-  reminders: { name: 'Reminders', importance: Notifications.AndroidImportance.HIGH },
-  activity: { name: 'Activity', importance: Notifications.AndroidImportance.DEFAULT },
+  reminders: { name: 'Reminders', importance: Notifications.AndroidImportance.HIGH, enableVibrate: true },
+  activity: { name: 'Activity', importance: Notifications.AndroidImportance.DEFAULT, enableVibrate: true },
 };
 
 const makeChannels = () =>
@@ -40,13 +41,13 @@ const matches = ({ identifier, content }: Notifications.NotificationRequest, wan
   content.title === wanted.title &&
   content.body === wanted.body;
 
-/** Touches only what differs, so an app that is killed half-way keeps the rest of its schedule. */
-async function replaceSchedule(wanted: LocalNotification[]) {
+/** Cancels only what differs, so an app that is killed half-way keeps the rest of its schedule. */
+async function replaceSchedule(wanted: LocalNotification[], armAll: boolean) {
   const [scheduled] = await Promise.all([Notifications.getAllScheduledNotificationsAsync(), makeChannels()]);
   for (const request of scheduled.filter((request) => !wanted.some((one) => matches(request, one)))) {
     await Notifications.cancelScheduledNotificationAsync(request.identifier);
   }
-  for (const one of wanted.filter((one) => !scheduled.some((request) => matches(request, one)))) {
+  for (const one of wanted.filter((one) => armAll || !scheduled.some((request) => matches(request, one)))) {
     await Notifications.scheduleNotificationAsync({
       identifier: one.id,
       content: contentOf(one),
@@ -63,6 +64,12 @@ async function replaceSchedule(wanted: LocalNotification[]) {
 export function createDevicePush(): PushService {
   // A sign-out's `clear` must come after a schedule that is still being written.
   const exclusively = createMutex();
+
+  // Android still lists the alarms that a force stop has dropped, and makes one exact only as it is armed.
+  let armedSinceReturn = false;
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') armedSinceReturn = false;
+  });
 
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -82,7 +89,12 @@ export function createDevicePush(): PushService {
       return permissionOf(await withOwnDialog(() => Notifications.requestPermissionsAsync()));
     },
 
-    schedule: (notifications) => exclusively(() => replaceSchedule(notifications)),
+    schedule: (notifications) =>
+      exclusively(() => {
+        const armAll = Platform.OS === 'android' && !armedSinceReturn;
+        armedSinceReturn = true;
+        return replaceSchedule(notifications, armAll);
+      }),
 
     announce: (notification) =>
       exclusively(async () => {
