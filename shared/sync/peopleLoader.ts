@@ -11,9 +11,9 @@ import type { Cache } from './cache/openCache';
 export const PEOPLE_KEY = 'people';
 
 /** A null profile is a person who has left Upheld. */
-export type KnownPerson = { id: string; profile: Profile | null; loadedAt: number };
+export type KnownPerson = { id: string; profile: Profile | null };
 
-/** Names and avatars rarely change, so they are read again only after this long. */
+/** Names and avatars rarely change, so they are read again only after this long, or after a restart. */
 const FRESH_FOR = HOUR;
 const MAX_KNOWN = 500;
 
@@ -22,6 +22,7 @@ type Options = { memberId: string; remote: Remote; cache: Cache; now(): number }
 /** Gathers the people that a screen asks for in one go, and reads peers thirty to a request. */
 export function peopleLoader({ memberId, remote, cache, now }: Options) {
   const known = () => cache.get<KnownPerson>(PEOPLE_KEY)?.docs ?? [];
+  const loadedAt = new Map<string, number>();
   const underWay = new Set<string>();
   let gathered: string[] = [];
 
@@ -30,11 +31,8 @@ export function peopleLoader({ memberId, remote, cache, now }: Options) {
     const found = await remote.read(target).catch(reportUnexpected);
     ids.forEach((id) => underWay.delete(id));
     if (!found) return;
-    const loaded = ids.map((id) => ({
-      id,
-      profile: found.find((one) => one.id === id) ?? null,
-      loadedAt: now(),
-    }));
+    ids.forEach((id) => loadedAt.set(id, now()));
+    const loaded = ids.map((id) => ({ id, profile: found.find((one) => one.id === id) ?? null }));
     const docs = [...loaded, ...known().filter(({ id }) => !ids.includes(id))].slice(0, MAX_KNOWN);
     cache.put(PEOPLE_KEY, { docs, hasMore: false, keep: 'always' });
   }
@@ -49,7 +47,9 @@ export function peopleLoader({ memberId, remote, cache, now }: Options) {
 
   return (ids: string[], freshFor = FRESH_FOR) => {
     const freshSince = now() - freshFor;
-    const fresh = new Set(known().flatMap(({ id, loadedAt }) => (loadedAt > freshSince ? [id] : [])));
+    const fresh = new Set(
+      known().flatMap(({ id }) => ((loadedAt.get(id) ?? -Infinity) > freshSince ? [id] : [])),
+    );
     for (const id of ids) {
       if (id === memberId || fresh.has(id) || underWay.has(id)) continue;
       underWay.add(id);

@@ -4,11 +4,12 @@ import type { Doc } from '@/domain/store/paths';
 
 export type Retention = {
   /**
-   * 'always' is for the few entries that the tabs need offline, and 'recent' for those that may make
-   * room for newer ones. Anything else is forgotten when the screen closes. Other people's open
-   * commitments must be of that last kind, as they can be deleted or made private while nobody listens.
+   * 'always' is for the few entries that the tabs need offline, 'whole' for those of which no part may
+   * be missing, and 'recent' for those that may make room for newer ones. Anything else is forgotten
+   * when the screen closes. Other people's open commitments must be of that last kind, as they can be
+   * deleted or made private while nobody listens.
    */
-  keep?: 'always' | 'recent';
+  keep?: 'whole' | 'always' | 'recent';
   /** The entry is dropped once the member is no longer of this audience. */
   audience?: Audience;
 };

@@ -6,14 +6,17 @@ export type SavedEntry = { entry: Entry; size: number; savedAt: number };
 
 // In UTF-16 units. The cache must leave the queue room in the 5 or 6 MB that a device gives both.
 const ENTRY_BUDGET = 120_000;
+/** A day at every limit, with the longest titles and notes. It still fits in one of Android's 2 MB rows. */
+const WHOLE_ENTRY_BUDGET = 600_000;
 const RECENT_BUDGET = 400_000;
 
 /** A long list keeps its head. */
 function fit(entry: Entry, savedAt: number): SavedEntry {
+  const budget = entry.keep === 'whole' ? WHOLE_ENTRY_BUDGET : ENTRY_BUDGET;
   let size = JSON.stringify({ ...entry, docs: [] }).length;
   for (const [index, doc] of entry.docs.entries()) {
     const grown = size + JSON.stringify(doc).length;
-    if (grown > ENTRY_BUDGET) {
+    if (grown > budget) {
       return { entry: { ...entry, docs: entry.docs.slice(0, index), hasMore: true }, size, savedAt };
     }
     size = grown;

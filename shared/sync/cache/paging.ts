@@ -80,3 +80,9 @@ export function pagesOutOfReach<T extends Doc>(queries: Pages<T>[], list: T[], p
     .flatMap((pages) => pages.slice(1, -1))
     .filter(({ docs }) => docs.length > 0 && !docs.some(({ id }) => near.has(id)));
 }
+
+/** The furthest document that is near the reader. One who is at the top has no place to keep. */
+export function lastInReach<T extends Doc>(list: T[], placeId: string): T | undefined {
+  const place = list.findIndex(({ id }) => id === placeId);
+  return place > 0 ? list.slice(place, place + REACH).at(-1) : undefined;
+}

@@ -1,16 +1,17 @@
 import { Refusal } from '@/domain/input/refusals';
 import { type Doc, paths } from '@/domain/store/paths';
-import type { QueryPage, QuerySpec } from '@/domain/store/query';
+import { cursorAt, inOrder, type QueryPage, type QuerySpec } from '@/domain/store/query';
 import { SECOND } from '@/domain/time';
+import { backoff } from '@/shared/services/failures';
 import type { Remote } from '@/shared/services/firebase/remote';
 
 import { isCommitment, type Retention } from './entry';
 import { openListeners } from './listeners';
 import type { Cache } from './openCache';
-import { belongsOn, mergePages, pagesOutOfReach, withNextPage, withoutGaps } from './paging';
+import { belongsOn, lastInReach, mergePages, pagesOutOfReach, withNextPage, withoutGaps } from './paging';
 
 /** A list or, without `queries`, the document whose path is the key. */
-export type Source = Retention & { key: string; queries?: QuerySpec<Doc>[] };
+export type Source = Retention & { key: string; queries?: QuerySpec<Doc>[]; loadThrough?: number };
 
 export type WatchState = 'waiting' | 'live' | 'paging' | 'failed';
 
@@ -25,6 +26,9 @@ type Options = {
 };
 
 const RETRY_AFTER = 15 * SECOND;
+
+/** A reader's place is not worth reading more new documents than this. */
+const MOST_ADDED_ABOVE = 200;
 
 const isSame = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
 
@@ -44,6 +48,9 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
   /** A list that is drawn from the cache can be scrolled to its end before the server has answered. */
   let answered = false;
   let wantsMore = false;
+  /** Where the list must still reach when its queries start over, so that the reader keeps their place. */
+  let readersEnd: Doc | undefined;
+  let denials = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   const withDocs = (page: Page) => ({
@@ -76,7 +83,7 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
   }
 
   function store(list: { docs: Doc[]; hasMore: boolean }) {
-    const { key: _key, queries, ...retention } = source;
+    const { key: _key, loadThrough: _through, queries, ...retention } = source;
     const heardBefore = [...heard.values()];
     heard = new Map(listeners.all().flatMap(({ docs = [] }) => docs.map((doc) => [doc.id, doc])));
     const missing = queries ? missingOutcomes(heardBefore) : missingDocument();
@@ -84,6 +91,22 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
     if (missing.length > 0) onMissing(missing);
     onState('live');
     answered = true;
+  }
+
+  /** Whether a list that has more to give stops short of what it must hold. */
+  function endsTooSoon(docs: Doc[]) {
+    const [last, order] = [docs.at(-1), source.queries?.[0]?.orderBy];
+    if (!last || !order) return false;
+    if (source.loadThrough !== undefined) return Number(cursorAt(last, order)[0]) <= source.loadThrough;
+    if (answered || !readersEnd) return false;
+    const added = docs.length - (cache.get(key)?.docs.length ?? 0);
+    return inOrder(order)(last, readersEnd) < 0 && added < MOST_ADDED_ABOVE;
+  }
+
+  function listenToMore(longer: Page[][]) {
+    pages = longer;
+    nextPages = undefined;
+    listen();
   }
 
   function publishList() {
@@ -95,6 +118,7 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
     const list = mergePages(filled);
     const horizon = list.hasMore ? list.docs.at(-1) : undefined;
     nextPages = horizon && filled.map((ofQuery) => withNextPage(ofQuery, horizon));
+    if (nextPages && endsTooSoon(list.docs)) return listenToMore(nextPages);
     store(list);
     if (wantsMore) loadMore();
   }
@@ -104,7 +128,11 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
     const answers = listeners.all();
     const error = answers.find((answer) => answer.error)?.error;
     // To a member, a document that the security rules deny is one that isn't there.
-    if (!source.queries && error instanceof Refusal) return store({ docs: [], hasMore: false });
+    if (!source.queries && error instanceof Refusal) {
+      // A denial ends the listener, yet the document may be shared again.
+      retry ??= setTimeout(listen, backoff(++denials));
+      return store({ docs: [], hasMore: false });
+    }
     if (error) {
       heard.clear();
       retry ??= setTimeout(listen, RETRY_AFTER);
@@ -118,10 +146,8 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
   function loadMore() {
     wantsMore = !answered && Boolean(cache.get(key)?.hasMore);
     if (!nextPages) return;
-    pages = nextPages;
-    nextPages = undefined;
     onState('paging');
-    listen();
+    listenToMore(nextPages);
   }
 
   return {
@@ -140,7 +166,9 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
     },
     /** Lets the pages far from this document rest, and wakes those near it. */
     readAt(id: string) {
-      const far = pagesOutOfReach(filledPages(), cache.get(key)?.docs ?? [], id);
+      const shown = cache.get(key)?.docs ?? [];
+      readersEnd = lastInReach(shown, id);
+      const far = pagesOutOfReach(filledPages(), shown, id);
       if (far.length === resting.size && far.every(({ page }) => resting.has(page))) return;
       resting = new Map(far.map(({ page, docs }) => [page, docs]));
       listen();

@@ -150,3 +150,39 @@ test('a page that is too far from the reader to be live does not bring the post 
   device.serverHolds(...rest);
   expect(device.idsIn('feed')).toEqual(rest.map(({ id }) => id));
 });
+
+test('a post that was denied comes back once it is shared again', async () => {
+  const device = await deviceThatSaved();
+  const key = paths.commitments.doc(secret.id);
+  device.watches.watch({ key });
+  const denied = device.listeners.get(key)!;
+  denied.onError(new Refusal('not-allowed'));
+  expect(device.idsIn(key)).toEqual([]);
+
+  jest.advanceTimersByTime(2000);
+  expect(device.listeners.get(key)).not.toBe(denied);
+  device.listeners.get(key)!.onDocs([secret]);
+  expect(device.idsIn(key)).toEqual(['secret']);
+});
+
+test.each([
+  ['far down keeps every post around them', 'post-45', 60],
+  ['at the top pays for one page', 'post-0', 10],
+])('when a feed gains a peer, a reader %s', async (_name, place, length) => {
+  const posts = Array.from({ length: 100 }, (_, index) => post(`post-${index}`, 1000 - 2 * index));
+  const device = await deviceThatSaved();
+  device.watches.watch({ key: 'feed', queries: [outcomesOf(['bo'])] });
+  for (let page = 0; page < 5; page++) {
+    device.watches.loadMore('feed');
+    device.serverHolds(...posts);
+  }
+  device.watches.readAt('feed', place);
+
+  const lengthsShown = new Set<number | undefined>();
+  device.cache.onChange(() => lengthsShown.add(device.idsIn('feed')?.length));
+  device.watches.watch({ key: 'feed', queries: [outcomesOf(['bo', 'cy'])] });
+  device.serverHolds(post('of-cy', 999, 'cy'), ...posts);
+
+  expect([...lengthsShown]).toEqual([length]);
+  expect(device.idsIn('feed')).toContain('of-cy');
+});
