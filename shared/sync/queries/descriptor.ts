@@ -22,6 +22,8 @@ export type ListDescriptor<T extends Doc> = Retention & {
   key: string;
   /** Several share one order, and are merged. */
   queries: QuerySpec<T>[];
+  /** An ascending list pages on by itself until its order has passed this value. */
+  loadThrough?: number;
   /** The field that names a document's author, for a list that leaves out blocked people. */
   hideBlocked?: FieldName<T>;
 };

@@ -4,15 +4,19 @@ import type { RecurringRule } from '@/domain/recurrence/rule';
 import { paths, type StreakDay } from '@/domain/store/paths';
 import { ownOpenCommitments, ownOutcomesSince, rulesOf } from '@/domain/store/queries';
 import type { LedgerYear } from '@/domain/streaks/ledger';
-import { dayStart } from '@/domain/time';
+import { addDays, dayEnd, dayStart } from '@/domain/time';
 import type { Month } from '@/domain/time/calendar';
 
 import type { ListDescriptor, Viewer } from './descriptor';
 
-export const ownOpenList = ({ id }: Viewer): ListDescriptor<Commitment> => ({
+/** What is due within this many days is all on the device, however much that is. */
+const DAYS_KEPT_AHEAD = 7;
+
+export const ownOpenList = ({ id, today, zone }: Viewer): ListDescriptor<Commitment> => ({
   key: 'own/open',
   queries: [ownOpenCommitments(id)],
-  keep: 'always',
+  loadThrough: dayEnd(addDays(today, DAYS_KEPT_AHEAD), zone),
+  keep: 'whole',
 });
 
 const MAX_OUTCOMES_A_DAY = 300;
@@ -20,7 +24,7 @@ const MAX_OUTCOMES_A_DAY = 300;
 export const todaysOutcomesList = ({ id, today, zone }: Viewer): ListDescriptor<Commitment> => ({
   key: 'own/outcomes',
   queries: [ownOutcomesSince(id, dayStart(today, zone), MAX_OUTCOMES_A_DAY)],
-  keep: 'always',
+  keep: 'whole',
 });
 
 /** It tells whether there is a history at all. */
@@ -40,7 +44,7 @@ export const historyList = ({ id }: Viewer): ListDescriptor<Commitment> => ({
 export const rulesList = ({ id, access }: Viewer): ListDescriptor<RecurringRule> => ({
   key: 'rules',
   queries: [rulesOf(id, access.groupIds)],
-  keep: 'always',
+  keep: 'whole',
 });
 
 export const ledgerList = ({ id }: Viewer): ListDescriptor<LedgerYear> => ({
