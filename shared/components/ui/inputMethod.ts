@@ -1,0 +1,2 @@
+/** A phone's input method keeps its keys to itself. */
+export const wasInputMethodKey = () => false;
