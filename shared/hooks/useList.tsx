@@ -106,8 +106,8 @@ export function useList<T extends Doc>(
 }
 
 /** A live document. Once 'ready', no `doc` means that it is gone or not the member's to see. */
-export function useDocument<T extends Doc>(path: DocPath<T>, retention?: Retention) {
-  const { allDocs, status, retry } = useSource<T>({ key: path, ...retention });
+export function useDocument<T extends Doc>(path: DocPath<T>, retention?: Retention, { paused = false } = {}) {
+  const { allDocs, status, retry } = useSource<T>({ key: path, ...retention }, paused);
   return { doc: allDocs[0], status, retry };
 }
 

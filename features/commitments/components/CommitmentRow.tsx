@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Commitment, proofRefusal } from '@/domain/commitments/commitment';
@@ -44,8 +44,13 @@ function Check({ commitment }: { commitment: Commitment }) {
   );
 }
 
+type Props = SummaryProps & {
+  /** A control at the row's end. */
+  trailing?: ReactNode;
+};
+
 /** A commitment in any list. The member's own open ones have a round check. */
-export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup }: SummaryProps) {
+export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup, trailing }: Props) {
   const { id, ownerId, state } = commitment;
   const own = useMember().id === ownerId;
 
@@ -64,6 +69,7 @@ export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup
       >
         <CommitmentSummary commitment={commitment} hideGroup={hideGroup} />
       </Tappable>
+      {trailing}
     </Card>
   );
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { Commitment } from '@/domain/commitments/commitment';
+import { type Commitment, deadlineRefusal } from '@/domain/commitments/commitment';
 import { useMember } from '@/shared/hooks/useMember';
 import { clock } from '@/shared/services/clock/clock';
 
@@ -17,9 +17,17 @@ const TITLE = 'New commitment';
 
 const goHome = () => router.dismissTo('/');
 
+/** Joining a friend takes their deadline while it can. Their note stays theirs. */
+function firstDraft(from: Commitment | undefined, { id, zone }: { id: string; zone: string }) {
+  const now = clock.now();
+  const suggested = suggestedDeadline(now, zone);
+  if (!from || from.ownerId === id) return newDraft(suggested, from);
+  return newDraft(deadlineRefusal(from.deadline, now) ? suggested : from.deadline, { ...from, note: '' });
+}
+
 function NewCommitmentForm({ from }: { from?: Commitment }) {
-  const { zone } = useMember();
-  const form = useDraftForm(() => newDraft(suggestedDeadline(clock.now(), zone), from));
+  const member = useMember();
+  const form = useDraftForm(() => firstDraft(from, member));
 
   return (
     <EditorPage title={TITLE} form={form} save={useSaveDraft()} moveOn={from && goHome}>
@@ -30,11 +38,11 @@ function NewCommitmentForm({ from }: { from?: Commitment }) {
   );
 }
 
-/** `fromId` names an earlier commitment of the member's to fill the form from. */
+/** `fromId` names a commitment, the member's or a friend's, to fill the form from. */
 export function NewCommitmentScreen({ fromId }: { fromId: unknown }) {
   if (!fromId) return <NewCommitmentForm />;
   return (
-    <CommitmentGate id={fromId} title={TITLE} ownOnly>
+    <CommitmentGate id={fromId} title={TITLE}>
       {(from) => <NewCommitmentForm from={from} />}
     </CommitmentGate>
   );

@@ -5,6 +5,7 @@ import type { Commitment } from '@/domain/commitments/commitment';
 import { countDone } from '@/domain/groups/progress';
 import { hasBlocked } from '@/domain/social/access';
 import { Countdown, STATE_NAMES, StateMark } from '@/features/commitments';
+import { NudgeButton } from '@/features/thread/lazy';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Tag } from '@/shared/components/ui/Tag';
@@ -15,26 +16,30 @@ import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 import { useOnline } from '@/shared/services/device/online';
 
 /** It gives the time left and no time of day, which would be another on the owner's clock. */
-function OccurrenceLine({ id, ownerId, title, state, deadline }: Commitment) {
+function OccurrenceLine({ occurrence }: { occurrence: Commitment }) {
+  const { id, ownerId, title, state, deadline } = occurrence;
   const blocked = hasBlocked(useMember().access, ownerId);
   return (
-    <Tappable
-      disabled={blocked}
-      onPress={() => router.navigate(`/commitments/${id}`)}
-      className="min-h-11 flex-row items-center gap-4 rounded-xl py-1.5 pl-1"
-    >
-      <StateMark state={state} size={24} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text className="max-w-full">{title}</Text>
-        {state === 'open' ? (
-          <Countdown deadline={deadline} />
-        ) : (
-          <Text variant="label" tone={state}>
-            {STATE_NAMES[state]}
-          </Text>
-        )}
-      </View>
-    </Tappable>
+    <View className="flex-row items-center gap-3">
+      <Tappable
+        disabled={blocked}
+        onPress={() => router.navigate(`/commitments/${id}`)}
+        className="min-h-11 flex-1 flex-row items-center gap-4 rounded-xl py-1.5 pl-1"
+      >
+        <StateMark state={state} size={24} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text className="max-w-full">{title}</Text>
+          {state === 'open' ? (
+            <Countdown deadline={deadline} />
+          ) : (
+            <Text variant="label" tone={state}>
+              {STATE_NAMES[state]}
+            </Text>
+          )}
+        </View>
+      </Tappable>
+      <NudgeButton compact commitment={occurrence} className="my-1" />
+    </View>
   );
 }
 
@@ -61,7 +66,7 @@ export function MemberDay({ memberId, occurrences }: { memberId: string; occurre
         {total > 0 && <Tag tone={done === total ? 'done' : 'quiet'} label={`${done} of ${total}`} />}
       </View>
       {occurrences.map((occurrence) => (
-        <OccurrenceLine key={occurrence.id} {...occurrence} />
+        <OccurrenceLine key={occurrence.id} occurrence={occurrence} />
       ))}
     </Card>
   );

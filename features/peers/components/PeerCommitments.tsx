@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import type { Commitment } from '@/domain/commitments/commitment';
 import { selectLocally } from '@/domain/store/query';
 import { CommitmentRow } from '@/features/commitments';
+import { NudgeButton } from '@/features/thread/lazy';
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -14,7 +15,7 @@ import { useMember } from '@/shared/hooks/useMember';
 import { useAsShown } from '@/shared/hooks/useOwnCommitments';
 import { peerOpenList, peerOutcomesList } from '@/shared/sync/queries/posts';
 
-/** What a peer shares. Both lists draw on one pool, so an item crosses over at its deadline. */
+/** What a peer or group mate shares. Both lists draw on one pool, so an item crosses over at its deadline. */
 function usePeerCommitments(peerId: string) {
   const member = useMember();
   const [openList, outcomesList] = [peerOpenList(member, peerId), peerOutcomesList(member, peerId)];
@@ -28,11 +29,17 @@ function usePeerCommitments(peerId: string) {
   };
 }
 
+const FriendsRow = ({ commitment }: { commitment: Commitment }) => (
+  <CommitmentRow
+    commitment={commitment}
+    trailing={<NudgeButton compact commitment={commitment} className="my-2 mr-3 self-center" />}
+  />
+);
+
 function section(title: string, { docs, status, retry }: LiveList<Commitment>): ReactElement[] {
   const heading = <SectionHeading key={title} title={title} />;
   const key = `${title} ${status}`;
-  if (docs.length > 0)
-    return [heading, ...docs.map((one) => <CommitmentRow key={one.id} commitment={one} />)];
+  if (docs.length > 0) return [heading, ...docs.map((one) => <FriendsRow key={one.id} commitment={one} />)];
   if (status === 'ready') return [];
   if (status !== 'offline') return [heading, <NotReadyView key={key} status={status} retry={retry} />];
   const message = 'You’re offline. These load when you reconnect.';
@@ -43,7 +50,7 @@ const NothingShared = () => (
   <EmptyView
     icon="flag-outline"
     title="Nothing shared yet"
-    message="Commitments that they share with peers will appear here."
+    message="Commitments that they share with you will appear here."
   />
 );
 
@@ -64,7 +71,7 @@ export function PeerCommitments({ peerId, header }: { peerId: string; header: Re
     <PageList
       data={[...section('Open', open), ...(open.hasMore ? [moreOpen] : []), ...section('Outcomes', outcomes)]}
       keyExtractor={({ key }) => String(key)}
-      getItemType={({ type }) => (type === CommitmentRow ? 'commitment' : 'other')}
+      getItemType={({ type }) => (type === FriendsRow ? 'commitment' : 'other')}
       renderItem={({ item }) => item}
       ListHeaderComponent={header}
       ListEmptyComponent={NothingShared}

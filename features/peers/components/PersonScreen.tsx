@@ -1,26 +1,28 @@
 import { Redirect } from 'expo-router';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 
 import type { Group } from '@/domain/groups/group';
 import { idField } from '@/domain/input/fields';
+import { hasBlocked } from '@/domain/social/access';
 import type { Profile } from '@/domain/social/people';
 import { ProfileHero } from '@/features/profile/lazy';
 import { SafetyMenu } from '@/features/safety/lazy';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
-import { IconButton } from '@/shared/components/ui/IconButton';
 import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { StatPill } from '@/shared/components/ui/StatPill';
 import { useCommand } from '@/shared/hooks/useCommand';
 import { useGroups } from '@/shared/hooks/useGroups';
 import { useMember, useSync } from '@/shared/hooks/useMember';
-import { usePerson } from '@/shared/hooks/usePeople';
+import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 import { useOnline } from '@/shared/services/device/online';
 
 import { usePeerStreak } from '../hooks/usePeerStreak';
 import { IntroCard } from './IntroCard';
 import { NobodyHere } from './NobodyHere';
 import { PeerCommitments } from './PeerCommitments';
+import { QuietCallout } from './PeerWeek';
 
 function whatStays([first, ...others]: Group[]) {
   if (!first) return 'They are not notified.';
@@ -29,31 +31,34 @@ function whatStays([first, ...others]: Group[]) {
   return `You will still see each other’s items in ${groups}.`;
 }
 
-function RemovePeerButton({ peer }: { peer: Profile }) {
+function useSharedGroups(personId: string) {
   const { groupIds } = useMember().access;
-  const shared = useGroups().docs.filter(
-    ({ id, memberIds }) => groupIds.includes(id) && memberIds.includes(peer.id),
+  return useGroups().docs.filter(
+    ({ id, memberIds }) => groupIds.includes(id) && memberIds.includes(personId),
   );
-  const { mutate, isPending } = useCommand('removePeer');
+}
+
+function PersonMenu({ person, isPeer }: { person: Profile; isPeer: boolean }) {
+  const personId = person.id;
+  const shared = useSharedGroups(personId);
+  const { mutate } = useCommand('removePeer');
 
   async function remove() {
     const confirmed = await askToConfirm({
-      title: `Remove ${peer.displayName}?`,
+      title: `Remove ${nameOf(person)}?`,
       message: `You will no longer see each other’s streak or commitments. ${whatStays(shared)}`,
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (confirmed) mutate({ personId: peer.id });
+    if (confirmed) mutate({ personId });
   }
 
   return (
-    <IconButton
+    <SafetyMenu
       variant="card"
-      icon="person-remove-outline"
-      tone="failed"
-      label="Remove peer"
-      disabled={isPending}
-      onPress={remove}
+      personId={personId}
+      target={{ kind: 'person', personId }}
+      actions={isPeer ? [{ label: 'Remove peer', icon: 'person-remove-outline', onPress: remove }] : []}
     />
   );
 }
@@ -61,10 +66,13 @@ function RemovePeerButton({ peer }: { peer: Profile }) {
 function PeerHero({ peer }: { peer: Profile }) {
   const streak = usePeerStreak(peer.id);
   return (
-    <ProfileHero person={peer}>
-      <StatPill icon="flame" value={streak?.current ?? '—'} label="day streak" />
-      <StatPill icon="trophy" tone="calm" value={streak?.best ?? '—'} label="best streak" />
-    </ProfileHero>
+    <View className="gap-3">
+      <ProfileHero person={peer}>
+        <StatPill icon="flame" value={streak?.current ?? '—'} label="day streak" />
+        <StatPill icon="trophy" tone="calm" value={streak?.best ?? '—'} label="best streak" />
+      </ProfileHero>
+      <QuietCallout personId={peer.id} name={nameOf(peer)} />
+    </View>
   );
 }
 
@@ -75,7 +83,9 @@ const NOBODY = (
 );
 
 function OtherPerson({ id }: { id: string }) {
-  const isPeer = useMember().access.peerIds.includes(id);
+  const { access } = useMember();
+  const isPeer = access.peerIds.includes(id);
+  const isGroupMate = useSharedGroups(id).length > 0 && !hasBlocked(access, id);
   const { loadPeople } = useSync();
   const online = useOnline();
   const person = usePerson(id);
@@ -90,19 +100,15 @@ function OtherPerson({ id }: { id: string }) {
     );
   }
 
-  const actions = (
-    <>
-      {isPeer && <RemovePeerButton peer={person} />}
-      <SafetyMenu variant="card" personId={id} target={{ kind: 'person', personId: id }} />
-    </>
-  );
+  const sharesItems = isPeer || isGroupMate;
+  const header = isPeer ? <PeerHero peer={person} /> : <IntroCard person={person} />;
   return (
-    <Page title={isPeer ? 'Peer' : 'Profile'} scroll={!isPeer} actions={actions}>
-      {isPeer ? (
-        <PeerCommitments peerId={id} header={<PeerHero peer={person} />} />
-      ) : (
-        <IntroCard person={person} />
-      )}
+    <Page
+      title={nameOf(person)}
+      scroll={!sharesItems}
+      actions={<PersonMenu person={person} isPeer={isPeer} />}
+    >
+      {sharesItems ? <PeerCommitments peerId={id} header={header} /> : header}
     </Page>
   );
 }

@@ -9,11 +9,12 @@ import { nameOf } from '@/shared/hooks/usePeople';
 
 import { usePeerStreak } from '../hooks/usePeerStreak';
 import type { RosterPerson } from '../services/roster';
+import { PeerWeek, QuietBadge } from './PeerWeek';
 import { AnswerButtons, AskButton, WithdrawButton } from './RequestButtons';
 
-function StreakTag({ personId }: { personId: string }) {
+function PeerStanding({ personId, name }: { personId: string; name: string }) {
   const days = usePeerStreak(personId)?.current;
-  if (!days) return null;
+  if (!days) return <QuietBadge personId={personId} name={name} />;
   return (
     <View accessible role="img" aria-label={`${days}-day streak`}>
       <Tag icon="flame" tone="flame" label={String(days)} />
@@ -22,7 +23,7 @@ function StreakTag({ personId }: { personId: string }) {
 }
 
 const TRAILING = {
-  peer: StreakTag,
+  peer: PeerStanding,
   outgoing: WithdrawButton,
   none: AskButton,
   incoming: null,
@@ -49,7 +50,9 @@ export const RosterRow = memo(function RosterRow({ id, profile, relationship, fi
         chevron={false}
         trailing={Trailing && <Trailing key={id} personId={id} name={name} compact />}
         onPress={() => router.navigate(`/people/${id}`)}
-      />
+      >
+        {relationship === 'peer' && <PeerWeek peerId={id} />}
+      </Row>
       {relationship === 'incoming' && (
         <View className="px-4 pb-4">
           <AnswerButtons key={id} personId={id} name={name} compact />

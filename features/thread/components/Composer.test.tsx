@@ -4,10 +4,11 @@ import { Composer } from './Composer';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@/shared/hooks/useDiscardGuard', () => ({ useDiscardGuard: jest.fn() }));
+jest.mock('@/shared/hooks/useDraft', () => ({ useDraft: () => jest.requireActual('react').useState('') }));
 
 function showComposer(store: () => Promise<boolean>) {
   const onSend = jest.fn<Promise<boolean>, [id: string, body: string]>(store);
-  render(<Composer onSend={onSend} />);
+  render(<Composer commitmentId="run" onSend={onSend} />);
   return onSend;
 }
 

@@ -3,6 +3,7 @@ import { membersOf, peersOf } from '@/domain/social/access';
 import type { Comment } from '@/domain/social/thread';
 import { paths } from '@/domain/store/paths';
 import { chunksOf, type Filter, inChunks, type QuerySpec } from '@/domain/store/query';
+import { addDays, dayStart } from '@/domain/time';
 
 import type { ListDescriptor, Viewer } from './descriptor';
 
@@ -20,9 +21,9 @@ const sharedIn = (groupIds: string[]): Filters => [
   ['visibility', '==', 'group'],
 ];
 
-const latestOutcomes = (shared: Filters, limit: number): QuerySpec<Commitment> => ({
+const latestOutcomes = (shared: Filters, limit: number, after = 0): QuerySpec<Commitment> => ({
   from: paths.commitments,
-  where: [...shared, ['resolvedAt', '>', 0]],
+  where: [...shared, ['resolvedAt', '>', after]],
   orderBy: ['resolvedAt', 'desc'],
   limit,
 });
@@ -78,16 +79,30 @@ export const groupFeedList = (_: Viewer, groupId: string): ListDescriptor<Commit
   hideBlocked: 'ownerId',
 });
 
-export const peerOpenList = (_: Viewer, peerId: string): ListDescriptor<Commitment> => ({
-  key: `peers/${peerId}/open`,
-  queries: [soonestDue(sharedBy([peerId]), 20)],
-  audience: peersOf(peerId),
+/** What a friend shares with the member: as a peer, and in the member's groups. */
+function sharedWith({ access: { peerIds, groupIds } }: Viewer, friendId: string): Filters[] {
+  const inGroups = inChunks(groupIds).map((chunk): Filters => [
+    ['ownerId', '==', friendId],
+    ...sharedIn(chunk),
+  ]);
+  return peerIds.includes(friendId) ? [sharedBy([friendId]), ...inGroups] : inGroups;
+}
+
+export const peerOpenList = (viewer: Viewer, friendId: string): ListDescriptor<Commitment> => ({
+  key: `peers/${friendId}/open`,
+  queries: sharedWith(viewer, friendId).map((shared) => soonestDue(shared, 20)),
 });
 
-export const peerOutcomesList = (_: Viewer, peerId: string): ListDescriptor<Commitment> => ({
-  key: `peers/${peerId}/outcomes`,
-  queries: [latestOutcomes(sharedBy([peerId]), 20)],
-  keep: 'recent',
+export const peerOutcomesList = (viewer: Viewer, friendId: string): ListDescriptor<Commitment> => ({
+  key: `peers/${friendId}/outcomes`,
+  queries: sharedWith(viewer, friendId).map((shared) => latestOutcomes(shared, 20)),
+  ...(viewer.access.peerIds.includes(friendId) && { keep: 'recent', audience: peersOf(friendId) }),
+});
+
+/** The outcomes that a peer has shared with peers on the member's last seven dates. */
+export const peerWeekList = ({ today, zone }: Viewer, peerId: string): ListDescriptor<Commitment> => ({
+  key: `peers/${peerId}/week`,
+  queries: [latestOutcomes(sharedBy([peerId]), 50, dayStart(addDays(today, -6), zone) - 1)],
   audience: peersOf(peerId),
 });
 
