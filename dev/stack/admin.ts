@@ -11,12 +11,16 @@ export const withoutCloudMetadata = ({ ports }: Addresses) => ({
   GCE_METADATA_HOST: `${LOOPBACK}:${ports.standIns}`,
 });
 
+/** With these variables, the Admin SDK reaches the emulators and nothing else. */
+export const emulatorEnvironment = (addresses: Addresses) => ({
+  ...withoutCloudMetadata(addresses),
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.auth}`,
+});
+
 /** The Admin SDK on the emulators. Each project id has documents and accounts of its own. */
 export function connectAdmin(addresses: Addresses, projectId = PROJECT_ID) {
-  Object.assign(process.env, withoutCloudMetadata(addresses), {
-    FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.firestore}`,
-    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${addresses.ports.auth}`,
-  });
+  Object.assign(process.env, emulatorEnvironment(addresses));
   const app = initializeApp({ projectId }, projectId);
   const db = retryAborted(getFirestore(app));
   return {

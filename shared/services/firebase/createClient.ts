@@ -25,7 +25,7 @@ function rejectAsRefusalOrFault(error: FunctionsError) {
 /** Firebase Authentication and the callable functions. */
 export function createClient(
   backend: Backend & { isInBackground?(): boolean },
-  clock: Clock,
+  clock: Pick<Clock, 'expectReply'>,
   persistence: Persistence,
   appName?: string,
 ) {
