@@ -22,7 +22,10 @@ const SECRET = 'known-to-the-server';
 const test = base.extend<{ issuer: string }>({
   issuer: [
     async ({ sandbox: { services } }, use) => {
-      const { default: Provider } = await import('oidc-provider');
+      const { default: Provider, interactionPolicy } = await import('oidc-provider');
+      const selectAccount = new interactionPolicy.Prompt({ name: 'select_account', requestable: true });
+      // Its login page does for Google's choice of account.
+      selectAccount.checks.clear();
       const server = createServer().listen(0, '127.0.0.1');
       await once(server, 'listening');
       const issuer = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
@@ -41,6 +44,7 @@ const test = base.extend<{ issuer: string }>({
         }),
         features: { revocation: { enabled: true } },
         // As Apple and Google document themselves.
+        interactions: { policy: [...interactionPolicy.base(), selectAccount] },
         conformIdTokenClaims: false,
         pkce: { required: (_, { clientId }) => clientId === 'google' },
         issueRefreshToken: (_, { clientId }) => clientId === 'apple',

@@ -29,6 +29,7 @@ const ENTRIES = [
         entry.countryCode,
         entry.continentName,
         entry.alternativeName,
+        entry.alternativeName.replace(/ Time$/, ''),
         entry.abbreviation,
         entry.dstAbbreviation ?? '',
         ...(COUNTRY_NAMES[entry.countryCode]?.split(',') ?? []),
@@ -64,8 +65,12 @@ const atOffset = (minutes: number, now: number) =>
       zoneOffset(now, zone) === minutes * MINUTE,
   );
 
-function named(phrase: string) {
-  const words = phrase.split(' ').filter((word) => !['standard', 'daylight', 'summer'].includes(word));
+/** What people add to a zone's name, as in "Pacific Standard Time". */
+const FILLERS = ['standard', 'daylight', 'summer', 'time'];
+
+function named(typed: string) {
+  const words = typed.split(' ').filter((word) => !FILLERS.includes(word));
+  const phrase = words.join(' ');
   const fit = ({ zone, names }: (typeof ENTRIES)[number]) =>
     4 * Number(names.includes(phrase)) +
     2 * Number(names[0]?.startsWith(phrase)) +

@@ -49,7 +49,7 @@ export async function beginSignIn(ctx: ServerContext, query: unknown) {
   const { clientId, authorizationUrl } = clientOf(ctx, request.client_id);
   const { nonce, code_challenge } = request;
   const particulars: Record<SignInProvider, Record<string, string>> = {
-    apple: { scope: 'email', response_mode: 'form_post', nonce },
+    apple: { scope: 'openid email', response_mode: 'form_post', nonce },
     google: {
       scope: 'openid email',
       prompt: 'select_account',
