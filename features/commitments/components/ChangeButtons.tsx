@@ -11,20 +11,16 @@ import { useSyncDeadline } from '@/shared/hooks/useSyncTrouble';
 import { clock } from '@/shared/services/clock/clock';
 import { goBack } from '@/shared/utils/goBack';
 
-/** Edit and Delete, for as long as the member's commitment allows them. A routine is changed on its own list. */
+/** Edit and Delete, for as long as the member's commitment allows them. An occurrence leads to its rule's page. */
 export function ChangeButtons({ commitment }: { commitment: Commitment }) {
   const enqueue = useEnqueue();
   const syncDeadlineOf = useSyncDeadline();
   const fixed = useClock((now) => changeRefusal(commitment, now) !== null);
-  if (commitment.recurringId !== null && commitment.groupId === null) {
-    return (
-      <IconButton
-        variant="card"
-        icon="repeat"
-        label="Your routines"
-        onPress={() => router.navigate('/routines')}
-      />
-    );
+  const { recurringId, groupId } = commitment;
+  if (recurringId !== null) {
+    const open = () =>
+      router.navigate(groupId ? `/groups/${groupId}/rules/${recurringId}` : `/routines/${recurringId}`);
+    return <IconButton variant="card" icon="calendar-outline" label="Track record" onPress={open} />;
   }
   if (fixed) return null;
 

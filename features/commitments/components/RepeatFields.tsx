@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { typedMinutes } from '@/domain/commitments/focusTimer';
+import { MAX_TIMES_A_WEEK } from '@/domain/input/limits';
 import type { RuleTerms } from '@/domain/recurrence/rule';
 import { LengthField } from '@/features/focus/lazy';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
@@ -34,14 +35,20 @@ function SessionLengthField({ value, onChange, error }: Props) {
   );
 }
 
-type Schedule = Pick<RuleTerms, 'cadence' | 'weekdays' | 'dueTime' | 'focusMinutes'>;
+type Schedule = Pick<RuleTerms, 'cadence' | 'weekdays' | 'timesAWeek' | 'dueTime' | 'focusMinutes'>;
 
 const CADENCES = [
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Weekly' },
+  { value: 'target', label: 'Times a week' },
 ] as const;
 
-/** The schedule of a routine or of a group's recurring commitment, in any form that has its four fields. */
+const TIMES = Array.from({ length: MAX_TIMES_A_WEEK }, (_, index) => ({
+  value: index + 1,
+  label: `${index + 1}`,
+}));
+
+/** The schedule of a routine or of a group's recurring commitment, in any form that has its fields. */
 export function RepeatFields<Values extends Schedule, Output>(props: {
   control: Control<Values, unknown, Output>;
 }) {
@@ -49,6 +56,7 @@ export function RepeatFields<Values extends Schedule, Output>(props: {
   const control = props.control as unknown as Control<Schedule>;
   const cadence = useBoundField(control, 'cadence');
   const weekdays = useBoundField(control, 'weekdays');
+  const timesAWeek = useBoundField(control, 'timesAWeek');
   const dueTime = useBoundField(control, 'dueTime');
   const focusMinutes = useBoundField(control, 'focusMinutes');
 
@@ -56,7 +64,16 @@ export function RepeatFields<Values extends Schedule, Output>(props: {
     <View className="gap-4">
       <ChipRow label="Repeats" options={CADENCES} {...cadence} />
       {cadence.value === 'weekly' && <WeekdayChips label="On these days" {...weekdays} />}
-      <TimeField label="Due time" {...dueTime} />
+      {cadence.value === 'target' && (
+        <ChipRow
+          fill
+          label="How many times"
+          hint="On any days from Monday to Sunday, one a day."
+          options={TIMES}
+          {...timesAWeek}
+        />
+      )}
+      <TimeField label={cadence.value === 'target' ? 'Due time on Sunday' : 'Due time'} {...dueTime} />
       <SessionLengthField {...focusMinutes} />
     </View>
   );

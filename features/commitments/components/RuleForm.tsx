@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { type RuleTerms, sameTerms } from '@/domain/recurrence/rule';
 import { Callout } from '@/shared/components/ui/Callout';
@@ -25,6 +26,8 @@ type Props = {
   moveOn?: () => void;
 };
 
+const FROM_MONDAY = 'How often it repeats changes on Monday.';
+
 /** The editor of a routine and of a group's recurring commitment. */
 export function RuleForm({ title, terms, forGroup, hint, save, moveOn }: Props) {
   const { zone } = useMember();
@@ -36,6 +39,9 @@ export function RuleForm({ title, terms, forGroup, hint, save, moveOn }: Props) 
     repeats: true,
   }));
 
+  const cadence = useWatch({ control: form.control, name: 'cadence' });
+  const waitsForMonday = shown !== null && [cadence, shown.cadence].includes('target');
+
   const saveChanges = async (draft: CheckedDraft) =>
     draft.repeats && ((shown && sameTerms(shown, draft.terms)) || save(draft.terms, shown));
 
@@ -44,7 +50,11 @@ export function RuleForm({ title, terms, forGroup, hint, save, moveOn }: Props) 
       <TermsFields control={form.control} autoFocus={!terms} hideVisibility={forGroup}>
         <RepeatFields control={form.control} />
         {hint ? (
-          <Callout tone="quiet" icon="calendar-outline" message={hint} />
+          <Callout
+            tone="quiet"
+            icon="calendar-outline"
+            message={waitsForMonday ? `${hint} ${FROM_MONDAY}` : hint}
+          />
         ) : (
           <FirstDueCallout control={form.control} />
         )}

@@ -5,11 +5,12 @@ import { Segmented } from '@/shared/components/ui/Segmented';
 import { useMinute } from '@/shared/hooks/useClock';
 import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
 import { useMember } from '@/shared/hooks/useMember';
+import { plural } from '@/shared/utils/format/words';
 
 import { useBoundField } from '../hooks/useBoundField';
 import type { DraftControl } from '../hooks/useDraftForm';
 import type { Draft } from '../services/draft';
-import { firstDue } from '../services/firstDue';
+import { firstOccurrence } from '../services/firstDue';
 import { DeadlineField } from './DeadlineField';
 import { RepeatFields } from './RepeatFields';
 
@@ -21,9 +22,15 @@ const KINDS = [
 export function FirstDueCallout({ control }: { control: DraftControl }) {
   const { account, access } = useMember();
   const dayAndTime = useDayAndTime();
-  const due = firstDue(useWatch({ control }) as Draft, { ...account, ...access }, useMinute());
+  const first = firstOccurrence(useWatch({ control }) as Draft, { ...account, ...access }, useMinute());
+  if (!first) return null;
+  const times = first.week ? `${plural(first.week.target, 'time')} by ` : '';
   return (
-    due !== null && <Callout tone="quiet" icon="calendar-outline" message={`First due: ${dayAndTime(due)}`} />
+    <Callout
+      tone="quiet"
+      icon="calendar-outline"
+      message={`First due: ${times}${dayAndTime(first.deadline)}`}
+    />
   );
 }
 

@@ -29,6 +29,7 @@ export const newDraft = (deadline: DeadlineChoice, from?: Commitment): Draft => 
   repeats: false,
   cadence: 'daily',
   weekdays: [],
+  timesAWeek: 3,
   dueTime: '21:00',
   focusMinutes: null,
   active: true,
