@@ -1,1 +1,2 @@
 export { NewMemberScreen } from './components/NewMemberScreen';
+export { LinkWelcomeScreen } from './components/LinkWelcomeScreen';

@@ -4,3 +4,4 @@ export { EditCommitmentScreen } from './components/EditCommitmentScreen';
 export { NewCommitmentScreen } from './components/NewCommitmentScreen';
 export { RuleForm } from './components/RuleForm';
 export { useSaveDraft } from './hooks/useSaveDraft';
+export { firstDue } from './services/firstDue';

@@ -1,6 +1,9 @@
+export { ChallengeScreen } from './components/ChallengeScreen';
 export { DraftRuleScreen } from './components/DraftRuleScreen';
 export { GroupRuleScreen } from './components/GroupRuleScreen';
 export { GroupScreen } from './components/GroupScreen';
 export { GroupSettingsScreen } from './components/GroupSettingsScreen';
 export { GroupsScreen } from './components/GroupsScreen';
+export { JoinScreen, LinkOffer, LinkTrouble } from './components/JoinScreen';
+export { NewChallengeScreen } from './components/NewChallengeScreen';
 export { NewGroupScreen } from './components/NewGroupScreen';

@@ -1,6 +1,6 @@
 // Reached only through memberScreen.tsx.
 export { InboxScreen } from '@/features/activity/lazy';
-export { NewMemberScreen } from '@/features/auth/lazy';
+export { LinkWelcomeScreen, NewMemberScreen } from '@/features/auth/lazy';
 export {
   CommitmentScreen,
   CompleteScreen,
@@ -10,11 +10,14 @@ export {
 export { FeedScreen } from '@/features/feed/lazy';
 export { FocusScreen } from '@/features/focus/lazy';
 export {
+  ChallengeScreen,
   DraftRuleScreen,
   GroupRuleScreen,
   GroupScreen,
   GroupSettingsScreen,
   GroupsScreen,
+  JoinScreen,
+  NewChallengeScreen,
   NewGroupScreen,
 } from '@/features/groups/lazy';
 export { ArticleScreen } from '@/features/legal/lazy';

@@ -1,13 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { invitingHandle } from '@/domain/social/inviteLinks';
 import { PublicLinks } from '@/features/legal';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Text } from '@/shared/components/ui/Text';
 
-import { mailedAddress } from '../services/notes';
+import { mailedAddress, openedLink } from '../services/notes';
 import { AddressStep } from './AddressStep';
 import { CodeStep } from './CodeStep';
-import { EntryPage } from './EntryPage';
+import { EntryPage, TAGLINE } from './EntryPage';
+
+/** Whose personal link led here, if one did. */
+function Inviter() {
+  const [handle, setHandle] = useState<string | null>(null);
+  useFocusEffect(
+    useCallback(() => void openedLink.read().then((path = '') => setHandle(invitingHandle('', path))), []),
+  );
+  return (
+    handle && (
+      <Callout
+        icon="person-add-outline"
+        title={`@${handle} invites you`}
+        message="Sign in to see who it is, and add them as a peer."
+      />
+    )
+  );
+}
 
 export function CodeSignInScreen() {
   const [{ email, mailed }, setStep] = useState({ email: '', mailed: false });
@@ -19,7 +39,7 @@ export function CodeSignInScreen() {
   return (
     <EntryPage
       title="Sign in"
-      tagline="Keep your word. Friends hold you up."
+      tagline={TAGLINE}
       beneath={
         <View>
           <Text variant="caption" tone="quiet" className="text-center web:text-balance">
@@ -29,6 +49,7 @@ export function CodeSignInScreen() {
         </View>
       }
     >
+      <Inviter />
       {mailed ? (
         <CodeStep email={email} onChangeAddress={() => setStep({ email, mailed: false })} />
       ) : (

@@ -6,6 +6,8 @@ import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
 import { Wordmark } from '@/shared/components/ui/Wordmark';
 
+export const TAGLINE = 'Keep your word. Friends hold you up.';
+
 type Props = { title: string; tagline?: string; children: ReactNode; beneath: ReactNode };
 
 /** The wordmark over one card. */

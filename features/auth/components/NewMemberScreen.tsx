@@ -20,6 +20,7 @@ import { signOut } from '@/shared/session/signIn';
 import { deviceZone } from '@/shared/utils/deviceZone';
 import { queryKeys } from '@/shared/utils/queryKeys';
 
+import { useSuggestedHandle } from '../hooks/useSuggestedHandle';
 import { EntryHeading, EntryPage } from './EntryPage';
 import { SubmitButton } from './SubmitButton';
 
@@ -42,13 +43,17 @@ function useHandleCheck(typed: string) {
 }
 
 function NewMemberForm() {
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, setValue, formState } = useForm({
     resolver: zodResolver(newMemberSchema),
     defaultValues: { displayName: '', handle: '', timezone: deviceZone() ?? 'UTC' },
   });
   const { isSubmitting, isSubmitSuccessful, errors } = formState;
   const { field: zone } = useController({ control, name: 'timezone' });
-  const { checking, freeHandle, problem } = useHandleCheck(useWatch({ control, name: 'handle' }));
+  const [typedName, typedHandle] = useWatch({ control, name: ['displayName', 'handle'] });
+  const { checking, freeHandle, problem } = useHandleCheck(typedHandle);
+  useSuggestedHandle(typedName, typedHandle, (handle) =>
+    setValue('handle', handle, { shouldValidate: true }),
+  );
 
   const submit = handleSubmit((member) =>
     sendCommand('onboard', member).catch((error: unknown) => {

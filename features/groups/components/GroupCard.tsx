@@ -13,6 +13,8 @@ import { useOnline } from '@/shared/services/device/online';
 import { plural } from '@/shared/utils/format/words';
 
 import { useGroupToday } from '../hooks/useGroupToday';
+import { useSeats } from '../hooks/useSeats';
+import { describeProgress } from '../services/challengeWords';
 import { Faces } from './Faces';
 
 const WITHOUT_PROGRESS = {
@@ -23,7 +25,8 @@ const WITHOUT_PROGRESS = {
 };
 
 export function GroupCard({ group }: { group: Group }) {
-  const { id } = useMember();
+  const { id, today } = useMember();
+  const hasNewResult = useSeats().withNewResult.some((other) => other.id === group.id);
   const online = useOnline();
   const { occurrences, status } = useGroupToday(group);
   const [done, total] = [countDone(occurrences), occurrences.length];
@@ -47,6 +50,10 @@ export function GroupCard({ group }: { group: Group }) {
         <Text variant="caption" tone="quiet">
           {plural(group.memberIds.length, 'member')}
         </Text>
+        {hasNewResult && <Tag tone="flame" icon="trophy" label="The result is in" />}
+        {group.challenge && (
+          <Tag tone="calm" icon="trophy-outline" label={describeProgress(group.challenge, today)} />
+        )}
       </View>
       {hasProgress && <ProgressBar tone="done" label="Done today" value={done / total} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">

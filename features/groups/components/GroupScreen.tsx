@@ -11,6 +11,7 @@ import { useGroupHistory } from '../hooks/useGroupHistory';
 import { GroupFeed } from './GroupFeed';
 import { GroupGate } from './GroupGate';
 import { GroupToday } from './GroupToday';
+import { NewPodium } from './Podium';
 import { Ranking } from './Ranking';
 
 const VIEWS = (['Today', 'Feed', 'Leaderboard'] as const).map((label) => ({ value: label, label }));
@@ -40,6 +41,7 @@ function GroupPage({ group }: { group: Group }) {
       {view === 'Today' && <GroupToday group={group} />}
       {view === 'Feed' && <GroupFeed feed={feed} />}
       {view === 'Leaderboard' && <Ranking group={group} standings={standings} />}
+      <NewPodium group={group} />
     </Page>
   );
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 
-import type { Group } from '@/domain/groups/group';
+import { type Group, invitedIds } from '@/domain/groups/group';
+import { GROUP_SEATS } from '@/domain/input/limits';
 import { CommitmentRow } from '@/features/commitments';
 import { useCurrentRules } from '@/features/recurring/lazy';
 import { Callout } from '@/shared/components/ui/Callout';
@@ -15,6 +16,9 @@ import { useMember } from '@/shared/hooks/useMember';
 import { useOnline } from '@/shared/services/device/online';
 
 import { useGroupToday } from '../hooks/useGroupToday';
+import { ChallengeCard, ChallengesRow } from './ChallengeCard';
+import { GroupLinkRow } from './GroupLinkRow';
+import { JoinRequests } from './JoinRequests';
 import { MemberDay } from './MemberDay';
 import { SeatRow } from './SeatRow';
 
@@ -26,8 +30,10 @@ export function GroupToday({ group }: { group: Group }) {
   const schedule = useCurrentRules(group.id);
   const isCreator = group.creatorId === id;
   const alone = group.seatIds.length === 1;
+  const hasRoom = isCreator && group.seatIds.length < GROUP_SEATS;
+  const offersChallenges = !group.challenge && (isCreator || group.lastResult !== undefined);
   const dayOf = (memberId: string) => occurrences.filter(({ ownerId }) => ownerId === memberId);
-  const invitedIds = group.seatIds.filter((seatId) => !group.memberIds.includes(seatId));
+  const invited = invitedIds(group);
   const openSettings = () => router.navigate(`/groups/${group.id}/edit`);
 
   function ownDay() {
@@ -76,16 +82,24 @@ export function GroupToday({ group }: { group: Group }) {
   return (
     <ScrollView className="flex-1" style={{ marginHorizontal: -gutter }}>
       <View className="page-column gap-3 pb-6">
+        {isCreator && <JoinRequests groupId={group.id} />}
+        {group.challenge && <ChallengeCard group={group} challenge={group.challenge} />}
         {ownDay()}
         {!alone && (
           <SectionHeading title="The others" detail={online ? 'In their own day' : 'As last seen online'} />
         )}
         {otherDays()}
-        {invitedIds.length > 0 && (
+        {invited.length > 0 && (
           <RowGroup>
-            {invitedIds.map((personId) => (
+            {invited.map((personId) => (
               <SeatRow key={personId} personId={personId} role="Invited" />
             ))}
+          </RowGroup>
+        )}
+        {(hasRoom || offersChallenges) && (
+          <RowGroup>
+            {hasRoom && <GroupLinkRow group={group} />}
+            {offersChallenges && <ChallengesRow group={group} />}
           </RowGroup>
         )}
       </View>

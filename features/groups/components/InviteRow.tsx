@@ -79,7 +79,7 @@ function Candidates(props: Props) {
       <EmptyView
         icon="people-outline"
         title={peerIds.length > 0 ? 'All your peers have a seat' : 'No peers to invite yet'}
-        message="Add friends on the Peers tab. You can invite them to the group at any time."
+        message="Once a group is made, its link brings in anyone else."
       />
     );
   }

@@ -22,12 +22,26 @@ import { useRecentOccurrences } from '../hooks/useGroupToday';
 
 const MEDALS = ['🥇', '🥈', '🥉'];
 
+/** A medal for the first three, provided that they kept something. */
+export function RankMark({ rank, done }: { rank: number; done: number }) {
+  const medal = done > 0 ? MEDALS[rank - 1] : undefined;
+  return (
+    <Text
+      variant={medal ? 'figure' : 'strong'}
+      tone="quiet"
+      allowFontScaling={false}
+      className="w-8 text-center"
+    >
+      {medal ?? rank}
+    </Text>
+  );
+}
+
 function PlaceRow({ place: { id, rank, done, failed, streak, percent } }: { place: LeaderboardPlace }) {
   const person = usePerson(id);
   const own = useMember().id === id;
   const cramped = useCramped();
   const ranked = percent !== null;
-  const medal = done > 0 ? MEDALS[rank - 1] : undefined;
   const who = own ? `${nameOf(person)} (you)` : nameOf(person);
   const record = ranked ? `${done} of ${done + failed} kept` : 'No outcomes yet';
   const run = `${streak} in a row`;
@@ -39,16 +53,7 @@ function PlaceRow({ place: { id, rank, done, failed, streak, percent } }: { plac
       className={`gap-2.5 ${own ? 'border-flame' : ''}`}
     >
       <View className="flex-row items-center gap-2.5">
-        {ranked && (
-          <Text
-            variant={medal ? 'figure' : 'strong'}
-            tone="quiet"
-            allowFontScaling={false}
-            className="w-8 text-center"
-          >
-            {medal ?? rank}
-          </Text>
-        )}
+        {ranked && <RankMark rank={rank} done={done} />}
         {!cramped && <PersonAvatar person={person} size="sm" />}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.4} className="max-w-full">

@@ -5,6 +5,7 @@ import { useMember } from '@/shared/hooks/useMember';
 import { sendCommand } from '@/shared/services/firebase/callServer';
 
 import { SeatsSection } from './EditorSections';
+import { GroupLinkRow } from './GroupLinkRow';
 import { InviteRow } from './InviteRow';
 import { SeatRow } from './SeatRow';
 
@@ -12,7 +13,7 @@ const QUESTIONS = {
   Member: (name: string) => ({
     title: `Remove ${name}?`,
     message:
-      'They lose sight of the group at once, and their open commitments in it are dropped. Their past outcomes stay in its feed.',
+      'They lose sight of the group at once, and their open commitments in it are dropped. Their past outcomes stay in its feed. If the group has a link, it stops working.',
     confirmLabel: 'Remove',
   }),
   Invited: (name: string) => ({
@@ -24,8 +25,10 @@ const QUESTIONS = {
 
 function OtherSeat({ group, personId }: { group: Group; personId: string }) {
   const isCreator = useMember().id === group.creatorId;
-  const { mutate, isPending } = useCommand('removeFromGroup');
+  // Two, so that a question asked about an invitation can never end a membership.
+  const commands = { Member: useCommand('removeFromGroup'), Invited: useCommand('withdrawInvite') };
   const role = group.memberIds.includes(personId) ? 'Member' : 'Invited';
+  const { mutate, isPending } = commands[role];
 
   async function remove(name: string) {
     const confirmed = await askToConfirm({ ...QUESTIONS[role](name), destructive: true });
@@ -40,6 +43,7 @@ function OtherSeat({ group, personId }: { group: Group; personId: string }) {
 /** The members, longest-standing first, and then those invited. */
 export function Seats({ group }: { group: Group }) {
   const { id: groupId, creatorId, memberIds, seatIds } = group;
+  const isCreator = useMember().id === creatorId;
   const otherIds = [...new Set([...memberIds, ...seatIds])].filter((id) => id !== creatorId);
   const invite = (personId: string) => sendCommand('inviteToGroup', { groupId, personId });
 
@@ -49,7 +53,8 @@ export function Seats({ group }: { group: Group }) {
       {otherIds.map((personId) => (
         <OtherSeat key={personId} group={group} personId={personId} />
       ))}
-      {useMember().id === creatorId && <InviteRow seatIds={seatIds} invite={invite} />}
+      {isCreator && <InviteRow seatIds={seatIds} invite={invite} />}
+      {isCreator && <GroupLinkRow group={group} />}
     </SeatsSection>
   );
 }

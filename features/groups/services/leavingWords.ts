@@ -1,4 +1,4 @@
-import type { Group } from '@/domain/groups/group';
+import { type Group, invitedIds } from '@/domain/groups/group';
 
 const OWN_ITEMS = 'Your open commitments in it are dropped. Your outcomes stay in your history.';
 
@@ -10,5 +10,6 @@ export function leavingWords(group: Group, memberId: string, nameOf: (id: string
     return `You are its last member, so the group is deleted with its ${lost}. ${OWN_ITEMS}`;
   }
   const handover = group.creatorId === memberId ? `${nameOf(heir)} takes over as its creator. ` : '';
-  return `${handover}${OWN_ITEMS} Coming back takes a new invitation.`;
+  const lapsing = handover && invitedIds(group).length > 0 ? 'The invitations that you sent lapse. ' : '';
+  return `${handover}${lapsing}${OWN_ITEMS} Coming back takes a new invitation.`;
 }

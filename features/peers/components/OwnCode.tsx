@@ -1,19 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { inviteLink } from '@/domain/social/inviteLinks';
 import { showToast } from '@/shared/components/feedback/toast';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
-import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
+import { ShareButtons } from '@/shared/components/ui/ShareButtons';
 import { Text } from '@/shared/components/ui/Text';
 import { useMember } from '@/shared/hooks/useMember';
-import { withOwnDialog } from '@/shared/services/device/ownDialogs';
 import { services } from '@/shared/services/registry';
 import { PALETTES } from '@/shared/theme/tokens';
-
-import { canShare, shareLink } from '../services/shareLink';
 
 // Not every camera reads a light code on a dark ground, so it is the same in both themes.
 const { ink, card } = PALETTES.light;
@@ -54,29 +50,6 @@ export function OwnCode() {
   );
 }
 
-export function OwnLinkButtons() {
-  const link = useOwnLink();
-
-  async function copy() {
-    if (await setStringAsync(link)) showToast('Invite link copied.', 'success');
-    else showToast('Copying didn’t work. Select the link under your code instead.', 'error');
-  }
-
-  const share = () =>
-    withOwnDialog(() => shareLink('Hold me to my word on Upheld.', link)).catch(() =>
-      showToast('Sharing didn’t work. Copy the link instead.', 'error'),
-    );
-
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant={canShare ? 'neutral' : 'primary'}
-        icon="copy-outline"
-        label="Copy link"
-        onPress={copy}
-        className="grow"
-      />
-      {canShare && <Button icon="share-outline" label="Share" onPress={share} className="grow" />}
-    </View>
-  );
-}
+export const OwnLinkButtons = () => (
+  <ShareButtons link={useOwnLink()} words="Hold me to my word on Upheld." report={showToast} />
+);

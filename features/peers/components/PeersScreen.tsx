@@ -95,6 +95,10 @@ export function PeersScreen() {
       header="tab"
       scroll={false}
       actions={<IconButton variant="card" icon="qr-code-outline" label="QR code" onPress={openOwnCode} />}
+      footer={
+        hasLines &&
+        !searching && <Button label="Invite a friend" icon="person-add-outline" onPress={openOwnCode} />
+      }
     >
       <SearchField label="Search by handle" value={typed} onChangeText={setTyped} busy={search.busy} />
       <PageList

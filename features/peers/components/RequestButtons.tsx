@@ -1,6 +1,13 @@
+import { View } from 'react-native';
+
+import { quoted } from '@/domain/input/text';
 import { AcceptOrDecline } from '@/shared/components/ui/AcceptOrDecline';
 import { Button } from '@/shared/components/ui/Button';
+import { Text } from '@/shared/components/ui/Text';
 import { useCommand } from '@/shared/hooks/useCommand';
+import { useGroups } from '@/shared/hooks/useGroups';
+
+import { usePendingLinks } from '../hooks/usePendingLinks';
 
 type Props = {
   personId: string;
@@ -25,7 +32,7 @@ export function AskButton({ personId, name, compact }: Props) {
 }
 
 export function WithdrawButton({ personId, name, compact }: Props) {
-  const { mutate, isPending } = useCommand('removePeer');
+  const { mutate, isPending } = useCommand('withdrawRequest');
   return (
     <Button
       compact={compact}
@@ -40,12 +47,21 @@ export function WithdrawButton({ personId, name, compact }: Props) {
 
 export function AnswerButtons({ personId, name, compact }: Props) {
   const { mutate, isPending, variables } = useCommand('answerRequest');
+  const request = usePendingLinks().docs.find(({ requesterId }) => requesterId === personId);
+  const group = useGroups().docs.find(({ id }) => id === request?.groupId);
   return (
-    <AcceptOrDecline
-      name={name}
-      compact={compact}
-      sending={isPending ? variables.accept : undefined}
-      onAnswer={(accept) => mutate({ personId, accept })}
-    />
+    <View className="gap-3">
+      {group && (
+        <Text variant="caption" tone="quiet" className={compact ? '' : 'text-center'}>
+          {`Came by your link. Accepting also gives them a seat in ${quoted(group.name)}.`}
+        </Text>
+      )}
+      <AcceptOrDecline
+        name={name}
+        compact={compact}
+        sending={isPending ? variables.accept : undefined}
+        onAnswer={(accept) => mutate({ personId, accept })}
+      />
+    </View>
   );
 }

@@ -7,7 +7,10 @@ import { feedList } from '@/shared/sync/queries/posts';
 
 import { TabBar, type TabOptions } from './TabBar';
 
-const useInvitationCount = () => useSeats().invitations.length;
+function useGroupNewsCount() {
+  const { invitations, withNewResult } = useSeats();
+  return invitations.length + withNewResult.length;
+}
 
 /** The navigator of the four tabs. A tab mounts when it is first opened, and then stays mounted. */
 function TabShell(options: TabOptions) {
@@ -17,7 +20,7 @@ function TabShell(options: TabOptions) {
 }
 
 export function MainTabs() {
-  const badges = { peers: useIncomingRequestCount(), groups: useInvitationCount() };
+  const badges = { peers: useIncomingRequestCount(), groups: useGroupNewsCount() };
   const hasSavedPosts = Boolean(useSync().cache.get(feedList(useMember()).key)?.docs.length);
   return <TabShell badges={badges} drawAhead={hasSavedPosts ? 'feed' : undefined} />;
 }

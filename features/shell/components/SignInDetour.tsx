@@ -4,20 +4,34 @@ import { Platform } from 'react-native';
 
 import { openedLink } from '@/features/auth';
 
+import { memberScreen } from '../memberScreen';
+
 const HOME = '/';
 
-/** With `comeBack`, the link that was opened is remembered through sign-in and onboarding. */
+const LinkWelcomeScreen = memberScreen('LinkWelcomeScreen');
+
+const groupTokenIn = (path: string) => /^\/join\/([^/]+)/.exec(path)?.[1];
+
+const goToSignIn = () => router.dismissTo('/sign-in');
+
+/**
+ * With `comeBack`, the link that was opened is remembered through sign-in and onboarding. A group's link
+ * first shows what it invites to.
+ */
 export function SendToSignIn({ comeBack }: { comeBack: boolean }) {
-  const [path] = useState(usePathname());
+  const latest = usePathname();
+  const [path, setPath] = useState(latest);
+  if (latest !== path && groupTokenIn(latest)) setPath(latest);
+  const token = comeBack ? groupTokenIn(path) : undefined;
 
   useFocusEffect(
     useCallback(() => {
       // A plain launch must not displace an invitation that is still waiting.
       if (comeBack && path !== HOME) void openedLink.write(path);
-      router.dismissTo('/sign-in');
-    }, [comeBack, path]),
+      if (!token) goToSignIn();
+    }, [comeBack, path, token]),
   );
-  return null;
+  return token && <LinkWelcomeScreen token={token} onContinue={goToSignIn} />;
 }
 
 export function ReturnFromSignIn() {

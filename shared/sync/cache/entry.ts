@@ -31,11 +31,12 @@ export function visiblePart(entry: Entry, access: Access | undefined): Entry | u
 
 /**
  * Without the rules and open occurrences of groups that the member has left. Not for a new snapshot: on joining,
- * the first occurrences may arrive a moment before the access document does.
+ * the first occurrences may arrive a moment before the access document does. An invitation's rules, which are
+ * not saved, stay.
  */
 export function withoutLeftGroups(entry: Entry, access: Access | undefined): Entry {
   const isLeft = (doc: Doc & { groupId?: string | null; state?: string }) =>
-    (doc.state === 'open' || 'holderId' in doc) &&
+    (doc.state === 'open' || ('holderId' in doc && entry.keep)) &&
     doc.groupId &&
     access?.groupIds.includes(doc.groupId) === false;
   return entry.docs.some(isLeft) ? { ...entry, docs: entry.docs.filter((doc) => !isLeft(doc)) } : entry;

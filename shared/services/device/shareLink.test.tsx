@@ -1,8 +1,8 @@
 import { Platform, Share } from 'react-native';
 
 import { SECOND } from '@/domain/time';
-import { ownDialogIsOpen, withOwnDialog } from '@/shared/services/device/ownDialogs';
 
+import { ownDialogIsOpen, withOwnDialog } from './ownDialogs';
 import { shareLink } from './shareLink';
 
 test("Android's share sheet still counts as the app's own dialog when it comes up, and not for long after", async () => {

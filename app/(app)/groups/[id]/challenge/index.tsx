@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { memberScreen } from '@/features/shell';
+
+const ChallengeScreen = memberScreen('ChallengeScreen');
+
+export default function ChallengeRoute() {
+  return <ChallengeScreen id={useLocalSearchParams().id} />;
+}

@@ -1,0 +1,54 @@
+import { QueryClient, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { GroupPreview } from '@/domain/groups/groupLink';
+import { LinkOffer, LinkTrouble } from '@/features/groups/lazy';
+import { PublicLinks } from '@/features/legal';
+import { Button } from '@/shared/components/ui/Button';
+import { Text } from '@/shared/components/ui/Text';
+import { useOnline } from '@/shared/services/device/online';
+import { callServer } from '@/shared/services/firebase/callServer';
+import { deviceZone } from '@/shared/utils/deviceZone';
+import { queryKeys } from '@/shared/utils/queryKeys';
+
+import { EntryPage, TAGLINE } from './EntryPage';
+
+/** What a group's link opens on for someone who is not signed in. */
+export function LinkWelcomeScreen({ token, onContinue }: { token: string; onContinue(): void }) {
+  // The app's own query client belongs to an account.
+  const [queryClient] = useState(() => new QueryClient());
+  const {
+    data: preview,
+    error,
+    refetch,
+  } = useQuery(
+    {
+      queryKey: queryKeys.groupLink(token),
+      queryFn: () => callServer<GroupPreview>('previewGroup', { token }),
+      enabled: useOnline(),
+      retry: false,
+      gcTime: 0,
+    },
+    queryClient,
+  );
+
+  return (
+    <EntryPage title="Invitation" tagline={TAGLINE} beneath={<PublicLinks />}>
+      {preview ? (
+        <LinkOffer preview={preview} zone={deviceZone() ?? 'UTC'} level={1} />
+      ) : (
+        <LinkTrouble error={error} retry={refetch} />
+      )}
+      {preview?.seatsLeft ? (
+        <>
+          <Button label="Continue" onPress={onContinue} />
+          <Text variant="caption" tone="quiet" className="text-center web:text-balance">
+            Next, sign in or make a free account.
+          </Text>
+        </>
+      ) : (
+        <Button variant="neutral" label="Go to sign-in" onPress={onContinue} />
+      )}
+    </EntryPage>
+  );
+}
