@@ -151,6 +151,12 @@ export const asOf = (commitment: Commitment, now: number): Commitment =>
     ? { ...commitment, ...failedFields(commitment) }
     : commitment;
 
+const firstMade = ({ ruleCreatedAt, createdAt }: Commitment) => ruleCreatedAt ?? createdAt;
+
+/** Soonest first. Those that are due together keep the order in which they, or their rules, were made. */
+export const byDeadline = (a: Commitment, b: Commitment) =>
+  a.deadline - b.deadline || firstMade(a) - firstMade(b) || (a.id < b.id ? -1 : 1);
+
 export function deadlineRefusal(deadline: number, now: number): RefusalCode | null {
   if (deadline - now <= MIN_DEADLINE_LEAD) return 'deadline-too-soon';
   return deadline - now > MAX_DEADLINE_LEAD ? 'deadline-too-far' : null;

@@ -43,3 +43,18 @@ test.each([
   const standing = { id: 'ann', outcomes: { run: { deadline: shown.deadline, done } } };
   expect(leaderboardWith(club, [standing], [shown], NOW)[0]).toMatchObject({ id: 'ann', done: 1, failed: 0 });
 });
+
+test('a member who has met two dates in two zones is shown one, with their week', () => {
+  const [thursday, friday, week] = ['read_ann_2027-02-11', 'read_ann_2027-02-12', 'swim_ann_2027-02-14-1'];
+  const occurrences = [
+    occurrence(thursday),
+    occurrence(friday),
+    occurrence(week, { week: { target: 2, keptOn: [], days: ['2027-02-08', '2027-02-14'] } }),
+  ];
+  const seenBy = (id: string, today: string) =>
+    todayIn(club, occurrences, NOW, { id, today }).map((one) => one.id);
+
+  expect(seenBy('ann', '2027-02-12')).toEqual([friday, week]);
+  expect(seenBy('ann', '2027-02-11')).toEqual([thursday, week]);
+  expect(seenBy('bo', '2027-02-11')).toEqual([friday, week]);
+});

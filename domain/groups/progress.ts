@@ -1,15 +1,40 @@
-import type { Commitment } from '../commitments/commitment';
+import { byDeadline, type Commitment } from '../commitments/commitment';
+import { parseOccurrenceId } from '../recurrence/occurrences';
+import type { LocalDate } from '../time';
 import type { Group } from './group';
 import { rankMembers, type Standing, withOutcomes } from './leaderboard';
 
 type Roster = Pick<Group, 'id' | 'memberIds'>;
 
+const lastDate = ({ id }: Commitment) => parseOccurrenceId(id)?.date ?? '';
+const firstDate = (occurrence: Commitment) => occurrence.week?.days[0] ?? lastDate(occurrence);
+
+const onDate = (occurrences: Commitment[], date: LocalDate = '') =>
+  occurrences.filter((occurrence) => firstDate(occurrence) <= date && date <= lastDate(occurrence));
+
+/** After a zone switch two of a member's dates are under way. Where theirs is not known, the later stands. */
+function ofOneDate(occurrences: Commitment[], today?: LocalDate) {
+  const todays = today ? onDate(occurrences, today) : [];
+  return todays.length > 0 ? todays : onDate(occurrences, occurrences.map(firstDate).sort().at(-1));
+}
+
 /** Each member's occurrences on the day that it now is for them, soonest first. */
-export const todayIn = ({ id, memberIds }: Roster, occurrences: Commitment[], now: number) =>
-  occurrences
-    .filter(({ groupId, ownerId }) => groupId === id && memberIds.includes(ownerId))
-    .filter(({ dayEndsAt }) => dayEndsAt !== null && dayEndsAt > now)
-    .sort((a, b) => a.deadline - b.deadline || a.id.localeCompare(b.id));
+export function todayIn(
+  { id, memberIds }: Roster,
+  occurrences: Commitment[],
+  now: number,
+  viewer?: { id: string; today: LocalDate },
+) {
+  const underWay = occurrences.filter(({ groupId, dayEndsAt }) => groupId === id && (dayEndsAt ?? 0) > now);
+  return memberIds
+    .flatMap((memberId) =>
+      ofOneDate(
+        underWay.filter(({ ownerId }) => ownerId === memberId),
+        memberId === viewer?.id ? viewer.today : undefined,
+      ),
+    )
+    .sort(byDeadline);
+}
 
 export const countDone = (occurrences: Commitment[]) =>
   occurrences.filter(({ state }) => state === 'done').length;

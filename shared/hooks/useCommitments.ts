@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Commitment } from '@/domain/commitments/commitment';
+import { byDeadline, type Commitment } from '@/domain/commitments/commitment';
 import { canSee } from '@/domain/social/access';
 import { paths } from '@/domain/store/paths';
 import { selectLocally } from '@/domain/store/query';
@@ -17,7 +17,10 @@ export function useCommitments(descriptor: ListDescriptor<Commitment>) {
   const candidates = useAsShown(useMemo(() => [...list.docs, ...own], [list.docs, own]));
   const queries = useSameData(descriptor.queries);
   const horizon = list.hasMore ? list.allDocs.at(-1) : undefined;
-  const docs = useMemo(() => selectLocally(candidates, queries, horizon), [candidates, queries, horizon]);
+  const docs = useMemo(() => {
+    const selected = selectLocally(candidates, queries, horizon);
+    return queries[0]?.orderBy?.[0] === 'deadline' ? selected.sort(byDeadline) : selected;
+  }, [candidates, queries, horizon]);
   return { ...list, docs };
 }
 

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useMemo } from 'react';
 
-import { asOf, type Commitment } from '@/domain/commitments/commitment';
+import { outcomeDate } from '@/domain/accounts/zoneSwitch';
+import { asOf, byDeadline, type Commitment } from '@/domain/commitments/commitment';
 import { unmadeOccurrences } from '@/domain/recurrence/occurrences';
 import { paths } from '@/domain/store/paths';
 import { selectLocally } from '@/domain/store/query';
@@ -52,6 +53,8 @@ const Context = createContext<OwnCommitments | null>(null);
 /** The member's open commitments and today's outcomes, live for as long as they are signed in. */
 export function OwnCommitmentsProvider({ children }: { children: ReactNode }) {
   const member = useMember();
+  const { today, account } = member;
+  const zones = useSameData({ timezone: account.timezone, formerZones: account.formerZones });
   const openList = useSameData(ownOpenList(member));
   const outcomesList = useSameData(todaysOutcomesList(member));
   const { docs: open, status, retry, hasMore, loadingMore, loadMore } = useList(openList);
@@ -62,10 +65,13 @@ export function OwnCommitmentsProvider({ children }: { children: ReactNode }) {
   const lists = useMemo(
     () => ({
       all,
-      open: selectLocally(all, openList.queries),
-      outcomesToday: selectLocally(all, outcomesList.queries),
+      open: selectLocally(all, openList.queries).sort(byDeadline),
+      // After a zone switch, the hours since midnight can hold another date's outcomes.
+      outcomesToday: selectLocally(all, outcomesList.queries).filter(
+        (one) => outcomeDate(one, zones) === today,
+      ),
     }),
-    [all, openList, outcomesList],
+    [all, openList, outcomesList, zones, today],
   );
   const value = useMemo(
     () => ({ ...lists, status, retry, hasMore, loadingMore, loadMore }),

@@ -27,5 +27,5 @@ export function useRecentOccurrences() {
 
 export function useGroupToday(group: Group) {
   const { occurrences, ...loading } = useRecentOccurrences();
-  return { ...loading, occurrences: todayIn(group, occurrences, useMinute()) };
+  return { ...loading, occurrences: todayIn(group, occurrences, useMinute(), useMember()) };
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { dayEnd } from '@/domain/time';
+import { useOwnStreak } from '@/features/streak';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Icon } from '@/shared/components/ui/Icon';
 import { NotReadyView } from '@/shared/components/ui/NotReadyView';
@@ -31,6 +32,7 @@ function useHasHistory(): boolean | undefined {
 /** How far the day has come, or a word on it once nothing is left open. */
 function DaySummary({ tally }: { tally: DayProgress }) {
   const { open, done, failed } = tally;
+  const { todayCounted } = useOwnStreak();
   const total = open + done + failed;
   if (open > 0) {
     return (
@@ -41,7 +43,7 @@ function DaySummary({ tally }: { tally: DayProgress }) {
     );
   }
 
-  const { icon, tone, title, message } = restingWords(tally);
+  const { icon, tone, title, message } = restingWords(tally, todayCounted);
   return (
     <View className={`flex-row items-center gap-3 rounded-card p-4 ${TINT_CLASS[tone]}`}>
       <View className="h-11 w-11 items-center justify-center rounded-full bg-card">
@@ -56,11 +58,12 @@ function DaySummary({ tally }: { tally: DayProgress }) {
 }
 
 function EmptyDay({ hasHistory }: { hasHistory: boolean | undefined }) {
+  const { todayCounted } = useOwnStreak();
   if (hasHistory === undefined) return <SkeletonRows />;
   return (
     <View className="grow justify-center">
       {hasHistory ? (
-        <EmptyView {...restingWords({ done: 0, failed: 0 })} />
+        <EmptyView {...restingWords({ done: 0, failed: 0 }, todayCounted)} />
       ) : (
         <EmptyView
           icon="flag-outline"

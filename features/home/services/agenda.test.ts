@@ -34,5 +34,19 @@ test.each([
   [0, 1, 'Today isn’t over'],
   [0, 0, 'Nothing due today'],
 ])('a day of %i kept and %i missed says “%s”', (done, failed, title) => {
-  expect(restingWords({ done, failed }).title).toBe(title);
+  expect(restingWords({ done, failed }, done > 0).title).toBe(title);
+});
+
+test('a date that was counted in another zone asks for nothing more', () => {
+  expect(restingWords({ done: 0, failed: 0 }, true).message).toBe('This day already counts.');
+});
+
+test('those due together keep the order in which they, or their rules, were made', () => {
+  const inOrder = [
+    sampleCommitment({ id: 'd', createdAt: 50, ruleCreatedAt: 1 }),
+    sampleCommitment({ id: 'c', createdAt: 50, ruleCreatedAt: 2 }),
+    sampleCommitment({ id: 'b', createdAt: 3 }),
+    sampleCommitment({ id: 'a', createdAt: 4 }),
+  ];
+  expect(agendaOf([...inOrder].reverse(), [], MIDNIGHT, []).dueToday).toEqual(inOrder);
 });

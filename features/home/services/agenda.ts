@@ -1,4 +1,4 @@
-import type { Commitment } from '@/domain/commitments/commitment';
+import { byDeadline, type Commitment } from '@/domain/commitments/commitment';
 
 export type DayProgress = { open: number; done: number; failed: number };
 
@@ -13,9 +13,7 @@ export function agendaOf(
   justTicked: string[],
 ) {
   const staying = outcomesToday.filter(({ id }) => justTicked.includes(id));
-  const rows = [...open, ...staying].sort(
-    (a, b) => a.deadline - b.deadline || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1),
-  );
+  const rows = [...open, ...staying].sort(byDeadline);
   // A deadline on the stroke of midnight has to be met today.
   const dueToday = rows.filter(({ deadline }) => deadline <= todayEndsAt);
   const done = outcomesToday.filter(({ state }) => state === 'done').length;

@@ -1,9 +1,8 @@
-import { switchEndsUncountedDay } from '@/domain/accounts/zoneSwitch';
-import { streakOn } from '@/domain/streaks/streak';
+import { streakEndedBySwitch, switchEndsUncountedDay } from '@/domain/accounts/zoneSwitch';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { showToast } from '@/shared/components/feedback/toast';
 import { useCommand } from '@/shared/hooks/useCommand';
-import { useAccount, useMember } from '@/shared/hooks/useMember';
+import { useAccount } from '@/shared/hooks/useMember';
 import { clock } from '@/shared/services/clock/clock';
 
 import { cityOf } from '../services/zoneWords';
@@ -19,13 +18,13 @@ const askAboutLostDay = (zone: string, streak: number) =>
 
 /** Changes the member's timezone, after a question if that would cost them a day. */
 export function useZoneSwitch() {
-  const { today } = useMember();
   const account = useAccount();
   const { mutateAsync, isPending } = useCommand('setTimezone');
 
   async function switchTo(timezone: string) {
-    const costsADay = switchEndsUncountedDay(account, timezone, clock.now());
-    if (costsADay && !(await askAboutLostDay(timezone, streakOn(account.streak, today).current))) return;
+    const now = clock.now();
+    const costsADay = switchEndsUncountedDay(account, timezone, now);
+    if (costsADay && !(await askAboutLostDay(timezone, streakEndedBySwitch(account, timezone, now)))) return;
     await mutateAsync({ timezone }).then(
       () => showToast(`Your days now follow ${cityOf(timezone)} time.`, 'success'),
       // The command has told the member why.
