@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { MAX_DEADLINE_LEAD } from '@/domain/input/limits';
 import { localDate, localTime, zonedInstant } from '@/domain/time';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { DateField } from '@/shared/components/ui/DateField';
@@ -14,7 +13,12 @@ import { useMember } from '@/shared/hooks/useMember';
 
 import { useBoundField } from '../hooks/useBoundField';
 import type { DraftControl } from '../hooks/useDraftForm';
-import { type DeadlineChoice, deadlineOf, deadlinePresets } from '../services/deadlineChoices';
+import {
+  type DeadlineChoice,
+  deadlineOf,
+  deadlinePresets,
+  lastDateOffered,
+} from '../services/deadlineChoices';
 
 export function DeadlineField({ control }: { control: DraftControl }) {
   const { value, onChange, error } = useBoundField(control, 'deadline');
@@ -55,7 +59,7 @@ export function DeadlineField({ control }: { control: DraftControl }) {
             label="Date"
             value={date}
             min={today}
-            max={localDate(now + MAX_DEADLINE_LEAD, zone)}
+            max={lastDateOffered(now, zone)}
             onChange={(newDate) => pick(newDate, time)}
             className={cramped ? 'w-full' : 'min-w-[146px] flex-1'}
           />

@@ -1,6 +1,8 @@
+import { deadlineRefusal } from '@/domain/commitments/commitment';
+import { addDays, zonedInstant } from '@/domain/time';
 import { at } from '@/tests/support/domainSamples';
 
-import { deadlinePresets, suggestedDeadline } from './deadlineChoices';
+import { deadlinePresets, lastDateOffered, suggestedDeadline } from './deadlineChoices';
 
 const KOLKATA = 'Asia/Kolkata';
 
@@ -29,3 +31,13 @@ test('Tomorrow follows a clock change', () => {
     at('2027-03-28T21:59Z'),
   );
 });
+
+test.each(['00:00', '12:00', '23:58'])(
+  'at %s the last date offered is the last whose every time is allowed',
+  (time) => {
+    const now = at(`2027-02-10T${time}+05:30`);
+    const last = lastDateOffered(now, KOLKATA);
+    const refusalOn = (date: string) => deadlineRefusal(zonedInstant(date, '23:59', KOLKATA), now);
+    expect([last, addDays(last, 1)].map(refusalOn)).toEqual([null, 'deadline-too-far']);
+  },
+);

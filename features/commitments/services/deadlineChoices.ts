@@ -1,4 +1,5 @@
 import { deadlineRefusal } from '@/domain/commitments/commitment';
+import { MAX_DEADLINE_LEAD } from '@/domain/input/limits';
 import { addDays, HOUR, localDate, zonedInstant } from '@/domain/time';
 
 /** An instant, which stays put while the editor is open, or an hour from whenever it is saved. */
@@ -25,3 +26,7 @@ export function suggestedDeadline(now: number, zone: string): DeadlineChoice {
   const tonight = lastMinute(0, now, zone);
   return tonight - now >= HOUR ? tonight : 'in-an-hour';
 }
+
+/** The limit falls part-way through a day, so the picker stops at the last whole one. */
+export const lastDateOffered = (now: number, zone: string) =>
+  addDays(localDate(now + MAX_DEADLINE_LEAD, zone), -1);
