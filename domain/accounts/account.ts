@@ -36,6 +36,8 @@ export type Account = ZoneHistory &
     absences?: Absence[];
     /** When they last came back after so long that their routines had paused. */
     returnedAt?: number;
+    /** The groups that they have left with outcomes there, oldest first, as each was then named. */
+    formerGroups?: { id: string; name: string }[];
     morningDueAt: number;
     /** An account of format 1 gets it with its next morning. */
     eveningDueAt?: number | null;

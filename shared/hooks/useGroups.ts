@@ -16,3 +16,9 @@ export function useGroups() {
   );
   return { ...list, docs };
 }
+
+/** Also for a group that the member has left. */
+export function useGroupName(groupId: string | null) {
+  const { formerGroups = [] } = useMember().account;
+  return [...useGroups().docs, ...formerGroups].find(({ id }) => id === groupId)?.name;
+}

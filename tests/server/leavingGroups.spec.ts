@@ -153,3 +153,20 @@ test('deleting an account leaves its groups at once, and takes its standing alon
   expect(await sandbox.all(paths.standings(groupId))).toMatchObject([{ id: ben.id }]);
   expect(await occurrenceStates(sandbox, ann)).not.toContain('2027-02-11 open');
 });
+
+test('a member who leaves keeps the group’s name, if they have an outcome that needs it', async ({
+  sandbox,
+}) => {
+  const { ben, groupId, rule, benRejoins } = await bookClub(sandbox);
+  async function namesAfterLeaving() {
+    await sandbox.command(ben, 'leaveGroup', { groupId });
+    return (await sandbox.get(paths.accounts.doc(ben.id)))?.formerGroups;
+  }
+  expect(await namesAfterLeaving()).toBeUndefined();
+
+  await benRejoins();
+  await sandbox.complete(rule.on('2027-02-10', ben));
+  expect(await namesAfterLeaving()).toEqual([{ id: groupId, name: 'Book club' }]);
+  await benRejoins();
+  expect(await namesAfterLeaving()).toHaveLength(1);
+});

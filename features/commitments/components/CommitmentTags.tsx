@@ -2,15 +2,15 @@ import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { Tag } from '@/shared/components/ui/Tag';
-import { useGroups } from '@/shared/hooks/useGroups';
+import { useGroupName } from '@/shared/hooks/useGroups';
 import { useIsHeldUp } from '@/shared/hooks/useSyncTrouble';
 import { plural } from '@/shared/utils/format/words';
 
 import { useNudgerIds } from '../hooks/useNudgerIds';
 
 function GroupTag({ groupId, plain }: { groupId: string; plain: boolean }) {
-  const group = useGroups().docs.find(({ id }) => id === groupId);
-  return <Tag plain={plain} tone="calm" icon="people-outline" label={group?.name ?? 'Group'} />;
+  const name = useGroupName(groupId);
+  return <Tag plain={plain} tone="calm" icon="people-outline" label={name ?? 'Group'} />;
 }
 
 type Props = {

@@ -17,7 +17,8 @@ import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 import { useCramped } from '@/shared/components/ui/useCramped';
-import { useGroups } from '@/shared/hooks/useGroups';
+import { useTapGuard } from '@/shared/components/ui/useTapGuard';
+import { useGroupName } from '@/shared/hooks/useGroups';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 import { plural } from '@/shared/utils/format/words';
@@ -146,16 +147,17 @@ const sameContent = (before: Props, after: Props) => replaceEqualDeep(before, af
 /** A commitment that was kept or missed, as a post in a feed. */
 export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = false }: Props) {
   const { id, ownerId, groupId, title, deadline, resolvedAt, completion } = commitment;
-  const group = useGroups().docs.find((known) => known.id === groupId);
-  const byline = { personId: ownerId, at: resolvedAt ?? deadline, note: hideGroup ? undefined : group?.name };
+  const groupName = useGroupName(groupId);
+  const byline = { personId: ownerId, at: resolvedAt ?? deadline, note: hideGroup ? undefined : groupName };
   const open = () => router.navigate(`/commitments/${id}`);
+  const pressBody = useTapGuard(open, id);
   const Head = completion?.photo || completion?.caption ? FullHead : CompactHead;
 
   return (
     <Card role="article" aria-label={title} className="px-4 pb-1.5 pt-2">
       <Head {...{ commitment, byline, open }} />
       {/* A wider target for the title's link. Not around a photo, whose viewer's taps would bubble up to it. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={completion?.photo ? undefined : open}>
+      <Pressable accessible={false} tabIndex={-1} onPress={completion?.photo ? undefined : pressBody}>
         <CompletionPost commitment={commitment} className="pb-1.5 pt-1" />
       </Pressable>
       <Responses commitment={commitment} open={open} />

@@ -1,3 +1,4 @@
+import type { Account } from '@/domain/accounts/account';
 import { dropCommitment } from '@/domain/actions/effects';
 import { creatorsGroup, type Group } from '@/domain/groups/group';
 import type { Access } from '@/domain/social/access';
@@ -39,6 +40,16 @@ function withdrawAccess(write: Writer, { id, groupIds, joinedAt }: Access, group
   });
 }
 
+const MOST_FORMER_GROUPS = 100;
+
+/** The member can no longer read the group, and their own outcomes still need its name. */
+function rememberName(write: Writer, { id, formerGroups = [] }: Account, group: Group) {
+  const others = formerGroups.filter((former) => former.id !== group.id);
+  write.update(paths.accounts.doc(id), {
+    formerGroups: [...others, { id: group.id, name: group.name }].slice(-MOST_FORMER_GROUPS),
+  });
+}
+
 /** The rules, standings and results that go when the last member does. */
 async function remainsOf(tx: Tx, groupId: string, lastMemberId: string): Promise<string[]> {
   const [rules, standings, results] = await Promise.all([
@@ -54,9 +65,14 @@ async function remainsOf(tx: Tx, groupId: string, lastMemberId: string): Promise
 }
 
 /** Returns the occurrences that it dropped. */
-async function endMembership(tx: Tx, { id: groupId, memberIds }: Group, memberId: string, now: number) {
-  const [access, open, remains] = await Promise.all([
-    tx.get(paths.access.doc(memberId)),
+async function endMembership(tx: Tx, group: Group, memberId: string, now: number) {
+  const { id: groupId, memberIds } = group;
+  const [[access, account, standing], open, remains] = await Promise.all([
+    tx.getAll(
+      paths.access.doc(memberId),
+      paths.accounts.doc(memberId),
+      paths.standings(groupId).doc(memberId),
+    ),
     tx.list(openOccurrencesIn(groupId, memberId)),
     memberIds.length === 1 ? remainsOf(tx, groupId, memberId) : [],
   ]);
@@ -69,6 +85,8 @@ async function endMembership(tx: Tx, { id: groupId, memberIds }: Group, memberId
   for (const occurrence of dropped) dropCommitment(tx, occurrence, now);
 
   if (access) withdrawAccess(tx, access, groupId);
+  const hasOutcomes = standing !== undefined || dropped.length < open.length;
+  if (account && hasOutcomes) rememberName(tx, account, group);
   if (!access?.active) tx.remove(paths.standings(groupId).doc(memberId));
   remains.forEach(tx.remove);
   return dropped;
