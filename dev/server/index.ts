@@ -9,7 +9,15 @@ import { productionServices, standInServices } from './services';
 /** Written into the bundle by dev/stack/serverBundle.ts. */
 declare const STACK_ADDRESSES: Addresses;
 
-const CALLED_BY_THE_APP = ['requestCode', 'verifyCode', 'api', 'media', 'signInReturn', 'previewGroup'];
+const CALLED_BY_THE_APP = [
+  'requestCode',
+  'verifyCode',
+  'api',
+  'media',
+  'signInReturn',
+  'previewGroup',
+  'accountExists',
+];
 
 const { minuteJob, hourlyJob, mailJob, ...functions } = buildServer((db, auth) =>
   standInServices({ db: retryAborted(db), auth }, STACK_ADDRESSES),

@@ -5,6 +5,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { SECOND } from '@/domain/time';
 
+import { deletionEndpoints } from './modules/deletion';
 import { joiningEndpoints } from './modules/joining';
 import { mailEndpoints } from './modules/mail/unsubscribe';
 import { openIdEndpoints } from './modules/openId/endpoints';
@@ -42,6 +43,7 @@ export function buildServer(
     ...openIdEndpoints(deployment),
     ...commandEndpoints(deployment, runCommand),
     ...joiningEndpoints(deployment),
+    ...deletionEndpoints(deployment),
     ...photoEndpoints(deployment),
     ...mailEndpoints(deployment),
     minuteJob: scheduled('* * * * *', runMinuteJob),

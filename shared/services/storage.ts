@@ -57,3 +57,9 @@ export const accountStorage = <T>(
   name?: string,
   migrations?: Migrations,
 ) => scopedStorage<T>(storage, name ? `accounts/${memberId}/${name}` : `accounts/${memberId}`, migrations);
+
+/** The accounts for which this device holds anything. */
+export async function storedAccountIds(storage: DeviceStorage) {
+  const keys = await scopedStorage(storage, 'accounts').keys();
+  return [...new Set(keys.map((key) => key.slice(0, key.indexOf('/'))))];
+}

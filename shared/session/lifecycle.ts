@@ -7,12 +7,12 @@ import { clock, startClock } from '@/shared/services/clock/clock';
 import { useOnline } from '@/shared/services/device/online';
 import { leftForOwnDialog } from '@/shared/services/device/ownDialogs';
 import { watchNetwork } from '@/shared/services/device/watchNetwork';
-import { loadClient } from '@/shared/services/firebase/callServer';
+import { callServer, loadClient } from '@/shared/services/firebase/callServer';
 import type { Client } from '@/shared/services/firebase/createClient';
 import { connectAs, type Database } from '@/shared/services/firebase/remote';
 import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
 import { reportUnexpected, services } from '@/shared/services/registry';
-import { accountStorage, scopedStorage } from '@/shared/services/storage';
+import { accountStorage, scopedStorage, storedAccountIds } from '@/shared/services/storage';
 import { openSync, QUEUE_SCOPE } from '@/shared/sync/openSync';
 import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 import { createMutex } from '@/shared/utils/mutex';
@@ -75,11 +75,12 @@ function checkIn() {
 export const endSession = (memberId: string, cause: 'signedOut' | 'deleted') =>
   exclusively(async () => {
     const { sync } = useSession.getState();
+    // Someone else who has signed in since is not told.
+    if (cause === 'deleted' && (!sync || sync.memberId === memberId)) showToast('Your account is deleted.');
     if (sync?.memberId === memberId) {
       setSession({ stage: 'signedOut' });
       sync.close();
       useOnline.setState(hasNetwork);
-      if (cause === 'deleted') showToast('Your account is deleted.');
       loadClient()
         .then(({ auth }) => auth.signOut())
         .catch(report);
@@ -96,11 +97,24 @@ export const endSession = (memberId: string, cause: 'signedOut' | 'deleted') =>
     if (cause === 'deleted') await queuedPhotos.releaseAllOf(memberId);
   });
 
+/** Firebase ends a sign-in without saying why, and only a deletion may cost the device its queue. */
+async function wipeIfDeleted(memberId: string) {
+  if (!(await callServer<boolean>('accountExists', memberId))) await endSession(memberId, 'deleted');
+}
+
+/** For the queues that sign-outs have left. The next launch asks again. */
+async function wipeDeletedAccounts(signedInId: string | undefined) {
+  for (const id of await storedAccountIds(AsyncStorage)) if (id !== signedInId) await wipeIfDeleted(id);
+}
+
 async function endWithFirebaseSignIn(memberId: string) {
   const stop = (await loadClient()).auth.onAuthStateChanged((user) => {
     if (user?.uid === memberId) return;
     stop();
+    const { stage, sync } = useSession.getState();
+    const isUnexplained = stage !== 'onboarding' && sync?.memberId === memberId;
     endSession(memberId, 'signedOut').catch(report);
+    if (isUnexplained) wipeIfDeleted(memberId).catch(reportUnexpected);
   });
 }
 
@@ -139,6 +153,7 @@ async function launch() {
 
   try {
     const [memberId] = await Promise.all([remembered.get('member'), startClock(checkIn)]);
+    wipeDeletedAccounts(memberId).catch(reportUnexpected);
     if (memberId) return await beginSession(memberId);
   } catch (error) {
     report(error);
