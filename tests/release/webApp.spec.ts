@@ -8,7 +8,7 @@ import { fromRoot } from '@/dev/stack/paths';
 import { paths } from '@/domain/store/paths';
 import { writeServiceWorker } from '@/scripts/writeServiceWorker';
 
-import { chromiumLaunchOptions } from '../support/chromium';
+import { chromiumLaunchOptions, pauseBetweenClicks } from '../support/chromium';
 import {
   button,
   commitFromHome,
@@ -43,6 +43,7 @@ const test = base.extend<{ internet: Awaited<ReturnType<typeof startLocalInterne
     });
     const requests: Request[] = [];
     context.on('request', (request) => requests.push(request));
+    await pauseBetweenClicks(context);
     const page = await context.newPage();
     await page.goto(SETTINGS.UPHELD_WEB_URL);
     await use(page);

@@ -5,7 +5,7 @@ import type { Member } from '@/dev/seed/actions';
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
 
 import { addresses } from './addresses';
-import { chromiumLaunchOptions } from './chromium';
+import { chromiumLaunchOptions, pauseBetweenClicks } from './chromium';
 import { test as base } from './server';
 
 export { expect };
@@ -30,24 +30,6 @@ function routeToProductionServices(context: BrowserContext) {
   return context.route(`${functions}**`, (route) =>
     route.continue({ url: route.request().url().replace(functions, `$&${PRODUCTION_PREFIX}`) }),
   );
-}
-
-/**
- * Playwright clicks faster than anyone can read, and the app would take two clicks on a spot for a double tap.
- * This dates each click a second after the one before, with no waiting. A `dblclick()` stays one.
- */
-export function pauseBetweenClicks(context: BrowserContext) {
-  return context.addInitScript(() => {
-    let pausedMs = 0;
-    addEventListener('mousedown', ({ detail }) => void (pausedMs += detail > 1 ? 0 : 1000), true);
-    for (const type of ['mouseup', 'click']) {
-      addEventListener(
-        type,
-        (event) => void Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + pausedMs }),
-        true,
-      );
-    }
-  });
 }
 
 type Fixtures = {

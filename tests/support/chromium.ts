@@ -1,3 +1,5 @@
+import type { BrowserContext } from '@playwright/test';
+
 import { LOOPBACK } from '@/dev/addresses';
 import { requireChromium } from '@/dev/stack/prerequisites';
 
@@ -29,3 +31,21 @@ export const chromiumLaunchOptions = () => ({
     `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}, EXCLUDE localhost`,
   ],
 });
+
+/**
+ * Playwright clicks faster than anyone can read, and the app would take two clicks on a spot for a double tap.
+ * This dates each click a second after the one before, with no waiting. A `dblclick()` stays one.
+ */
+export function pauseBetweenClicks(context: BrowserContext) {
+  return context.addInitScript(() => {
+    let pausedMs = 0;
+    addEventListener('mousedown', ({ detail }) => void (pausedMs += detail > 1 ? 0 : 1000), true);
+    for (const type of ['mouseup', 'click']) {
+      addEventListener(
+        type,
+        (event) => void Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + pausedMs }),
+        true,
+      );
+    }
+  });
+}
