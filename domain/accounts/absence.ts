@@ -29,13 +29,17 @@ export type SharedAbsence = {
 
 export const latestDeparture = (today: LocalDate) => addDays(today, 365);
 
-/** Why these dates can't be chosen today. */
-export function absenceFlaw({ from, until }: Pick<Absence, 'from' | 'until'>, today: LocalDate) {
-  if (from <= today) return 'Time away starts tomorrow at the earliest.';
-  if (from > latestDeparture(today)) return 'Pick a first day within a year.';
-  if (until < from) return 'The last day can’t be before the first.';
-  return daysBetween(from, until) < MAX_AWAY_DAYS ? null : `You can be away for up to ${MAX_AWAY_DAYS} days.`;
-}
+/** What a member may choose on their date `today`. */
+export const absenceChoiceSchema = (today: LocalDate) =>
+  absenceSchema
+    .refine(({ from }) => from > today && from <= latestDeparture(today), {
+      path: ['from'],
+      message: 'Start tomorrow at the earliest, and within a year.',
+    })
+    .refine(({ from, until }) => from <= until && daysBetween(from, until) < MAX_AWAY_DAYS, {
+      path: ['until'],
+      message: `Time away lasts 1 to ${MAX_AWAY_DAYS} days.`,
+    });
 
 /** `id` is a routine's or a group's. */
 export const absenceOn = (date: LocalDate, id: string, absences: Absence[] = []) =>

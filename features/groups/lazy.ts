@@ -1,6 +1,6 @@
 export { ChallengeScreen } from './components/ChallengeScreen';
 export { DraftRuleScreen } from './components/DraftRuleScreen';
-export { GroupRuleScreen } from './components/GroupRuleScreen';
+export { EditGroupRuleScreen, GroupRuleScreen, NewGroupRuleScreen } from './components/GroupRuleScreen';
 export { GroupScreen } from './components/GroupScreen';
 export { GroupSettingsScreen } from './components/GroupSettingsScreen';
 export { GroupsScreen } from './components/GroupsScreen';

@@ -12,19 +12,27 @@ export { FocusScreen } from '@/features/focus/lazy';
 export {
   ChallengeScreen,
   DraftRuleScreen,
+  EditGroupRuleScreen,
   GroupRuleScreen,
   GroupScreen,
   GroupSettingsScreen,
   GroupsScreen,
   JoinScreen,
   NewChallengeScreen,
+  NewGroupRuleScreen,
   NewGroupScreen,
 } from '@/features/groups/lazy';
 export { ArticleScreen } from '@/features/legal/lazy';
 export { InviteScreen, PeersScreen, PersonScreen, QrScreen } from '@/features/peers/lazy';
 export { PendingScreen } from '@/features/pending/lazy';
 export { InsightsScreen, OwnProfileScreen } from '@/features/profile/lazy';
-export { RoutineScreen, RoutinesScreen } from '@/features/recurring/lazy';
+export {
+  AwayScreen,
+  EditRoutineScreen,
+  NewRoutineScreen,
+  RoutineScreen,
+  RoutinesScreen,
+} from '@/features/recurring/lazy';
 export { BlockedPeopleScreen } from '@/features/safety/lazy';
 export { EraseAccountScreen, MemberSettingsScreen, SuspendedScreen } from '@/features/settings/lazy';
 export { StreakScreen } from '@/features/streak/lazy';

@@ -36,6 +36,7 @@ export const sampleViewer = (id = '1') =>
 const ARGUMENTS: Record<string, (id: string) => unknown> = {
   commentsList: (id) => sampleCommitment({ id, ownerId: id }),
   latestCommentsList: (id) => sampleCommitment({ id, ownerId: id }),
+  occurrencesList: (id) => ({ ruleId: id, ownerId: id, groupId: id }),
   standingsList: (id) => ({ id, memberIds: [id] }),
   recentLinksList: (id) => [id],
   spentSessionsList: Number,

@@ -16,8 +16,8 @@ import { Seats } from './Seats';
 
 function GroupRuleRow({ rule, editable }: { rule: RecurringRule; editable: boolean }) {
   const changes = useChangeGroupRule(rule.holderId, rule.id);
-  const edit = () => router.navigate(`/groups/${rule.holderId}/rules/${rule.id}`);
-  return <SavedRuleRow rule={rule} controls={editable ? { ...changes, edit } : undefined} />;
+  const open = () => router.navigate(`/groups/${rule.holderId}/rules/${rule.id}`);
+  return <SavedRuleRow rule={rule} controls={editable ? changes : undefined} onPress={open} />;
 }
 
 /** The creator changes things here, each at once. The others read it, and can leave. */

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import type { RuleTerms } from '@/domain/recurrence/rule';
 import { useCommand } from '@/shared/hooks/useCommand';
 import { newId } from '@/shared/utils/newId';
@@ -6,6 +8,7 @@ export function useChangeGroupRule(groupId: string, ruleId: string) {
   const saving = useCommand('saveRule');
   const ending = useCommand('endRule');
   return {
+    edit: () => router.navigate(`/groups/${groupId}/rules/${ruleId}/edit`),
     /** Resolves to whether it was saved. */
     save: (terms: RuleTerms, shown: RuleTerms | null) =>
       saving.mutateAsync({ groupId, ruleId, terms, versionId: newId(), shown }).then(

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { totalsOver } from '@/domain/accounts/insights';
 import { keptPercent } from '@/domain/groups/leaderboard';
 import { CommitmentRow } from '@/features/commitments';
+import { AwayRow } from '@/features/recurring/lazy';
 import { useOwnStreak } from '@/features/streak';
 import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -41,6 +42,7 @@ function Overview() {
       </ProfileHero>
       <RowGroup>
         <Row icon="repeat-outline" title="Routines" onPress={() => router.navigate('/routines')} />
+        <AwayRow />
         <Row
           icon="bar-chart-outline"
           tone="calm"

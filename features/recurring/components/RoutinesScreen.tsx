@@ -11,11 +11,12 @@ import { Text } from '@/shared/components/ui/Text';
 
 import { useChangeRoutine } from '../hooks/useChangeRoutine';
 import { useCurrentRules } from '../hooks/useCurrentRules';
+import { AwayRow } from './AwayScreen';
 import { SavedRuleRow } from './SavedRuleRow';
 
 function RoutineRow({ rule }: { rule: RecurringRule }) {
-  const edit = () => router.navigate(`/routines/${rule.id}`);
-  return <SavedRuleRow rule={rule} controls={{ ...useChangeRoutine(rule.id), edit }} />;
+  const open = () => router.navigate(`/routines/${rule.id}`);
+  return <SavedRuleRow rule={rule} controls={useChangeRoutine(rule.id)} onPress={open} />;
 }
 
 export function RoutinesScreen() {
@@ -39,6 +40,9 @@ export function RoutinesScreen() {
           <Text variant="caption" tone="quiet" className="px-4">
             Each appears on Home at the start of its day. A change or a pause holds from tomorrow.
           </Text>
+          <RowGroup>
+            <AwayRow />
+          </RowGroup>
         </>
       )}
       {status !== 'ready' && <NotReadyView status={status} retry={retry} />}
@@ -46,7 +50,7 @@ export function RoutinesScreen() {
         <EmptyView
           icon="repeat"
           title="Say it once, keep it daily"
-          message="A routine puts the same commitment on Home every day, or on the days you choose."
+          message="A routine puts the same commitment on Home every day, on the days you choose, or so many times a week."
         />
       )}
     </Page>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { inFirstHour } from '@/domain/actions/ruleChanges';
-import { latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurrence/rule';
+import { isTarget, latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurrence/rule';
 import { ruleStatus } from '@/domain/recurrence/ruleStatus';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { ActionMenu } from '@/shared/components/ui/ActionMenu';
@@ -13,6 +13,13 @@ import { RuleRow } from './RuleRow';
 
 type Controls = { edit(): void; save(terms: RuleTerms, shown: RuleTerms): void; end(): void; busy?: boolean };
 
+function whatEndingDoes(rule: RecurringRule) {
+  if (inFirstHour(rule, clock.now())) return 'It is under an hour old, so what is open today goes with it.';
+  return isTarget(latestTerms(rule))
+    ? 'This week’s number shrinks to fit the days so far, and is still due on Sunday. Past outcomes stay.'
+    : 'It won’t come back after today. What is due today still counts, and past outcomes stay.';
+}
+
 function RuleMenu({ rule, edit, save, end, busy }: Controls & { rule: RecurringRule }) {
   const terms = latestTerms(rule);
   const [open, setOpen] = useState(false);
@@ -21,9 +28,7 @@ function RuleMenu({ rule, edit, save, end, busy }: Controls & { rule: RecurringR
   async function askToEnd() {
     const confirmed = await askToConfirm({
       title: `End “${title}”?`,
-      message: inFirstHour(rule, clock.now())
-        ? 'It is under an hour old, so what is open today goes with it.'
-        : 'It won’t come back after today. What is due today still counts, and past outcomes stay.',
+      message: whatEndingDoes(rule),
       confirmLabel: 'End',
       destructive: true,
     });
@@ -57,15 +62,17 @@ function RuleMenu({ rule, edit, save, end, busy }: Controls & { rule: RecurringR
   );
 }
 
+type Props = { rule: RecurringRule; controls?: Controls; onPress?(): void };
+
 /** A rule as it stands today. `controls` is for the one who may change it. */
-export function SavedRuleRow({ rule, controls }: { rule: RecurringRule; controls?: Controls }) {
+export function SavedRuleRow({ rule, controls, onPress }: Props) {
   const { account, access, today } = useMember();
   const terms = latestTerms(rule);
   return (
     <RuleRow
       terms={terms}
       status={ruleStatus(rule, { ...account, ...access }, today)}
-      onPress={controls?.edit}
+      onPress={onPress}
       trailing={controls && <RuleMenu rule={rule} {...controls} />}
     />
   );

@@ -1,10 +1,21 @@
-import type { RuleTerms } from '@/domain/recurrence/rule';
+import { type Cadence, cadenceOf, type RuleTerms } from '@/domain/recurrence/rule';
 import { formatClock } from '@/shared/utils/format/dates';
-import { formatWeekdays, weekOrder } from '@/shared/utils/format/weekdays';
+import { formatWeekdays } from '@/shared/utils/format/weekdays';
+
+function describeCadence(schedule: Cadence, time: string): string {
+  switch (schedule.cadence) {
+    case 'daily':
+      return `Every day by ${time}`;
+    case 'weekly':
+      return `${formatWeekdays(schedule.weekdays)} by ${time}`;
+    case 'target':
+      return `${schedule.timesAWeek === 1 ? 'Once' : `${schedule.timesAWeek} times`} a week, by Sunday ${time}`;
+  }
+}
 
 /** "Weekdays by 21:00 · 25 min focus". */
-export function describeSchedule({ cadence, weekdays, dueTime, focusMinutes, requiresProof }: RuleTerms) {
-  const when = `${formatWeekdays(cadence === 'daily' ? weekOrder() : weekdays)} by ${formatClock(dueTime)}`;
-  if (focusMinutes !== null) return `${when} · ${focusMinutes} min focus`;
-  return requiresProof ? `${when} · with proof` : when;
+export function describeSchedule(terms: RuleTerms) {
+  const when = describeCadence(cadenceOf(terms), formatClock(terms.dueTime));
+  if (terms.focusMinutes !== null) return `${when} · ${terms.focusMinutes} min focus`;
+  return terms.requiresProof ? `${when} · with proof` : when;
 }

@@ -1,6 +1,6 @@
-import { absenceFlaw } from '@/domain/accounts/absence';
+import { absenceChoiceSchema } from '@/domain/accounts/absence';
 import { chooseAbsence, openDueDays } from '@/domain/actions/openDays';
-import { Refusal } from '@/domain/input/refusals';
+import { parseInput } from '@/domain/input/parse';
 import { paths } from '@/domain/store/paths';
 import { rulesOf } from '@/domain/store/queries';
 import { localDate } from '@/domain/time';
@@ -21,13 +21,12 @@ export const openDays = ({ db, now }: ServerContext, uid: string) =>
     tx.update(paths.accounts.doc(uid), result);
   });
 
-export const setAway: Handler<'setAway'> = async (ctx, { absence: chosen }) => {
+export const setAway: Handler<'setAway'> = async (ctx, { absence }) => {
   const { db, uid, now } = ctx;
   await openDays(ctx, uid);
   const { changes } = await transact(db, async (tx) => {
     const member = await activeCaller(tx, uid);
-    const flaw = chosen && absenceFlaw(chosen, localDate(now, member.timezone));
-    if (flaw) throw new Refusal('invalid-input', flaw);
+    const chosen = absence && parseInput(absenceChoiceSchema(localDate(now, member.timezone)), absence);
     const rules = await tx.list(rulesOf(uid, member.groupIds));
     return runChangeSet(tx, (docs) => chooseAbsence(docs, member, { rules, chosen, now }));
   });

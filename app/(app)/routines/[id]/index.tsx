@@ -5,5 +5,6 @@ import { memberScreen } from '@/features/shell';
 const RoutineScreen = memberScreen('RoutineScreen');
 
 export default function RoutineRoute() {
-  return <RoutineScreen id={useLocalSearchParams<{ id: string }>().id} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <RoutineScreen id={id} />;
 }

@@ -1,0 +1,3 @@
+import { memberScreen } from '@/features/shell';
+
+export default memberScreen('NewRoutineScreen');
