@@ -19,7 +19,7 @@ import { cadenceOf, isTarget, type RecurringRule, type RuleTerms, termsAt } from
 
 export type Participant = ZoneHistory &
   Pick<Access, 'id' | 'joinedAt'> &
-  Pick<Account, 'absences' | 'returnedAt'>;
+  Partial<Pick<Account, 'absences' | 'returnedAt' | 'warnLeadMinutes'>>;
 
 type Stay = { zone: string; from: number; until: number };
 
@@ -115,14 +115,17 @@ function availableDay(date: LocalDate, rule: RecurringRule, member: Participant)
 }
 
 const dueOn = ({ date, terms, stay }: Day, rule: RecurringRule, member: Participant): Commitment => ({
-  ...openCommitment({
-    ...terms,
-    id: occurrenceId(rule.id, member.id, date),
-    ownerId: member.id,
-    createdAt: stay.from,
-    deadline: zonedInstant(date, terms.dueTime, stay.zone),
-    visibility: rule.groupId === null ? terms.visibility : 'group',
-  }),
+  ...openCommitment(
+    {
+      ...terms,
+      id: occurrenceId(rule.id, member.id, date),
+      ownerId: member.id,
+      createdAt: stay.from,
+      deadline: zonedInstant(date, terms.dueTime, stay.zone),
+      visibility: rule.groupId === null ? terms.visibility : 'group',
+    },
+    member.warnLeadMinutes,
+  ),
   groupId: rule.groupId,
   recurringId: rule.id,
   dayEndsAt: dayEnd(date, stay.zone),

@@ -205,6 +205,8 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
       'reports',
       'decisions',
       'deletions',
+      'outbox',
+      'cursors',
       'accounts/owner/receipts',
       'accounts/owner/rates',
       'anythingElse',

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { isolate, quoted } from '@/domain/input/text';
+import { warningTitle } from '@/domain/reminders/words';
 import {
   type ActivityEvent,
   isAccepted,
@@ -22,7 +23,7 @@ import { useCommitment } from '@/shared/hooks/useCommitments';
 import { useDocument } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePeople } from '@/shared/hooks/usePeople';
-import { formatAgo } from '@/shared/utils/format/dates';
+import { formatAgo, formatTime } from '@/shared/utils/format/dates';
 import { listNames } from '@/shared/utils/format/words';
 
 import { describeEntry, type Entry } from '../services/entries';
@@ -41,6 +42,7 @@ const ICONS: Record<Notice['kind'], IconName> = {
   groupInvite: 'people-outline',
   groupChange: 'people-outline',
   morning: 'sunny-outline',
+  evening: 'moon-outline',
   deadline: 'alarm-outline',
   inactivity: 'leaf-outline',
 };
@@ -137,7 +139,9 @@ export function NoticeCard({ entry }: { entry: Entry }) {
         <View className="flex-1 gap-0.5">
           <Text leftToRight>
             {actorIds.length > 0 && <Text variant="strong">{names} </Text>}
-            {deed}
+            {notice.kind === 'deadline' && notice.deadline
+              ? warningTitle(formatTime(notice.deadline, zone))
+              : deed}
           </Text>
           <Particulars notice={notice} detail={detail} />
           <Text variant="fine" tone={isNew ? 'flame' : 'quiet'}>

@@ -1,5 +1,5 @@
 import { type Account, reminderChoicesOf } from '@/domain/accounts/account';
-import { DAY } from '@/domain/time';
+import { ABANDONED_AFTER } from '@/domain/input/limits';
 
 /** The kinds of mail that a member can turn off, by the choice that does so. */
 export const TOPICS = {
@@ -14,7 +14,5 @@ export type Draft = { subject: string; text: string; unsubscribeUrl?: string; on
 /** What becomes of a mail that is due: it goes, it waits, or it is dropped. */
 export type Composed = Draft | { notBefore: number } | null;
 
-const UNSEEN_LIMIT = 30 * DAY;
-
 export const takesMail = (member: Account, topic: Topic, now: number) =>
-  reminderChoicesOf(member)[topic] && now - member.lastSeenAt < UNSEEN_LIMIT;
+  reminderChoicesOf(member)[topic] && now - member.lastSeenAt < ABANDONED_AFTER;
