@@ -40,8 +40,11 @@ test('an edited deadline must again be over ten minutes ahead, and takes its war
   const changes = { deadline: createdAt + 40 * MINUTE };
   expect(editRefusal(commitment, changes, createdAt + 29 * MINUTE)).toBeNull();
   expect(editRefusal(commitment, changes, createdAt + 30 * MINUTE)).toBe('deadline-too-soon');
-  expect(editedFields(changes)).toEqual({ ...changes, warnAt: changes.deadline - 3 * HOUR });
-  expect(editedFields({ note: 'Slowly' })).toEqual({ note: 'Slowly' });
+  const deadline = createdAt + 4 * HOUR;
+  expect(editedFields({ deadline }, 180, createdAt)).toEqual({ deadline, warnAt: deadline - 3 * HOUR });
+  expect(editedFields({ deadline }, 180, createdAt + HOUR)).toEqual({ deadline, warnAt: deadline - HOUR });
+  expect(editedFields(changes, 180, createdAt)).toEqual({ ...changes, warnAt: null });
+  expect(editedFields({ note: 'Slowly' }, 180, createdAt)).toEqual({ note: 'Slowly' });
 });
 
 test('terms that were left alone are no change', () => {

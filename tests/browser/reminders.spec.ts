@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { paths } from '@/domain/store/paths';
 import { addDays, HOUR, localDate, zonedInstant } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
@@ -32,7 +33,9 @@ test('reminders start with the first commitment, follow each change, open their 
   expect(await page.evaluate(() => upheldDev.push.calls)).toEqual([]);
 
   await commitFromHome(page, 'Call home');
-  await expect.poll(() => titlesFor(page, 'Essay')).toEqual(['1 commitment due today', 'Due in 1 hour']);
+  await expect
+    .poll(() => titlesFor(page, 'Essay'))
+    .toEqual(['1 commitment due today', 'Due at 6:00\u00a0PM']);
   const warning = (await scheduled(page)).find(({ at }) => at === inTwoDays('17:00'));
   await page.evaluate((path) => upheldDev.tapNotification(path), warning!.path);
   await expect(page).toHaveURL(`/commitments/${essay.id}`);
@@ -68,7 +71,7 @@ test('a tap that starts the app opens its item, and a wrong clock moves no remin
     prepare: (device) => device.clock.install({ time: Date.now() - HOUR / 2 }),
   });
   const warningTime = async () =>
-    (await scheduled(page)).find(({ title }) => title === 'Due in 1 hour')?.at ?? 0;
+    (await scheduled(page)).find(({ title }) => title.startsWith('Due at'))?.at ?? 0;
   await expect.poll(warningTime).toBeCloseTo(inTwoDays('16:30'), -5);
 
   await page.addInitScript((path) => {
@@ -99,4 +102,40 @@ test('a member who denies notifications is asked once, loses nothing, and is tol
   });
   await expect(shown(page, 'Notifications are off')).toBeHidden();
   await expect.poll(() => scheduled(page)).not.toEqual([]);
+});
+
+test('a completion made offline is warned of until it syncs, and sets tomorrow’s evening reminder', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember();
+  await live.addCommitment(ann, { title: 'Essay' });
+  const page = await openApp({ as: ann, push: { permission: 'granted' } });
+  const timeOf = async (words: string) =>
+    (await scheduled(page)).find(({ title }) => title.includes(words))?.at ?? 0;
+  const tomorrow = (time: string) => zonedInstant(addDays(localDate(Date.now(), 'UTC'), 1), time, 'UTC');
+  await expect(button(page, 'Complete Essay')).toBeVisible();
+
+  await page.route('**/api', (route) => route.abort());
+  await completeFromHome(page, 'Essay');
+  await expect.poll(() => timeOf('hasn’t synced')).toBeCloseTo(Date.now() + 22 * HOUR, -6);
+  expect(await timeOf('1-day streak')).toBeCloseTo(tomorrow('20:00'), -5);
+  await page.unroute('**/api');
+  await expect.poll(() => timeOf('hasn’t synced'), { timeout: 45_000 }).toBe(0);
+
+  await button(page, 'Profile').click();
+  await button(page, /^Settings/).click();
+  await button(page, /^Evening time/).click();
+  await page.getByLabel('Reminder time').fill('21:15');
+  await button(page, 'Save').click();
+  await expect.poll(() => timeOf('1-day streak')).toBeCloseTo(tomorrow('21:15'), -5);
+  for (const name of ['E-mail about friends', 'Evening reminder'])
+    await page.getByRole('switch', { name }).click();
+  await expect.poll(() => timeOf('1-day streak')).toBe(0);
+  await expect(button(page, /^Evening time/)).toBeHidden();
+  expect(await live.get(paths.accounts.doc(ann.id))).toMatchObject({
+    eveningOn: false,
+    eveningTime: '21:15',
+    emailActivity: false,
+  });
 });

@@ -85,6 +85,7 @@ test('only a new reminder time moves the morning reminder', async ({ sandbox }) 
   sandbox.setTime('2027-02-10T08:00:20Z');
   await sandbox.command(ann, 'setReminders', { reminderTime: '08:00', warnLeadMinutes: 180 });
   expect(await account()).toMatchObject({ morningDueAt: at('2027-02-10T08:00Z') });
+  await sandbox.runJob();
   await sandbox.command(ann, 'setReminders', { reminderTime: '06:30' });
   expect(await account()).toMatchObject({ warnLeadMinutes: 180, morningDueAt: at('2027-02-11T06:30Z') });
 });
@@ -97,7 +98,7 @@ test('a switch westward gives the day its extra hours, and the streak goes on', 
   await sandbox.update(paths.accounts.doc(ann.id), { streak: { runs, best: 11 } });
   await sandbox.complete(await sandbox.addCommitment(ann));
 
-  sandbox.setTime('2027-05-11T02:00Z');
+  await sandbox.runJob('2027-05-11T02:00Z');
   await sandbox.command(ann, 'setTimezone', { timezone: 'America/Los_Angeles' });
   expect(await sandbox.get(paths.accounts.doc(ann.id))).toMatchObject({
     morningDueAt: at('2027-05-11T15:00Z'),

@@ -68,7 +68,7 @@ test('a create and an edit write nothing but terms, and a new deadline moves its
 
   const deadline = START + DAY;
   await sandbox.act(ann, forged(edit(run, {}), { changes: { ...SERVER_FIELDS, extra: true, deadline } }));
-  expect(await sandbox.all(paths.commitments)).toEqual([{ ...run, deadline, warnAt: deadline - 3 * HOUR }]);
+  expect(await sandbox.all(paths.commitments)).toEqual([{ ...run, deadline, warnAt: deadline - HOUR }]);
 });
 
 test("a create can't take an occurrence's id, or any that is not a UUID", async ({ sandbox }) => {

@@ -98,9 +98,6 @@ for (const year of [1970, 9999]) {
 test('at most 50 reminders a day are mailed, and the inbox has them all', async ({ sandbox }) => {
   const ann = await sandbox.addMember();
   await sandbox.command(ann, 'setReminders', { emailReminders: true });
-  const warning = { kind: 'deadline', commitmentId: 'run', title: 'Due in 1 hour', body: 'Run' } as const;
-  const remind = (createdAt: number) =>
-    sandbox.services.push.send(ann.id, { ...warning, id: randomUUID(), createdAt });
   await Promise.all(
     Array.from({ length: 60 }, () => sandbox.addCommitment(ann, { deadline: START + 2 * HOUR })),
   );
@@ -108,6 +105,8 @@ test('at most 50 reminders a day are mailed, and the inbox has them all', async 
   await sandbox.runJob(START + HOUR);
   expect(sandbox.mails).toHaveLength(50);
   expect(await sandbox.all(paths.inbox(ann.id))).toHaveLength(60);
-  await remind(START + HOUR + DAY);
+  await sandbox.addCommitment(ann, { deadline: START + 2 * HOUR + DAY });
+  await sandbox.update(paths.accounts.doc(ann.id), { morningDueAt: START + 2 * DAY });
+  await sandbox.runJob(START + HOUR + DAY);
   expect(sandbox.mails).toHaveLength(51);
 });

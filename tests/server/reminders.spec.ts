@@ -1,12 +1,15 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { ReminderChoices } from '@/domain/accounts/account';
 import { editedFields } from '@/domain/commitments/commitment';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { morningReminders } from '@/functions/src/modules/reminders/steps';
+import manifest from '@/package.json';
 
 import { at } from '../support/domainSamples';
 import { addRule } from '../support/groups';
-import { remove } from '../support/intents';
+import { create, remove, unsent } from '../support/intents';
 import { CLOCK_CHANGES, reminderLine } from '../support/reminders';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
@@ -49,7 +52,7 @@ test('an open item gets one morning reminder and one warning, and a finished or 
   await runAt(sandbox, '11T08:00', '11T08:00', '11T08:10', '11T09:00', '11T23:00');
   expect(sent(sandbox)).toEqual(['morning 02-10T23:00', 'deadline 02-11T08:00']);
   expect(await sandbox.all(paths.inbox(open.ownerId))).toMatchObject([
-    { title: 'Due in 1 hour', body: open.title, commitmentId: open.id },
+    { title: 'Due at 18:00', body: open.title, commitmentId: open.id },
     { title: '1 commitment due today', body: open.title },
   ]);
   expect(sandbox.mails).toEqual([]);
@@ -81,7 +84,7 @@ test('overlapping late runs send and mail each reminder once, in words that are 
   ]);
   expect(sandbox.mails.map(({ subject }) => subject).sort()).toEqual([
     'Upheld: 1 commitment due today',
-    'Upheld: Due in 40 minutes',
+    'Upheld: Due at 18:00',
     'Upheld: It’s been a few days',
   ]);
 });
@@ -94,7 +97,7 @@ test('a run that dies while sending leaves the reminder to a later one, unless t
   const finished = await sandbox.addCommitment(ann, { deadline: EVENING });
   const { push } = sandbox.services;
   sandbox.services.push = { send: () => Promise.reject(new Error('Killed')) };
-  await runAt(sandbox, '10T17:00');
+  await expect(runAt(sandbox, '10T17:00')).rejects.toThrow('deadlineWarnings');
   sandbox.services.push = push;
   await sandbox.complete(finished);
 
@@ -140,13 +143,13 @@ for (const [outcome, made, lead, changed, expected] of [
   ['comes 1 hour ahead once that is chosen in time', '09:00', 180, '14:00', ['17:00']],
   ['is not repeated for a lead made shorter', '09:00', 180, '16:00', ['15:00']],
   ['is not lost to a lead made longer too late', '09:00', 60, '16:00', ['17:00']],
-  ['that was skipped still comes for a lead made shorter', '15:30', 180, '16:00', ['17:00']],
-  ['is skipped if 3 hours ahead had passed at creation', '15:30', 180, null, []],
+  ['that fell back to 1 hour comes once for a lead made shorter', '15:30', 180, '16:00', ['17:00']],
+  ['comes 1 hour ahead if 3 hours ahead had passed at creation', '15:30', 180, null, ['17:00']],
   ['is skipped if 1 hour ahead had passed at creation', '17:10', 60, null, []],
 ] as const) {
   test(`a warning ${outcome}`, async ({ sandbox }) => {
     const ann = await annFrom(sandbox, `2027-02-10T${made}Z`, { warnLeadMinutes: lead });
-    await sandbox.addCommitment(ann, { deadline: EVENING, createdAt: sandbox.now() });
+    await sandbox.act(ann, create({ ...unsent(ann, sandbox.now()), deadline: EVENING }));
     for (const time of ['14:00', '15:00', '16:00', '17:00', '17:10'].filter((time) => time >= made)) {
       await runAt(sandbox, `10T${time}`);
       if (time === changed)
@@ -166,7 +169,10 @@ test('a deadline that is edited while its warning goes out gets a warning of its
   sandbox.services.push = {
     async send(...call) {
       sandbox.services.push = push;
-      await sandbox.update(paths.commitments.doc(id), editedFields({ deadline: EVENING + 4 * HOUR }));
+      await sandbox.update(
+        paths.commitments.doc(id),
+        editedFields({ deadline: EVENING + 4 * HOUR }, 60, sandbox.now()),
+      );
       await push.send(...call);
     },
   };
@@ -182,6 +188,103 @@ test('a day has one morning reminder, also when its time is then moved later', a
   await sandbox.command(ann, 'setReminders', { reminderTime: '09:00' });
   await runAt(sandbox, '10T09:00');
   expect([(await sandbox.all(paths.inbox(ann.id))).length, sandbox.mails.length]).toEqual([1, 1]);
+});
+
+test('what is due at the midnight that ends a day is in that day’s morning reminder', async ({ sandbox }) => {
+  await sandbox.addCommitment(await annFrom(sandbox, '2027-02-10T07:00Z'), {
+    deadline: at('2027-02-11T00:00Z'),
+  });
+  await runAt(sandbox, '10T08:00');
+  expect(sent(sandbox)).toEqual(['morning 02-10T08:00']);
+});
+
+test('a switch to a zone where the morning has passed still brings that day’s reminder, once', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-10T07:00Z', {}, 'America/New_York');
+  await sandbox.addCommitment(ann, { deadline: EVENING });
+  await runAt(sandbox, '10T08:30');
+  await sandbox.command(ann, 'setTimezone', { timezone: 'Europe/London' });
+  await runAt(sandbox, '10T08:31', '10T13:00');
+  expect(sent(sandbox)).toEqual(['morning 02-10T08:31']);
+});
+
+test('a reminder time that is moved into the past still brings that day’s reminder, once', async ({
+  sandbox,
+}) => {
+  const ann = await annFrom(sandbox, '2027-02-10T07:30Z');
+  await sandbox.addCommitment(ann, { deadline: EVENING });
+  await sandbox.command(ann, 'setReminders', { reminderTime: '07:00' });
+  await runAt(sandbox, '10T07:31');
+  await sandbox.command(ann, 'setReminders', { reminderTime: '06:00' });
+  await runAt(sandbox, '10T07:32', '10T08:00');
+  expect(sent(sandbox)).toEqual(['morning 02-10T07:31']);
+});
+
+test('with a lead of 3 hours, a routine due at 02:30 gets the 1-hour warning', async ({ sandbox }) => {
+  const ann = await annFrom(sandbox, '2027-02-09T20:00Z', { warnLeadMinutes: 180 });
+  for (const dueTime of ['02:30', '07:00']) await addRule(sandbox, ann, null, { dueTime });
+  await runAt(sandbox, '09T23:30', '10T00:00', '10T01:29', '10T01:30', '10T04:00', '10T06:00');
+  expect(sent(sandbox)).toEqual(['deadline 02-10T01:30', 'deadline 02-10T04:00']);
+});
+
+test('a warning that format 1 stored 3 hours ahead comes at the chosen hour', async ({ sandbox }) => {
+  const ann = await annFrom(sandbox, '2027-02-10T09:00Z');
+  await sandbox.addCommitment(ann, { deadline: EVENING, warnAt: EVENING - 3 * HOUR });
+  await runAt(sandbox, '10T15:00', '10T17:00', '10T17:10');
+  expect(sent(sandbox)).toEqual(['deadline 02-10T17:00']);
+});
+
+async function withStreak(sandbox: Sandbox, choices?: Partial<ReminderChoices>) {
+  const member = await annFrom(sandbox, '2027-02-09T12:00Z', choices);
+  await sandbox.complete(await sandbox.addCommitment(member));
+  return member;
+}
+
+test('the evening reminder comes once, to those whose streak is alive and not yet counted', async ({
+  sandbox,
+}) => {
+  const atRisk = await withStreak(sandbox);
+  const later = await withStreak(sandbox, { eveningTime: '21:30' });
+  const counted = await withStreak(sandbox);
+  await withStreak(sandbox, { eveningOn: false });
+  await sandbox.addMember();
+
+  await runAt(sandbox, '09T21:30', '10T19:59');
+  await sandbox.complete(await sandbox.addCommitment(counted));
+  await runAt(sandbox, '10T20:00', '10T20:10', '10T21:30', '11T21:30');
+  expect(sent(sandbox)).toEqual(['evening 02-10T20:00', 'evening 02-10T21:30', 'evening 02-11T21:30']);
+  expect(sandbox.notices).toMatchObject([
+    { userId: atRisk.id, notice: { title: 'Your 1-day streak ends at midnight' } },
+    { userId: later.id },
+    { userId: counted.id, notice: { title: 'Your 2-day streak ends at midnight' } },
+  ]);
+});
+
+test('an account of format 1 has the evening reminder from its next morning on', async ({ sandbox }) => {
+  const { id } = await withStreak(sandbox);
+  const gone = FieldValue.delete();
+  await sandbox.db
+    .doc(paths.accounts.doc(id))
+    .update({ eveningOn: gone, eveningTime: gone, eveningDueAt: gone });
+  await runAt(sandbox, '10T08:00', '10T20:00');
+  expect(sent(sandbox)).toEqual(['evening 02-10T20:00']);
+});
+
+test('any command from an open app is a visit, and none from the background is', async ({ live }) => {
+  const ann = await live.addMember();
+  const [path, lastSeenAt] = [paths.accounts.doc(ann.id), Date.now() - 2 * DAY];
+  await live.update(path, { lastSeenAt });
+  const input = { actions: [], deviceTime: Date.now() };
+
+  await live.call(
+    'api',
+    { appVersion: manifest.version, name: 'sendActions', input, inBackground: true },
+    ann,
+  );
+  expect(await live.get(path)).toMatchObject({ lastSeenAt });
+  await live.command(ann, 'sendActions', input);
+  expect((await live.get(path))?.lastSeenAt).toBeGreaterThanOrEqual(input.deviceTime);
 });
 
 test('silence is answered every three days, counted from the last visit, until that is turned off', async ({

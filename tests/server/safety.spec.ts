@@ -127,11 +127,24 @@ test('only what the caller may see can be reported', async ({ sandbox }) => {
 test('a report made while mail is down reaches the operator later, once', async ({ sandbox }) => {
   const [ann, bob] = [await sandbox.addMember(), await sandbox.addMember()];
   const { mailer } = sandbox.services;
-  sandbox.services.mailer = { send: () => Promise.reject(new Error('The mail server is down.')) };
+  const { send } = mailer;
+  mailer.send = () => Promise.reject(new Error('The mail server is down.'));
   await sandbox.command(ann, 'report', complaint({ kind: 'person', personId: bob.id }));
+  await expect(sandbox.runJob()).rejects.toThrow('sendOutbox');
 
-  sandbox.services.mailer = mailer;
+  mailer.send = send;
   sandbox.advance(HOUR);
   await Promise.all([sandbox.runJob(), sandbox.runJob()]);
   expect(sandbox.mails).toMatchObject([{ text: expect.stringContaining(bob.handle) }]);
+});
+
+test('a report that format 1 left unmailed reaches the operator, once', async ({ sandbox }) => {
+  const [ann, bob] = [await sandbox.addMember(), await sandbox.addMember()];
+  await sandbox.command(ann, 'report', complaint({ kind: 'person', personId: bob.id }));
+  await sandbox.runJob();
+  const [[report], mails] = [await sandbox.all(reports), sandbox.mails.splice(0)];
+  await sandbox.update(reports.doc(report!.id), { mailDueAt: sandbox.now() });
+
+  for (const hours of [1, 2]) await sandbox.runJob(sandbox.now() + hours * HOUR);
+  expect([sandbox.mails, mails.length]).toEqual([mails, 1]);
 });

@@ -6,7 +6,7 @@ type Tap = { notification: { request: { content: { data: { path: string } } } } 
 const newPhone = () => ({
   status: 'undetermined',
   answer: 'granted',
-  channels: new Set<string>(),
+  channels: new Map<string, object>(),
   scheduled: new Map<string | undefined, NotificationRequestInput>(),
   shown: [] as NotificationRequestInput[],
   lastTap: null as Tap | null,
@@ -35,7 +35,7 @@ export const notificationsLibrary = {
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
-  setNotificationChannelAsync: async (id: string) => void phone.channels.add(id),
+  setNotificationChannelAsync: async (id: string, channel: object) => void phone.channels.set(id, channel),
   getPermissionsAsync: permissions,
   requestPermissionsAsync() {
     const asks = phone.status === 'undetermined' && (Platform.OS === 'ios' || phone.channels.size > 0);

@@ -1,5 +1,8 @@
+import { Platform } from 'react-native';
+
 import { createRecordingPush } from '@/dev/client/recordingPush';
 import { HOUR } from '@/domain/time';
+import { controlAppState } from '@/tests/support/jest/appState';
 import { phone, resetPhone, tapOnPhone } from '@/tests/support/notificationCentre';
 
 import type { LocalNotification, PushPermission } from '../registry';
@@ -15,7 +18,7 @@ const SOON = Date.now() + HOUR;
 const note = (id: string, fields?: Partial<LocalNotification>): LocalNotification => ({
   id,
   at: SOON,
-  title: 'Due in 1 hour',
+  title: 'Due at 18:00',
   body: id,
   path: `/commitments/${id}`,
   ...fields,
@@ -99,4 +102,21 @@ test('a phone is given a new time for a moved reminder, never a past one, and ke
     trigger: { type: 'date', date: SOON + HOUR, channelId: 'reminders' },
   });
   expect((phone.scheduled.get('now')?.trigger as { date: number }).date).toBeGreaterThan(before);
+});
+
+test('Android arms what it already lists again after each start and return, and its channels vibrate', async () => {
+  const setAppState = controlAppState();
+  await onDevice().push.schedule([note('run')]);
+  const restarted = createDevicePush();
+  async function armsAgain() {
+    const before = phone.scheduled.get('run');
+    await restarted.schedule([note('run')]);
+    return phone.scheduled.get('run') !== before;
+  }
+
+  const onAndroid = Platform.OS === 'android';
+  expect([await armsAgain(), await armsAgain()]).toEqual([onAndroid, false]);
+  setAppState('active');
+  expect([await armsAgain(), await armsAgain()]).toEqual([onAndroid, false]);
+  expect(phone.channels.get('reminders')).toMatchObject({ enableVibrate: true });
 });
