@@ -2,6 +2,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { APP_LINK_PATHS } from './domain/social/inviteLinks';
 import { version } from './package.json';
 import { givenSettings, readAppSettings } from './shared/services/appSettings';
 import { PALETTES } from './shared/theme/tokens';
@@ -45,7 +46,7 @@ export default {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: webHost, pathPrefix: '/invite' }],
+            data: APP_LINK_PATHS.map((pathPrefix) => ({ scheme: 'https', host: webHost, pathPrefix })),
           },
         ]
       : [],

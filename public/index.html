@@ -12,6 +12,16 @@
     <meta name="referrer" content="strict-origin" />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FFF7F1" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#17110E" />
+    <!-- A chat draws a pasted link from these. They are the same for every address, and so give nothing away. -->
+    <meta property="og:type" content="website" />
+    <meta property="og:site_name" content="Upheld" />
+    <meta property="og:title" content="Keep your word together on Upheld" />
+    <meta
+      property="og:description"
+      content="Commit to something, and let close friends see how it ends. Free."
+    />
+    <meta property="og:image" content="/icons/maskable-512.png" />
+    <meta name="twitter:card" content="summary" />
     <title>Upheld</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />

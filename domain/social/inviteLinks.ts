@@ -1,5 +1,8 @@
 import { handleField } from './people';
 
+/** How the addresses that open the installed app begin: a personal link's, and a group's. */
+export const APP_LINK_PATHS = ['/invite/', '/join/'];
+
 export const inviteLink = (webUrl: string, handle: string) => `${webUrl}/invite/${handle}`;
 
 /** Null for any other text. A handle from another site would name a different person here. */

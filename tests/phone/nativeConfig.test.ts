@@ -37,13 +37,9 @@ test('both phones know the app by one id, and open its links and invitations', (
   expect(application.activity[0]['intent-filter'].flatMap(({ data = [] }) => data)).toEqual(
     expect.arrayContaining([
       { $: { 'android:scheme': 'upheld' } },
-      {
-        $: {
-          'android:scheme': 'https',
-          'android:host': 'upheld.example.com',
-          'android:pathPrefix': '/invite',
-        },
-      },
+      ...['/invite/', '/join/'].map((path) => ({
+        $: { 'android:scheme': 'https', 'android:host': 'upheld.example.com', 'android:pathPrefix': path },
+      })),
     ]),
   );
 });

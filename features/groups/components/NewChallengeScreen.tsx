@@ -13,6 +13,7 @@ import {
 } from '@/domain/groups/challenge';
 import type { Group } from '@/domain/groups/group';
 import { TEXT_LIMITS } from '@/domain/input/limits';
+import { isTarget, latestTerms } from '@/domain/recurrence/rule';
 import { addDays, isLocalDate, type LocalDate } from '@/domain/time';
 import { useCurrentRules } from '@/features/recurring/lazy';
 import { Button } from '@/shared/components/ui/Button';
@@ -55,6 +56,7 @@ function ChallengeForm({ group, like }: { group: Group; like?: ChallengeTerms })
   const { mutate, isPending } = useCommand('setChallenge');
   const leave = useDiscardGuard(formState.isDirty);
   const { rules, status } = useCurrentRules(group.id);
+  const hasTarget = rules.map(latestTerms).some(isTarget);
 
   // A browser lets a year be typed that is far outside the limits.
   const pick = (name: 'firstDate' | 'lastDate', date: string) =>
@@ -94,7 +96,7 @@ function ChallengeForm({ group, like }: { group: Group; like?: ChallengeTerms })
       />
       <DateField
         label="Last day"
-        hint={`${length} days, on each member’s own calendar.`}
+        hint={`${length} days, on each member’s own calendar.${hasTarget ? ' A weekly target counts if its Sunday is among them.' : ''}`}
         value={lastDate}
         min={lastOf(firstDate, MIN_CHALLENGE_DAYS)}
         max={lastOf(firstDate, MAX_CHALLENGE_DAYS)}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { IconButton } from '@/shared/components/ui/IconButton';

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 
 import { inFirstHour } from '@/domain/actions/ruleChanges';
-import { type RecurringRule, roomForRuleRefusal } from '@/domain/recurrence/rule';
+import { currentRules, type RecurringRule, roomForRuleRefusal } from '@/domain/recurrence/rule';
 import { showToast } from '@/shared/components/feedback/toast';
 import { useClock } from '@/shared/hooks/useClock';
 import { useRules } from '@/shared/hooks/useRules';
@@ -12,7 +12,7 @@ export function useCurrentRules(groupId: string | null) {
   const stored = docs.filter((rule) => rule.groupId === groupId);
 
   return {
-    rules: stored.filter(({ endedAt }) => endedAt === null).sort((a, b) => a.createdAt - b.createdAt),
+    rules: currentRules(stored),
     status,
     retry,
     /** Opens the form for another, or says why there is no room before anything is typed. */

@@ -47,7 +47,7 @@ async function linkedGroup(read: Reader, token: string, now: number) {
   const [link] = await read.list(linkWithToken(token));
   const group = link && (await read.get(paths.groups.doc(link.id)));
   const creator = group && (await read.get(paths.access.doc(group.creatorId)));
-  if (!link || !group || !creator?.active) throw new Refusal('link-gone');
+  if (!link || !group || !creator?.active || creator.suspension) throw new Refusal('link-gone');
   if (now >= link.expiresAt) throw new Refusal('link-expired');
   return group;
 }

@@ -38,9 +38,9 @@ const whileVisible =
 
 /** Null is for what can wait until the member next opens the app. */
 const DEEDS: { [One in Kind]: Deed<ActivityEvent & { kind: One }> | null } = {
-  peerRequest: ({ actorId }, { docs, member }) =>
+  peerRequest: ({ actorId, subject }, { docs, member }) =>
     docs.get(paths.peerLinks.doc(peerLinkId(actorId, member.id)))?.status === 'pending' &&
-    'asked to be your peer',
+    (subject ? 'asked to be your peer and join your group' : 'asked to be your peer'),
   groupInvite: ({ groupId }, { docs, member }) =>
     docs.get(paths.members(groupId).doc(member.id))?.status === 'invited' && 'invited you to a group',
   groupChange({ groupId, change }, { member }) {
