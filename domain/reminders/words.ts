@@ -1,3 +1,5 @@
+import { isolate } from '../input/text';
+
 /** The morning reminder counts no further, so the server reads no further. */
 export const MOST_COUNTED = 20;
 
@@ -7,7 +9,7 @@ const counted = (count: number, unit: string) => `${count} ${unit}${count === 1 
 
 export const morningWords = (titles: string[]) => ({
   title: `${titles.length > MOST_COUNTED ? 'Over ' : ''}${counted(Math.min(titles.length, MOST_COUNTED), 'commitment')} due today`,
-  body: [...titles.slice(0, NAMED), ...(titles.length > NAMED ? ['and more'] : [])].join(' · '),
+  body: [...titles.slice(0, NAMED).map(isolate), ...(titles.length > NAMED ? ['and more'] : [])].join(' · '),
 });
 
 /** It names the time itself, which stays true however late it is sent or read. */

@@ -1,3 +1,4 @@
+import { isolate } from '@/domain/input/text';
 import type { ActivityEvent, GroupChange } from '@/domain/social/notices';
 
 const GROUP_DEEDS: Record<GroupChange, string> = {
@@ -31,7 +32,7 @@ export function describeEvent(event: ActivityEvent): { deed: string; detail: str
     case 'deleted':
       return {
         deed: `deleted ${event.titles.length > 1 ? 'commitments' : 'a commitment'} that you backed`,
-        detail: event.titles.join(' · '),
+        detail: event.titles.map(isolate).join(' · '),
       };
     case 'thinkingOfYou':
       return { deed: 'is thinking of you', detail: 'One small commitment is enough to start again.' };
@@ -45,7 +46,7 @@ export function describeEvent(event: ActivityEvent): { deed: string; detail: str
     case 'groupChange':
       return {
         deed: GROUP_DEEDS[event.change],
-        detail: event.ruleTitle ? `${event.ruleTitle} · ${event.subject}` : event.subject,
+        detail: event.ruleTitle ? `${isolate(event.ruleTitle)} · ${isolate(event.subject)}` : event.subject,
       };
   }
 }

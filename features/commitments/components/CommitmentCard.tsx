@@ -5,6 +5,7 @@ import type { Commitment } from '@/domain/commitments/commitment';
 import { CompletionPost } from '@/features/proof/lazy';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
+import { MemberText } from '@/shared/components/ui/MemberText';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
@@ -63,11 +64,7 @@ export function CommitmentCard({ commitment }: { commitment: Commitment }) {
       {!own && <Owner id={ownerId} />}
       <View className="gap-2">
         <Text variant="title">{title}</Text>
-        {Boolean(note) && (
-          <Text tone="quiet" selectable>
-            {note}
-          </Text>
-        )}
+        <MemberText selectable text={note} lines={8} tone="quiet" />
         <CommitmentTags commitment={commitment} />
       </View>
       <TimeAndState commitment={commitment} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { FocusSession } from '@/domain/commitments/focus';
 import { minutesFocused } from '@/domain/commitments/focusTimer';
+import { quoted } from '@/domain/input/text';
 import { PhotoField, usePhotoDraft } from '@/features/proof/lazy';
 import { Button } from '@/shared/components/ui/Button';
 import { Page } from '@/shared/components/ui/Page';
@@ -102,7 +103,9 @@ function SessionPhotoOffer({ session, commitment }: { session: FocusSession; com
     <EndedPage
       session={session}
       message={
-        commitment?.state === 'failed' ? `The deadline of “${commitment.title}” has passed. ${OFFER}` : OFFER
+        commitment?.state === 'failed'
+          ? `The deadline of ${quoted(commitment.title)} has passed. ${OFFER}`
+          : OFFER
       }
       footer={
         <Button

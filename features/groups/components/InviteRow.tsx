@@ -16,7 +16,7 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
 import { useMember, useSync } from '@/shared/hooks/useMember';
-import { usePeople } from '@/shared/hooks/usePeople';
+import { nameOf, usePeople } from '@/shared/hooks/usePeople';
 import { useOnline } from '@/shared/services/device/online';
 import { failureMessage } from '@/shared/services/failures';
 
@@ -35,7 +35,7 @@ function Candidate({ peer, seatIds, invite }: Props & { peer: Profile }) {
   return (
     <>
       <Row
-        title={peer.displayName}
+        title={nameOf(peer)}
         subtitle={`@${peer.handle}`}
         lines={1}
         leading={<PersonAvatar person={peer} />}
@@ -47,7 +47,7 @@ function Candidate({ peer, seatIds, invite }: Props & { peer: Profile }) {
               compact
               variant="secondary"
               label="Invite"
-              accessibilityLabel={`Invite ${peer.displayName}`}
+              accessibilityLabel={`Invite ${nameOf(peer)}`}
               busy={isPending}
               onPress={mutate}
             />

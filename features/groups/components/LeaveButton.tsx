@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { payloadsOf } from '@/domain/actions';
 import type { Group } from '@/domain/groups/group';
+import { quoted } from '@/domain/input/text';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { showToast } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
@@ -24,7 +25,7 @@ export function LeaveButton({ group }: { group: Group }) {
     // After leaving, it would be a private outcome, and the group would never see it.
     if (syncing) return showToast('A completion in this group has yet to sync. Leave once it has.', 'error');
     const confirmed = await askToConfirm({
-      title: `Leave “${group.name}”?`,
+      title: `Leave ${quoted(group.name)}?`,
       message: leavingWords(group, id, (memberId) => nameOf(people.get(memberId))),
       confirmLabel: group.memberIds.length > 1 ? 'Leave' : 'Leave and delete',
       destructive: true,

@@ -7,6 +7,7 @@ import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
+import { nameOf } from '@/shared/hooks/usePeople';
 
 import { useRelationship } from '../hooks/usePendingLinks';
 import { AnswerButtons, AskButton, WithdrawButton } from './RequestButtons';
@@ -24,17 +25,17 @@ const WORDS: Record<Relationship, [title: string, message: string]> = {
 
 /** Who someone is, and the next step toward being their peer. */
 export function IntroCard({ person }: { person: Profile }) {
-  const { id, displayName, handle } = person;
+  const { id, handle } = person;
   const relationship = useRelationship(id);
   const [title, message] = WORDS[relationship];
-  const about = { personId: id, name: displayName };
+  const about = { personId: id, name: nameOf(person) };
 
   return (
     <Card className="gap-5 p-5 pt-8">
       <View className="items-center">
         <PersonAvatar person={person} size="xl" className="mb-3" />
         <Text variant="title" className="max-w-full text-center">
-          {displayName}
+          {about.name}
         </Text>
         <Text tone="quiet" className="max-w-full text-center">{`@${handle}`}</Text>
       </View>

@@ -8,6 +8,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { ShareButtons } from '@/shared/components/ui/ShareButtons';
 import { Text } from '@/shared/components/ui/Text';
 import { useMember } from '@/shared/hooks/useMember';
+import { nameOf } from '@/shared/hooks/usePeople';
 import { services } from '@/shared/services/registry';
 import { PALETTES } from '@/shared/theme/tokens';
 
@@ -25,7 +26,7 @@ export function OwnCode() {
       <View className="max-w-full items-center">
         <PersonAvatar person={profile} size="lg" className="mb-2" />
         <Text variant="heading" className="max-w-full text-center">
-          {profile.displayName}
+          {nameOf(profile)}
         </Text>
         <Text tone="quiet" className="max-w-full text-center">{`@${profile.handle}`}</Text>
       </View>

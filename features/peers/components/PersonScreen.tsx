@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Group } from '@/domain/groups/group';
 import { idField } from '@/domain/input/fields';
+import { quoted } from '@/domain/input/text';
 import { hasBlocked } from '@/domain/social/access';
 import type { Profile } from '@/domain/social/people';
 import { ProfileHero } from '@/features/profile/lazy';
@@ -27,7 +28,7 @@ import { QuietCallout } from './PeerWeek';
 function whatStays([first, ...others]: Group[]) {
   if (!first) return 'They are not notified.';
   const groups =
-    others.length > 0 ? `the ${others.length + 1} groups that you share` : `your group “${first.name}”`;
+    others.length > 0 ? `the ${others.length + 1} groups that you share` : `your group ${quoted(first.name)}`;
   return `You will still see each other’s items in ${groups}.`;
 }
 

@@ -1,6 +1,7 @@
 import type { Intent } from '@/domain/actions';
 import { routineAt, rulePath } from '@/domain/actions/ruleChanges';
 import type { Commitment } from '@/domain/commitments/commitment';
+import { isolate, quoted } from '@/domain/input/text';
 import { changedRuleTerms, latestTerms, type RuleEdit } from '@/domain/recurrence/rule';
 import { canSee } from '@/domain/social/access';
 import { type Doc, type DocPath, paths } from '@/domain/store/paths';
@@ -32,19 +33,19 @@ function nameOfPost(sync: Sync, { id, ownerId }: { id: string; ownerId: string |
   const access = cache.getDoc(paths.access.doc(memberId));
   if (post && access && canSee(access, post)) {
     postsSeen.set(sync, seen.set(id, post));
-    return `“${post.title}”`;
+    return quoted(post.title);
   }
   seen.delete(id);
   if (ownerId === memberId) return 'your commitment';
   const owner = cache.get<KnownPerson>(PEOPLE_KEY)?.docs.find((person) => person.id === ownerId)?.profile;
-  return owner ? `${owner.displayName}’s commitment` : 'a friend’s commitment';
+  return owner ? `${isolate(owner.displayName)}’s commitment` : 'a friend’s commitment';
 }
 
 function describeRoutineEdit({ shown, terms }: RuleEdit): Description {
   const { title, note, active, ...others } = shown ? changedRuleTerms(shown, terms) : terms;
   const onlyPauses = shown && active !== undefined && Object.keys(others).length === 0;
   const verb = onlyPauses ? (active ? 'Resume' : 'Pause') : 'Save';
-  return { icon: 'repeat', title: `${verb} the routine “${terms.title}”`, words: [title, note] };
+  return { icon: 'repeat', title: `${verb} the routine ${quoted(terms.title)}`, words: [title, note] };
 }
 
 /** An action as the member would put it, naming its commitment or routine. */
@@ -52,22 +53,22 @@ export function describeAction({ kind, payload }: Intent, sync: Sync): Descripti
   switch (kind) {
     case 'create': {
       const { title, note } = payload.terms;
-      return { icon: 'add', title: `Create “${title}”`, words: [title, note] };
+      return { icon: 'add', title: `Create ${quoted(title)}`, words: [title, note] };
     }
     case 'edit': {
       const { title, note } = payload.changes;
       return {
         icon: 'create-outline',
-        title: `Edit “${title ?? payload.commitment.title}”`,
+        title: `Edit ${quoted(title ?? payload.commitment.title)}`,
         words: [title, note],
       };
     }
     case 'delete':
-      return { icon: 'trash-outline', title: `Delete “${payload.commitment.title}”` };
+      return { icon: 'trash-outline', title: `Delete ${quoted(payload.commitment.title)}` };
     case 'complete':
       return {
         icon: 'checkmark',
-        title: `Complete “${payload.commitment.title}”${payload.photo ? ' with a photo' : ''}`,
+        title: `Complete ${quoted(payload.commitment.title)}${payload.photo ? ' with a photo' : ''}`,
         words: [payload.caption, payload.context],
       };
     case 'react': {
@@ -105,13 +106,13 @@ export function describeAction({ kind, payload }: Intent, sync: Sync): Descripti
       const rule = find(sync, 'recurring', rulePath(routineAt(payload.ruleId, sync.memberId)));
       return {
         icon: 'repeat',
-        title: rule ? `End the routine “${latestTerms(rule).title}”` : 'End a routine',
+        title: rule ? `End the routine ${quoted(latestTerms(rule).title)}` : 'End a routine',
       };
     }
     case 'rename':
       return {
         icon: 'person-outline',
-        title: `Change your name to “${payload.displayName}”`,
+        title: `Change your name to ${quoted(payload.displayName)}`,
         words: [payload.displayName],
       };
     case 'prefer':

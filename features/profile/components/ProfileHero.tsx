@@ -5,6 +5,7 @@ import type { Profile } from '@/domain/social/people';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Text } from '@/shared/components/ui/Text';
+import { nameOf } from '@/shared/hooks/usePeople';
 import { PALETTES } from '@/shared/theme/tokens';
 
 type Props = {
@@ -43,7 +44,7 @@ export function ProfileHero({ person, avatarAction, nameAction, children }: Prop
       <View className="absolute right-2 top-[102px]">{nameAction}</View>
       <View className="items-center px-4 pb-4 pt-2">
         <Text variant="title" className="max-w-full text-center">
-          {person.displayName}
+          {nameOf(person)}
         </Text>
         <Text tone="quiet" className="max-w-full text-center">{`@${person.handle}`}</Text>
         {Boolean(children) && <View className="mt-4 flex-row gap-2 self-stretch">{children}</View>}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
+import { MemberText } from '@/shared/components/ui/MemberText';
 import { Tag } from '@/shared/components/ui/Tag';
-import { Text } from '@/shared/components/ui/Text';
 
 import { ProofPhoto } from './ProofPhoto';
 
@@ -18,14 +18,14 @@ export function CompletionPost({ commitment: { title, completion }, className = 
   return (
     <View className={`gap-3 ${className}`}>
       {photo && <ProofPhoto photo={photo} label={`Proof photo for ${title}`} />}
-      {Boolean(caption) && <Text>{caption}</Text>}
-      {Boolean(context) && (
-        <View className="border-l-2 border-line pl-3">
-          <Text variant="caption" tone="quiet">
-            {context}
-          </Text>
-        </View>
-      )}
+      <MemberText text={caption} />
+      <MemberText
+        text={context}
+        lines={3}
+        variant="caption"
+        tone="quiet"
+        className="border-l-2 border-line pl-3"
+      />
       {hasTags && (
         <View className="flex-row flex-wrap gap-1.5">
           {focusMinutes !== null && (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { inFirstHour } from '@/domain/actions/ruleChanges';
+import { quoted } from '@/domain/input/text';
 import { isTarget, latestTerms, type RecurringRule, type RuleTerms } from '@/domain/recurrence/rule';
 import { ruleStatus } from '@/domain/recurrence/ruleStatus';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
@@ -27,7 +28,7 @@ function RuleMenu({ rule, edit, save, end, busy }: Controls & { rule: RecurringR
 
   async function askToEnd() {
     const confirmed = await askToConfirm({
-      title: `End “${title}”?`,
+      title: `End ${quoted(title)}?`,
       message: whatEndingDoes(rule),
       confirmLabel: 'End',
       destructive: true,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { isolate } from '@/domain/input/text';
 import { type Access, withoutBlocked } from '@/domain/social/access';
 import { isActivityEvent, placeOf } from '@/domain/social/notices';
 import { paths } from '@/domain/store/paths';
@@ -30,7 +31,7 @@ export async function announceActivity(sync: Sync, access: Access) {
     const actor = actors.find(({ id }) => id === notice.actorId);
     if (!actor) return [];
     const { deed, detail } = describeEvent(notice);
-    const words = { title: `${actor.displayName} ${deed}`, body: detail };
+    const words = { title: `${isolate(actor.displayName)} ${deed}`, body: detail };
     return { id: notice.id, at: notice.createdAt, path: placeOf(notice), ...words };
   });
   await Promise.all([
