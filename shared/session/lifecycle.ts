@@ -10,7 +10,7 @@ import { watchNetwork } from '@/shared/services/device/watchNetwork';
 import { callServer, loadClient } from '@/shared/services/firebase/callServer';
 import type { Client } from '@/shared/services/firebase/createClient';
 import { connectAs, type Database } from '@/shared/services/firebase/remote';
-import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
+import { draftPhotos, queuedPhotos } from '@/shared/services/media/queuedPhotos';
 import { reportUnexpected, services } from '@/shared/services/registry';
 import { accountStorage, scopedStorage, storedAccountIds } from '@/shared/services/storage';
 import { openSync, QUEUE_SCOPE } from '@/shared/sync/openSync';
@@ -94,6 +94,7 @@ export const endSession = (memberId: string, cause: 'signedOut' | 'deleted') =>
     const stored = accountStorage(AsyncStorage, memberId);
     const keys = await stored.keys();
     await stored.remove(...keys.filter((key) => cause === 'deleted' || !key.startsWith(`${QUEUE_SCOPE}/`)));
+    await draftPhotos.releaseAllOf(memberId);
     if (cause === 'deleted') await queuedPhotos.releaseAllOf(memberId);
   });
 

@@ -12,6 +12,7 @@ import {
 import type { FocusSession } from '@/domain/commitments/focus';
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { type RefusalCode, refusalMessage } from '@/domain/input/refusals';
+import { filterWords } from '@/domain/input/wordFilter';
 import { useProofSession } from '@/features/focus/lazy';
 import { type PhotoDraft, PhotoField, usePhotoDraft } from '@/features/proof/lazy';
 import { Button } from '@/shared/components/ui/Button';
@@ -21,6 +22,7 @@ import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { Page } from '@/shared/components/ui/Page';
 import { Text } from '@/shared/components/ui/Text';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useFormDraft } from '@/shared/hooks/useDraft';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useSync } from '@/shared/hooks/useMember';
 import { useEnqueue, useHeldCompletions } from '@/shared/hooks/useQueue';
@@ -33,6 +35,8 @@ import { CommitmentSummary } from './CommitmentSummary';
 import { StartFocusButton } from './StartFocusButton';
 
 type CompletionWords = Pick<Completion, 'caption' | 'context'>;
+
+const sharedWordsSchema = completionWordsSchema.superRefine(filterWords('caption', 'context'));
 
 /** Queues the completion. The function resolves to false if it came too late, or could not be stored. */
 function useComplete(commitment: Commitment, photoDraft: PhotoDraft, session: FocusSession | null) {
@@ -82,17 +86,20 @@ function CompleteForm({ latest }: { latest: Commitment }) {
   // What was begun as private stays so, even if another device shares the commitment meanwhile.
   const [beganPrivate] = useState(latest.visibility === 'private');
   const commitment: Commitment = beganPrivate ? { ...latest, visibility: 'private' } : latest;
-  const photo = usePhotoDraft();
+  const draftName = `complete/${latest.id}`;
+  const photo = usePhotoDraft(draftName);
   const session = useProofSession(commitment);
   const complete = useComplete(commitment, photo, session);
   const amend = useAmend(photo);
   const held = useHeldCompletions().find(({ payload }) => payload.commitment.id === latest.id);
   const [tick] = useState(held);
   const [wantsContext, setWantsContext] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(completionWordsSchema),
+  const form = useForm({
+    resolver: zodResolver(commitment.visibility === 'private' ? completionWordsSchema : sharedWordsSchema),
     defaultValues: { caption: '', context: '' },
   });
+  const { control, handleSubmit, formState } = form;
+  useFormDraft(draftName, form);
   const leave = useDiscardGuard(formState.isDirty || photo.hasPhoto);
   const { saveOnce, saving } = useSaveOnce(async (words: CompletionWords) => {
     const queued = await (tick ? amend(tick, words) : complete(words));

@@ -87,7 +87,7 @@ const OFFER = 'Add a photo of what you got done, if you like. Only you will see 
 
 /** The end of a finished session that has no open commitment to complete. */
 function SessionPhotoOffer({ session, commitment }: { session: FocusSession; commitment?: Commitment }) {
-  const draft = usePhotoDraft();
+  const draft = usePhotoDraft(`session/${session.id}`);
   const enqueue = useEnqueue();
   const leave = useDiscardGuard(draft.hasPhoto);
   const save = useMutation({

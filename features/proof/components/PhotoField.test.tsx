@@ -12,13 +12,23 @@ import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { useToasts } from '@/shared/components/feedback/toast';
 import { Button } from '@/shared/components/ui/Button';
 import { ownDialogIsOpen, withOwnDialog } from '@/shared/services/device/ownDialogs';
-import { queuedPhotos } from '@/shared/services/media/queuedPhotos';
+import { draftPhotos, queuedPhotos } from '@/shared/services/media/queuedPhotos';
 import { controlAppState } from '@/tests/support/jest/appState';
 
 import { usePhotoDraft } from '../hooks/usePhotoDraft';
 import { useReturnFromPicker } from '../hooks/useReturnFromPicker';
 import { PhotoChooser } from './PhotoChooser';
 import { PhotoField } from './PhotoField';
+
+const mockDrafts = new Map<string, unknown>();
+const mockSync = {
+  memberId: 'ann',
+  drafts: {
+    get: (name: string) => mockDrafts.get(name),
+    put: (name: string, draft: unknown) => void mockDrafts.set(name, draft),
+    remove: (name: string) => void mockDrafts.delete(name),
+  },
+};
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker');
@@ -34,7 +44,7 @@ jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: 'CameraView',
 }));
-jest.mock('@/shared/hooks/useMember', () => ({ useSync: () => ({ memberId: 'ann' }) }));
+jest.mock('@/shared/hooks/useMember', () => ({ useSync: () => mockSync }));
 jest.mock('@/shared/services/registry', () => ({ services: () => ({ crashes: { report: jest.fn() } }) }));
 // Jest can't run `import()`.
 jest.mock('../services/loadLibraries', () => ({
@@ -74,7 +84,7 @@ function grainyPicture() {
 }
 
 function Form() {
-  const draft = usePhotoDraft();
+  const draft = usePhotoDraft('form');
   return (
     <>
       <PhotoField draft={draft} />
@@ -93,6 +103,7 @@ const press = (name: string) => act(async () => fireEvent.press(screen.getByRole
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockDrafts.clear();
   kept.mockResolvedValue(true);
   allow('undetermined', 'undetermined');
   original.write('pixels and a location');
@@ -189,6 +200,20 @@ test('a photo whose action could not be queued is not left on the device', async
   expect(button('Remove photo')).toBeOnTheScreen();
 });
 
+test('a photo outlasts an app that Android unmounts out of sight, and not a form that is left', async () => {
+  await open();
+  await press('From library');
+  const { key } = mockDrafts.get('form/photo') as { key: string };
+  await act(async () => setAppState('background'));
+  screen.unmount();
+
+  setAppState('active');
+  await open();
+  expect(button('Remove photo')).toBeOnTheScreen();
+  screen.unmount();
+  expect([mockDrafts.size, await draftPhotos.find(key)]).toEqual([0, null]);
+});
+
 test('the chooser hands over a small square for an avatar', async () => {
   await open(<PhotoChooser visible square onClose={jest.fn()} onChosen={kept} />);
   await press('Choose from library');
@@ -221,6 +246,7 @@ test('a photo picked after Android has ended the app returns to its own form, an
   expect(screen.queryAllByRole('button', { name: 'Replace' })).toHaveLength(Number(isAndroid));
 
   restarted.unmount();
+  mockDrafts.clear();
   await open();
   expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
 });

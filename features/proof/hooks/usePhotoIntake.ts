@@ -50,7 +50,11 @@ const NOT_LOADED = 'That didn’t open. Check your connection and try again.';
 
 type Images = Awaited<ReturnType<typeof loadImages>>;
 
-type Options = { square?: boolean; onPhoto(photo: LocalPhoto): void; onProblem(message: string): void };
+type Options = {
+  square?: boolean;
+  onPhoto(photo: LocalPhoto): void | Promise<void>;
+  onProblem(message: string): void;
+};
 
 /** Gets a photo from the camera or the library, ready to upload. Its user draws the `CameraModal`. */
 export function usePhotoIntake({ square = false, onPhoto, onProblem }: Options) {
@@ -65,7 +69,7 @@ export function usePhotoIntake({ square = false, onPhoto, onProblem }: Options) 
       const uri = await obtain(images);
       if (!uri) return;
       setBusy(true);
-      onPhoto(await images.reencode(uri, { square }));
+      await onPhoto(await images.reencode(uri, { square }));
     } catch {
       onProblem(UNREADABLE);
     }
