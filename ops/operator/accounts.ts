@@ -7,7 +7,7 @@ import { deletions } from '@/functions/src/modules/deletion/deletions';
 import { findAuthUser } from '@/functions/src/platform/authUsers';
 import { pagesOf, type Reader, reader, transact } from '@/functions/src/platform/store';
 
-import { HOW_TO_APPEAL, type OperatorContext, type Project, record, tell } from './context';
+import { type Acting, HOW_TO_APPEAL, type Project, record, tell } from './context';
 import { activeAccounts } from './queries';
 
 async function lookUp({ db, auth }: Project, name: string) {
@@ -31,7 +31,7 @@ async function requireAccess(read: Reader, memberId: string) {
   return access;
 }
 
-export const suspend = (ctx: OperatorContext, memberId: string, reason: string) =>
+export const suspend = (ctx: Acting, memberId: string, reason: string) =>
   transact(ctx.db, async (tx) => {
     if ((await requireAccess(tx, memberId)).suspension) throw new Error('That account is already suspended.');
     tx.update(paths.access.doc(memberId), { suspension: { reason } });
@@ -43,7 +43,7 @@ export const suspend = (ctx: OperatorContext, memberId: string, reason: string) 
     ]);
   });
 
-export const restore = (ctx: OperatorContext, memberId: string, reason: string) =>
+export const restore = (ctx: Acting, memberId: string, reason: string) =>
   transact(ctx.db, async (tx) => {
     if (!(await requireAccess(tx, memberId)).suspension) throw new Error('That account is not suspended.');
     tx.update(paths.access.doc(memberId), { suspension: FieldValue.delete() });
@@ -55,7 +55,7 @@ export const restore = (ctx: OperatorContext, memberId: string, reason: string) 
   });
 
 /** The minute job then closes the account as if its member had, with the keys that only the server holds. */
-export async function orderDeletion(ctx: OperatorContext, memberId: string, reason: string) {
+export async function orderDeletion(ctx: Acting, memberId: string, reason: string) {
   const { db, auth, now } = ctx;
   const address = (await findAuthUser(auth, memberId))?.email;
   await transact(db, async (tx) => {

@@ -8,11 +8,13 @@ import type { Writer } from '@/functions/src/platform/store';
 /** The operator holds none of the server's secrets. What needs one is left to the server's jobs. */
 export type Project = Pick<ServerContext, 'db' | 'auth'> & { services: Pick<ServerServices, 'media'> };
 
-export type OperatorContext = Project & { now: number; by: string };
+export type Acting = Pick<ServerContext, 'db' | 'auth' | 'now'> & Pick<Decision, 'by'>;
+
+export type OperatorContext = Project & Acting;
 
 export function record(
   tx: Writer,
-  { by, now }: OperatorContext,
+  { by, now }: Acting,
   decision: Pick<Decision, 'act' | 'memberId' | 'reason'> & Partial<Pick<Decision, 'parts'>>,
 ) {
   const id = randomUUID();
@@ -24,7 +26,7 @@ export const HOW_TO_APPEAL = 'To appeal, write to the address on the Support pag
 
 export function tell(
   tx: Writer,
-  { now }: OperatorContext,
+  { now }: Acting,
   to: OutboxMail['to'],
   subject: string,
   paragraphs: string[],
