@@ -1,7 +1,7 @@
 import { dropCommitment } from '@/domain/actions/effects';
 import { paths } from '@/domain/store/paths';
 import { chunksOf } from '@/domain/store/query';
-import { MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { transact } from '@/functions/src/platform/store';
 
 import { addRule } from '../support/groups';
@@ -96,4 +96,46 @@ test("outcomes, occurrences and other people's commitments can't be deleted", as
     });
   }
   expect(await sandbox.all(paths.commitments)).toHaveLength(4);
+});
+
+test('a deletion after the first hour tells those who nudged, reacted or commented, while they are peers', async ({
+  sandbox,
+}) => {
+  const { addMember, command } = sandbox;
+  const [ann, nudger, reactor, commenter, onlooker] = await Promise.all([
+    addMember(),
+    addMember(),
+    addMember(),
+    addMember(),
+    addMember(),
+  ]);
+  const friends = [nudger, reactor, commenter, onlooker];
+  await sandbox.makePeers(ann, ...friends);
+  const titlesTold = () =>
+    Promise.all(
+      friends.map(async ({ id }) =>
+        (await sandbox.all(paths.inbox(id)))
+          .flatMap((notice) => (notice.kind === 'deleted' ? notice.titles : []))
+          .join(),
+      ),
+    );
+  async function deleteAfter(wait: number, title: string) {
+    const item = await sandbox.addCommitment(ann, { title, deadline: sandbox.now() + DAY });
+    await command(nudger, 'nudge', { commitmentId: item.id });
+    await sandbox.react(reactor, item, '💪');
+    await sandbox.comment(commenter, item, 'Go!');
+    sandbox.advance(wait);
+    await sandbox.act(ann, remove(item));
+  }
+
+  await deleteAfter(HOUR, 'A slip');
+  expect(await titlesTold()).toEqual(['', '', '', '']);
+  await deleteAfter(HOUR + 1, 'Run');
+  await sandbox.update(paths.settings.doc(reactor.id), { activitySeenAt: sandbox.now() });
+  await deleteAfter(HOUR + 1, 'Swim');
+  expect(await titlesTold()).toEqual(['Swim,Run', 'Swim', 'Swim,Run', '']);
+
+  await command(ann, 'removePeer', { personId: nudger.id });
+  await command(commenter, 'block', { personId: ann.id });
+  expect(await titlesTold()).toEqual(['', 'Swim', '', '']);
 });

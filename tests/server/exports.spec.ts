@@ -33,6 +33,7 @@ test("an export holds all of the member's own, and nothing that is only another'
     commitments: hers(5),
     comments: [{ commitmentId: bobsItem.id, body: 'Well done' }],
     reactions: [{ commitmentId: bobsItem.id, emoji: '🔥' }],
+    mutes: [{ commitmentId: bobsItem.id }],
     focusSessions: hers(1),
     streakDays: [{ date: '2027-02-10', completions: 2 }],
     ledger: [{ id: '2027' }],

@@ -8,7 +8,7 @@ import { requestCode } from '@/functions/src/modules/signIn/requestCode';
 import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
 import { addGroup, addRule } from './groups';
-import { remove } from './intents';
+import { mute, remove } from './intents';
 import { addPhoto } from './photos';
 import type { Sandbox } from './sandbox';
 
@@ -64,6 +64,13 @@ export async function addFullAccount(sandbox: Sandbox) {
     await command(author, 'report', { reportId: randomUUID(), target, reason: 'spam', details: '' });
   }
   await sandbox.comment(bob, bobsItem, "Bob's own words");
+  await sandbox.act(ann, mute(bobsItem));
+  await command(ann, 'thinkOf', { personId: bob.id });
+  // A reply on her post leaves a notice that is neither by her nor for her.
+  const passing = await addMember();
+  await sandbox.makePeers(ann, passing);
+  await sandbox.comment(passing, annsPost, 'Agreed');
+  await command(ann, 'removePeer', { personId: passing.id });
 
   return { ann, bob, bobsItem, groupIds: { led, left } };
 }

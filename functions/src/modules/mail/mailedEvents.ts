@@ -53,7 +53,7 @@ const DEEDS: { [One in Kind]: Deed<ActivityEvent & { kind: One }> | null } = {
   },
   comment: whileVisible('commented on your commitment'),
   reply: whileVisible('replied in a thread that you’re in'),
-  thinkingOfYou: () => 'is thinking of you',
+  thinkingOfYou: ({ actorId }, { member }) => member.peerIds.includes(actorId) && 'is thinking of you',
   reaction: null,
   kept: null,
   deleted: null,

@@ -1,0 +1,46 @@
+import { paths } from '@/domain/store/paths';
+
+import { addGroup } from '../support/groups';
+import { removePhoto } from '../support/intents';
+import { pathsMentioning } from '../support/mentions';
+import { addPhoto, newPhotoKey } from '../support/photos';
+import { expect, test } from '../support/server';
+import { resultsOf } from '../support/verdicts';
+
+const TOLD = { peers: ['ann', 'peer'], group: ['ann', 'mate'], private: ['ann'] };
+
+for (const visibility of ['peers', 'group', 'private'] as const) {
+  test(`a ${visibility} post’s photo leaves the server, and only its audience’s devices are told`, async ({
+    sandbox,
+  }) => {
+    const [ann, peer, mate] = await Promise.all([
+      sandbox.addMember(),
+      sandbox.addMember(),
+      sandbox.addMember(),
+    ]);
+    const groupId = await addGroup(sandbox, await sandbox.addMember(), [ann, mate]);
+    await sandbox.makePeers(ann, peer);
+    const run = await sandbox.addCommitment(ann, {
+      visibility,
+      groupId: visibility === 'group' ? groupId : null,
+    });
+    const photoKey = await addPhoto(sandbox, ann);
+    await sandbox.complete(run, { photoKey, caption: 'Made it' });
+
+    expect(await resultsOf(sandbox.send(peer, removePhoto(run, photoKey)))).toEqual(['commitment-gone']);
+    await sandbox.act(ann, removePhoto(run, newPhotoKey(ann)));
+    expect([...sandbox.files.keys()]).toEqual([photoKey]);
+
+    await sandbox.send(ann, removePhoto(run, photoKey), removePhoto(run, photoKey));
+    expect([...sandbox.files.keys(), ...(await pathsMentioning(sandbox.db, [photoKey]))]).toEqual([]);
+    expect(await sandbox.get(paths.commitments.doc(run.id))).toMatchObject({
+      state: 'done',
+      completion: { photo: null, photoRemoved: true, caption: 'Made it' },
+    });
+    const told: string[] = [];
+    for (const [name, { id }] of Object.entries({ ann, peer, mate })) {
+      if ((await sandbox.get(paths.access.doc(id)))?.photoRemovedAt) told.push(name);
+    }
+    expect(told).toEqual(TOLD[visibility]);
+  });
+}
