@@ -32,6 +32,9 @@ const USUAL: Omit<RuleTerms, 'title'> = {
 /** Today, and the days on which her streak broke. */
 const MAYAS_EMPTY_DAYS = [0, 7, 11];
 
+/** He has gone quiet. */
+const JONAS_EMPTY_DAYS = [0, 1, 2, 3];
+
 const RUN: Recurrence = {
   author: 'maya',
   daysAgo: 21,
@@ -39,7 +42,7 @@ const RUN: Recurrence = {
   habits: [
     { person: 'maya', time: '07:40', skips: MAYAS_EMPTY_DAYS },
     { person: 'theo', time: '08:25', skips: [] },
-    { person: 'jonas', time: '18:15', skips: [8, 9, 10, 11, 16, 17, 18] },
+    { person: 'jonas', time: '18:15', skips: [...JONAS_EMPTY_DAYS, 8, 9, 10, 11, 16, 17, 18] },
     { person: 'lucia', time: '19:05', skips: [12, 13, 14, 15] },
   ],
 };
@@ -51,7 +54,7 @@ const STRETCH: Recurrence = {
   habits: [
     { person: 'maya', time: '07:55', skips: MAYAS_EMPTY_DAYS },
     { person: 'theo', time: '07:30', skips: [], lastCaption: 'My toes are now within sight.' },
-    { person: 'jonas', time: '12:40', skips: [0, 2] },
+    { person: 'jonas', time: '12:40', skips: JONAS_EMPTY_DAYS },
     { person: 'lucia', time: '09:10', skips: [], lastCaption: 'On the balcony, supervised by the cat.' },
   ],
 };

@@ -71,7 +71,7 @@ export const HISTORY: [Person, Outcome[]][] = [
     [11, '18:20', 'Update my CV'],
     [10, '17:05', 'Apply for two jobs'],
     [6, '11:30', 'Fix the bike light'],
-    [2, '15:45', 'Write the cover letter'],
+    [4, '15:45', 'Write the cover letter'],
     [1, '19:00', 'Put my portfolio online', {
       missed: true,
       reactions: [['theo', '😬'], ['maya', '❤️']],
