@@ -9,7 +9,7 @@ import { describe, enteredIn, itemOf, shownAudience, wordsIn } from './words';
 import type { Deed, World } from './world';
 
 /** The document whose fields a deed sets, if it is still there. */
-function targetOf(deed: Deed, { people, commitments, routines, reactionsTo }: Records) {
+function targetOf(deed: Deed, { people, commitments, routines, reactionsTo, mutesOf }: Records) {
   const { id, profile, settings } = people.get(deed.device.member.id)!;
   const item = `${itemOf(deed)}`;
   const commitment = commitments.get(item);
@@ -19,6 +19,7 @@ function targetOf(deed: Deed, { people, commitments, routines, reactionsTo }: Re
     create: commitment,
     edit: commitment,
     saveRoutine: routines.get(item)?.versions.at(-1),
+    mute: commitment && { muted: mutesOf(item).some(({ userId }) => userId === id) },
     react: commitment && (reactionsTo(item).find(({ userId }) => userId === id) ?? { emoji: null }),
   };
   return targets[deed.kind];
@@ -78,6 +79,7 @@ export function checkDeeds(world: World, records: Records, compare: Compare) {
     ...payloadsOf(accepted, 'delete').map(({ commitment }) => commitment.id),
     ...payloadsOf(accepted, 'uncomment').map(({ commentId }) => commentId),
   ]);
+  const takenDown = new Set(payloadsOf(accepted, 'removePhoto').map(({ photoKey }) => photoKey));
   const completed = new Set(payloadsOf(accepted, 'complete').map(({ commitment }) => commitment.id));
   // Copies are found by their words, and not by their ids.
   const titled = groupBy([...commitments.values()], ({ title }) => title);
@@ -92,7 +94,14 @@ export function checkDeeds(world: World, records: Records, compare: Compare) {
     checkNotSent(world, records, deed, compare);
 
     const photo = photoOf(deed);
-    if (photo && stands) {
+    const isTakenDown = photo !== null && takenDown.has(photo.key);
+    if (isTakenDown && stands) {
+      compare(
+        `What is left of the photo of ${subject}`,
+        [photoFiles.get(photo.key), photos.has(photo.key)],
+        [null, false],
+      );
+    } else if (photo && stands) {
       const isWhole = photoFiles.get(photo.key)?.equals(photosTaken.get(photo.key)!);
       compare(
         `The photo of ${subject} is stored for good`,
@@ -121,7 +130,7 @@ export function checkDeeds(world: World, records: Records, compare: Compare) {
       const posts = captioned.get(payload.caption) ?? [];
       copies(posts.length);
       for (const { completion, createdAt } of posts) {
-        compare(`The photo on the post of ${subject}`, completion!.photo, photo);
+        compare(`The photo on the post of ${subject}`, completion!.photo, isTakenDown ? null : photo);
         const isOnTime = Math.abs(completion!.completedAt - Math.max(deed.madeAt, createdAt)) <= PRECISION;
         if (!isOnTime && !deed.device.clockWasSet)
           compare(`The moment of ${subject}`, completion!.completedAt, deed.madeAt);

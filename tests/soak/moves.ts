@@ -33,6 +33,8 @@ const WEIGHTS = {
   react: 7,
   comment: 8,
   uncomment: 4,
+  mute: 1,
+  removePhoto: 2,
   focus: 3,
   saveRoutine: 6,
   endRoutine: 1,
@@ -186,6 +188,11 @@ export function nextMove(world: World, { device, clock, screens }: App, dice: Di
       return (
         comment && [tap({ kind: 'uncomment', payload: { post: comment.post, commentId: comment.commentId } })]
       );
+    },
+    mute: () => post && onceOrTwice(() => intents.mute(post, dice.chance(0.5))),
+    removePhoto() {
+      const own = dice.pick(shown.filter(({ ownerId, completion }) => ownerId === me && completion?.photo));
+      return own && [tap(intents.removePhoto(own, own.completion!.photo!.key))];
     },
     focus() {
       const { session, taps } = focus(

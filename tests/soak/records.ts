@@ -1,5 +1,5 @@
 import type { Completion } from '@/domain/commitments/commitment';
-import type { Comment, Reaction } from '@/domain/social/thread';
+import type { Comment, Mute, Reaction } from '@/domain/social/thread';
 import { type Collection, type Doc, paths } from '@/domain/store/paths';
 import { groupBy } from '@/functions/src/platform/groupBy';
 
@@ -24,6 +24,7 @@ export async function readRecords({ db, server, members, photosTaken }: World) {
       profile: await server.get(paths.profiles.doc(id)),
       settings: await server.get(paths.settings.doc(id)),
       streak: await server.get(paths.streaks.doc(id)),
+      inbox: await server.all(paths.inbox(id)),
       ledger: await server.all(paths.ledger(id)),
       routines: await server.all(paths.recurring({ holderId: id, groupId: null })),
       streakDays: await whose(paths.streakDays, 'userId', id),
@@ -45,6 +46,7 @@ export async function readRecords({ db, server, members, photosTaken }: World) {
     photos: byId(people.flatMap(({ photos }) => photos)),
     completionsOf: await byCommitment<Completion>('completions'),
     commentsOn: await byCommitment<Comment>('comments'),
+    mutesOf: await byCommitment<Mute>('mutes'),
     reactionsTo: await byCommitment<Reaction>('reactions'),
   };
 }

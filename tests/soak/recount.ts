@@ -72,6 +72,12 @@ export function recountCommitments(records: Records, jobRanAt: number, compare: 
     if (deadline <= jobRanAt) compare(`The outcome of ${id}`, state, completion ? 'done' : 'failed');
     if (deadline > Date.now()) compare(`The state of ${id}`, state, completion ? 'done' : 'open');
   }
+  for (const notice of [...records.people.values()].flatMap(({ inbox }) => inbox)) {
+    // A deleted commitment's notices may be waiting for their sweep.
+    if (!('commentId' in notice) || !records.commitments.has(notice.commitmentId)) continue;
+    const stands = records.commentsOn(notice.commitmentId).some(({ id }) => id === notice.commentId);
+    compare(`The comment behind ${notice.id}`, stands, true);
+  }
 }
 
 function scoreOf(id: string, occurrences: Commitment[]) {

@@ -22,6 +22,8 @@ export function enteredIn({ kind, payload }: Intent): Record<string, unknown> {
       return { body: payload.body };
     case 'react':
       return { emoji: payload.emoji };
+    case 'mute':
+      return { muted: payload.muted };
     case 'rename':
       return payload;
     case 'saveRoutine':
