@@ -111,7 +111,7 @@ test('every route and the main sheets are accessible and fit a small phone, with
   await openDialog('Options for this post');
   await openDialog('Report this post');
   await visit('/peers', 'Peers');
-  await visit('/people/[id]', 'Peer', bo.id);
+  await visit('/people/[id]', bo.displayName, bo.id);
   await visit('/invite/[handle]', 'Invitation', cy.handle);
   await visit('/qr', 'Invite a friend');
   await visit('/groups', 'Groups');

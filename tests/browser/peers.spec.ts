@@ -79,6 +79,7 @@ test('removing a peer names the shared group, and clears both sides at once', as
   ]);
   for (const page of pages) await expect(button(page, /Call home/)).toBeVisible();
 
+  await button(pages[0], 'Options for this person').click();
   await button(pages[0], 'Remove peer').click();
   const question = pages[0].getByRole('dialog', { name: 'Remove Ben Oka?' });
   await expect(question).toContainText('still see each other’s items in your group “Early birds”');

@@ -56,6 +56,7 @@ test('a member reports a comment, blocks its author, and later unblocks them', a
     await expect(page.getByText('Block Rex Poe?')).toBeVisible();
     await button('Block').click();
     await expect(page.getByText('Rex Poe is blocked.')).toBeVisible();
+    await button('Keep them').click();
     await expect(comment(page, jibe.body)).toHaveCount(0);
     await expect(page.getByRole('checkbox', { name: 'Ouch', exact: true })).toBeVisible();
     await button('Back').click();
