@@ -37,13 +37,16 @@ export function RankMark({ rank, done }: { rank: number; done: number }) {
   );
 }
 
-function PlaceRow({ place: { id, rank, done, failed, streak, percent } }: { place: LeaderboardPlace }) {
+type PlaceProps = { place: LeaderboardPlace; hasHadOutcomes: boolean };
+
+function PlaceRow({ place: { id, rank, done, failed, streak, percent }, hasHadOutcomes }: PlaceProps) {
   const person = usePerson(id);
   const own = useMember().id === id;
   const cramped = useCramped();
   const ranked = percent !== null;
   const who = own ? `${nameOf(person)} (you)` : nameOf(person);
-  const record = ranked ? `${done} of ${done + failed} kept` : 'No outcomes yet';
+  const noRecord = hasHadOutcomes ? 'No outcomes in the last 30 days' : 'No outcomes yet';
+  const record = ranked ? `${done} of ${done + failed} kept` : noRecord;
   const run = `${streak} in a row`;
 
   return (
@@ -84,8 +87,6 @@ function PlaceRow({ place: { id, rank, done, failed, streak, percent } }: { plac
 // Members overtake each other, and the list must not follow the one who was on top.
 const STAY_PUT = { disabled: true };
 
-const renderPlace = ({ item }: { item: LeaderboardPlace }) => <PlaceRow place={item} />;
-
 const HowItRanks = () => (
   <Text variant="caption" tone="quiet" className="px-4 pt-4 text-center web:text-balance">
     The share of this group’s commitments kept in the last 30 days. The longer run breaks a tie.
@@ -101,7 +102,9 @@ export function Ranking({ group, standings }: { group: Group; standings: LiveLis
     <PageList
       data={leaderboardWith(group, standings.docs, occurrences, now)}
       keyExtractor={({ id }) => id}
-      renderItem={renderPlace}
+      renderItem={({ item }) => (
+        <PlaceRow place={item} hasHadOutcomes={standings.docs.some(({ id }) => id === item.id)} />
+      )}
       ListFooterComponent={HowItRanks}
       maintainVisibleContentPosition={STAY_PUT}
     />

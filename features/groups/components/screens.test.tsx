@@ -97,3 +97,14 @@ test('a sixth seat is refused while the group is still being made', async () => 
   expect(await screen.findByText('Group is full.')).toBeTruthy();
   expect(screen.getAllByText('Has a seat')).toHaveLength(4);
 });
+
+test('a run from over 30 days ago does not stand beside "No outcomes yet"', async () => {
+  await open(() => <GroupScreen id="club" />);
+  const standings = [{ id: 'Rex', outcomes: {}, carried: 1 }];
+  act(() => sync.cache.put('group:club:standings', { docs: standings, hasMore: false }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Leaderboard' }));
+
+  const place = await screen.findByLabelText('Rex: No outcomes in the last 30 days');
+  expect(within(place).getByText('1 in a row')).toBeTruthy();
+  expect(screen.getByLabelText('Ann (you): No outcomes yet')).toBeTruthy();
+});
