@@ -18,6 +18,7 @@ const SHARED_BY_COMMAND: { [Name in CommandName]?: (input: CommandInput<Name>) =
   createGroup: ({ name, rules }) => [name, ...rules.flatMap(({ terms }) => termsWords(terms))],
   setChallenge: ({ stake }) => [stake],
   renameGroup: ({ name }) => [name],
+  setChallenge: ({ stake }) => [stake],
   saveRule: ({ terms }) => termsWords(terms),
 };
 

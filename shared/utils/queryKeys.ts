@@ -4,6 +4,7 @@ export const queryKeys = {
   entry: (key: string) => ['entry', key] as const,
   photo: (key: string) => ['photo', key] as const,
   groupLink: (token: string) => ['groupLink', token] as const,
+  signInAddress: ['signInAddress'] as const,
   handleCheck: (handle: string | undefined) => ['handle', handle] as const,
   handleSearch: (prefix: string | undefined) => ['handles', prefix] as const,
 };

@@ -5,6 +5,7 @@ import { codeRecordId, codeRecords } from '@/functions/src/modules/signIn/codeRe
 import { requestCode } from '@/functions/src/modules/signIn/requestCode';
 import { verifyCode } from '@/functions/src/modules/signIn/verifyCode';
 import { userWithProvenAddress } from '@/functions/src/platform/authUsers';
+import { MailError } from '@/functions/src/platform/smtpMailer';
 
 import { addresses, NETWORK } from '../support/addresses';
 import { pathsMentioning } from '../support/mentions';
@@ -216,6 +217,20 @@ test('a failed send keeps the allowance and the earlier code', async ({ sandbox 
   sandbox.services.mailer = mailer;
   expect(await verdictOf(signIn(sandbox, code))).toBe('ok');
   expect(await verdictOf(askForCode(sandbox))).toBe('ok');
+});
+
+test("a mail server's fault is named as ours, and only its refusal of the address as the address's", async ({
+  sandbox,
+}) => {
+  for (const [failure, words] of [
+    [{ code: 'ESOCKET', command: 'CONN' }, 'The fault is ours'],
+    [{ command: 'RCPT TO', responseCode: 451 }, 'The fault is ours'],
+    [{ command: 'DATA', responseCode: 554 }, 'The fault is ours'],
+    [{ command: 'RCPT TO', responseCode: 550 }, 'Check it'],
+  ] as const) {
+    sandbox.services.mailer = { send: () => Promise.reject(new MailError(failure)) };
+    await expect(askForCode(sandbox)).rejects.toThrow(words);
+  }
 });
 
 test('replies are the same with and without an account', async ({ sandbox }) => {

@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { Refusal, refusalMessage } from '@/domain/input/refusals';
+import { filterWords, wordsRefusal } from '@/domain/input/wordFilter';
 import { newMemberSchema } from '@/domain/social/people';
 import { ZonePickerRow } from '@/features/settings/lazy';
 import { Button } from '@/shared/components/ui/Button';
@@ -33,18 +34,19 @@ function useHandleCheck(typed: string) {
     gcTime: 0,
   });
   const taken = data?.available === false ? refusalMessage('handle-taken') : undefined;
+  const refused = wordsRefusal(typed)?.message;
 
   return {
     checking: handle !== undefined && isPending,
-    freeHandle: data?.available ? handle : undefined,
+    freeHandle: data?.available && !refused ? handle : undefined,
     // Every handle starts out too short.
-    problem: flaw && flaw.code !== 'too_small' ? flaw.message : taken,
+    problem: flaw && flaw.code !== 'too_small' ? flaw.message : (taken ?? (settled ? refused : undefined)),
   };
 }
 
 function NewMemberForm() {
   const { control, handleSubmit, setError, setFocus, setValue, formState } = useForm({
-    resolver: zodResolver(newMemberSchema),
+    resolver: zodResolver(newMemberSchema.superRefine(filterWords('displayName', 'handle'))),
     defaultValues: { displayName: '', handle: '', timezone: deviceZone() ?? 'UTC' },
   });
   const { isSubmitting, isSubmitSuccessful, errors } = formState;

@@ -13,6 +13,7 @@ import {
 } from '@/domain/groups/challenge';
 import type { Group } from '@/domain/groups/group';
 import { TEXT_LIMITS } from '@/domain/input/limits';
+import { filterWords } from '@/domain/input/wordFilter';
 import { isTarget, latestTerms } from '@/domain/recurrence/rule';
 import { addDays, isLocalDate, type LocalDate } from '@/domain/time';
 import { useCurrentRules } from '@/features/recurring/lazy';
@@ -44,7 +45,7 @@ function ChallengeForm({ group, like }: { group: Group; like?: ChallengeTerms })
   const [challengeId] = useState(newId);
   const tomorrow = addDays(today, 1);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(challengeTermsSchema(today)),
+    resolver: zodResolver(challengeTermsSchema(today).superRefine(filterWords('stake'))),
     defaultValues: {
       firstDate: tomorrow,
       lastDate: lastOf(tomorrow, like ? lengthOf(like) : USUAL_LENGTH),

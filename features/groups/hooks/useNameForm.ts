@@ -4,8 +4,9 @@ import { z } from 'zod/v3';
 
 import { groupNameField } from '@/domain/groups/group';
 import { TEXT_LIMITS } from '@/domain/input/limits';
+import { filterWords } from '@/domain/input/wordFilter';
 
-const resolver = zodResolver(z.object({ name: groupNameField }));
+const resolver = zodResolver(z.object({ name: groupNameField }).superRefine(filterWords('name')));
 
 /** The form of a group's name. `field` holds the props of its FormTextField. */
 export function useNameForm(name = '') {

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { TEXT_LIMITS } from '@/domain/input/limits';
+import { filterWords } from '@/domain/input/wordFilter';
 import { displayNameField } from '@/domain/social/people';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
@@ -13,7 +14,9 @@ import { askToDiscard } from '@/shared/hooks/useDiscardGuard';
 import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
 
-const resolver = zodResolver(z.object({ displayName: displayNameField }));
+const resolver = zodResolver(
+  z.object({ displayName: displayNameField }).superRefine(filterWords('displayName')),
+);
 
 function RenameSheet({ onClose }: { onClose(): void }) {
   const { displayName } = useMember().profile;

@@ -1,41 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
+import { useActiveTimer } from '@/features/focus/lazy';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Row } from '@/shared/components/ui/Row';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { useMember } from '@/shared/hooks/useMember';
 import { useWaitingActions } from '@/shared/hooks/useQueue';
+import { useOnline } from '@/shared/services/device/online';
+import { loadClient } from '@/shared/services/firebase/callServer';
 import { signOut } from '@/shared/session/signIn';
-import { plural } from '@/shared/utils/format/words';
+import { queryKeys } from '@/shared/utils/queryKeys';
 
+import { signOutQuestion } from '../services/signOutQuestion';
 import { ExportRow } from './ExportRow';
 
-const askAboutWaiting = (count: number) =>
-  askToConfirm({
-    title: `${plural(count, 'action')} still waiting to sync`,
-    message:
-      'What is waiting stays on this device, and is sent when you next sign in here. A completion keeps its time only if it syncs within 24 hours.',
-    confirmLabel: 'Sign out',
-    cancelLabel: 'Stay signed in',
-    destructive: true,
-  });
-
 function useSignOut() {
-  const waiting = useWaitingActions().length;
+  const question = signOutQuestion({
+    waiting: useWaitingActions().length,
+    focusing: useActiveTimer((timer) => timer?.session?.state === 'running'),
+    online: useOnline(),
+  });
   return async () => {
-    if (waiting === 0 || (await askAboutWaiting(waiting))) await signOut();
+    if (!question || (await askToConfirm(question))) await signOut();
   };
+}
+
+/** Firebase keeps it on the device, so it is known offline too. */
+async function signInAddress() {
+  const { auth } = await loadClient();
+  await auth.authStateReady();
+  return auth.currentUser?.email ?? null;
 }
 
 export function AccountSection() {
   const { profile } = useMember();
   const signOut = useSignOut();
+  const { data: address } = useQuery({ queryKey: queryKeys.signInAddress, queryFn: signInAddress });
 
   return (
     <>
       <SectionHeading title="Account" detail={`@${profile.handle}`} />
       <RowGroup>
+        <Row icon="mail-outline" title="Sign-in address" subtitle={address ?? '…'} />
         <ExportRow />
         <Row icon="log-out-outline" title="Sign out" chevron={false} onPress={signOut} />
         <Row

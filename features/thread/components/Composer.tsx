@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { refusalMessage } from '@/domain/input/refusals';
+import { wordsRefusal } from '@/domain/input/wordFilter';
 import { commentField } from '@/domain/social/thread';
 import { Callout } from '@/shared/components/ui/Callout';
 import { IconButton } from '@/shared/components/ui/IconButton';
@@ -13,6 +14,8 @@ import { newId } from '@/shared/utils/newId';
 
 type Props = {
   commitmentId: string;
+  /** Nobody else reads the thread, so any words will do. */
+  isPrivate?: boolean;
   inputRef?: Ref<TextInput>;
   /** The thread takes nothing new. A draft that was begun before stays, to be copied. */
   closed?: boolean;
@@ -22,15 +25,19 @@ type Props = {
 
 const CLOSED = refusalMessage('thread-closed');
 
-export function Composer({ commitmentId, inputRef, closed = false, onSend }: Props) {
+export function Composer({ commitmentId, isPrivate = false, inputRef, closed = false, onSend }: Props) {
   // A draft has one id, so a double tap makes one comment.
   const [draftId, setDraftId] = useState(newId);
   const [text, setText] = useDraft(`comment/${commitmentId}`, '');
   const written = text.trim() !== '';
   const { data: body, error } = commentField.safeParse(text);
+  // Not while typing, as an innocent word can begin like a refused one.
+  const [refused, setRefused] = useState<{ text: string; message: string }>();
   useDiscardGuard(written);
 
   async function send() {
+    const refusal = !isPrivate && wordsRefusal(text);
+    if (refusal) return setRefused({ text, message: refusal.message });
     if (body === undefined || !(await onSend(draftId, body))) return;
     setDraftId(newId());
     // Whatever was typed while it was being stored starts the next comment.
@@ -38,7 +45,8 @@ export function Composer({ commitmentId, inputRef, closed = false, onSend }: Pro
   }
 
   if (closed && !written) return <Callout pinned tone="quiet" icon="lock-closed-outline" message={CLOSED} />;
-  const problem = closed ? CLOSED : error?.issues[0]?.message;
+  const flaw = refused?.text === text ? refused : error?.issues[0];
+  const problem = closed ? CLOSED : flaw?.message;
 
   return (
     <TextField

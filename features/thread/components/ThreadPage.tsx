@@ -98,7 +98,15 @@ export function ThreadPage({
       title={title}
       actions={actions}
       scroll={false}
-      footer={<Composer commitmentId={commitment.id} inputRef={composerRef} closed={!isOpen} onSend={send} />}
+      footer={
+        <Composer
+          commitmentId={commitment.id}
+          isPrivate={commitment.visibility === 'private'}
+          inputRef={composerRef}
+          closed={!isOpen}
+          onSend={send}
+        />
+      }
     >
       <PageList
         ref={list}

@@ -15,12 +15,14 @@ type SmtpFailure = { code?: string; command?: string; responseCode?: number };
 export class MailError extends Error {
   /** The server is working, and turned down this one recipient or message. */
   readonly rejection: 'temporary' | 'permanent' | null;
+  readonly noSuchRecipient: boolean;
 
   constructor({ code, command, responseCode }: SmtpFailure) {
     super(`The mail was not accepted: ${[code, command, responseCode].filter(Boolean).join(', ')}`);
     // 421 closes the connection, whatever it answers.
     const rejected = responseCode && responseCode !== 421 && (command === 'RCPT TO' || command === 'DATA');
     this.rejection = rejected ? (responseCode >= 500 ? 'permanent' : 'temporary') : null;
+    this.noSuchRecipient = this.rejection === 'permanent' && command === 'RCPT TO';
   }
 }
 

@@ -7,5 +7,8 @@ export function controlAppState() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  return (state: AppStateStatus) => listeners.forEach((listener) => listener(state));
+  return (state: AppStateStatus) => {
+    AppState.currentState = state;
+    listeners.forEach((listener) => listener(state));
+  };
 }

@@ -7,6 +7,7 @@ import { parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
 
 import type { Mail, ServerContext } from '../../platform/context';
+import { MailError } from '../../platform/smtpMailer';
 import { CODE_MINUTES, codeHash, newSecret, spendAllowance, withCodeRecord } from './codeRecords';
 
 const CODES_PER_HOUR = 5;
@@ -41,9 +42,10 @@ export async function requestCode(ctx: ServerContext, input: unknown, network: s
   try {
     await ctx.services.mailer.send(codeMail(email, code));
   } catch (error) {
-    logger.error('A sign-in code could not be mailed', String(error).replaceAll(email, '(address)'));
+    logger.error('A sign-in code could not be mailed', error);
     await giveBack();
-    throw new Refusal('mail-failed');
+    const refused = error instanceof MailError && error.noSuchRecipient;
+    throw new Refusal(refused ? 'address-refused' : 'mail-failed');
   }
 
   // Only a code that went out replaces the one before it.
