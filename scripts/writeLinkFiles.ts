@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { z } from 'zod/v3';
 
@@ -58,4 +58,9 @@ export function writeLinkFiles(folder: string, environment: Record<string, strin
     `${folder}/index.html`,
     page.replace(/(?<="og:image" content=")(?=\/)/, () => webUrl),
   );
+}
+
+if (require.main === module) {
+  if (existsSync('.env')) process.loadEnvFile();
+  writeLinkFiles(process.argv[2]!, process.env);
 }

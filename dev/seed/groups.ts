@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { occurrenceId } from '@/domain/recurrence/occurrences';
 import type { RuleTerms } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, localDate, type LocalTime, MINUTE, weekdayOf } from '@/domain/time';
+import { settleChallenge } from '@/functions/src/modules/challenges/results';
 import { openDays } from '@/functions/src/modules/recurring/openDays';
 
 import type { Person } from './accounts';
@@ -92,6 +94,26 @@ function tellRule({ server, members, when, at }: Story, groupId: string | null, 
   }
 }
 
+/** A week's challenge that is over, and a month's that is on its twelfth day. */
+function tellChallenges({ server, members, now, at }: Story, groupId: string) {
+  const dateOf = (daysAgo: number) => localDate(now - daysAgo * DAY, zoneOf('maya'));
+  const tell = (daysAgo: number, days: number, stake: string) =>
+    at(now - daysAgo * DAY, () => {
+      const dates = { firstDate: dateOf(daysAgo), lastDate: dateOf(daysAgo - days + 1) };
+      return server.command(members.maya, 'setChallenge', {
+        groupId,
+        challengeId: randomUUID(),
+        stake,
+        ...dates,
+      });
+    });
+  tell(21, 7, 'Last place carries the water');
+  at(now - 12 * DAY, async () =>
+    settleChallenge(server.context(), (await server.get(paths.groups.doc(groupId)))!),
+  );
+  tell(11, 30, 'Loser buys brunch');
+}
+
 /** Maya's group of four, an invitation to Priya's, and a routine of her own. */
 export function tellGroups(story: Story) {
   const { server, members, now, at } = story;
@@ -114,7 +136,20 @@ export function tellGroups(story: Story) {
   tellRule(story, groupId, RUN);
   tellRule(story, groupId, STRETCH);
   tellRule(story, null, JOURNAL);
-  tellGroup(now - 5 * HOUR, 'priya', 'Library mornings', ['maya', 'lucia']);
+  tellChallenges(story, groupId);
+  at(now - MINUTE, async () => {
+    const { token } = await server.command(members.maya, 'makeGroupLink', { groupId });
+    await server.command(members.sam, 'joinByLink', { token });
+  });
+
+  const libraryId = tellGroup(now - 5 * HOUR, 'priya', 'Library mornings', ['maya', 'lucia']);
+  const study = {
+    ruleId: randomUUID(),
+    versionId: randomUUID(),
+    shown: null,
+    terms: { ...USUAL, title: 'Study before lunch', dueTime: '12:30', focusMinutes: 50 },
+  };
+  at(now, () => server.command(members.priya, 'saveRule', { ...study, groupId: libraryId }));
 
   // A completion makes its own occurrence. The missed ones are made here, within the week that rules reach back.
   for (const person of ['maya', ...mates] as const) {

@@ -11,7 +11,7 @@ import { type AppOptions, expect, test } from '../support/browser';
 import { button, daytimeZone, row } from '../support/commitments';
 import { codeInput, heading, visitor } from '../support/entry';
 import { addPeerPair, missBy, post, storeAll } from '../support/feed';
-import { addGroup, addRule } from '../support/groups';
+import { addChallenge, addGroup, addRule } from '../support/groups';
 import { choose, pressInDialog } from '../support/groupScreens';
 import { completeWithPhoto, giveLedger, giveStreak, scrollUntil, todayOf } from '../support/history';
 
@@ -50,6 +50,17 @@ test('every route and the main sheets are accessible and fit a small phone, with
   await live.react(ann, done, '🔥');
   await live.comment(bo, own, longest('Go', TEXT_LIMITS.comment));
   await live.command(cy, 'requestPeer', { personId: ann.id });
+
+  await addChallenge(
+    live,
+    ann,
+    groupId,
+    [todayOf(ann), addDays(todayOf(ann), 99)],
+    longest('Tea', TEXT_LIMITS.stake),
+  );
+  const cysGroup = await addGroup(live, cy, [], groupName);
+  await addRule(live, cy, cysGroup, { title: title('Row') });
+  const { token } = await live.command(cy, 'makeGroupLink', { groupId: cysGroup });
 
   const logged: string[] = [];
   const visited = new Set<string>();
@@ -93,6 +104,7 @@ test('every route and the main sheets are accessible and fit a small phone, with
 
   await openSmallPhone();
   await visit('/sign-in', 'Sign in');
+  await visit('/join/[token]', groupName, token);
   await visit('/privacy', 'Privacy policy');
   await visit('/terms', 'Terms of use');
   await visit('/support', 'Support');
@@ -120,6 +132,9 @@ test('every route and the main sheets are accessible and fit a small phone, with
   await visit('/groups/new/rule', 'Group commitment');
   await visit('/groups/[id]', groupName, groupId);
   await switchTo('Leaderboard');
+  await visit('/groups/[id]/challenge', 'Challenge', groupId);
+  await visit('/groups/[id]/challenge/new', 'New challenge', groupId);
+  await visit('/join/[token]', 'Invitation', token);
   await visit('/groups/[id]/edit', 'Group settings', groupId);
   await openDialog('Leave group');
   await visit('/groups/[id]/rules/[ruleId]', 'Group commitment', groupId, rule.id);

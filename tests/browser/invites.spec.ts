@@ -54,6 +54,7 @@ test('an invite link outlasts sign-up and reloads, and asks before it sends a re
   expect(link).toBe(`${addresses.webUrl}/invite/${ann.handle}`);
 
   const his = await openApp({ path: link });
+  await expect(his.getByText(`@${ann.handle} invites you`)).toBeVisible();
   await askForCode(his, ben.email);
   await his.reload();
   await codeInput(his).fill(await live.lastCodeFor(ben.email));

@@ -41,6 +41,8 @@ test("an export holds all of the member's own, and nothing that is only another'
     peers: including({ status: 'accepted', person: expect.objectContaining({ handle: bob.handle }) }),
     groups: including({ id: groupIds.led }),
     standings: including({ groupId: groupIds.left }),
+    groupLinks: [{ id: groupIds.led }],
+    challenges: [{ groupId: groupIds.left, place: { id: ann.id, rank: 1 }, placeCount: 2 }],
     inbox: including({ kind: 'groupInvite' }),
     photos: hers(2),
   });

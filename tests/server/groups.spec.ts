@@ -110,7 +110,7 @@ test('a declined or withdrawn invitation frees its seat, leaves the inbox and ca
   const ben = await addPeerOf(sandbox, ann);
   const groupId = await addGroup(sandbox, ann);
   const decline = () => sandbox.command(ben, 'answerInvite', { groupId, accept: false });
-  const withdraw = () => sandbox.command(ann, 'removeFromGroup', { groupId, personId: ben.id });
+  const withdraw = () => sandbox.command(ann, 'withdrawInvite', { groupId, personId: ben.id });
 
   for (const end of [decline, withdraw]) {
     await sandbox.command(ann, 'inviteToGroup', { groupId, personId: ben.id });

@@ -25,6 +25,7 @@ const photoKey = `nobody_${id}`;
 /** Well-formed input for each command, naming things that don't exist. */
 const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   checkHandle: { handle: 'nobody' },
+  suggestHandle: { displayName: 'Nobody' },
   onboard: { handle: 'nobody', displayName: 'Nobody', timezone: 'UTC' },
   checkIn: {},
   setTimezone: { timezone: 'UTC' },
@@ -37,6 +38,7 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   searchPeople: { prefix: 'nobody' },
   requestPeer: { personId: id },
   answerRequest: { personId: id, accept: true },
+  withdrawRequest: { personId: id },
   removePeer: { personId: id },
   block: { personId: id },
   unblock: { personId: id },
@@ -46,7 +48,15 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   inviteToGroup: { groupId: id, personId: id },
   answerInvite: { groupId: id, accept: true },
   removeFromGroup: { groupId: id, personId: id },
+  withdrawInvite: { groupId: id, personId: id },
   leaveGroup: { groupId: id },
+  makeGroupLink: { groupId: id },
+  revokeGroupLink: { groupId: id },
+  openGroupLink: { token: '0'.repeat(32) },
+  joinByLink: { token: '0'.repeat(32) },
+  setChallenge: { groupId: id, challengeId: id, firstDate: '2027-02-10', lastDate: '2027-02-16', stake: '' },
+  callOffChallenge: { groupId: id, challengeId: id },
+  askForRematch: { groupId: id },
   saveRule: { ...ruleVersion(), groupId: id, shown: null },
   endRule: { ruleId: id, groupId: id },
 };

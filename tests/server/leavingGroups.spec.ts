@@ -170,3 +170,30 @@ test('a member who leaves keeps the group’s name, if they have an outcome that
   await benRejoins();
   expect(await namesAfterLeaving()).toHaveLength(1);
 });
+
+test('withdrawing a request or an invitation that has been accepted ends nothing', async ({ sandbox }) => {
+  const { ann, ben, groupId } = await bookClub(sandbox);
+  expect(await verdictOf(sandbox.command(ben, 'withdrawRequest', { personId: ann.id }))).toBe(
+    'request-accepted',
+  );
+  expect(await verdictOf(sandbox.command(ann, 'withdrawInvite', { groupId, personId: ben.id }))).toBe(
+    'invite-accepted',
+  );
+  expect(await sandbox.get(paths.access.doc(ben.id))).toMatchObject({
+    peerIds: [ann.id],
+    groupIds: [groupId],
+  });
+});
+
+test('an invitation lapses when either side removes the other as a peer, and a membership stays', async ({
+  sandbox,
+}) => {
+  const { ann, ben, groupId, inviteSomeone } = await bookClub(sandbox);
+  const [cat, dan] = [await inviteSomeone(), await inviteSomeone()];
+  for (const { id } of [ben, cat]) await sandbox.command(ann, 'removePeer', { personId: id });
+  await sandbox.command(dan, 'removePeer', { personId: ann.id });
+  expect(await sandbox.get(paths.groups.doc(groupId))).toMatchObject({ seatIds: [ann.id, ben.id] });
+  expect(await verdictOf(sandbox.command(cat, 'answerInvite', { groupId, accept: true }))).toBe(
+    'invite-gone',
+  );
+});

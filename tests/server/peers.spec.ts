@@ -95,7 +95,7 @@ test('only the addressee answers, and only until the request is withdrawn', asyn
 
   await ask(ann, bob);
   expect(await verdictOf(answer(ann, bob, true))).toBe('request-gone');
-  await sandbox.command(ann, 'removePeer', { personId: bob.id });
+  await sandbox.command(ann, 'withdrawRequest', { personId: bob.id });
   expect(await verdictOf(answer(bob, ann, true))).toBe('request-gone');
   expect(await sandbox.all(paths.inbox(bob.id))).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import type { Commitment } from '@/domain/commitments/commitment';
+import { raceOf } from '@/domain/groups/challenge';
 import { rankMembers } from '@/domain/groups/leaderboard';
 import { paths } from '@/domain/store/paths';
 import { sharedStreakAt, streakOn } from '@/domain/streaks/streak';
@@ -94,7 +95,8 @@ export async function recountGroups(world: World, records: Records, compare: Com
     const ownedBy = (id: string) => occurrences.filter(({ ownerId }) => ownerId === id);
     // Those who were removed keep their standing.
     const ids = [...new Set(occurrences.map(({ ownerId }) => ownerId))];
-    const places = rankMembers(ids, await server.all(paths.standings(groupId)), Date.now());
+    const standings = await server.all(paths.standings(groupId));
+    const places = rankMembers(ids, standings, Date.now());
     compare(
       `The leaderboard of ${groupId}`,
       places.map(({ id, done, failed, streak }) => ({ id, done, failed, streak })),
@@ -102,6 +104,19 @@ export async function recountGroups(world: World, records: Records, compare: Com
         .map((id) => scoreOf(id, ownedBy(id)))
         .sort((a, b) => b.done * a.failed - a.done * b.failed || b.streak - a.streak),
     );
+
+    const challenge = (await server.get(paths.groups.doc(groupId)))!.challenge!;
+    for (const { id, done, failed } of raceOf(challenge, standings)) {
+      const { timezone } = records.people.get(id)!;
+      const expected = scoreOf(
+        id,
+        ownedBy(id).filter(({ deadline }) => {
+          const date = dateIn(timezone, deadline);
+          return date >= challenge.firstDate && date <= challenge.lastDate;
+        }),
+      );
+      compare(`The race of ${id} in ${groupId}`, [done, failed], [expected.done, expected.failed]);
+    }
 
     for (const { id, timezone } of [creator, ...others]) {
       const joinedOn = dateIn(timezone, start - daysOfHistory * DAY);

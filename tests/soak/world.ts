@@ -14,7 +14,7 @@ import type { Remote } from '@/shared/services/firebase/remote';
 import type { RefusedAction } from '@/shared/sync/queue/queuedAction';
 import { createMutex } from '@/shared/utils/mutex';
 
-import { ruleVersion } from '../support/groups';
+import { addChallenge, ruleVersion } from '../support/groups';
 import { memoryStorage } from '../support/memoryStorage';
 import { diceFrom } from './dice';
 import type { Fate } from './line';
@@ -81,9 +81,13 @@ export async function buildWorld(plan: Plan) {
       ruleVersion({ dueTime: '23:59' }),
       ruleVersion({ dueTime: soon > '00:10' ? soon : '00:11', requiresProof: true }),
     ];
-    const inviteeIds = others.map(({ id }) => id);
+    const [byLink, ...invited] = others;
+    const inviteeIds = invited.map(({ id }) => id);
     await server.command(creator, 'createGroup', { groupId, name: 'Crew', inviteeIds, rules });
-    for (const other of others) await server.command(other, 'answerInvite', { groupId, accept: true });
+    for (const other of invited) await server.command(other, 'answerInvite', { groupId, accept: true });
+    await server.command(byLink, 'joinByLink', await server.command(creator, 'makeGroupLink', { groupId }));
+    const tomorrow = localDate(server.now() + DAY, creator.timezone);
+    await addChallenge(server, creator, groupId, [tomorrow, localDate(start + 3 * DAY, creator.timezone)]);
     return { id: groupId, creator, others, ruleIds: rules.map(({ ruleId }) => ruleId) };
   }
 

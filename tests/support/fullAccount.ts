@@ -47,8 +47,20 @@ export async function addFullAccount(sandbox: Sandbox) {
   const led = await addGroup(sandbox, ann, [bob]);
   await sandbox.comment(bob, (await addRule(sandbox, ann, led)).on('2027-02-10'), 'Go on');
   await addRule(sandbox, ann, await addGroup(sandbox, ann));
+  const { token } = await command(ann, 'makeGroupLink', { groupId: led });
+  await command(await addMember(), 'joinByLink', { token });
   const left = await addGroup(sandbox, bob, [ann]);
   await sandbox.complete((await addRule(sandbox, bob, left)).on('2027-02-10', ann));
+  const places = [ann, bob].map(({ id }, index) => ({ id, rank: index + 1, done: 3 - index, failed: index }));
+  await sandbox.set(paths.results(left).doc('first'), {
+    id: 'first',
+    firstDate: '2027-02-01',
+    lastDate: '2027-02-03',
+    stake: '',
+    settledAt: sandbox.now(),
+    places,
+    memberIds: [ann.id, bob.id],
+  });
   await command(ann, 'leaveGroup', { groupId: left });
   await command(bob, 'inviteToGroup', { groupId: left, personId: ann.id });
 

@@ -78,3 +78,16 @@ export async function catchUp(server: ClockedServer, instant?: number | string) 
   await server.runJob(instant);
   await server.runJob();
 }
+
+/** Returns its id. */
+export async function addChallenge(
+  server: Server,
+  creator: Identified,
+  groupId: string,
+  [firstDate, lastDate]: [LocalDate, LocalDate],
+  stake = '',
+) {
+  const challengeId = randomUUID();
+  await server.command(creator, 'setChallenge', { groupId, challengeId, firstDate, lastDate, stake });
+  return challengeId;
+}
