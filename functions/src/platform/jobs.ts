@@ -12,33 +12,39 @@ import type { Found } from './updateAsFound';
 /** How long one run of a job may last. What a run has claimed and not finished by then is another's to take. */
 export const JOB_TIME_LIMIT = 5 * MINUTE;
 
-/**
- * Handles a page of due documents at once, but those with the same key in turn. One that fails stops no
- * other, fails the step at its end, and is still due on the next run.
- */
-export async function forEachDue<T extends Doc>(
+/** Notes that the document at this path could not be handled. */
+export type OnFailure = (path: string, error: unknown) => void;
+
+/** A document that fails stops no other. It fails the step at its end, and is still due on the next run. */
+export async function failingAtEnd(work: (onFailure: OnFailure) => Promise<void>) {
+  let failures = 0;
+  await work((path, error) => {
+    logger.error(`A job could not handle ${path}`, error);
+    failures += 1;
+  });
+  if (failures > 0) throw new Error(`${failures} of the due documents could not be handled.`);
+}
+
+/** Handles a page of due documents at once, but those with the same key in turn. */
+export const forEachDue = <T extends Doc>(
   { db }: ServerContext,
   due: QuerySpec<T>,
   handle: (doc: T, found: Found<T>) => Promise<unknown>,
   keyOf = ({ id }: T) => id,
-) {
-  let failures = 0;
-  for await (const page of pagesOf(db, due)) {
-    const lastByKey = new Map<string, Promise<unknown>>();
-    for (const snapshot of page) {
-      const doc = snapshot.data();
-      const handled = Promise.resolve(lastByKey.get(keyOf(doc)))
-        .then(() => handle(doc, snapshot))
-        .catch((error: unknown) => {
-          logger.error(`A job could not handle ${snapshot.ref.path}`, error);
-          failures += 1;
-        });
-      lastByKey.set(keyOf(doc), handled);
+) =>
+  failingAtEnd(async (onFailure) => {
+    for await (const page of pagesOf(db, due)) {
+      const lastByKey = new Map<string, Promise<unknown>>();
+      for (const snapshot of page) {
+        const doc = snapshot.data();
+        const handled = Promise.resolve(lastByKey.get(keyOf(doc)))
+          .then(() => handle(doc, snapshot))
+          .catch((error: unknown) => onFailure(snapshot.ref.path, error));
+        lastByKey.set(keyOf(doc), handled);
+      }
+      await Promise.all(lastByKey.values());
     }
-    await Promise.all(lastByKey.values());
-  }
-  if (failures > 0) throw new Error(`${failures} of the due documents could not be handled.`);
-}
+  });
 
 /**
  * In turn, since side by side they would fight over the same accounts. A failing step stops no other. It

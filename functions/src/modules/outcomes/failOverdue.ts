@@ -1,5 +1,4 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { paths } from '@/domain/store/paths';
@@ -7,6 +6,7 @@ import { chunksOf } from '@/domain/store/query';
 
 import type { ServerContext } from '../../platform/context';
 import { groupBy } from '../../platform/groupBy';
+import { failingAtEnd, type OnFailure } from '../../platform/jobs';
 import type { JobStep } from '../../platform/module';
 import { pagesOf, reader, transact, type Tx, writer } from '../../platform/store';
 import { overdueCommitments } from './queries';
@@ -26,7 +26,7 @@ function failAsFound({ db, now }: ServerContext, found: QueryDocumentSnapshot<Co
 }
 
 /** If this transaction fails too, each half gets its own, down to the document that is at fault. */
-async function failAfresh(ctx: ServerContext, ids: string[]): Promise<void> {
+async function failAfresh(ctx: ServerContext, ids: string[], onFailure: OnFailure): Promise<void> {
   const isOverdue = (commitment?: Commitment): commitment is Commitment =>
     commitment?.state === 'open' && commitment.deadline <= ctx.now;
   try {
@@ -35,28 +35,31 @@ async function failAfresh(ctx: ServerContext, ids: string[]): Promise<void> {
       await recordMisses(tx, commitments.filter(isOverdue), ctx.now);
     });
   } catch (error) {
-    if (ids.length === 1) return logger.error(`The minute job could not fail commitment ${ids[0]}`, error);
-    for (const half of chunksOf(ids, Math.ceil(ids.length / 2))) await failAfresh(ctx, half);
+    if (ids.length === 1) return onFailure(paths.commitments.doc(ids[0]!), error);
+    for (const half of chunksOf(ids, Math.ceil(ids.length / 2))) await failAfresh(ctx, half, onFailure);
   }
 }
 
-function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Commitment>[]) {
+function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Commitment>[], onFailure: OnFailure) {
   // An owner's misses stay together, so no two transactions meet on a ledger or a standing.
   const byOwner = [...groupBy(page, (snapshot) => snapshot.get('ownerId')).values()];
   const units = chunksOf(byOwner, OWNERS_AT_ONCE).map((owners) => owners.flat());
   const idsOf = (unit: typeof page) => unit.map(({ id }) => id);
-  return Promise.all(units.map((unit) => failAsFound(ctx, unit).catch(() => failAfresh(ctx, idsOf(unit)))));
+  return Promise.all(
+    units.map((unit) => failAsFound(ctx, unit).catch(() => failAfresh(ctx, idsOf(unit), onFailure))),
+  );
 }
 
 /** Each page is read while the one before is being written. */
-export const failOverdue: JobStep = async (ctx) => {
-  let writing: Promise<unknown> | undefined;
-  try {
-    for await (const page of pagesOf(ctx.db, overdueCommitments(ctx.now))) {
+export const failOverdue: JobStep = (ctx) =>
+  failingAtEnd(async (onFailure) => {
+    let writing: Promise<unknown> | undefined;
+    try {
+      for await (const page of pagesOf(ctx.db, overdueCommitments(ctx.now))) {
+        await writing;
+        writing = failPage(ctx, page, onFailure);
+      }
+    } finally {
       await writing;
-      writing = failPage(ctx, page);
     }
-  } finally {
-    await writing;
-  }
-};
+  });
