@@ -36,5 +36,6 @@ module.exports = buildServer(
       functionsUrl: `https://us-central1-${projectID.value()}.cloudfunctions.net`,
     };
   },
-  { secrets },
+  // An instance answers 80 requests at once. Without a limit, each function may start a hundred.
+  { secrets, maxInstances: 10 },
 );

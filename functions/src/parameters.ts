@@ -1,6 +1,7 @@
 import { defineInt, defineJsonSecret, defineSecret, defineString } from 'firebase-functions/params';
 import { z } from 'zod/v3';
 
+import { emailField } from '@/domain/accounts/signIn';
 import { parseSettings, secureUrlField } from '@/domain/input/parse';
 
 import { providerKeysSchema } from './modules/openId/clients';
@@ -22,6 +23,12 @@ const parameters = [
 
 const text = z.string().min(1);
 
+/** Bare, or as `Name <address>`. */
+const mailbox = text.refine(
+  (given) => emailField.safeParse(/<(.*)>$/.exec(given)?.[1] ?? given).success,
+  'must be an e-mail address',
+);
+
 const schema = z.object({
   HASH_KEY: z.string().min(32, 'needs at least 32 characters'),
   SMTP_PASSWORD: text,
@@ -29,8 +36,8 @@ const schema = z.object({
   SMTP_HOST: text,
   SMTP_PORT: z.number().min(1),
   SMTP_USER: text,
-  MAIL_FROM: text,
-  OPERATOR_EMAIL: text,
+  MAIL_FROM: mailbox,
+  OPERATOR_EMAIL: mailbox,
   WEB_URL: secureUrlField,
 });
 

@@ -54,4 +54,7 @@ export type ServerServices = {
 export type ServerContext = { db: Firestore; auth: Auth; services: ServerServices; now: number };
 
 /** What a folder needs to declare its Cloud Functions. */
-export type Deployment = { context(): ServerContext; options: Pick<GlobalOptions, 'secrets'> };
+export type Deployment = {
+  context(): ServerContext;
+  options: Pick<GlobalOptions, 'secrets' | 'maxInstances'>;
+};
