@@ -4,7 +4,11 @@ const plainBabel = ['babel-jest', { configFile: false, presets: ['babel-preset-e
 const UNCOMPILED = ['@?react-native', '@?expo', '@?firebase', '@sentry', '@shopify', 'standard-navigation'];
 
 const common = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    // Jest misreads this package's export patterns, which Node and Metro follow.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/.cache/'],
 };
 

@@ -79,6 +79,8 @@ export type Preferences = {
   celebrated: { milestone: number; date: string } | null;
   /** The latest challenges of the member's groups whose podium has been shown. */
   podiumsSeen?: string[];
+  /** Home no longer suggests inviting a friend. */
+  inviteDismissed?: boolean;
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {

@@ -9,6 +9,7 @@ import { defineAction } from './defineAction';
 const preferencesSchema = z.object({
   haptics: z.boolean(),
   nudgesOn: z.boolean(),
+  inviteDismissed: z.boolean(),
   activitySeenAt: instantField,
   podiumsSeen: z.array(uuidField).max(MAX_GROUPS),
   celebrated: z

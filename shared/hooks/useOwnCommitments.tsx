@@ -1,26 +1,33 @@
-import { createContext, type ReactNode, useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { createContext, type ReactNode, use, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { outcomeDate } from '@/domain/accounts/zoneSwitch';
 import { asOf, byDeadline, type Commitment } from '@/domain/commitments/commitment';
 import { unmadeOccurrences } from '@/domain/recurrence/occurrences';
 import { paths } from '@/domain/store/paths';
 import { selectLocally } from '@/domain/store/query';
+import { type CollectionChanges, laidOver } from '@/shared/sync/openOverlay';
 import { ownOpenList, todaysOutcomesList } from '@/shared/sync/queries/own';
 
 import { useClock } from './useClock';
 import { type LiveList, useList, useSameData } from './useList';
-import { useMember } from './useMember';
+import { useMember, useSync } from './useMember';
 import { useProvided } from './useProvided';
-import { useOverlaid } from './useQueue';
 import { useRules } from './useRules';
 
 const COMMITMENTS = { from: paths.commitments };
 
+/** What the queue will do to commitments. */
+const PendingChanges = createContext<CollectionChanges | undefined>(undefined);
+
 /** Commitments with the pending actions laid over them, each turning failed as its deadline passes. */
-export function useAsShown(commitments: Commitment[]): Commitment[] {
+export const useAsShown = (commitments: Commitment[]) => useWithChanges(commitments, use(PendingChanges));
+
+function useWithChanges(commitments: Commitment[], changes: CollectionChanges | undefined): Commitment[] {
   // Of two with one id, the later stands.
   const unique = useMemo(() => [...new Map(commitments.map((one) => [one.id, one])).values()], [commitments]);
-  const overlaid = useOverlaid(unique, COMMITMENTS);
+  const overlaid = useMemo(() => laidOver(unique, changes, COMMITMENTS), [unique, changes]);
   const lastMissed = useClock((now) =>
     overlaid.reduce(
       (last, { state, deadline }) => (state === 'open' && deadline <= now ? Math.max(last, deadline) : last),
@@ -60,7 +67,9 @@ export function OwnCommitmentsProvider({ children }: { children: ReactNode }) {
   const { docs: open, status, retry, hasMore, loadingMore, loadMore } = useList(openList);
   const outcomes = useList(outcomesList).docs;
   const expected = useExpectedOccurrences();
-  const all = useAsShown(useMemo(() => [...expected, ...open, ...outcomes], [expected, open, outcomes]));
+  const changes = useStore(useSync().overlay, (overlay) => overlay.expected.commitments);
+  const known = useMemo(() => [...expected, ...open, ...outcomes], [expected, open, outcomes]);
+  const all = useWithChanges(known, changes);
 
   const lists = useMemo(
     () => ({
@@ -77,7 +86,29 @@ export function OwnCommitmentsProvider({ children }: { children: ReactNode }) {
     () => ({ ...lists, status, retry, hasMore, loadingMore, loadMore }),
     [lists, status, retry, hasMore, loadingMore, loadMore],
   );
-  return <Context value={value}>{children}</Context>;
+  return (
+    <Context value={value}>
+      <PendingChanges value={changes}>{children}</PendingChanges>
+    </Context>
+  );
 }
 
 export const useOwnCommitments = () => useProvided(Context);
+
+function useLastSeen<Value>(value: Value, inSight: boolean) {
+  const [seen, setSeen] = useState(value);
+  if (inSight && seen !== value) setSeen(value);
+  return seen;
+}
+
+/** For a heavy screen that stays mounted: what the member does elsewhere reaches it only when they come back. */
+export function StillWhileHidden({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  const own = useLastSeen(use(Context), focused);
+  const changes = useLastSeen(use(PendingChanges), focused);
+  return (
+    <Context value={own}>
+      <PendingChanges value={changes}>{children}</PendingChanges>
+    </Context>
+  );
+}

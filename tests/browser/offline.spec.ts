@@ -60,7 +60,7 @@ test('what is made, edited and completed offline waits in a list, and syncs on r
   ]);
 });
 
-test('a create, a completion and a comment whose replies are lost each count once, with no toast', async ({
+test('a create, a completion and a comment whose replies are lost each count once, with no complaint', async ({
   live,
   openApp,
 }) => {
@@ -92,7 +92,7 @@ test('a create, a completion and a comment whose replies are lost each count onc
   expect(await live.all(paths.comments(stored[0]!.id))).toHaveLength(1);
   const days = await live.db.collection(paths.streakDays.path).where('userId', '==', ann.id).get();
   expect(days.docs.map((day) => day.get('completions'))).toEqual([1]);
-  expect(alerts).toEqual([]);
+  expect([...new Set(alerts)]).toEqual([expect.stringContaining('Saved to Home')]);
 });
 
 test('a refused action is reverted, with a toast that says why', async ({ live, openApp }) => {

@@ -5,5 +5,6 @@ import { memberScreen } from '@/features/shell';
 const NewCommitmentScreen = memberScreen('NewCommitmentScreen');
 
 export default function NewCommitmentRoute() {
-  return <NewCommitmentScreen fromId={useLocalSearchParams().from} />;
+  const { from, title } = useLocalSearchParams();
+  return <NewCommitmentScreen fromId={from} title={title} />;
 }

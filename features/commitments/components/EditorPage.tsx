@@ -18,10 +18,12 @@ type Props = {
   /** Where to go after saving, if not back. */
   moveOn?: () => void;
   disabled?: boolean;
+  /** All that was entered has been saved, so the button only leaves. */
+  finished?: boolean;
   children: ReactNode;
 };
 
-export function EditorPage({ title, form, save, moveOn, disabled, children }: Props) {
+export function EditorPage({ title, form, save, moveOn, disabled, finished, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const { saveOnce, saving } = useSaveOnce(async (draft: CheckedDraft) => {
@@ -44,7 +46,14 @@ export function EditorPage({ title, form, save, moveOn, disabled, children }: Pr
       title={title}
       header="close"
       scrollRef={scroller}
-      footer={<Button label="Save" busy={saving} disabled={disabled} onPress={submit} />}
+      footer={
+        <Button
+          label={finished ? 'Done' : 'Save'}
+          busy={saving}
+          disabled={disabled}
+          onPress={finished ? () => leave(moveOn) : submit}
+        />
+      }
     >
       {children}
     </Page>

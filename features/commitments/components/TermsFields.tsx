@@ -5,6 +5,7 @@ import { ChipRow } from '@/shared/components/ui/ChipRow';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { SwitchRow } from '@/shared/components/ui/SwitchRow';
+import type { TextFieldProps } from '@/shared/components/ui/TextField';
 
 import { useBoundField } from '../hooks/useBoundField';
 import type { DraftControl } from '../hooks/useDraftForm';
@@ -36,11 +37,13 @@ type Props = {
   autoFocus?: boolean;
   /** For a group's recurring commitment, which is always the group's to see. */
   hideVisibility?: boolean;
+  /** For a form whose title does more than hold text. */
+  titleProps?: Pick<TextFieldProps, 'hint' | 'enterKeyHint' | 'blurOnSubmit' | 'onSubmitEditing'>;
   /** The fields that say when it is due. */
   children: ReactNode;
 };
 
-export function TermsFields({ control, autoFocus, hideVisibility, children }: Props) {
+export function TermsFields({ control, autoFocus, hideVisibility, titleProps, children }: Props) {
   const visibility = useBoundField(control, 'visibility');
   const proof = useBoundField(control, 'requiresProof');
 
@@ -55,6 +58,7 @@ export function TermsFields({ control, autoFocus, hideVisibility, children }: Pr
         autoFocus={autoFocus}
         autoComplete="off"
         enterKeyHint="done"
+        {...titleProps}
       />
       {children}
       {!hideVisibility && (

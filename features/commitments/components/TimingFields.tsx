@@ -1,7 +1,14 @@
 import { useWatch } from 'react-hook-form';
 
+import { deadlineRefusal } from '@/domain/commitments/commitment';
+import { refusalMessage } from '@/domain/input/refusals';
+import { quoted } from '@/domain/input/text';
 import { Callout } from '@/shared/components/ui/Callout';
+import { Field } from '@/shared/components/ui/Field';
+import { Icon } from '@/shared/components/ui/Icon';
 import { Segmented } from '@/shared/components/ui/Segmented';
+import { Tappable } from '@/shared/components/ui/Tappable';
+import { Text } from '@/shared/components/ui/Text';
 import { useMinute } from '@/shared/hooks/useClock';
 import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
 import { useMember } from '@/shared/hooks/useMember';
@@ -9,7 +16,7 @@ import { plural } from '@/shared/utils/format/words';
 
 import { useBoundField } from '../hooks/useBoundField';
 import type { DraftControl } from '../hooks/useDraftForm';
-import type { Draft } from '../services/draft';
+import { type Draft, titleDeadlineOf } from '../services/draft';
 import { firstOccurrence } from '../services/firstDue';
 import { DeadlineField } from './DeadlineField';
 import { RepeatFields } from './RepeatFields';
@@ -34,6 +41,37 @@ export function FirstDueCallout({ control }: { control: DraftControl }) {
   );
 }
 
+/** The deadline that the title names, as a chip that undoes that reading, or else the usual choices. */
+function OneDeadline({ control }: { control: DraftControl }) {
+  const now = useMinute();
+  const dayAndTime = useDayAndTime();
+  const readsTitle = useBoundField(control, 'readsTitle');
+  const found = titleDeadlineOf(useWatch({ control }) as Draft, now, useMember().zone);
+  if (!found) return <DeadlineField control={control} />;
+
+  const refusal = deadlineRefusal(found.deadline, now);
+  const due = dayAndTime(found.deadline);
+  return (
+    <Field
+      label="Deadline"
+      hint={`From your title. Tap it to keep ${quoted(found.words)} as words.`}
+      error={refusal ? refusalMessage(refusal) : undefined}
+    >
+      <Tappable
+        aria-label={`${due}. Keep the title as typed instead`}
+        onPress={() => readsTitle.onChange(false)}
+        className="min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-full border-[1.5px] border-flame bg-flame-tint px-3.5 py-1"
+      >
+        <Icon name="calendar-outline" size={16} tone="flame" />
+        <Text variant="label" tone="flame" className="shrink">
+          {due}
+        </Text>
+        <Icon name="close" size={18} tone="flame" />
+      </Tappable>
+    </Field>
+  );
+}
+
 /** One deadline, or the schedule of a routine. */
 export function TimingFields({ control }: { control: DraftControl }) {
   const repeats = useBoundField(control, 'repeats');
@@ -46,7 +84,7 @@ export function TimingFields({ control }: { control: DraftControl }) {
           <FirstDueCallout control={control} />
         </>
       ) : (
-        <DeadlineField control={control} />
+        <OneDeadline control={control} />
       )}
     </>
   );

@@ -2,14 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useMember } from '@/shared/hooks/useMember';
 import { clock } from '@/shared/services/clock/clock';
 import { timeOf } from '@/shared/services/clock/createClock';
 
-import { type CheckedDraft, type Draft, draftSchema } from '../services/draft';
+import { type CheckedDraft, type Draft, draftSchema, titleDeadlineOf } from '../services/draft';
 
 type Editing = { standingDeadline?: number; noteOnly?: boolean };
 
 export function useDraftForm(start: () => Draft, { standingDeadline, noteOnly }: Editing = {}) {
+  const { zone } = useMember();
   const [defaultValues] = useState(start);
   return useForm<Draft, unknown, CheckedDraft>({
     defaultValues,
@@ -17,7 +19,9 @@ export function useDraftForm(start: () => Draft, { standingDeadline, noteOnly }:
       const reading = clock.read();
       const schema = draftSchema(draft.repeats, timeOf(reading), standingDeadline);
       return zodResolver(schema.transform((checked): CheckedDraft => ({ ...checked, reading })))(
-        noteOnly ? { ...defaultValues, note: draft.note } : draft,
+        noteOnly
+          ? { ...defaultValues, note: draft.note }
+          : { ...draft, ...titleDeadlineOf(draft, timeOf(reading), zone) },
         context,
         options,
       );

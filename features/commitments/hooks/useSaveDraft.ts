@@ -1,4 +1,5 @@
 import type { RuleTerms } from '@/domain/recurrence/rule';
+import { dayEnd } from '@/domain/time';
 import { showToast } from '@/shared/components/feedback/toast';
 import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
 import { useMember } from '@/shared/hooks/useMember';
@@ -8,23 +9,30 @@ import { newId } from '@/shared/utils/newId';
 import type { CheckedDraft } from '../services/draft';
 import { firstDue } from '../services/firstDue';
 
-/** Queues a new commitment or routine. The function resolves to false, and says why, if it could not. */
-export function useSaveDraft() {
-  const { account, access } = useMember();
+/**
+ * Queues a new commitment or routine, and says where it went, unless the caller shows that itself. The function
+ * resolves to false, and says why, if it could not.
+ */
+export function useSaveDraft({ quietly = false } = {}) {
+  const { account, access, today, zone } = useMember();
   const enqueue = useEnqueue();
   const dayAndTime = useDayAndTime();
+
+  const tell = (message: string) => !quietly && showToast(message, 'success');
 
   async function saveRoutine(terms: RuleTerms, savedAt: number) {
     const payload = { ruleId: newId(), versionId: newId(), shown: null, terms };
     const saved = await enqueue({ kind: 'saveRoutine', payload });
     const due = firstDue(terms, { ...account, ...access }, savedAt);
-    // One that begins on a later day has no row on Home yet to show that it was saved.
-    if (saved && due) showToast(`Routine saved. First due: ${dayAndTime(due)}`, 'success');
+    if (saved && due) tell(`Routine saved. First due: ${dayAndTime(due)}`);
     return saved;
   }
 
-  return ({ repeats, terms, savedAt, reading }: CheckedDraft) => {
+  return async ({ repeats, terms, savedAt, reading }: CheckedDraft) => {
     if (repeats) return saveRoutine(terms, savedAt);
-    return enqueue({ kind: 'create', payload: { commitmentId: newId(), terms } }, reading);
+    const saved = await enqueue({ kind: 'create', payload: { commitmentId: newId(), terms } }, reading);
+    const place = terms.deadline > dayEnd(today, zone) ? 'Home, under Upcoming' : 'Home';
+    if (saved) tell(`Saved to ${place}. Due: ${dayAndTime(terms.deadline)}`);
+    return saved;
   };
 }

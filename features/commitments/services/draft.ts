@@ -11,9 +11,15 @@ import { type RuleTerms, ruleTermsSchema } from '@/domain/recurrence/rule';
 import type { ClockReading } from '@/shared/services/clock/createClock';
 
 import { type DeadlineChoice, deadlineOf } from './deadlineChoices';
+import { readTitleDeadline } from './titleDeadline';
 
 /** All that the editor holds. It keeps both the deadline and the schedule, so switching loses neither. */
-export type Draft = RuleTerms & { repeats: boolean; deadline: DeadlineChoice };
+export type Draft = RuleTerms & {
+  repeats: boolean;
+  deadline: DeadlineChoice;
+  /** Whether a date or time in the title becomes the deadline. */
+  readsTitle: boolean;
+};
 
 /** `savedAt` is when the deadline was judged. Its `reading` dates the action, so the server judges it alike. */
 export type CheckedDraft = { savedAt: number; reading?: ClockReading } & (
@@ -27,6 +33,7 @@ export const newDraft = (deadline: DeadlineChoice, from?: Commitment): Draft => 
   requiresProof: from?.requiresProof ?? false,
   deadline,
   repeats: false,
+  readsTitle: false,
   cadence: 'daily',
   weekdays: [],
   timesAWeek: 3,
@@ -34,6 +41,12 @@ export const newDraft = (deadline: DeadlineChoice, from?: Commitment): Draft => 
   focusMinutes: null,
   active: true,
 });
+
+export const titleDeadlineOf = (
+  { title, readsTitle, repeats }: Pick<Draft, 'title' | 'readsTitle' | 'repeats'>,
+  now: number,
+  zone: string,
+) => (readsTitle && !repeats ? readTitleDeadline(title, now, zone) : null);
 
 /** A deadline that is left as it stands may be near, so it is not judged again. */
 export function draftSchema(repeats: boolean, now: number, standingDeadline?: number) {

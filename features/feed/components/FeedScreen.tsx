@@ -7,6 +7,7 @@ import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
 import { PageList } from '@/shared/components/ui/PageList';
 import { LiveOnceSeen, useReadingPlace } from '@/shared/hooks/useList';
+import { StillWhileHidden } from '@/shared/hooks/useOwnCommitments';
 
 import { useFeed } from '../hooks/useFeed';
 import { DueSoon } from './DueSoon';
@@ -57,6 +58,8 @@ function FeedPage() {
 
 export const FeedScreen = () => (
   <LiveOnceSeen>
-    <FeedPage />
+    <StillWhileHidden>
+      <FeedPage />
+    </StillWhileHidden>
   </LiveOnceSeen>
 );

@@ -18,6 +18,7 @@ import { TINT_CLASS } from '@/shared/theme/tones';
 
 import { agendaOf, type DayProgress } from '../services/agenda';
 import { restingWords } from '../services/restingWords';
+import { InviteLine, Starters } from './FirstSteps';
 import { RowList } from './RowList';
 
 /** Whether the member has any commitment or routine, past ones included. Undefined while that is being found out. */
@@ -71,6 +72,7 @@ function EmptyDay({ hasHistory }: { hasHistory: boolean | undefined }) {
           message="Say what you’ll do and by when. Keep it, and your streak begins."
         />
       )}
+      {hasHistory ? <InviteLine /> : <Starters />}
     </View>
   );
 }
@@ -107,6 +109,7 @@ export function Agenda() {
         paging={endsToday ? undefined : paging}
       />
       <RowList title="Today’s outcomes" commitments={outcomes} shownAtFirst={10} />
+      <InviteLine />
     </View>
   );
 }

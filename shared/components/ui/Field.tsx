@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { Reveal } from './FormScrollView';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -13,7 +14,7 @@ export type FieldProps = {
   className?: string;
 };
 
-type Props = FieldProps & { children: ReactNode; messageId?: string; counter?: ReactNode };
+type Props = FieldProps & { children: ReactNode; messageId?: string; counter?: ReactNode; focused?: boolean };
 
 /** A label above a control, and its error or hint beneath. */
 export function Field({
@@ -25,7 +26,14 @@ export function Field({
   children,
   messageId,
   counter,
+  focused = false,
 }: Props) {
+  const messageLine = useRef<View>(null);
+  const reveal = use(Reveal);
+  // The system scrolls to a focused input, and no further.
+  useEffect(() => {
+    if (focused && error) reveal(messageLine.current);
+  }, [focused, error, reveal]);
   useAnnouncement(error);
   const message = error || hint;
   return (
@@ -33,7 +41,7 @@ export function Field({
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(message || counter) && (
-        <View className="flex-row justify-end gap-3">
+        <View ref={messageLine} className="flex-row justify-end gap-3">
           {Boolean(message) && (
             <Text
               // An alert is read out when it appears, so it must not reuse the hint's element.

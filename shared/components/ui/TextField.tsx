@@ -66,7 +66,7 @@ export function TextField({
 
   return (
     <Field
-      {...{ label, hideLabel, hint, error, className, messageId }}
+      {...{ label, hideLabel, hint, error, className, messageId, focused }}
       counter={limit !== undefined && counterOf(input.value, limit)}
     >
       <View
