@@ -1,3 +1,4 @@
+import { ABANDONED_AFTER } from '../input/limits';
 import type { Access } from '../social/access';
 import type { StreakRecord } from '../streaks/streak';
 import { HOUR, localDate, type LocalTime } from '../time';
@@ -54,6 +55,8 @@ export const asActiveMember = (access?: Access, account?: Account): ActiveMember
 
 /** A visit is written at most hourly. */
 export const isNewVisit = ({ lastSeenAt }: Account, now: number) => now - lastSeenAt >= HOUR;
+
+export const isAbandoned = ({ lastSeenAt }: Account, now: number) => now - lastSeenAt >= ABANDONED_AFTER;
 
 export const DEFAULT_REMINDERS: ReminderChoices = {
   reminderTime: '08:00',

@@ -1,4 +1,5 @@
 import type { Commitment } from '../commitments/commitment';
+import { missCount } from '../commitments/week';
 import type { DayTally, LedgerYear } from '../streaks/ledger';
 import { addDays, datesFrom, type LocalDate, weekdayOf } from '../time';
 import { weekStart } from '../time/calendar';
@@ -16,10 +17,10 @@ type Weekday = Totals & { weekday: number };
 export function ledgerDays(years: LedgerYear[], recent: Commitment[], zones: ZoneHistory): Days {
   const days: Days = Object.assign({}, ...years.map((year) => year.days));
   const seen: Days = {};
-  for (const { state, completion, deadline } of recent) {
+  for (const { state, completion, deadline, week } of recent) {
     if (state === 'open') continue;
     const date = completion?.date ?? dateAt(zones, deadline);
-    const count = (seen[date]?.[state] ?? 0) + 1;
+    const count = (seen[date]?.[state] ?? 0) + (state === 'failed' ? missCount({ week }) : 1);
     seen[date] = { ...seen[date], [state]: count };
     days[date] = { ...days[date], [state]: Math.max(count, days[date]?.[state] ?? 0) };
   }

@@ -1,5 +1,5 @@
 import { type ActiveMember, dateAt } from '../accounts/account';
-import { changedTerms, type Commitment, editedFields } from '../commitments/commitment';
+import type { Commitment } from '../commitments/commitment';
 import { missCount } from '../commitments/week';
 import { MIN_DEADLINE_LEAD } from '../input/limits';
 import {
@@ -77,8 +77,9 @@ function reduceMisses(docs: ChangeSet, member: ActiveMember, failed: Commitment,
 
 function withTermsOf(revised: Commitment, stored: Commitment): Commitment {
   const { title, note, deadline, requiresProof, visibility, focusMinutes, week } = revised;
-  const changes = editedFields(changedTerms(stored, { title, note, deadline, requiresProof }));
-  return withThreadOf(stored, { ...stored, ...changes, visibility, focusMinutes, ...(week && { week }) });
+  const { warnAt } = deadline === stored.deadline ? stored : revised;
+  const terms = { title, note, deadline, warnAt, requiresProof, visibility, focusMinutes };
+  return withThreadOf(stored, { ...stored, ...terms, ...(week && { week }) });
 }
 
 /** What a rule gave for a day or a week, and what it gives now. */

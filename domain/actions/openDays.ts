@@ -59,10 +59,9 @@ function markDaysAway(docs: ChangeSet, rule: RecurringRule, member: ActiveMember
 }
 
 /** The rule as it holds for the member. A routine stops once they have been gone too long, until they return. */
-function asKeptBy({ lastSeenAt }: ActiveMember, rule: RecurringRule, now: number): RecurringRule {
-  const abandonedAt = lastSeenAt + ABANDONED_AFTER;
-  const stops = rule.groupId === null && rule.endedAt === null && abandonedAt <= now;
-  return stops ? { ...rule, endedAt: abandonedAt } : rule;
+function asKeptBy(member: ActiveMember, rule: RecurringRule, now: number): RecurringRule {
+  const stops = rule.groupId === null && rule.endedAt === null && isAbandoned(member, now);
+  return stops ? { ...rule, endedAt: member.lastSeenAt + ABANDONED_AFTER } : rule;
 }
 
 /** Makes the occurrences of the days that have begun for a member, and gives the account's next `dayDueAt`. */

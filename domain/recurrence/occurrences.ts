@@ -69,7 +69,7 @@ function staysOf({ timezone, formerZones }: ZoneHistory): Stay[] {
 
 /** The parts of a date that the member spent under the rule, one for each zone that they met it in. */
 function staysUnder(rule: RecurringRule, member: Participant, date: LocalDate): Stay[] {
-  const ownRoutineSince = rule.holderId === member.id ? (member.returnedAt ?? 0) : undefined;
+  const ownRoutineSince = rule.holderId === member.id ? 0 : undefined;
   const joinedAt = (rule.groupId === null ? ownRoutineSince : member.joinedAt[rule.groupId]) ?? Infinity;
   return staysOf(member)
     .map(({ zone, from, until }) => ({
@@ -110,7 +110,8 @@ function availableDay(date: LocalDate, rule: RecurringRule, member: Participant)
   const terms = termsOn(date, rule, member, stays[0].from);
   const closesAt = (zone: string) =>
     isTarget(terms) && date < sundayOf(date) ? dayEnd(date, zone) : zonedInstant(date, terms.dueTime, zone);
-  const stay = stays.find(({ zone, from }) => closesAt(zone) - from > MIN_DEADLINE_LEAD);
+  const resumedAt = rule.groupId === null ? (member.returnedAt ?? 0) : 0;
+  const stay = stays.find(({ zone, from }) => closesAt(zone) - Math.max(from, resumedAt) > MIN_DEADLINE_LEAD);
   return stay && terms.active ? { date, terms, stay } : undefined;
 }
 

@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import type { Commitment } from '../commitments/commitment';
+import { mustBeKeptOn } from '../commitments/week';
 import { occurrencesBetween, type Participant } from '../recurrence/occurrences';
 import type { RecurringRule } from '../recurrence/rule';
 import type { ReminderText } from '../social/notices';
@@ -47,8 +48,7 @@ function datesBetween(now: number, until: number, zone: string) {
 const mornings: Planner = ({ member: { reminderTime, timezone } }, open, now, until) =>
   datesBetween(now, until, timezone).flatMap((date) => {
     const [at, end] = [zonedInstant(date, reminderTime, timezone), dayEnd(date, timezone)];
-    // As on Home, the midnight that ends a day belongs to it.
-    const due = open.filter(({ deadline }) => deadline > at && deadline <= end);
+    const due = open.filter((commitment) => commitment.deadline > at && mustBeKeptOn(commitment, date, end));
     if (!due[0]) return [];
     const words = morningWords(due.map(({ title }) => title));
     return {

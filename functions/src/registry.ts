@@ -29,6 +29,7 @@ export const runCommand = commandRunner({
   ...nudgesModule.commands,
   ...actionsModule.commands,
   ...photosModule.commands,
+  ...recurringModule.commands,
   ...groupsModule.commands,
   ...joiningModule.commands,
   ...challengesModule.commands,

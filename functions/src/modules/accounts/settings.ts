@@ -1,10 +1,10 @@
-import type { Account } from '@/domain/accounts/account';
+import { type Account, isAbandoned, isNewVisit } from '@/domain/accounts/account';
 import { Refusal } from '@/domain/input/refusals';
 import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
 import { movedDailyReminders, nextInactivity } from '@/domain/reminders/times';
 import { paths } from '@/domain/store/paths';
 import { sharedStreak } from '@/domain/streaks/streak';
-import { HOUR, localDate } from '@/domain/time';
+import { dayStart, localDate } from '@/domain/time';
 
 import type { Handler, MemberContext } from '../../platform/module';
 import { transact, type Tx } from '../../platform/store';
@@ -22,14 +22,25 @@ const withAccount = <Result>(
     return work(account, tx);
   });
 
-export const checkIn: Handler<'checkIn'> = (ctx) =>
-  withAccount(ctx, ({ id, lastSeenAt, inactivityOn }, tx) => {
-    if (ctx.now - lastSeenAt < HOUR) return;
-    tx.update(paths.accounts.doc(id), {
-      lastSeenAt: ctx.now,
-      inactivityDueAt: nextInactivity(inactivityOn, ctx.now),
+export const checkIn: Handler<'checkIn'> = async (ctx) => {
+  const { uid, now } = ctx;
+  const hasReturned = await withAccount(ctx, (account, tx) => {
+    if (!isNewVisit(account, now)) return false;
+    const { inactivityOn, timezone, dayDueAt } = account;
+    const returns = isAbandoned(account, now);
+    tx.update(paths.accounts.doc(uid), {
+      lastSeenAt: now,
+      inactivityDueAt: nextInactivity(inactivityOn, now),
+      // Today is opened again, this time with their routines.
+      ...(returns && {
+        returnedAt: now,
+        dayDueAt: Math.min(dayDueAt ?? now, dayStart(localDate(now, timezone), timezone)),
+      }),
     });
+    return returns;
   });
+  if (hasReturned) await openDays(ctx, uid);
+};
 
 export const setReminders: Handler<'setReminders'> = (ctx, choices) =>
   withAccount(ctx, async (account, tx) => {

@@ -1,5 +1,4 @@
-import { type Account, reminderChoicesOf } from '@/domain/accounts/account';
-import { ABANDONED_AFTER } from '@/domain/input/limits';
+import { type Account, isAbandoned, reminderChoicesOf } from '@/domain/accounts/account';
 
 /** The kinds of mail that a member can turn off, by the choice that does so. */
 export const TOPICS = {
@@ -15,4 +14,4 @@ export type Draft = { subject: string; text: string; unsubscribeUrl?: string; on
 export type Composed = Draft | { notBefore: number } | null;
 
 export const takesMail = (member: Account, topic: Topic, now: number) =>
-  reminderChoicesOf(member)[topic] && now - member.lastSeenAt < ABANDONED_AFTER;
+  reminderChoicesOf(member)[topic] && !isAbandoned(member, now);

@@ -27,6 +27,17 @@ export const commitmentsWithWarningDue = (now: number): QuerySpec<Commitment> =>
   limit: 100,
 });
 
+/** The member's open weekly targets that can be kept on a date. */
+export const openWeeksOn = (ownerId: string, date: string, limit: number): QuerySpec<Commitment> => ({
+  from: paths.commitments,
+  where: [
+    ['ownerId', '==', ownerId],
+    ['state', '==', 'open'],
+    ['week.days', 'array-contains', date],
+  ],
+  limit,
+});
+
 export const openCommitmentsBetween = (
   ownerId: string,
   from: number,

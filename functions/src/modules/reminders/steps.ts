@@ -16,6 +16,7 @@ import {
   accountsWithMorningDue,
   commitmentsWithWarningDue,
   openCommitmentsBetween,
+  openWeeksOn,
 } from './queries';
 import { reminderStep, type RunReader } from './reminderStep';
 
@@ -28,8 +29,13 @@ const situationOf = (account: Account, commitments: Commitment[] = []): Situatio
 
 async function gatherToday(read: RunReader, account: Account, now: number) {
   const { id, timezone, dayDueAt } = account;
-  const end = dayEnd(localDate(now, timezone), timezone);
-  const open = await read.list(openCommitmentsBetween(id, now, end, MOST_COUNTED + 1));
+  const today = localDate(now, timezone);
+  const end = dayEnd(today, timezone);
+  const [dueToday, weeks] = await Promise.all([
+    read.list(openCommitmentsBetween(id, now, end, MOST_COUNTED + 1)),
+    dayDueAt === null ? [] : read.list(openWeeksOn(id, today, MOST_COUNTED + 1)),
+  ]);
+  const open = [...dueToday, ...weeks.filter(({ deadline }) => deadline > end)];
   const access = (dayDueAt ?? Infinity) <= now && (await read.get(paths.access.doc(id)));
   if (!access) return situationOf(account, open);
 
