@@ -1,3 +1,4 @@
+import { useRoute } from 'expo-router/react-navigation';
 import { type ReactNode, useRef } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
@@ -5,6 +6,7 @@ import { Keyboard, type ScrollView } from 'react-native';
 import { Button } from '@/shared/components/ui/Button';
 import { Page } from '@/shared/components/ui/Page';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useFormDraft } from '@/shared/hooks/useDraft';
 import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
 
 import type { DraftForm } from '../hooks/useDraftForm';
@@ -25,6 +27,8 @@ type Props = {
 
 export function EditorPage({ title, form, save, moveOn, disabled, finished, children }: Props) {
   const scroller = useRef<ScrollView>(null);
+  const route = useRoute();
+  useFormDraft([route.name, ...Object.values(route.params ?? {}).sort()].join('/'), form);
   const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const { saveOnce, saving } = useSaveOnce(async (draft: CheckedDraft) => {
     const saved = await save(draft);

@@ -7,6 +7,7 @@ import {
   deadlineRefusal,
 } from '@/domain/commitments/commitment';
 import { refusalMessage } from '@/domain/input/refusals';
+import { filterWords } from '@/domain/input/wordFilter';
 import { type RuleTerms, ruleTermsSchema } from '@/domain/recurrence/rule';
 import type { ClockReading } from '@/shared/services/clock/createClock';
 
@@ -48,6 +49,10 @@ export const titleDeadlineOf = (
   zone: string,
 ) => (readsTitle && !repeats ? readTitleDeadline(title, now, zone) : null);
 
+function filterSharedWords(terms: CheckedDraft['terms'], context: z.RefinementCtx) {
+  if (terms.visibility !== 'private') filterWords('title', 'note')(terms, context);
+}
+
 /** A deadline that is left as it stands may be near, so it is not judged again. */
 export function draftSchema(repeats: boolean, now: number, standingDeadline?: number) {
   const deadline = z.preprocess(
@@ -58,8 +63,12 @@ export function draftSchema(repeats: boolean, now: number, standingDeadline?: nu
     }),
   );
   const checked = (terms: object) => ({ repeats, terms, savedAt: now }) as CheckedDraft;
-  const terms: z.ZodType<object, z.ZodTypeDef, unknown> = repeats
+  const terms: z.ZodType<CheckedDraft['terms'], z.ZodTypeDef, unknown> = repeats
     ? ruleTermsSchema
     : commitmentTermsSchema.extend({ deadline });
-  return terms.transform(checked) as z.ZodEffects<z.ZodTypeAny, CheckedDraft, Draft>;
+  return terms.superRefine(filterSharedWords).transform(checked) as z.ZodEffects<
+    z.ZodTypeAny,
+    CheckedDraft,
+    Draft
+  >;
 }
