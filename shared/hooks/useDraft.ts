@@ -29,13 +29,16 @@ export function useDraft<T>(name: string, blank: T) {
   return [draft, setDraft] as const;
 }
 
+const changes = (values: FieldValues, from: FieldValues = {}) =>
+  Object.entries(values).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(from[field]));
+
 /** Keeps a form's changed fields as a draft, and puts them back as changes. */
 export function useFormDraft<Values extends FieldValues>(
   name: string,
-  { setValue, subscribe }: Pick<UseFormReturn<Values>, 'setValue' | 'subscribe'>,
+  { getValues, setValue, subscribe }: Pick<UseFormReturn<Values>, 'getValues' | 'setValue' | 'subscribe'>,
 ) {
   const [draft, setDraft] = useDraft<FieldValues | null>(name, null);
-  const [returned] = useState(draft);
+  const [{ returned, opening }] = useState(() => ({ returned: draft, opening: getValues() }));
 
   useEffect(() => {
     for (const [field, value] of Object.entries(returned ?? {})) {
@@ -44,11 +47,10 @@ export function useFormDraft<Values extends FieldValues>(
     return subscribe({
       formState: { values: true },
       callback({ values, defaultValues }) {
-        const changed = Object.entries(values).filter(
-          ([field, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues?.[field]),
-        );
-        setDraft(changed.length > 0 ? Object.fromEntries(changed) : null);
+        // A form that was reset may carry over a choice, such as Private, that it would not open on.
+        const unsaved = changes(values, defaultValues).length > 0;
+        setDraft(unsaved ? Object.fromEntries(changes(values, opening)) : null);
       },
     });
-  }, [returned, setDraft, setValue, subscribe]);
+  }, [returned, opening, setDraft, setValue, subscribe]);
 }

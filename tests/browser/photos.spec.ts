@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
 import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { paths } from '@/domain/store/paths';
@@ -16,21 +14,13 @@ import {
   drawnSize,
   enterAirplaneMode,
   GPS_PLACE,
+  photosIn,
   pickPhoto,
   restartOffline,
 } from '../support/proof';
 
 /** Room for the queue's pauses between attempts, and for encoding twelve megapixels. */
 const PATIENTLY = { timeout: MINUTE };
-
-const photosIn = (page: Page, folder: string) =>
-  page.evaluate(async (name) => {
-    const result = <Value>(request: IDBRequest<Value>) =>
-      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open(`upheld-${name}`));
-    const values = await result(database.transaction('photos').objectStore('photos').getAll());
-    return values.filter((value) => value instanceof Uint8Array).length;
-  }, folder);
 
 for (const { title, restart, productionServices } of [
   { title: 'a completion with a photo made in airplane mode syncs on reconnecting, and shows in the feed' },

@@ -65,3 +65,22 @@ test('deleting an account revokes its Apple sign-in', async ({ live, openApp }) 
   await live.command(ann, 'deleteAccount', { handle: ann.handle });
   expect(await standIns('hasOpenIdGrant', ann)).toBe(false);
 });
+
+test("the provider's window opens within the tap, and one that is blocked is explained", async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await page.evaluate(() => {
+    window.open = () => {
+      document.body.dataset.openedIn = window.event?.type ?? 'no event';
+      return null;
+    };
+  });
+
+  // The very first tap may beat the download of the sign-in code.
+  await expect(async () => {
+    await page.getByRole('button', { name: 'Continue with Google' }).click();
+    expect(await page.locator('body').getAttribute('data-opened-in')).toBe('click');
+  }).toPass();
+  await expect(page.getByText('Your browser blocked the sign-in window.')).toBeVisible();
+});

@@ -12,6 +12,7 @@ import {
   visitor,
 } from '../support/entry';
 import { storedOn } from '../support/feed';
+import { enterAirplaneMode } from '../support/proof';
 
 test('two new people sign up by mailed code and become peers', async ({ live, openApp }) => {
   const [ann, ben] = [visitor('Ann Lee'), visitor('Ben 李 🔥')];
@@ -129,6 +130,53 @@ test('a waiting action outlasts sign-out, hidden from the next account, and is s
   await signInByMail(page, live, ann);
   await expect.poll(() => stateOf(secret)).toBe('done');
   await expect(page.getByText(secret.title)).toBeVisible();
+});
+
+test('typos count once, Change address keeps the code, and a lost reply can be tried again', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember();
+  const page = await openApp();
+  await askForCode(page, ann.email);
+  const code = await live.lastCodeFor(ann.email);
+  for (const by of [1, 2, 3]) {
+    const typo = String((Number(code) + by) % 1e6).padStart(6, '0');
+    for (const send of [() => codeInput(page).fill(typo), () => button(page, 'Sign in').click()]) {
+      await Promise.all([page.waitForResponse('**/verifyCode'), send()]);
+      await expect(page.getByRole('alert')).toHaveText('Code invalid or expired.');
+    }
+  }
+  await button(page, 'Change address').click();
+  await button(page, 'Back to the code').click();
+
+  await page.route('**/verifyCode', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await codeInput(page).fill(code);
+  await button(page, 'Try again').click();
+  await expect(peersTab(page)).toBeVisible();
+  expect(await live.mailsTo(ann.email)).toHaveLength(1);
+});
+
+test('signing out offline, or during a focus session, first says what it costs', async ({
+  live,
+  openApp,
+}) => {
+  const page = await openApp({ as: await live.addMember(), path: '/settings' });
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await enterAirplaneMode(page);
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog', { name: 'You’re offline' })).toContainText('your deadlines stand');
+  await button(page, 'Stay signed in').click();
+  await page.context().setOffline(false);
+
+  await page.goto('/focus');
+  await button(page, 'Start').click();
+  await expect(button(page, 'End early')).toBeVisible();
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Signing out ends your focus session');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL('/sign-in');
 });
 
 test('the public pages open signed out, and keep what was typed at sign-in', async ({ openApp }) => {

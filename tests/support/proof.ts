@@ -63,3 +63,12 @@ export async function storedSessions(live: Live, owner: Identified) {
   const { docs } = await live.db.collection(paths.focusSessions.path).where('ownerId', '==', owner.id).get();
   return docs.map((doc) => doc.data() as StoredFocusSession).sort((a, b) => a.startedAt - b.startedAt);
 }
+
+export const photosIn = (page: Page, folder: string) =>
+  page.evaluate(async (name) => {
+    const result = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open(`upheld-${name}`));
+    const values = await result(database.transaction('photos').objectStore('photos').getAll());
+    return values.filter((value) => value instanceof Uint8Array).length;
+  }, folder);
