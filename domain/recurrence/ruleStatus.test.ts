@@ -10,8 +10,10 @@ const changed = (rule: RecurringRule, terms: Partial<RuleTerms>) =>
   withChange(rule, terms, { id: `v${rule.versions.length}`, savedAt: EVENING });
 
 const todayAndTomorrow = (rule: RecurringRule, joined = START) =>
-  ['2027-02-10', '2027-02-11'].map((date) =>
-    ruleStatus(rule, { id: 'ann', timezone: 'UTC', formerZones: [], joinedAt: { club: joined } }, date),
+  ['2027-02-10', '2027-02-11'].map(
+    (date) =>
+      ruleStatus(rule, { id: 'ann', timezone: 'UTC', formerZones: [], joinedAt: { club: joined } }, date)
+        .kind,
   );
 
 const running = sampleRule(START);
@@ -33,6 +35,31 @@ test.each([
 
 test('for someone who joins after the due time, a rule starts tomorrow', () => {
   expect(todayAndTomorrow(running, EVENING)).toEqual(['starting', 'running']);
+});
+
+describe('a status names the day on which the member will notice', () => {
+  const ann = { id: 'ann', timezone: 'UTC', formerZones: [], joinedAt: { club: START } };
+  const SUN_AND_MON: Partial<RuleTerms> = { cadence: 'weekly', weekdays: [7, 1] };
+  const thrice = sampleRule(START, { cadence: 'target', timesAWeek: 3 });
+
+  test.each([
+    ['resuming', '14', changed(sampleRule(START, { ...SUN_AND_MON, active: false }), { active: true })],
+    ['starting', '14', sampleRule(EVENING, SUN_AND_MON)],
+    ['changing', '14', changed(running, SUN_AND_MON)],
+    ['changing', '15', changed(thrice, { timesAWeek: 4 })],
+    ['changing', '11', changed(thrice, { title: 'Gym' })],
+  ])('on Wednesday the 10th, %s on the %sth', (kind, day, rule) => {
+    expect(ruleStatus(rule, ann, '2027-02-10')).toEqual({ kind, date: `2027-02-${day}` });
+  });
+
+  test('also across time away', () => {
+    const away = { ...ann, absences: [{ from: '2027-02-11', until: '2027-02-20', only: null }] };
+    expect(ruleStatus(sampleRule(EVENING), away, '2027-02-10')).toEqual({
+      kind: 'starting',
+      date: '2027-02-21',
+    });
+    expect(ruleStatus(running, away, '2027-02-11')).toEqual({ kind: 'away', date: '2027-02-20' });
+  });
 });
 
 test('weekdays count in any order, and only for a weekly rule', () => {

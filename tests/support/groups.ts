@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { actionsOn, Identified } from '@/dev/seed/actions';
 import type { ClockedServer } from '@/dev/seed/clockedServer';
-import { occurrenceId, parseOccurrenceId } from '@/domain/recurrence/occurrences';
+import { occurrenceId, parseOccurrenceId, turnIds } from '@/domain/recurrence/occurrences';
 import type { RuleTerms } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 import type { LocalDate } from '@/domain/time';
@@ -63,6 +63,12 @@ export async function addRule(
         : server.act(author, { kind: 'endRoutine', payload: { ruleId: id } }, madeAt),
     /** Names an occurrence, whether or not it exists. */
     on: (date: LocalDate, member = author) => ({ id: occurrenceId(id, member.id, date), ownerId: member.id }),
+    /** The same for a weekly target: the so-manyth in the week of a date. */
+    turn: (date: LocalDate, turn: number, member = author) => ({
+      id: turnIds(id, member.id, date)[turn - 1]!,
+      ownerId: member.id,
+    }),
+    record: (member = author) => server.get(paths.trackRecords.doc(`${id}_${member.id}`)),
   };
 }
 
@@ -72,6 +78,28 @@ export const occurrenceStates = async (server: Server, member: Identified) =>
     .filter(({ ownerId }) => ownerId === member.id)
     .map(({ id, state }) => `${parseOccurrenceId(id)?.date} ${state}`)
     .sort();
+
+/** A member's stored occurrences of weekly targets, as lines such as '02-14 done 1 of 3'. */
+export const weekStates = async (server: Server, member: Identified) =>
+  (await server.all(paths.commitments)).flatMap(({ id, ownerId, state, week }) =>
+    ownerId === member.id && week
+      ? `${id.slice(-7, -2)} ${state} ${week.keptOn.length} of ${week.target}`
+      : [],
+  );
+
+export async function ledgerTotals(server: Server, member: Identified) {
+  const days = (await server.all(paths.ledger(member.id))).flatMap((year) => Object.values(year.days));
+  const total = (figure: 'done' | 'failed') => days.reduce((sum, day) => sum + (day[figure] ?? 0), 0);
+  return { done: total('done'), failed: total('failed') };
+}
+
+export const goAway = (
+  server: Server,
+  member: Identified,
+  from: LocalDate,
+  until: LocalDate,
+  only: string[] | null = null,
+) => server.command(member, 'setAway', { absence: { from, until, only } });
 
 /** After a gap, one run of the job makes the missing occurrences and the next fails those that are overdue. */
 export async function catchUp(server: ClockedServer, instant?: number | string) {
