@@ -77,6 +77,10 @@ export default {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ICON_GROUND }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     'expo-background-task',
     // The app is in English, and Android would mirror it on a phone set to Arabic or Hebrew.
     ['expo-localization', { supportsRTL: false }],

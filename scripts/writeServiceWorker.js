@@ -4,7 +4,7 @@ const { generateSW } = require('workbox-build');
 const writeServiceWorker = (folder) =>
   generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,wav,ico,webmanifest}'],
     // The default would leave out the fonts, which Expo exports under assets/node_modules.
     globIgnores: [],
     swDest: `${folder}/service-worker.js`,

@@ -1,4 +1,4 @@
-import type { LocalNotification, PushPermission, PushService } from '@/shared/services/registry';
+import type { Alarm, LocalNotification, PushPermission, PushService } from '@/shared/services/registry';
 
 export type PushRecord = {
   permission: PushPermission;
@@ -7,6 +7,7 @@ export type PushRecord = {
   calls: ('register' | 'schedule' | 'announce' | 'clear')[];
   scheduled: LocalNotification[];
   announced: LocalNotification[];
+  alarm?: Alarm | null;
 };
 
 export type PushSetup = Partial<Pick<PushRecord, 'permission' | 'answer'>>;
@@ -32,10 +33,14 @@ export function createRecordingPush({ permission = 'undetermined', answer = 'gra
       record.calls.push('announce');
       record.announced.push(notification);
     },
+    async setAlarm(alarm) {
+      record.alarm = alarm;
+    },
     async clear() {
       record.calls.push('clear');
       record.scheduled = [];
       record.announced = [];
+      record.alarm = null;
       unheard = undefined;
     },
     onOpen(open) {

@@ -66,6 +66,11 @@ export type Commitment = {
   /** Each comment's author, by the comment's id. Comments stored in format 1 are counted but not listed. */
   commentAuthors?: Record<string, string>;
   nudgerIds: string[];
+
+  /** When its owner's focus session on it ends, from that session's start until word of its end arrives. */
+  focusUntil?: number | null;
+  /** The friends who are focusing along. */
+  joinerIds?: string[];
 };
 
 const titleField = requiredLine('title', TEXT_LIMITS.title);

@@ -23,6 +23,11 @@ export const focusSessionSchema = z.object({
   /** For a finished session, exactly its planned minutes after the start. */
   endedAt: instantField.nullable(),
   state: z.enum(['running', 'finished', 'interrupted', 'abandoned']),
+  /**
+   * The commitment whose audience is told of it: the linked one if that was shown as shared, or the friend's
+   * that was joined. Only the device keeps this.
+   */
+  shownOn: idField.optional(),
 });
 
 export type FocusSession = z.infer<typeof focusSessionSchema>;

@@ -1,6 +1,6 @@
 import { at, sampleCommitment, sampleSession } from '@/tests/support/domainSamples';
 
-import { abandoned, bestProof, minutesFocused, readLength, sessionAsOf } from './focusTimer';
+import { abandoned, bestProof, joiningPlan, minutesFocused, readLength, sessionAsOf } from './focusTimer';
 
 const time = (clock: string) => at(`2027-02-10T${clock}Z`);
 const commitment = sampleCommitment();
@@ -70,4 +70,13 @@ test.each(['', '4', '181', '7.5', '-10', '1e2', '0x10', 'ten', '9'.repeat(30)])(
 test('a length may be 5 or 180, but not less than its commitment asks for', () => {
   expect(['5', '180'].map((typed) => readLength(typed, null).minutes)).toEqual([5, 180]);
   expect(readLength('39', 40).error).toBe('This commitment needs at least 40 minutes.');
+});
+
+test.each([
+  [17.5, 18, -0.5],
+  [5, 5, 0],
+  [4.9, 25, 0],
+  [180.5, 180, 0],
+])('joining with %d minutes left gives %i minutes, counted from minute %d', (left, plannedMinutes, from) => {
+  expect(joiningPlan(left * MINUTE, 0)).toEqual({ plannedMinutes, startedAt: from * MINUTE });
 });

@@ -1,3 +1,4 @@
+import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '../input/limits';
 import { cleanIdentifier } from '../input/text';
 import { MINUTE, SECOND } from '../time';
 import type { Commitment } from './commitment';
@@ -15,6 +16,10 @@ export const AWAY_LIMIT = 60 * SECOND;
 
 /** Android can't tell an open picker from a phone put away with one open, so the benefit of the doubt ends. */
 export const OWN_DIALOG_LIMIT = 10 * MINUTE;
+
+export const USUAL_MINUTES = 25;
+
+export const BREAK_LENGTH = 5 * MINUTE;
 
 const endedEarly = (session: FocusSession, state: 'interrupted' | 'abandoned', instant: number) => ({
   ...session,
@@ -35,6 +40,17 @@ export const isUnderWay = (session: FocusSession, now: number) =>
 
 export const abandoned = (session: FocusSession, now: number): FocusSession =>
   isUnderWay(session, now) ? endedEarly(session, 'abandoned', now) : session;
+
+/**
+ * The session of someone who joins a friend's. It ends with the friend's, and so counts from the start of that
+ * one's current minute. If too little is left for a session, it has the usual length.
+ */
+export function joiningPlan(friendsEnd: number, now: number) {
+  const left = (friendsEnd - now) / MINUTE;
+  if (left < MIN_FOCUS_MINUTES) return { plannedMinutes: USUAL_MINUTES, startedAt: now };
+  const plannedMinutes = Math.min(Math.ceil(left), MAX_FOCUS_MINUTES);
+  return { plannedMinutes, startedAt: Math.min(now, friendsEnd - plannedMinutes * MINUTE) };
+}
 
 /** The longest of the sessions that are proof enough for the commitment, and overlap none used as proof. */
 export const bestProof = (sessions: StoredFocusSession[], commitment: Commitment) =>

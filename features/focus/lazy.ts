@@ -1,3 +1,4 @@
+export { FocusingFriends } from './components/FocusingFriends';
 export { FocusScreen } from './components/FocusScreen';
 export { LengthField } from './components/LengthField';
 export { useProofSession } from './hooks/useProofSession';

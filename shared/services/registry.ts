@@ -31,6 +31,8 @@ export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailabl
 
 export type LocalNotification = { id: string; at: number; title: string; body: string; path: string };
 
+export type Alarm = Omit<LocalNotification, 'id'>;
+
 /** The device's half of the push service. The server's half sends. */
 export type PushService = {
   permission(): Promise<PushPermission>;
@@ -39,6 +41,8 @@ export type PushService = {
   /** Replaces everything that is scheduled. */
   schedule(notifications: LocalNotification[]): Promise<void>;
   announce(notification: LocalNotification): Promise<void>;
+  /** Sets or cancels the one alarm, which is apart from the schedule and rings only if the app is not in front. */
+  setAlarm(alarm: Alarm | null): Promise<void>;
   /** Cancels what is scheduled and dismisses what is shown. */
   clear(): Promise<void>;
   onOpen(open: (path: string) => void): () => void;

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { Member } from '@/dev/seed/actions';
+import { sessionEnd } from '@/domain/commitments/focus';
 import { paths } from '@/domain/store/paths';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
+import { audit } from '../support/audit';
 import { expect, type OpenApp, test } from '../support/browser';
 import { button, row, shown } from '../support/commitments';
 import { storedOn } from '../support/feed';
@@ -156,6 +158,7 @@ test('ending early abandons a session, and a finished one with no commitment tak
   await button(page, 'End early').click();
   await button(page, 'End session').click();
   await expect(heading(page, 'Session abandoned')).toBeVisible();
+  await expect(shown(page, /^You ended it early/)).toBeVisible();
 
   await button(page, 'Start again').click();
   await choice(page, '50 min').click();
@@ -188,7 +191,75 @@ test('one session runs at a time, across tabs and devices', async ({ live, openA
   await button(tablet, 'Start').click();
   await button(tablet, 'Start here').click();
   await expect(heading(phone, 'Session abandoned')).toBeVisible();
+  await expect(shown(phone, /^You started a session on another device/)).toBeVisible();
   await expect
     .poll(() => storedSessions(live, ann))
     .toMatchObject([{ state: 'abandoned' }, { state: 'running' }]);
+});
+
+test('journey focus-together: a friend joins, both end together with a chime, and a break leads to the next', async ({
+  live,
+  openApp,
+}) => {
+  const [maya, theo] = await Promise.all(
+    ['Maya', 'Theo'].map((displayName) => addOldMember(live, { displayName })),
+  );
+  await live.makePeers(maya, theo);
+  const { id } = await live.addCommitment(maya, { title: 'Revise', createdAt: Date.now() - 2 * HOUR });
+  const fields = { prepare: (page: Page) => page.clock.install(), push: { permission: 'granted' } } as const;
+  const mayas = await openApp({ as: maya, path: `/focus?commitment=${id}`, ...fields });
+  const theos = await openApp({ as: theo, path: '/feed', ...fields });
+  await expect(shown(mayas, 'Your peers see that you’re focusing, and can join.')).toBeVisible();
+  await start(mayas);
+
+  for (const path of ['/focus', `/people/${maya.id}`, `/commitments/${id}`, '/feed']) {
+    await expect(shown(theos, /Maya\W* is focusing until \d+:\d\d/)).toBeVisible();
+    await theos.goto(path);
+  }
+  await button(theos, /^Join \W*Maya/).dblclick();
+  await expect(shown(theos, /^With \W*Maya/)).toBeVisible();
+  await expect(shown(mayas, /^With \W*Theo/)).toBeVisible();
+  await audit(mayas, 'focusing together');
+  const [hers, his] = [await storedSessions(live, maya), await storedSessions(live, theo)];
+  expect(his.map(sessionEnd)).toEqual(hers.map(sessionEnd));
+
+  // The server's clock can't be wound on, so the rest passes on the devices alone.
+  for (const page of [mayas, theos]) {
+    await page.route('**/api', (route) => route.abort());
+    const chime = page.waitForResponse(/chime.*\.wav/);
+    await page.clock.fastForward(25 * MINUTE);
+    await expect(heading(page, 'Session finished')).toBeVisible();
+    expect((await chime).ok()).toBe(true);
+  }
+
+  await button(mayas, 'Break, then again').click();
+  await expect(heading(mayas, 'Take five')).toBeVisible();
+  await audit(mayas, 'a break');
+  const alarm = () => mayas.evaluate(() => upheldDev.push.alarm);
+  expect(await alarm()).toMatchObject({ title: 'Your break is over', path: '/focus' });
+  await setTabHidden(mayas, true);
+  await mayas.clock.fastForward(5 * MINUTE);
+  await setTabHidden(mayas, false);
+  await expect(heading(mayas, 'Your break is over')).toBeVisible();
+  await button(mayas, 'Start again').click();
+  await expect(heading(mayas, 'Revise')).toBeVisible();
+  expect(await alarm()).toBeNull();
+});
+
+test('starting on one commitment while another’s session runs says so', async ({ live, openApp }) => {
+  const ann = await live.addMember();
+  const [essay, maths] = await Promise.all(
+    ['Essay', 'Maths'].map((title) => live.addCommitment(ann, { title })),
+  );
+  const page = await openApp({ as: ann, path: `/focus?commitment=${essay.id}` });
+  await start(page);
+  await expect(shown(page, 'A session is already running')).toBeHidden();
+
+  await page.goto(`/commitments/${maths.id}`);
+  await button(page, 'Start focus session').click();
+  await expect(shown(page, /^Finish or end it before you start on \W*Maths/)).toBeVisible();
+  await button(page, 'End early').click();
+  await button(page, 'End session').click();
+  await button(page, 'Start another').click();
+  await expect(button(page, 'Commitment: Maths')).toBeVisible();
 });

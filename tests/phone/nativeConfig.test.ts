@@ -63,7 +63,7 @@ test('iOS starts the app through the scene life cycle, with a delegate that Expo
   expect(delegate).toContain(`@objc(${scene.UISceneDelegateClassName})`);
 });
 
-test('Android is asked for the network, the camera, haptics and reminders, and nothing else', () => {
+test('Android is asked for the network, the camera, haptics, a chime and reminders, and nothing else', () => {
   const own: Named[] = manifest['uses-permission'];
   const asked = new Set([...own.map(({ $ }) => $['android:name']), ...libraryPermissions()]);
   for (const { $ } of own) if ($['tools:node'] === 'remove') asked.delete($['android:name']);
@@ -72,6 +72,7 @@ test('Android is asked for the network, the camera, haptics and reminders, and n
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',

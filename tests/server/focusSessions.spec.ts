@@ -8,7 +8,7 @@ import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { at } from '../support/domainSamples';
-import { complete, focus, madeAt } from '../support/intents';
+import { complete, focus, madeAt, startedSession } from '../support/intents';
 import { expect, test } from '../support/server';
 import { resultsOf } from '../support/verdicts';
 
@@ -18,16 +18,7 @@ const FINISHED = { state: 'finished', endedAt: PLANNED_END } as const;
 
 test.beforeEach(({ sandbox }) => sandbox.setTime(START));
 
-const running = (owner: Identified, fields?: object): FocusSession => ({
-  id: randomUUID(),
-  ownerId: owner.id,
-  commitmentId: null,
-  plannedMinutes: 25,
-  startedAt: START,
-  endedAt: null,
-  state: 'running',
-  ...fields,
-});
+const running = (owner: Identified, fields?: object) => startedSession(owner, START, fields);
 
 test('a session ends within its planned time, whether or not its start was sent first', async ({
   sandbox,

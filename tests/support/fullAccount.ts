@@ -8,7 +8,7 @@ import { requestCode } from '@/functions/src/modules/signIn/requestCode';
 import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
 import { addGroup, addRule } from './groups';
-import { mute, remove } from './intents';
+import { focus, mute, remove, startedSession } from './intents';
 import { addPhoto } from './photos';
 import type { Sandbox } from './sandbox';
 
@@ -77,6 +77,9 @@ export async function addFullAccount(sandbox: Sandbox) {
   }
   await sandbox.comment(bob, bobsItem, "Bob's own words");
   await sandbox.act(ann, mute(bobsItem));
+  const shownOn = bobsItem.id;
+  await sandbox.act(bob, focus(startedSession(bob, sandbox.now(), { commitmentId: shownOn, shownOn })));
+  await sandbox.act(ann, focus(startedSession(ann, sandbox.now(), { shownOn })));
   await command(ann, 'thinkOf', { personId: bob.id });
   // A reply on her post leaves a notice that is neither by her nor for her.
   const passing = await addMember();

@@ -84,6 +84,17 @@ export const removePhoto = (post: Commitment, photoKey: string): Intent<'removeP
   payload: { post, photoKey },
 });
 
+export const startedSession = (owner: { id: string }, startedAt: number, fields?: object): FocusSession => ({
+  id: randomUUID(),
+  ownerId: owner.id,
+  commitmentId: null,
+  plannedMinutes: 25,
+  startedAt,
+  endedAt: null,
+  state: 'running',
+  ...fields,
+});
+
 export const focus = (session: FocusSession): Intent<'focus'> => ({ kind: 'focus', payload: { session } });
 
 export const photoAt = (key: string) => ({ key, width: 1, height: 1 });

@@ -4,6 +4,7 @@ import { type TextInput, View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { uuidField } from '@/domain/input/fields';
+import { FocusingFriends } from '@/features/focus/lazy';
 import { SafetyMenu } from '@/features/safety/lazy';
 import { NudgeButton, ThreadPage } from '@/features/thread/lazy';
 import { Button } from '@/shared/components/ui/Button';
@@ -80,6 +81,7 @@ export function CommitmentScreen({ id, commentId }: { id: unknown; commentId?: u
             composerRef={composer}
           >
             <CommitmentCard commitment={commitment} />
+            <FocusingFriends among={[commitment]} />
             <NudgesCallout commitment={commitment} />
             {own ? (
               <OwnerActions commitment={commitment} onExplain={() => composer.current?.focus()} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { DAY } from '@/domain/time';
+import { FocusingFriends } from '@/features/focus/lazy';
 import { NudgeButton } from '@/features/thread/lazy';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Button } from '@/shared/components/ui/Button';
@@ -31,7 +32,7 @@ function useDueSoon(wanted: number) {
     if (short) loadMore();
   }, [short, docs, loadMore]);
 
-  return { due: due.slice(0, wanted), hasMore: due.length > wanted || short };
+  return { loaded: docs, due: due.slice(0, wanted), hasMore: due.length > wanted || short };
 }
 
 function DueSoonRow({ commitment }: { commitment: Commitment }) {
@@ -57,8 +58,9 @@ const MORE = 6;
 /** What friends have due in the next 24 hours, while a nudge can still help. */
 export function DueSoon() {
   const [wanted, setWanted] = useState(AT_FIRST);
-  const { due, hasMore } = useDueSoon(wanted);
-  if (due.length === 0) return null;
+  const { loaded, due, hasMore } = useDueSoon(wanted);
+  const focusing = <FocusingFriends among={loaded} className="mb-3" />;
+  if (due.length === 0) return focusing;
 
   const expanded = due.length > AT_FIRST;
   const more = hasMore && (
@@ -66,22 +68,25 @@ export function DueSoon() {
   );
 
   return (
-    <Card role="region" aria-label="Due soon" className="mb-3 p-0 pb-1">
-      <View className="min-h-11 flex-row items-center gap-1.5 pl-4">
-        <Icon name="hourglass-outline" size={16} tone="calm" />
-        <Text variant="label" tone="calm" level={2} maxFontSizeMultiplier={1.5} className="flex-1">
-          Due soon
-        </Text>
-        {expanded ? (
-          <Button compact variant="quiet" label="Show less" onPress={() => setWanted(AT_FIRST)} />
-        ) : (
-          more
-        )}
-      </View>
-      {due.map((commitment) => (
-        <DueSoonRow key={commitment.id} commitment={commitment} />
-      ))}
-      {expanded && more}
-    </Card>
+    <>
+      {focusing}
+      <Card role="region" aria-label="Due soon" className="mb-3 p-0 pb-1">
+        <View className="min-h-11 flex-row items-center gap-1.5 pl-4">
+          <Icon name="hourglass-outline" size={16} tone="calm" />
+          <Text variant="label" tone="calm" level={2} maxFontSizeMultiplier={1.5} className="flex-1">
+            Due soon
+          </Text>
+          {expanded ? (
+            <Button compact variant="quiet" label="Show less" onPress={() => setWanted(AT_FIRST)} />
+          ) : (
+            more
+          )}
+        </View>
+        {due.map((commitment) => (
+          <DueSoonRow key={commitment.id} commitment={commitment} />
+        ))}
+        {expanded && more}
+      </Card>
+    </>
   );
 }

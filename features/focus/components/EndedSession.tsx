@@ -20,18 +20,23 @@ import { formatCountdown } from '@/shared/utils/format/durations';
 import { goBack } from '@/shared/utils/goBack';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
+import { takeBreak } from '../services/breaks';
 import type { Timer } from '../services/openTimer';
 import { Dial } from './Dial';
 import { STATE_LOOKS } from './stateLooks';
 
-type EndedPageProps = { session: FocusSession; message: string; footer: ReactNode; children?: ReactNode };
+/** `notice` goes above the dial. */
+type Shown = { session: FocusSession; notice: ReactNode };
+
+type EndedPageProps = Shown & { message: string; footer: ReactNode; children?: ReactNode };
 
 /** How far a session got, and what that means. */
-function EndedPage({ session, message, footer, children }: EndedPageProps) {
+function EndedPage({ session, notice, message, footer, children }: EndedPageProps) {
   const { state, plannedMinutes } = session;
   const minutes = minutesFocused(session);
   return (
     <Page title="Focus" centered footer={footer}>
+      {notice}
       <Dial
         figure={String(minutes)}
         caption={state === 'finished' ? 'minutes' : `of ${plannedMinutes} minutes`}
@@ -49,10 +54,15 @@ function EndedPage({ session, message, footer, children }: EndedPageProps) {
   );
 }
 
-type CompletionOfferProps = { session: FocusSession; commitment: Commitment; onAgain(): void };
+/** `again` is the button that leads to the next session. */
+type OfferProps = Shown & { again: ReactNode };
 
 /** The end of a finished session whose commitment is still open. */
-function CompletionOffer({ session, commitment: { id, title, deadline }, onAgain }: CompletionOfferProps) {
+function CompletionOffer({
+  commitment: { id, title, deadline },
+  again,
+  ...shown
+}: OfferProps & { commitment: Commitment }) {
   const navigation = useNavigation();
   const timeLeft = useClock((now) => formatCountdown(deadline, now));
 
@@ -66,13 +76,13 @@ function CompletionOffer({ session, commitment: { id, title, deadline }, onAgain
   const footer = (
     <>
       <Button icon="checkmark" label="Complete commitment" onPress={complete} />
-      <Button variant="quiet" label="Start another" onPress={onAgain} />
+      {again}
     </>
   );
 
   return (
     <EndedPage
-      session={session}
+      {...shown}
       message="That’s your proof. Mark it done, with a photo if you like."
       footer={footer}
     >
@@ -86,34 +96,37 @@ function CompletionOffer({ session, commitment: { id, title, deadline }, onAgain
 const OFFER = 'Add a photo of what you got done, if you like. Only you will see it.';
 
 /** The end of a finished session that has no open commitment to complete. */
-function SessionPhotoOffer({ session, commitment }: { session: FocusSession; commitment?: Commitment }) {
-  const draft = usePhotoDraft(`session/${session.id}`);
+function SessionPhotoOffer({ commitment, again, ...shown }: OfferProps & { commitment?: Commitment }) {
+  const draft = usePhotoDraft(`session/${shown.session.id}`);
   const enqueue = useEnqueue();
   const leave = useDiscardGuard(draft.hasPhoto);
   const save = useMutation({
     mutationFn: () =>
       draft.queueWith(
         async (photo) =>
-          !photo || enqueue({ kind: 'sessionPhoto', payload: { sessionId: session.id, photo } }),
+          !photo || enqueue({ kind: 'sessionPhoto', payload: { sessionId: shown.session.id, photo } }),
       ),
     onSuccess: (saved) => saved && leave(),
   });
 
   return (
     <EndedPage
-      session={session}
+      {...shown}
       message={
         commitment?.state === 'failed'
           ? `The deadline of ${quoted(commitment.title)} has passed. ${OFFER}`
           : OFFER
       }
       footer={
-        <Button
-          label={draft.hasPhoto ? 'Save photo' : 'Done'}
-          busy={save.isPending}
-          disabled={draft.busy}
-          onPress={save.mutate}
-        />
+        <>
+          <Button
+            label={draft.hasPhoto ? 'Save photo' : 'Done'}
+            busy={save.isPending}
+            disabled={draft.busy}
+            onPress={save.mutate}
+          />
+          {!draft.hasPhoto && again}
+        </>
       }
     >
       <PhotoField draft={draft} />
@@ -126,23 +139,48 @@ const CUT_SHORT = {
   abandoned: 'You ended it early, so this one doesn’t count.',
 };
 
-type Props = { timer: Timer; session: FocusSession; onAgain(): void };
+const TAKEN_OVER = 'You started a session on another device, so this one doesn’t count.';
 
-export function EndedSession({ timer, session, onAgain }: Props) {
-  const { id, state, commitmentId } = session;
+type Props = Shown & {
+  timer: Timer;
+  takenOver?: boolean;
+  /** The member came to focus on something else, so a break before the same again is not offered. */
+  movingOn: boolean;
+  onAgain(): void;
+};
+
+export function EndedSession({ timer, takenOver, movingOn, onAgain, ...shown }: Props) {
+  const { id, state, commitmentId } = shown.session;
   const { commitment, loading } = useLinkedCommitment(commitmentId);
   useEffect(() => () => void timer.dismiss(id), [timer, id]);
 
   if (state === 'interrupted' || state === 'abandoned') {
     const footer = (
       <>
-        <Button variant="calm" icon="refresh" label="Start again" onPress={onAgain} />
+        <Button
+          variant="calm"
+          icon="refresh"
+          label={movingOn ? 'Start another' : 'Start again'}
+          onPress={onAgain}
+        />
         <Button variant="quiet" label="Not now" onPress={goBack} />
       </>
     );
-    return <EndedPage session={session} message={CUT_SHORT[state]} footer={footer} />;
+    return <EndedPage {...shown} message={takenOver ? TAKEN_OVER : CUT_SHORT[state]} footer={footer} />;
   }
-  if (loading) return <EndedPage session={session} message="" footer={null} />;
-  if (commitment?.state !== 'open') return <SessionPhotoOffer session={session} commitment={commitment} />;
-  return <CompletionOffer session={session} commitment={commitment} onAgain={onAgain} />;
+  if (loading) return <EndedPage {...shown} message="" footer={null} />;
+
+  const again = movingOn ? (
+    <Button variant="neutral" label="Start another" onPress={onAgain} />
+  ) : (
+    <Button
+      variant="neutral"
+      icon="cafe-outline"
+      label="Break, then again"
+      onPress={() => takeBreak(timer)}
+    />
+  );
+  if (commitment?.state !== 'open')
+    return <SessionPhotoOffer {...shown} commitment={commitment} again={again} />;
+  return <CompletionOffer {...shown} commitment={commitment} again={again} />;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
 import { type AppStateStatus, Platform } from 'react-native';
 
 import { MINUTE, SECOND } from '@/domain/time';
@@ -13,6 +14,7 @@ import { FocusHost } from './FocusHost';
 
 const mockEnqueue = jest.fn(async () => true);
 const mockHaptics = { success: jest.fn() };
+const mockPlayer = { play: jest.fn(), seekTo: jest.fn() };
 let mockAwake = false;
 
 jest.mock('@/shared/hooks/useMember', () => ({ useSync: () => ({ memberId: 'ann' }) }));
@@ -21,6 +23,7 @@ jest.mock('../hooks/useRecentSessions', () => ({ useSaveDeliveredSessions() {} }
 jest.mock('@/shared/hooks/useList', () => ({ useDocument: () => ({}) }));
 jest.mock('@/shared/hooks/useOwnCommitments', () => ({ useOwnCommitments: () => ({ all: [] }) }));
 jest.mock('@/shared/hooks/useHaptics', () => ({ useHaptics: () => mockHaptics }));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(), createAudioPlayer: () => mockPlayer }));
 jest.mock('expo-keep-awake', () => ({
   useKeepAwake: () =>
     jest.requireActual('react').useEffect(() => {
@@ -89,4 +92,18 @@ test('the screen stays awake until the session finishes, which is felt and queue
     [{ payload: { session: { state: 'running', startedAt: at('2027-02-10T10:00Z') } } }],
     [{ payload: { session: { state: 'finished', endedAt: at('2027-02-10T10:25Z') } } }],
   ]);
+});
+
+test('the end chimes unless the phone is silenced, and so does that of a break, which leaving does not spoil', async () => {
+  await pass(20 * MINUTE);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: false }));
+  expect(mockPlayer.play).toHaveBeenCalledTimes(1);
+
+  await act(() => useActiveTimer.getState()!.timer.takeBreak());
+  await spend(4 * MINUTE, 'background');
+  expect(bar()).toHaveTextContent(/On a break.*01:00/);
+  await pass(2 * MINUTE);
+  expect(bar()).toHaveTextContent(/Your break is over/);
+  expect(mockPlayer.play).toHaveBeenCalledTimes(2);
+  expect(mockHaptics.success).toHaveBeenCalledTimes(2);
 });

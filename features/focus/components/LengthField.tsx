@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { USUAL_MINUTES } from '@/domain/commitments/focusTimer';
 import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/input/limits';
 import { ChipRow } from '@/shared/components/ui/ChipRow';
 import type { FieldProps } from '@/shared/components/ui/Field';
 import { TextField } from '@/shared/components/ui/TextField';
-
-export const USUAL_MINUTES = 25;
 
 const PRESETS = [USUAL_MINUTES, 50, 90];
 

@@ -15,6 +15,12 @@ import { useMember } from '@/shared/hooks/useMember';
 import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
 import { formatDeadline } from '@/shared/utils/format/dates';
 
+const WHO_SEES = {
+  peers: 'Your peers see that you’re focusing, and can join.',
+  group: 'Your group sees that you’re focusing, and can join.',
+  private: 'Only you see this session.',
+};
+
 type Props = { linked: Commitment | undefined; onChange(commitment: Commitment | undefined): void };
 
 /** Chooses the open commitment, if any, that a session will prove. */
@@ -37,7 +43,7 @@ export function LinkField({ linked, onChange }: Props) {
   }
 
   return (
-    <Field label="Commitment">
+    <Field label="Commitment" hint={linked && WHO_SEES[linked.visibility]}>
       <RowGroup>
         <Row
           {...summaryOf(linked)}

@@ -3,27 +3,26 @@ import { useState } from 'react';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { FocusSession } from '@/domain/commitments/focus';
-import { abandoned, isUnderWay, readLength } from '@/domain/commitments/focusTimer';
+import { readLength, USUAL_MINUTES } from '@/domain/commitments/focusTimer';
 import { MINUTE } from '@/domain/time';
-import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
 import { Page } from '@/shared/components/ui/Page';
 import { useClock } from '@/shared/hooks/useClock';
-import { useHaptics } from '@/shared/hooks/useHaptics';
+import { useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
-import { useEnqueue } from '@/shared/hooks/useQueue';
-import { clock } from '@/shared/services/clock/clock';
+import { focusingList } from '@/shared/sync/queries/posts';
 import { formatTime } from '@/shared/utils/format/dates';
 import { formatTimer } from '@/shared/utils/format/durations';
-import { newId } from '@/shared/utils/newId';
 
 import { useLinkedCommitment } from '../hooks/useLinkedCommitment';
 import { useRecentSessions } from '../hooks/useRecentSessions';
+import { linkTo, useStartSession } from '../hooks/useStartSession';
 import type { Timer } from '../services/openTimer';
 import { Dial } from './Dial';
+import { FocusingFriends } from './FocusingFriends';
 import { LeavingNote } from './LeavingNote';
-import { LengthField, USUAL_MINUTES } from './LengthField';
+import { LengthField } from './LengthField';
 import { LinkField } from './LinkField';
 import { RecentSessions } from './RecentSessions';
 
@@ -38,7 +37,13 @@ function PlannedDial({ minutes }: { minutes: number | null }) {
   return <Dial figure={length ? formatTimer(length) : '––:––'} progress={0} caption={caption} />;
 }
 
-function DeadlineWarning({ commitment: { deadline }, minutes }: { commitment: Commitment; minutes: number }) {
+export function DeadlineWarning({
+  commitment: { deadline },
+  minutes,
+}: {
+  commitment: Commitment;
+  minutes: number;
+}) {
   const { zone } = useMember();
   if (useClock((now) => now + minutes * MINUTE < deadline)) return null;
   return (
@@ -50,19 +55,11 @@ function DeadlineWarning({ commitment: { deadline }, minutes }: { commitment: Co
   );
 }
 
-const askToTakeOver = () =>
-  askToConfirm({
-    title: 'A session is already running',
-    message: 'It began on another device, or before you signed out. Starting a new one abandons it.',
-    confirmLabel: 'Start here',
-    destructive: true,
-  });
+type Props = { timer: Timer; suggestion: Suggestion; onStart(): void };
 
-export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: Suggestion }) {
-  const member = useMember();
-  const enqueue = useEnqueue();
-  const haptics = useHaptics();
+export function SessionSetup({ timer, suggestion, onStart }: Props) {
   const recent = useRecentSessions();
+  const friends = useList(focusingList(useMember())).docs;
   const [linkedId, setLinkedId] = useState(suggestion.commitmentId);
   const [chosenLength, setChosenLength] = useState(suggestion.plannedMinutes?.toString());
 
@@ -77,20 +74,7 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
     if ((minutes ?? 0) < (chosen?.focusMinutes ?? 0)) setChosenLength(undefined);
   }
 
-  async function start(plannedMinutes: number) {
-    // Another tab of this browser may have started one, which this screen then shows.
-    await timer.tick();
-    if (timer.store.getState().session?.state === 'running') return;
-    const other = recent.docs.find((session) => isUnderWay(session, clock.now()));
-    if (other) {
-      if (!(await askToTakeOver())) return;
-      if (!(await enqueue({ kind: 'focus', payload: { session: abandoned(other, clock.now()) } }))) return;
-    }
-    haptics.tap();
-    await timer.start({ id: newId(), ownerId: member.id, commitmentId: linked?.id ?? null, plannedMinutes });
-  }
-
-  const starting = useMutation({ mutationFn: start });
+  const starting = useMutation({ mutationFn: useStartSession(timer), onSuccess: onStart });
 
   const footer = (
     <>
@@ -101,13 +85,14 @@ export function SessionSetup({ timer, suggestion }: { timer: Timer; suggestion: 
         label="Start"
         busy={loading || starting.isPending}
         disabled={minutes === null}
-        onPress={() => minutes && starting.mutate(minutes)}
+        onPress={() => minutes && starting.mutate({ ...linkTo(linked), plannedMinutes: minutes })}
       />
     </>
   );
 
   return (
     <Page title="Focus" footer={footer}>
+      <FocusingFriends among={friends} />
       <PlannedDial minutes={minutes} />
       <LengthField label="Length" length={length} least={least} error={error} onChange={setChosenLength} />
       <LinkField linked={linked} onChange={link} />

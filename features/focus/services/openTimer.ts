@@ -1,11 +1,15 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { type FocusSession, shiftSession } from '@/domain/commitments/focus';
-import { abandoned, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/commitments/focusTimer';
+import { abandoned, BREAK_LENGTH, OWN_DIALOG_LIMIT, sessionAsOf } from '@/domain/commitments/focusTimer';
 import { SECOND } from '@/domain/time';
 import type { ScopedStorage } from '@/shared/services/storage';
 import { createMutex } from '@/shared/utils/mutex';
+
+export type Rest = { endsAt: number; over: boolean };
+
+export type SessionPlan = Omit<FocusSession, 'startedAt' | 'endedAt' | 'state'> & { startedAt?: number };
 
 /** This device's session, from its start until the member has seen how it ended. */
 type TimerState = {
@@ -14,6 +18,16 @@ type TimerState = {
   presentUntil: number;
   /** Whether the queue has been given the session in this state. */
   queued: boolean;
+  /** Another device ended it, by starting one of its own. */
+  takenOver?: boolean;
+  /** The break that follows it. */
+  rest?: Rest;
+};
+
+type Shown = Pick<TimerState, 'takenOver' | 'rest'> & {
+  restored: boolean;
+  present: boolean;
+  session: FocusSession | null;
 };
 
 type Options = {
@@ -37,7 +51,7 @@ const NOTE_EVERY = 3 * SECOND;
  * survives a killed process, and two browser tabs share it.
  */
 export function openTimer({ storage, now, steady, present, enqueue }: Options) {
-  const store = createStore(() => ({ restored: false, present, session: null as FocusSession | null }));
+  const store = createStore<Shown>(() => ({ restored: false, present, session: null }));
   const exclusively = createMutex();
   let current: TimerState | undefined;
   /** The disk refused the last write, so memory knows better. */
@@ -84,6 +98,9 @@ export function openTimer({ storage, now, steady, present, enqueue }: Options) {
       const due = here !== stayed || (here && Math.abs(instant - current.presentUntil) >= NOTE_EVERY);
       if (due || session !== current.session) await record(session, instant);
     }
+    if (current?.rest?.over === false && instant >= current.rest.endsAt) {
+      await save({ ...current, rest: { ...current.rest, over: true } });
+    }
     stayed = here;
   }
 
@@ -98,9 +115,10 @@ export function openTimer({ storage, now, steady, present, enqueue }: Options) {
       if (current && !current.queued && (await enqueue(current.session)))
         await save({ ...current, queued: true });
 
-      const { session: shown, restored } = store.getState();
-      const session = current?.session ?? null;
-      if (!restored || !shallow(session, shown)) store.setState({ restored: true, session });
+      const { session = null, takenOver, rest } = current ?? {};
+      store.setState((shown) =>
+        replaceEqualDeep(shown, { ...shown, restored: true, session, takenOver, rest }),
+      );
     });
   }
 
@@ -108,7 +126,7 @@ export function openTimer({ storage, now, steady, present, enqueue }: Options) {
 
   return {
     store,
-    needsTicks: () => running() !== undefined || current?.queued === false,
+    needsTicks: () => running() !== undefined || current?.queued === false || current?.rest?.over === false,
     async tick() {
       const lastGap = clockGap;
       clockGap = now() - steady();
@@ -128,21 +146,33 @@ export function openTimer({ storage, now, steady, present, enqueue }: Options) {
       });
     },
     /** Does nothing while another session runs, or if the device can't store it. */
-    start: (plan: Omit<FocusSession, 'startedAt' | 'endedAt' | 'state'>) =>
+    start: (plan: SessionPlan) =>
       step(async (instant) => {
         if (running() || current?.queued === false) return;
-        const session = { ...plan, startedAt: instant, endedAt: null, state: 'running' } as const;
+        const session = { startedAt: instant, ...plan, endedAt: null, state: 'running' } as const;
         if (await enqueue(session)) await save({ session, presentUntil: instant, queued: true });
       }),
     abandon: () => step(async (instant) => current && record(abandoned(current.session, instant), instant)),
     /** Takes on the end that the server holds, which may have come from another device. */
     adopt: (ended: FocusSession) =>
-      step(
-        async () => current?.session.id === ended.id && save({ ...current, session: ended, queued: true }),
-      ),
-    /** The member has seen how that session ended. */
+      step(async () => {
+        if (current?.session.id !== ended.id) return;
+        const takenOver =
+          current.takenOver || (ended.state === 'abandoned' && current.session.state !== ended.state);
+        await save({ ...current, session: ended, queued: true, takenOver });
+      }),
+    /** The member has seen how that session ended. A break goes on. */
     dismiss: (id: string) =>
-      step(async () => current?.session.id === id && current.queued && !running() && save(undefined)),
+      step(
+        async () =>
+          current?.session.id === id && current.queued && !running() && !current.rest && save(undefined),
+      ),
+    takeBreak: () =>
+      step(async (instant) => {
+        if (current?.session.state !== 'finished' || current.rest) return;
+        await save({ ...current, rest: { endsAt: instant + BREAK_LENGTH, over: false } });
+      }),
+    endBreak: () => step(async () => current?.rest && current.queued && save(undefined)),
     close() {
       closed = true;
     },

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { type Group, invitedIds } from '@/domain/groups/group';
 import { GROUP_SEATS } from '@/domain/input/limits';
 import { CommitmentRow } from '@/features/commitments';
+import { FocusingFriends } from '@/features/focus/lazy';
 import { useCurrentRules } from '@/features/recurring/lazy';
 import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -85,6 +86,7 @@ export function GroupToday({ group }: { group: Group }) {
         {isCreator && <JoinRequests groupId={group.id} />}
         {group.challenge && <ChallengeCard group={group} challenge={group.challenge} />}
         {ownDay()}
+        <FocusingFriends among={occurrences} />
         {!alone && (
           <SectionHeading title="The others" detail={online ? 'In their own day' : 'As last seen online'} />
         )}

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import type { Commitment } from '@/domain/commitments/commitment';
 import { selectLocally } from '@/domain/store/query';
 import { CommitmentRow } from '@/features/commitments';
+import { FocusingFriends } from '@/features/focus/lazy';
 import { NudgeButton } from '@/features/thread/lazy';
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
@@ -73,7 +74,12 @@ export function PeerCommitments({ peerId, header }: { peerId: string; header: Re
       keyExtractor={({ key }) => String(key)}
       getItemType={({ type }) => (type === FriendsRow ? 'commitment' : 'other')}
       renderItem={({ item }) => item}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          <FocusingFriends among={open.docs} className="mt-3" />
+        </>
+      }
       ListEmptyComponent={NothingShared}
       loadingMore={outcomes.loadingMore}
       onEndReached={outcomes.loadMore}

@@ -13,6 +13,8 @@ const CHANNELS = {
   activity: { name: 'Activity', importance: Notifications.AndroidImportance.DEFAULT, enableVibrate: true },
 };
 
+const ALARM_ID = 'alarm';
+
 const makeChannels = () =>
   Promise.all(
     Object.entries(CHANNELS).map(([id, channel]) => Notifications.setNotificationChannelAsync(id, channel)),
@@ -41,23 +43,27 @@ const matches = ({ identifier, content }: Notifications.NotificationRequest, wan
   content.title === wanted.title &&
   content.body === wanted.body;
 
+const arm = (notification: LocalNotification) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: notification.id,
+    content: contentOf(notification),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      // iOS refuses a moment that has just passed.
+      date: Math.max(notification.at, Date.now() + 2 * SECOND),
+      channelId: 'reminders',
+    },
+  });
+
 /** Cancels only what differs, so an app that is killed half-way keeps the rest of its schedule. */
 async function replaceSchedule(wanted: LocalNotification[], armAll: boolean) {
-  const [scheduled] = await Promise.all([Notifications.getAllScheduledNotificationsAsync(), makeChannels()]);
+  const [all] = await Promise.all([Notifications.getAllScheduledNotificationsAsync(), makeChannels()]);
+  const scheduled = all.filter(({ identifier }) => identifier !== ALARM_ID);
   for (const request of scheduled.filter((request) => !wanted.some((one) => matches(request, one)))) {
     await Notifications.cancelScheduledNotificationAsync(request.identifier);
   }
   for (const one of wanted.filter((one) => armAll || !scheduled.some((request) => matches(request, one)))) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: one.id,
-      content: contentOf(one),
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        // iOS refuses a moment that has just passed.
-        date: Math.max(one.at, Date.now() + 2 * SECOND),
-        channelId: 'reminders',
-      },
-    });
+    await arm(one);
   }
 }
 
@@ -72,12 +78,15 @@ export function createDevicePush(): PushService {
   });
 
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: async ({ request }) => {
+      const shows = request.identifier !== ALARM_ID;
+      return {
+        shouldShowBanner: shows,
+        shouldShowList: shows,
+        shouldPlaySound: shows,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -104,6 +113,13 @@ export function createDevicePush(): PushService {
           content: contentOf(notification),
           trigger: { channelId: 'activity' },
         });
+      }),
+
+    setAlarm: (alarm) =>
+      exclusively(async () => {
+        if (!alarm) return Notifications.cancelScheduledNotificationAsync(ALARM_ID);
+        await makeChannels();
+        await arm({ ...alarm, id: ALARM_ID });
       }),
 
     clear: () =>

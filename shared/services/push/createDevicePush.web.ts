@@ -6,6 +6,7 @@ export const createDevicePush = (): PushService => ({
   register: async () => 'unavailable',
   schedule: async () => undefined,
   announce: async () => undefined,
+  setAlarm: async () => undefined,
   clear: async () => undefined,
   onOpen: () => () => undefined,
 });

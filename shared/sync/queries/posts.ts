@@ -71,6 +71,18 @@ export const dueSoonList = ({ access: { peerIds, groupIds } }: Viewer): ListDesc
   hideBlocked: 'ownerId',
 });
 
+/** A session whose end never arrived sinks below those that still run. */
+export const focusingList = ({ access: { peerIds, groupIds } }: Viewer): ListDescriptor<Commitment> => ({
+  key: 'focus/friends',
+  queries: [...inChunks(peerIds).map(sharedBy), ...inChunks(groupIds).map(sharedIn)].map((shared) => ({
+    from: paths.commitments,
+    where: [...shared, ['focusUntil', '>', 0]],
+    orderBy: ['focusUntil', 'desc'],
+    limit: 5,
+  })),
+  hideBlocked: 'ownerId',
+});
+
 export const groupFeedList = (_: Viewer, groupId: string): ListDescriptor<Commitment> => ({
   key: `group:${groupId}:feed`,
   queries: [latestOutcomes(sharedIn([groupId]), 15)],

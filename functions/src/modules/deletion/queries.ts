@@ -28,6 +28,11 @@ export const commitmentsNudgedBy = (uid: string): QuerySpec<Commitment> => ({
   limit: PURGE_PAGE,
 });
 
+export const commitmentsJoinedBy = (uid: string): QuerySpec<Commitment> => ({
+  ...commitmentsNudgedBy(uid),
+  where: [['joinerIds', 'array-contains', uid]],
+});
+
 export const noticesCausedBy = (uid: string): QuerySpec<Notice> => ({
   from: paths.inbox('*'),
   collectionGroup: true,

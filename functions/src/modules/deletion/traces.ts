@@ -20,6 +20,7 @@ import { removePhoto } from '../photos/loosePhotos';
 import { decisionsAbout } from '../safety/queries';
 import {
   blockersOf,
+  commitmentsJoinedBy,
   commitmentsNudgedBy,
   everythingIn,
   noticesAboutPostsOf,
@@ -85,6 +86,7 @@ export async function* clearTraces(ctx: ServerContext, uid: string) {
   yield* clearFromThreads(db, own.reactionsOf(uid), removeReaction);
   yield* clearMatches(db, own.mutesOf(uid));
   yield* clearMatches(db, commitmentsNudgedBy(uid), unlistFrom('nudgerIds'));
+  yield* clearMatches(db, commitmentsJoinedBy(uid), unlistFrom('joinerIds'));
   yield* clearMatches(db, blockersOf(uid), unlistFrom('blockedIds'));
   yield* clearMatches(db, own.commitmentsOf(uid), removeWithThread);
   yield* clearMatches(db, own.photosOf(uid), ({ id }) => removePhoto(ctx, id));
