@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { z } from 'zod/v3';
 
@@ -58,9 +58,4 @@ export function writeLinkFiles(folder: string, environment: Record<string, strin
     `${folder}/index.html`,
     page.replace(/(?<="og:image" content=")(?=\/)/, () => webUrl),
   );
-}
-
-if (require.main === module) {
-  if (existsSync('.env')) process.loadEnvFile();
-  writeLinkFiles(process.argv[2]!, process.env);
 }

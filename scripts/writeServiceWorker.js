@@ -17,6 +17,4 @@ const writeServiceWorker = (folder) =>
     if (warnings.length > 0) throw new Error(warnings.join('\n'));
   });
 
-if (require.main === module) writeServiceWorker(process.argv[2]);
-
 module.exports = { writeServiceWorker };

@@ -1,18 +1,16 @@
 import { createHash, createPublicKey } from 'node:crypto';
 import { once } from 'node:events';
-import { request as httpRequest, type RequestListener } from 'node:http';
+import type { RequestListener } from 'node:http';
 import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
-import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
 import { generate } from 'selfsigned';
-import sirv from 'sirv';
 
 import { LOOPBACK, PROJECT_ID } from '@/dev/addresses';
-import { PRODUCTION_PREFIX } from '@/dev/server/names';
 
 import { addresses } from '../support/addresses';
+import { passTo, productionFunctions } from '../support/passTo';
 
 export const SETTINGS = {
   UPHELD_FIREBASE_PROJECT_ID: PROJECT_ID,
@@ -24,23 +22,12 @@ export const SETTINGS = {
   UPHELD_SENTRY_DSN: 'https://key@sentry.upheld.test/1',
 };
 
-const passTo =
-  (urlOf: (path: string) => string): RequestListener =>
-  (request, response) => {
-    const { method, headers, url = '/' } = request;
-    const onward = httpRequest(urlOf(url.slice(1)), { method, headers }, (reply) => {
-      response.writeHead(reply.statusCode ?? 502, reply.headers).flushHeaders();
-      pipeline(reply, response, () => {});
-    });
-    request.pipe(onward.on('error', () => response.destroy()));
-  };
-
 /** One TLS server on loopback that answers for every host that the production app may ask. */
-export async function startLocalInternet(webFolder: string) {
+export async function startLocalInternet(webHostUrl: string) {
   const crashReports: string[] = [];
   const hosts: Record<string, RequestListener> = {
-    'app.upheld.test': sirv(webFolder, { single: true, dev: true }),
-    'functions.upheld.test': passTo((path) => `${addresses.functionsUrl}/${PRODUCTION_PREFIX}${path}`),
+    'app.upheld.test': passTo((path) => `${webHostUrl}/${path}`),
+    'functions.upheld.test': productionFunctions,
     'firestore.googleapis.com': passTo((path) => `http://${addresses.firestoreHost}/${path}`),
     'identitytoolkit.googleapis.com': passTo(
       (path) => `${addresses.authUrl}/identitytoolkit.googleapis.com/${path}`,
