@@ -135,11 +135,7 @@ export function openCommitment(
   };
 }
 
-export const editedFields = (
-  changes: Partial<CommitmentTerms>,
-  warnLeadMinutes = SHORTEST_LEAD_MINUTES,
-  now = 0,
-) =>
+export const editedFields = (changes: Partial<CommitmentTerms>, warnLeadMinutes: number, now: number) =>
   changes.deadline === undefined
     ? changes
     : { ...changes, warnAt: warningTime(changes.deadline, warnLeadMinutes, now) };

@@ -94,6 +94,7 @@ test('each report is stored once, and mailed once with the reported words', asyn
   ]) {
     await sandbox.command(ann, 'report', input);
     await sandbox.command(ann, 'report', input);
+    sandbox.advance(1);
   }
   await sandbox.runJob(sandbox.now() + HOUR);
 

@@ -4,6 +4,7 @@ import { HOUR, MINUTE, SECOND } from '@/domain/time';
 
 import { findAuthUser } from '../../platform/authUsers';
 import type { Mailer, ServerContext } from '../../platform/context';
+import { groupBy } from '../../platform/groupBy';
 import { JOB_TIME_LIMIT } from '../../platform/jobs';
 import type { JobStep } from '../../platform/module';
 import type { OutboxMail } from '../../platform/outbox';
@@ -57,22 +58,25 @@ async function deliver(ctx: ServerContext, mailer: Mailer, found: Found<OutboxMa
     await mailer.send({ to, ...words });
   } catch (error) {
     const rejection = error instanceof MailError && error.rejection;
-    // A letter is kept, as the cause may be a setting that the operator can mend.
-    if (rejection === 'permanent' && mail.kind !== 'letter') await ref.delete();
-    else await ref.update({ dueAt: now + retryDelay(mail.attempts) });
-    if (!rejection) throw error;
-    return logger.warn(`The mail ${mail.id} was rejected`, error);
+    if (rejection) logger.warn(`The mail ${mail.id} was rejected`, error);
+    // A letter is always kept, as the cause may be a setting that the operator can mend.
+    if (rejection !== 'permanent' || mail.kind === 'letter') {
+      await ref.update({ dueAt: now + retryDelay(mail.attempts) });
+      if (rejection) return;
+      throw error;
+    }
   }
   await onSent?.();
   await ref.delete();
 }
 
+/** One recipient's mails at a time, or their transactions would fight over the count of that member's mail. */
 async function* eachDue({ db, now }: ServerContext) {
   const startedAt = performance.now();
   for await (const page of pagesOf(db, dueMail(now))) {
-    for (const found of page) {
+    for (const mails of groupBy(page, (found) => JSON.stringify(found.data().to)).values()) {
       if (performance.now() - startedAt > RUN_BUDGET) return;
-      yield found;
+      yield mails;
     }
   }
 }
@@ -88,7 +92,7 @@ export const sendOutbox: JobStep = async (ctx) => {
   async function sender() {
     // A for-await that threw would end the list for the other senders too.
     for (let next = await due.next(); !next.done; next = await due.next()) {
-      await deliver(ctx, pool, next.value);
+      for (const found of next.value) await deliver(ctx, pool, found);
       handled++;
     }
   }
