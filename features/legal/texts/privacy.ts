@@ -30,7 +30,8 @@ export const privacy: Article = {
       heading: 'Who handles it for us',
       icon: 'server-outline',
       paragraphs: [
-        'Google’s Firebase runs sign-in, the database and our server, and logs requests with their IP addresses. A mail provider delivers sign-in codes, reports, and reminders if you ask for them by e-mail.',
+        'Google’s Firebase runs sign-in, the database and our server, and logs requests with their IP addresses. A mail provider delivers sign-in codes, reports, news of your friends, and reminders if you ask for them by e-mail.',
+        'Mail about friends says who did what kind of thing, and holds no title, comment or photo. So your name reaches your peers’ mail, and your handle that of others whom you contact. A reminder’s mail holds the titles of your own commitments.',
         'Sentry receives crash reports. They say where the fault happened and on what system, and name no account. When a phone’s own code crashes, the report also holds the phone’s model and state, a random id for that installation, and the system’s error message, which on rare occasions quotes something that was on screen.',
         'All traffic is encrypted with TLS.',
       ],
@@ -48,6 +49,7 @@ export const privacy: Article = {
       icon: 'options-outline',
       paragraphs: [
         'We keep your data for as long as you have an account. In Settings you can download it, or delete the account, which ends access at once and erases the data within 30 days, from our backups too.',
+        'Mail about friends is on until you turn it off, in Settings or by the link in each mail. It stops by itself, as reminders by e-mail do, once you have not opened Upheld for 30 days.',
         'Removing a peer hides what you share with peers from both sides at once.',
       ],
     },
