@@ -134,6 +134,12 @@ export const beginSession = (memberId: string) =>
     endWithFirebaseSignIn(memberId).catch(report);
   });
 
+async function sendBeforeLeaving() {
+  const queue = useSession.getState().sync?.queue;
+  await queue?.holds.release();
+  queue?.uploadNow();
+}
+
 async function launch() {
   watchNetwork((isUp) => {
     hasNetwork = isUp;
@@ -146,7 +152,7 @@ async function launch() {
   setInterval(checkIn, HOUR);
   useSession.subscribe(({ stage }, before) => stage !== before.stage && checkIn());
   AppState.addEventListener('change', (state) => {
-    if (state === 'background' && !leftForOwnDialog()) void useSession.getState().sync?.queue.holds.release();
+    if (state === 'background' && !leftForOwnDialog()) void sendBeforeLeaving();
     if (state !== 'active') return;
     useSession.getState().sync?.queue.sendNow();
     checkIn();

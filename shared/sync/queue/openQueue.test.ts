@@ -315,6 +315,29 @@ describe('photos', () => {
     expect(ann.photos.size).toBe(0);
   });
 
+  test('leaving the app begins the uploads that can still count, before the server has asked for them', async () => {
+    await ann.act(create(run));
+    ann.requests = CARRIERS.hangs;
+    await ann.act(complete(run, { photo: ann.takePhoto() }));
+    expect(calls().join()).not.toContain('upload');
+    ann.uploads = CARRIERS.requestLost;
+    ann.sync.queue.uploadNow();
+    await wait(0);
+    expect(
+      calls()
+        .join()
+        .match(/upload/g),
+    ).toHaveLength(1);
+
+    ann.sleep(26 * HOUR);
+    ann.sync.queue.uploadNow();
+    expect(
+      calls()
+        .join()
+        .match(/upload/g),
+    ).toHaveLength(1);
+  });
+
   test('no photo is uploaded for a completion that can only be refused', async () => {
     await ann.act(create(run));
     await ann.setNetwork(false);

@@ -243,6 +243,13 @@ export async function openQueue(options: QueueOptions) {
     },
     syncBy: (action: QueuedAction) => syncBy(options, actions(), action),
     sendNow,
+    /** For an app that is about to be suspended: an upload goes on in the background only if it has begun. */
+    uploadNow() {
+      if (!online) return;
+      const { refusals } = forecast(options, actions(), clock.now());
+      const withPhotos = actions().filter((action) => photoOf(action) && !refusals.has(action.id));
+      for (const action of withPhotos.filter(isAt('ready', 'needsPhoto', 'backingOff'))) void upload(action);
+    },
     /** Begins an action again, also one whose upload hangs. */
     retry,
     /** Changes a waiting action, and keeps its place and time. It gets a new id, by which other tabs notice. */
