@@ -1,4 +1,5 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getConfig } = require('expo/config');
 const { withNativeWind } = require('nativewind/metro');
 
