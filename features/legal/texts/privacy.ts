@@ -9,7 +9,7 @@ export const privacy: Article = {
       icon: 'file-tray-full-outline',
       paragraphs: [
         'Your account: e-mail address, handle, display name, profile photo, timezone, settings, and when you last opened the app.',
-        'What you do: commitments and their outcomes, routines, photos, focus sessions, streaks, comments, reactions, nudges, peers, groups, blocks and reports.',
+        'What you do: commitments and their outcomes, routines, photos, focus sessions, streaks, comments, reactions, muted threads, nudges, peers, groups, blocks and reports.',
         'When we decide on a report about you, or suspend your account, we keep a record of what we did and why. It is erased with the account. If we delete an account ourselves, we keep the date, the reason and its former random id.',
         'A sign-in code is stored only as a hash, and works for 10 minutes. To limit misuse, a hash of the IP address that asked for it is kept for up to two hours after its last request. If you sign in with Apple or Google, we also keep what links your account to theirs.',
         'Photos are re-encoded on your device, which removes their location and other metadata. Upheld never reads your contacts or your location.',
@@ -22,6 +22,7 @@ export const privacy: Article = {
         'Any member who searches for your handle, or meets you in a thread or group, sees your handle, display name and profile photo. No member sees your e-mail address.',
         'Your peers see your streak and the commitments that you share with peers, with their notes, photos and threads. Members of a group see its commitments and leaderboard.',
         'No other member sees a private commitment, though completing one counts toward the streak that your peers see.',
+        'From what you share, peers also see your last seven days and whether you have gone quiet. If you delete a shared commitment after its first hour, those who nudged, reacted or commented are told its title.',
         'Your comment or reaction is seen by everyone who can see that commitment, who may not all be your peers.',
         'When something is reported, we receive a copy of it and the names of the accounts involved. Upheld is not end-to-end encrypted, so those who run it can read what is stored.',
       ],
@@ -50,6 +51,7 @@ export const privacy: Article = {
       paragraphs: [
         'We keep your data for as long as you have an account. In Settings you can download it, or delete the account, which ends access at once and erases the data within 30 days, from our backups too.',
         'Mail about friends is on until you turn it off, in Settings or by the link in each mail. It stops by itself, as reminders by e-mail do, once you have not opened Upheld for 30 days.',
+        'You can remove any comment from your own posts, and take a photo down. It is erased from our server, and from friends’ devices when they next connect.',
         'Removing a peer hides what you share with peers from both sides at once.',
       ],
     },
