@@ -2,7 +2,7 @@ import { talliesByDate } from '@/domain/groups/leaderboard';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
-import { addGroup, addRule, catchUp, goAway, ledgerTotals } from '../support/groups';
+import { addChallenge, addGroup, addRule, catchUp, goAway, ledgerTotals } from '../support/groups';
 import { expect, test } from '../support/server';
 
 // The expectation is plain arithmetic on a table of offsets, and shares no code with the server.
@@ -15,6 +15,8 @@ const range = (first: number, length: number) => Array.from({ length }, (_, inde
 const during = (day: number) => day * 24 + 10.5;
 const [START, FLIGHT, END] = [during(0), 17 * 24 + 16, during(42)];
 const [RAISED_ON, PAUSED_DAYS] = [16, [30, 31]];
+/** From a Wednesday to a Wednesday, so that it cuts a week at each end. */
+const RACE_DAYS = range(2, 36);
 
 /** `offsetOn` is the hours ahead of UTC from dawn on that day. `goesOn` is when they do what is asked, at noon. */
 const CAST = [
@@ -70,7 +72,10 @@ function expectedOf({ offsetOn, goesOn, away = [], joinsOn = 0 }: (typeof CAST)[
     away,
   };
   const swim = { kept: thursdays.filter(keeps), missed: thursdays.filter((day) => !keeps(day)), away };
-  return { noonOn, weeks, gym, swim };
+  const inRace = (mark: 'kept' | 'missed') =>
+    [...gym[mark].map((day) => day - (day % 7) + 6), ...swim[mark]].filter((due) => RACE_DAYS.includes(due))
+      .length;
+  return { noonOn, weeks, gym, swim, race: { done: inRace('kept'), failed: inRace('missed') } };
 }
 
 test('five members in five zones keep a weekly target through six weeks of clock changes, travel and time away', async ({
@@ -91,6 +96,7 @@ test('five members in five zones keep a weekly target through six weeks of clock
   await sandbox.command(ann, 'inviteToGroup', { groupId, personId: dan.id });
   const gym = await addRule(sandbox, ann, groupId, { cadence: 'target', timesAWeek: 3, dueTime: '21:00' });
   const swim = await addRule(sandbox, ann, groupId, { cadence: 'weekly', weekdays: [4], dueTime: '23:00' });
+  await addChallenge(sandbox, ann, groupId, [dateOf(RACE_DAYS[0]), dateOf(RACE_DAYS.at(-1)!)]);
 
   const events: [hour: number, happen: () => Promise<unknown>][] = [
     [during(dan.joinsOn!), () => sandbox.command(dan, 'answerInvite', { groupId, accept: true })],
@@ -124,6 +130,7 @@ test('five members in five zones keep a weekly target through six weeks of clock
   }
   await catchUp(sandbox, instant(END));
 
+  const [{ places }] = await sandbox.all(paths.results(groupId));
   const posts = await sandbox.all(paths.commitments);
   for (const member of members) {
     const { id, timezone, weeks } = member;
@@ -156,5 +163,16 @@ test('five members in five zones keep a weekly target through six weeks of clock
       failed: sum.failed + failed,
     }));
     expect([await ledgerTotals(sandbox, member), standing], timezone).toEqual([totals, totals]);
+
+    const { done, failed } = member.race;
+    const ahead = members.filter(
+      ({ race }) => race.done > done || (race.done === done && race.failed < failed),
+    );
+    expect(places, `the challenge in ${timezone}`).toContainEqual({
+      id,
+      rank: ahead.length + 1,
+      done,
+      failed,
+    });
   }
 });

@@ -36,7 +36,7 @@ export function LinkOffer({ preview, zone, level }: { preview: GroupPreview; zon
       {seatsLeft > 0 ? (
         <>
           <Text tone="quiet" className="-mt-2">
-            {`${plural(seatsLeft, 'seat')} left. Members keep the same commitments, and see how each other’s end.`}
+            {`${plural(seatsLeft, 'seat')} left. Everyone takes on the same commitments, and sees who kept them.`}
           </Text>
           <OfferedRules rules={rules} zone={zone} />
         </>

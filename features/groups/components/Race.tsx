@@ -44,7 +44,7 @@ function usePens({ memberIds }: Group) {
 const HEIGHT = 168;
 const MARGIN = 10;
 /** Keeps level runners' lines from hiding each other. */
-const LANE = 2;
+const LANE = 3.5;
 
 type ChartProps = { challenge: Challenge; runners: Runner[]; penOf(id: string): Pen };
 
@@ -61,8 +61,9 @@ function RaceChart({ challenge, runners, penOf }: ChartProps) {
 
   // A line ends on the whole count, which may hold a date that has not begun for the reader.
   const lines = runners.map(({ id, keptByDay, done }, index) => {
+    const lane = LANE * (index - runners.findIndex((other) => other.done === done));
     const points = [0, ...keptByDay.slice(0, day - 1), done].map(
-      (kept, days) => `${x(days)},${y(kept) + index * LANE}`,
+      (kept, days) => `${x(days)},${y(kept) + lane}`,
     );
     return (
       <G key={id}>
@@ -73,7 +74,7 @@ function RaceChart({ challenge, runners, penOf }: ChartProps) {
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <Circle cx={x(day)} cy={y(done) + index * LANE} r={4} fill={penOf(id).stroke} />
+        <Circle cx={x(day)} cy={y(done) + lane} r={4} fill={penOf(id).stroke} />
       </G>
     );
   });

@@ -31,7 +31,9 @@ export function SendToSignIn({ comeBack }: { comeBack: boolean }) {
       if (!token) goToSignIn();
     }, [comeBack, path, token]),
   );
-  return token && <LinkWelcomeScreen token={token} onContinue={goToSignIn} />;
+  // Written again, as the page may have lain open for longer than a link is remembered.
+  const proceed = () => openedLink.write(path).then(goToSignIn);
+  return token && <LinkWelcomeScreen token={token} onContinue={proceed} />;
 }
 
 export function ReturnFromSignIn() {
