@@ -35,6 +35,7 @@ export function watchPromises(server: MemoryServer) {
   const completions: { device: Device; payload: Intent<'complete'>['payload'] }[] = [];
   const madePrivate = new Set<string>();
   const madeShared = new Set<string>();
+  const takenDown = new Set<string>();
 
   const contentShown = (commitment: Commitment) =>
     contentOf([commitment, Object.keys(commitment.commentAuthors ?? {}).map((id) => commentBodies.get(id))]);
@@ -99,7 +100,9 @@ export function watchPromises(server: MemoryServer) {
       if (payloadsOf(device.notSent(), 'complete').some((kept) => kept.completionId === completionId))
         continue;
       const done = server.all(paths.commitments).find(({ completion }) => completion?.id === completionId);
-      const isWhole = contentOf([caption, context, photo]).every((part) => contentOf(done).includes(part));
+      const isWhole = contentOf([caption, context, photo]).every(
+        (part) => contentOf(done).includes(part) !== takenDown.has(part),
+      );
       if (done?.state !== 'done' || !isWhole) broken.add(`shown as done, and is not: ${caption}`);
       else if (shown.visibility === 'private' && done.visibility !== 'private') {
         broken.add(`done in private, and is shared: ${caption}`);
@@ -138,6 +141,7 @@ export function watchPromises(server: MemoryServer) {
       await device.sync.queue.add(intent);
 
       if (intent.kind === 'comment') commentBodies.set(intent.payload.commentId, intent.payload.body);
+      if (intent.kind === 'removePhoto') takenDown.add(intent.payload.photoKey);
       if (intent.kind === 'complete') completions.push({ device, payload: intent.payload });
       for (const written of contentOf(intent).filter((content) => !known.has(content))) {
         known.add(written);
