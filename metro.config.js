@@ -1,5 +1,4 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
-const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getConfig } = require('expo/config');
 const { withNativeWind } = require('nativewind/metro');
 

@@ -11,7 +11,6 @@ import { LOOPBACK, PROJECT_ID } from '@/dev/addresses';
 
 import { addresses } from '../support/addresses';
 import { passTo, productionFunctions } from '../support/passTo';
-import { passTo, productionFunctions } from '../support/passTo';
 
 export const SETTINGS = {
   UPHELD_FIREBASE_PROJECT_ID: PROJECT_ID,
