@@ -104,7 +104,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.test.{ts,tsx}'],
-    rules: { 'import/no-restricted-paths': restrictPaths(layerZones(['dev', 'tests'])) },
+    rules: { 'import/no-restricted-paths': restrictPaths(layerZones(['ops', 'dev', 'tests'])) },
   },
   {
     files: ['index.tsx', '{app,features,shared,domain,dev}/**/*.{ts,tsx}'],

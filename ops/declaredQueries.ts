@@ -64,6 +64,7 @@ export const samplePost = (id: string) => ({
 const ARGUMENTS: Record<string, (id: string) => unknown> = {
   commentsList: samplePost,
   latestCommentsList: (id) => ({ ...samplePost(id), commentCount: 1 }),
+  occurrencesList: (id) => ({ ruleId: id, ownerId: id, groupId: id }),
   standingsList: (id) => ({ id, memberIds: sampleIds(id, GROUP_SEATS) }),
   recentLinksList: (id) => sampleIds(id, 20),
   spentSessionsList: (id) => Number(id) || 1,

@@ -18,7 +18,7 @@ export const latestDecisions = (): QuerySpec<Decision> => ({
   limit: 200,
 });
 
-export const occurrencesOf = (ruleId: string): QuerySpec<Commitment> => ({
+export const everyOccurrenceOf = (ruleId: string): QuerySpec<Commitment> => ({
   from: paths.commitments,
   where: [['recurringId', '==', ruleId]],
   limit: 100,

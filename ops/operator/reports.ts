@@ -9,7 +9,7 @@ import { runChangeSet } from '@/functions/src/platform/runChangeSet';
 import { pagesOf, type Reader, reader, transact, type Writer } from '@/functions/src/platform/store';
 
 import { HOW_TO_APPEAL, type OperatorContext, record, tell } from './context';
-import { occurrencesOf } from './queries';
+import { everyOccurrenceOf } from './queries';
 
 /** What can be removed of each kind of reported thing. */
 export const PARTS = {
@@ -67,7 +67,7 @@ async function removeRepeatedTitle({ db }: OperatorContext, commitmentId: string
     );
     if (versions) tx.update(rulePath, { versions });
   });
-  for await (const page of pagesOf(db, occurrencesOf(recurringId))) {
+  for await (const page of pagesOf(db, everyOccurrenceOf(recurringId))) {
     await Promise.all(
       page.filter((doc) => isReported(doc.data())).map(({ ref }) => ref.update(WITHOUT_TITLE)),
     );

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { MAX_GROUPS, MAX_PEERS } from '@/domain/input/limits';
-import { paths } from '@/domain/store/paths';
+import { collectionAt, paths } from '@/domain/store/paths';
 import type { Cursor } from '@/domain/store/query';
 import { reader } from '@/functions/src/platform/store';
 
@@ -20,9 +20,11 @@ import type { Device } from './device';
 
 const LONGEST_IN_FILTER = 30;
 
+/** Makes a built query fit to run, with every list that its caller gives at full length. */
 const widened = (query: AnyQuery): AnyQuery => ({
   ...query,
-  where: query.where?.map(([field, operator, value]) => {
+  from: collectionAt(String(query.from.path)),
+  where: query.where?.map(([field, operator, value = DUMMY]) => {
     const isGivenList = operator === 'in' && (value === DUMMY || (value as unknown[]).includes(DUMMY));
     return [field, operator, isGivenList ? sampleIds('1', LONGEST_IN_FILTER) : value];
   }),

@@ -1,8 +1,8 @@
 import { paths } from '@/domain/store/paths';
 import { collectionName } from '@/domain/store/query';
+import { declaredQueries, DUMMY } from '@/ops/declaredQueries';
 
 import { ACCESS, allowedAmong, attemptsOn, expect, type Filter, test } from './cast';
-import { declaredQueries, DUMMY } from './indexes/declaredQueries';
 
 /** It would find anyone's rule, so a device runs it on its cache alone. */
 const CACHE_ONLY = 'rulesWithIds in domain/store/queries.ts';

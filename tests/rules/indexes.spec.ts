@@ -1,9 +1,18 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from '@playwright/test';
 
+import { fromRoot } from '@/dev/stack/paths';
 import { collectionAt } from '@/domain/store/paths';
 import deployed from '@/firestore.indexes.json';
+import {
+  type AnyQuery,
+  buildsQueries,
+  declaredQueries,
+  describesLists,
+  sourceFiles,
+} from '@/ops/declaredQueries';
 
-import { type AnyQuery, declaredQueries, filesWithStrayQueries } from './indexes/declaredQueries';
 import { planIndexes } from './indexes/planIndexes';
 
 function planFor(query: Partial<AnyQuery>) {
@@ -19,7 +28,12 @@ test('firestore.indexes.json holds exactly the indexes that the queries need', (
 });
 
 test('every query is built in a file named queries.ts', () => {
-  expect(filesWithStrayQueries()).toEqual([]);
+  const withStrayQueries = sourceFiles()
+    .filter((file) => !buildsQueries(file) && !describesLists(file))
+    .filter((file) =>
+      /\b(where: \[|orderBy: \[|collectionGroup: true)/.test(readFileSync(fromRoot(file), 'utf8')),
+    );
+  expect(withStrayQueries).toEqual([]);
 });
 
 test('a query on one field of one collection needs no entry', () => {

@@ -1,6 +1,6 @@
 import { paths } from '@/domain/store/paths';
 import { selectLocally } from '@/domain/store/query';
-import { descriptors, sampleArgument, sampleViewer } from '@/tests/support/descriptors';
+import { descriptors, sampleArgument, sampleViewer } from '@/ops/declaredQueries';
 import { sampleCommitment } from '@/tests/support/domainSamples';
 
 import { commentsList } from './posts';

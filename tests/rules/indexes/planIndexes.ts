@@ -1,6 +1,6 @@
 import { collectionName } from '@/domain/store/query';
+import type { AnyQuery } from '@/ops/declaredQueries';
 
-import type { AnyQuery } from './declaredQueries';
 import { EXEMPT_FIELDS, isExempt, TTL_FIELDS } from './exemptions';
 
 type Mode = { order: 'ASCENDING' | 'DESCENDING' } | { arrayConfig: 'CONTAINS' };

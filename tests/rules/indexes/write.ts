@@ -3,8 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import { format, resolveConfig } from 'prettier';
 
 import { fromRoot } from '@/dev/stack/paths';
+import { declaredQueries } from '@/ops/declaredQueries';
 
-import { declaredQueries } from './declaredQueries';
 import { planIndexes } from './planIndexes';
 
 async function writeIndexes() {
