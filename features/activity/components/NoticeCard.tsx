@@ -117,6 +117,8 @@ export function NoticeCard({ entry }: { entry: Entry }) {
     namedIds.map((id) => nameOf(people.get(id))),
     actorIds.length,
   );
+  // A stranger can take any name, so a request also shows their handle.
+  const handle = notice.kind === 'peerRequest' && people.get(notice.actorId)?.handle;
   const accepted = isActivityEvent(notice) && isAccepted(notice, access);
 
   return (
@@ -143,7 +145,7 @@ export function NoticeCard({ entry }: { entry: Entry }) {
               ? warningTitle(formatTime(notice.deadline, zone))
               : deed}
           </Text>
-          <Particulars notice={notice} detail={detail} />
+          <Particulars notice={notice} detail={handle ? `@${handle} · ${isolate(detail)}` : detail} />
           <Text variant="fine" tone={isNew ? 'flame' : 'quiet'}>
             {[isNew && 'New', accepted && 'Accepted', ago].filter(Boolean).join(' · ')}
           </Text>

@@ -19,7 +19,8 @@ const CENTERED = { flexGrow: 1, justifyContent: 'center' } as const;
 const idOf = ({ id }: Commitment) => id;
 const renderCard = ({ item }: { item: Commitment }) => <OutcomeCard commitment={item} />;
 /** A row is recycled only for a card of the same build. */
-const buildOf = ({ state, completion }: Commitment) => (completion?.photo ? 'photo' : state);
+const buildOf = ({ completion }: Commitment) =>
+  completion?.photo ? 'photo' : completion?.caption ? 'caption' : 'compact';
 
 function FeedPage() {
   const { listKey, outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { hasThoughtLately, peerLinkId, QUIET_SPELL } from '@/domain/social/people';
 import { paths } from '@/domain/store/paths';
+import { useAbsence } from '@/shared/hooks/useAbsence';
 import { useClock } from '@/shared/hooks/useClock';
 import { useDocument, useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
@@ -18,11 +19,12 @@ export function usePeerWeek(peerId: string) {
   return status === 'ready' && !hasMore ? docs : undefined;
 }
 
-/** Quiet is someone who has been a peer for three days, and by all that the member can see kept nothing in them. */
+/** Quiet is a peer of three days or more who is not away, and by all that the member can see kept nothing in them. */
 export function useQuietPeer(peerId: string) {
   const { id } = useMember();
   const outcomes = usePeerWeek(peerId);
   const streak = usePeerStreak(peerId)?.current;
+  const isAway = useAbsence(peerId) !== undefined;
   const lastKeptAt = outcomes?.find(({ state }) => state === 'done')?.resolvedAt ?? 0;
   const keptNothing = useClock(
     (now) => outcomes !== undefined && streak === 0 && now - lastKeptAt >= QUIET_SPELL,
@@ -30,7 +32,7 @@ export function useQuietPeer(peerId: string) {
   const link = useDocument(paths.peerLinks.doc(peerLinkId(id, peerId)), {}, { paused: !keptNothing }).doc;
 
   return {
-    isQuiet: useClock((now) => keptNothing && now - (link?.answeredAt ?? now) >= QUIET_SPELL),
+    isQuiet: useClock((now) => keptNothing && !isAway && now - (link?.answeredAt ?? now) >= QUIET_SPELL),
     thoughtSent: useClock((now) => link !== undefined && hasThoughtLately(link, id, now)),
   };
 }

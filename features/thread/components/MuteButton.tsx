@@ -35,7 +35,7 @@ export function MuteButton({ commitment }: { commitment: Commitment }) {
       label={label}
       accessibilityLabel={`${label} these comments`}
       onPress={toggle}
-      className="-mr-3"
+      className="-mr-3 mt-2"
     />
   );
 }
