@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
