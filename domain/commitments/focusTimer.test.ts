@@ -1,5 +1,6 @@
 import { at, sampleCommitment, sampleSession } from '@/tests/support/domainSamples';
 
+import { MINUTE } from '../time';
 import { abandoned, bestProof, joiningPlan, minutesFocused, readLength, sessionAsOf } from './focusTimer';
 
 const time = (clock: string) => at(`2027-02-10T${clock}Z`);

@@ -29,7 +29,7 @@ export function EditorPage({ title, form, save, moveOn, disabled, finished, chil
   const scroller = useRef<ScrollView>(null);
   const route = useRoute();
   useFormDraft([route.name, ...Object.values(route.params ?? {}).sort()].join('/'), form);
-  const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty && !finished);
   const { saveOnce, saving } = useSaveOnce(async (draft: CheckedDraft) => {
     const saved = await save(draft);
     if (saved) leave(moveOn);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Haptics from 'expo-haptics';
 import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
 import { NO_STREAK } from '@/domain/streaks/streak';
@@ -45,6 +46,9 @@ const ann: MemberDocs = {
 
 const run = sampleCommitment({ createdAt: NOW - 59 * MINUTE, deadline: NOW + 3 * MINUTE });
 
+const swim = sampleCommitment({ id: 'swim', title: 'Swim', createdAt: NOW, deadline: NOW + 9 * HOUR });
+const onSwimDrawn = jest.fn();
+
 let sync: Sync;
 afterEach(() => sync.close());
 
@@ -67,7 +71,14 @@ async function open(initialUrl: string) {
           </OwnCommitmentsProvider>
         </MemberProvider>
       ),
-      index: () => <CommitmentRow commitment={run} />,
+      index: () => (
+        <>
+          <CommitmentRow commitment={run} />
+          <Profiler id="swim" onRender={onSwimDrawn}>
+            <CommitmentRow commitment={swim} />
+          </Profiler>
+        </>
+      ),
       new: () => <NewCommitmentScreen fromId={undefined} />,
       edit: () => <EditCommitmentScreen id={run.id} />,
       complete: () => <CompleteScreen id={run.id} />,
@@ -100,6 +111,16 @@ test('a double tap on Complete queues one completion, dated in the member’s zo
   expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([
     [Haptics.NotificationFeedbackType.Success],
   ]);
+});
+
+test('a row’s check completes at once, with a haptic, and redraws no other row', async () => {
+  await open('/');
+  jest.clearAllMocks();
+  await press(`Complete ${run.title}`);
+
+  expect(shown()).toMatchObject([{ state: 'done', completion: { completedAt: clock.now() } }]);
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  expect(onSwimDrawn).not.toHaveBeenCalled();
 });
 
 test('a row says that it is not synced only once the wait is longer than ordinary', async () => {

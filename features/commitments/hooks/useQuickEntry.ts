@@ -19,16 +19,18 @@ export function useQuickEntry({ control, getValues, handleSubmit, reset }: Draft
   const [added, setAdded] = useState<CheckedDraft[]>([]);
   const blank = useWatch({ control, compute: isBlank });
 
+  // What differs from the first defaults is kept as a draft, so a choice of Private outlasts a restart.
+  const show = (draft: Draft) => reset(draft, { keepFieldsRef: true, keepDefaultValues: true });
+
   async function add(checked: CheckedDraft) {
     const typed = getValues();
     // Cleared before the disk has answered, since the next title may already be on its way.
-    reset({ ...typed, ...NEXT }, { keepFieldsRef: true });
+    show({ ...typed, ...NEXT });
     if (await save(checked)) {
       haptics.tap();
       setAdded((earlier) => [checked, ...earlier]);
     } else {
-      const title = `${typed.title} ${getValues('title')}`.trim();
-      reset({ ...typed, title }, { keepFieldsRef: true, keepDefaultValues: true });
+      show({ ...typed, title: `${typed.title} ${getValues('title')}`.trim() });
     }
   }
 

@@ -24,6 +24,7 @@ export const privacy: Article = {
         'Anyone who has a group’s link, with or without an account, sees its creator’s display name, the group’s name, its commitments and the number of free seats. Someone who is invited also sees its members and its challenge. Neither sees any outcome.',
         'No other member sees a private commitment, though completing one counts toward the streak that your peers see.',
         'From what you share, peers also see your last seven days and whether you have gone quiet. If you delete a shared commitment after its first hour, those who nudged, reacted or commented are told its title.',
+        'While you focus on a shared commitment, or have joined a friend’s session, everyone who can see that commitment can see so. Your other sessions are yours alone.',
         'Your comment or reaction is seen by everyone who can see that commitment, who may not all be your peers.',
         'When something is reported, we receive a copy of it and the names of the accounts involved. Upheld is not end-to-end encrypted, so those who run it can read what is stored.',
       ],
