@@ -1,5 +1,5 @@
 import { type Absence, nextAbsence, withAbsence } from '../accounts/absence';
-import type { ActiveMember } from '../accounts/account';
+import { type ActiveMember, isAbandoned } from '../accounts/account';
 import { ABANDONED_AFTER } from '../input/limits';
 import { absenceFrom, datesMet } from '../recurrence/occurrences';
 import { latestTerms, RECURRENCE_MEMORY, type RecurringRule } from '../recurrence/rule';
