@@ -37,7 +37,7 @@ const MESSAGES = {
   'deadline-too-far': 'Pick a deadline within 365 days.',
   'edit-window-closed': 'After the first hour only the note can change.',
   'already-done': 'That commitment was already completed on another device.',
-  'day-counted': 'That day has already counted. A weekly target takes one a day.',
+  'day-counted': 'This day already counts. A weekly target takes one a day.',
   'occurrence-fixed': "A repeating commitment's occurrence can't be edited or deleted.",
   'proof-missing': 'This commitment needs a photo or a finished focus session.',
   'session-missing': 'This commitment needs a finished focus session of the full length.',

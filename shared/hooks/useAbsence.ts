@@ -12,7 +12,9 @@ export function useAbsence(personId: string, groupId?: string) {
   const member = useMember();
   const isPeer = member.access.peerIds.includes(personId);
   const { docs } = useList(peerAbsencesList(member), { paused: !isPeer });
-  const { doc } = useDocument(paths.absences.doc(personId), undefined, { paused: isPeer });
+  const { doc } = useDocument(paths.absences.doc(personId), undefined, {
+    paused: isPeer || personId === member.id,
+  });
   const absence = isPeer ? docs.find(({ id }) => id === personId) : doc;
   const isAway = useClock((now) => isAwayAt(absence, now));
 

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import type { Commitment } from '@/domain/commitments/commitment';
 import { Tag } from '@/shared/components/ui/Tag';
 import { useGroupName } from '@/shared/hooks/useGroups';
+import { useMember } from '@/shared/hooks/useMember';
 import { useIsHeldUp } from '@/shared/hooks/useSyncTrouble';
 import { plural } from '@/shared/utils/format/words';
 
 import { useNudgerIds } from '../hooks/useNudgerIds';
+import { describeWeek } from '../services/describeWeek';
 
 function GroupTag({ groupId, plain }: { groupId: string; plain: boolean }) {
   const name = useGroupName(groupId);
@@ -22,14 +24,16 @@ type Props = {
 
 /** What sets a commitment apart from a plain one-off. What it asks for is told only while it is open. */
 export function CommitmentTags({ commitment, hideGroup = false, plain = false }: Props) {
-  const { id, state, groupId, recurringId, visibility, requiresProof, focusMinutes } = commitment;
+  const { id, state, groupId, recurringId, visibility, requiresProof, focusMinutes, week } = commitment;
+  const { today } = useMember();
   const heldUp = useIsHeldUp(id);
   const nudges = useNudgerIds(commitment).length;
   const open = state === 'open';
 
   const tags = [
+    week && <Tag key="week" plain={plain} tone="flame" icon="repeat" label={describeWeek(week, today)} />,
     groupId !== null && !hideGroup && <GroupTag key="group" groupId={groupId} plain={plain} />,
-    groupId === null && recurringId !== null && (
+    groupId === null && recurringId !== null && !week && (
       <Tag key="routine" plain={plain} icon="repeat" label="Routine" />
     ),
     visibility === 'private' && (

@@ -10,6 +10,7 @@ import {
   proofRefusal,
 } from '@/domain/commitments/commitment';
 import type { FocusSession } from '@/domain/commitments/focus';
+import { isKeptOn } from '@/domain/commitments/week';
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { type RefusalCode, refusalMessage } from '@/domain/input/refusals';
 import { filterWords } from '@/domain/input/wordFilter';
@@ -24,7 +25,7 @@ import { Text } from '@/shared/components/ui/Text';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { useFormDraft } from '@/shared/hooks/useDraft';
 import { useHaptics } from '@/shared/hooks/useHaptics';
-import { useSync } from '@/shared/hooks/useMember';
+import { useMember, useSync } from '@/shared/hooks/useMember';
 import { useEnqueue, useHeldCompletions } from '@/shared/hooks/useQueue';
 import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
 import { clock } from '@/shared/services/clock/clock';
@@ -76,13 +77,15 @@ const WHO_SEES = {
   private: 'Only you will see this.',
 };
 
-function obstacleOf({ state }: Commitment, missingProof: RefusalCode | null) {
+function obstacleOf({ state, week }: Commitment, missingProof: RefusalCode | null, today: string) {
   if (state === 'done') return 'This commitment is already done.';
   if (state === 'failed') return refusalMessage('deadline-passed');
+  if (isKeptOn({ week }, today)) return refusalMessage('day-counted');
   return missingProof && refusalMessage(missingProof);
 }
 
 function CompleteForm({ latest }: { latest: Commitment }) {
+  const { today } = useMember();
   // What was begun as private stays so, even if another device shares the commitment meanwhile.
   const [beganPrivate] = useState(latest.visibility === 'private');
   const commitment: Commitment = beganPrivate ? { ...latest, visibility: 'private' } : latest;
@@ -110,7 +113,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
   const sessionMinutes = session?.plannedMinutes ?? null;
   const missingProof = proofRefusal(commitment, { hasPhoto: photo.hasPhoto, sessionMinutes });
   const tooLate = tick && SENT_MEANWHILE;
-  const obstacle = saving || held ? null : (tooLate ?? obstacleOf(commitment, missingProof));
+  const obstacle = saving || held ? null : (tooLate ?? obstacleOf(commitment, missingProof, today));
   const hasContext = useWatch({ control, name: 'context', compute: Boolean });
 
   const footer = (

@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
+import { isKeptOn } from '@/domain/commitments/week';
 import { refusalMessage } from '@/domain/input/refusals';
 import { useIsThreadOpen } from '@/features/thread/lazy';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Button } from '@/shared/components/ui/Button';
+import { Callout } from '@/shared/components/ui/Callout';
 import { Text } from '@/shared/components/ui/Text';
+import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
 
 import { StartFocusButton } from './StartFocusButton';
@@ -24,12 +27,17 @@ const CommitAgainButton = ({ id, variant }: { id: string; variant: 'primary' | '
   />
 );
 
-const WhileOpen = ({ commitment: { id } }: Props) => (
-  <View className="gap-2">
-    <Button label="Complete" icon="checkmark" onPress={() => complete(id)} />
-    <StartFocusButton commitmentId={id} />
-  </View>
-);
+function WhileOpen({ commitment }: Props) {
+  const { today } = useMember();
+  if (isKeptOn(commitment, today))
+    return <Callout tone="done" icon="checkmark" message={refusalMessage('day-counted')} />;
+  return (
+    <View className="gap-2">
+      <Button label="Complete" icon="checkmark" onPress={() => complete(commitment.id)} />
+      <StartFocusButton commitmentId={commitment.id} />
+    </View>
+  );
+}
 
 function OnceMissed({ commitment, onExplain }: Props) {
   const takesComments = useIsThreadOpen(commitment);

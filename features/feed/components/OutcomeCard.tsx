@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { Commitment } from '@/domain/commitments/commitment';
 import { isolate } from '@/domain/input/text';
 import type { Comment } from '@/domain/social/thread';
-import { STATE_NAMES, StateMark } from '@/features/commitments';
+import { describeWeek, STATE_NAMES, StateMark } from '@/features/commitments';
 import { CompletionPost } from '@/features/proof/lazy';
 import { SafetyMenu } from '@/features/safety/lazy';
 import { Byline, ReactionPills, useByline, useIsThreadOpen, useLatestComment } from '@/features/thread/lazy';
@@ -31,6 +31,12 @@ const PostMenu = ({ commitment: { id, ownerId } }: { commitment: Commitment }) =
   <SafetyMenu personId={ownerId} target={{ kind: 'post', commitmentId: id }} />
 );
 
+/** After a weekly target's title. */
+function WeekNote({ commitment: { week } }: { commitment: Commitment }) {
+  const { today } = useMember();
+  return week && <Text tone="quiet" className="font-normal">{` · ${describeWeek(week, today)}`}</Text>;
+}
+
 function FullHead({ commitment, byline, open }: HeadProps) {
   const cramped = useCramped();
   return (
@@ -46,6 +52,7 @@ function FullHead({ commitment, byline, open }: HeadProps) {
       >
         <Text variant="strong" className={`text-[18px] leading-[24px] ${cramped ? 'w-full' : 'flex-1'}`}>
           {commitment.title}
+          <WeekNote commitment={commitment} />
         </Text>
         {commitment.state === 'done' ? (
           <Tag tone="done" icon="checkmark" label={STATE_NAMES.done} />
@@ -75,7 +82,10 @@ function CompactHead({ commitment, byline, open }: HeadProps) {
         </View>
       </Tappable>
       <Tappable role="link" onPress={open} className="min-h-11 flex-1 justify-center rounded-xl">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong">
+          {title}
+          <WeekNote commitment={commitment} />
+        </Text>
         <Text variant="caption" tone="quiet" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           <Text variant="label" tone={state === 'done' ? 'done' : 'failed'} maxFontSizeMultiplier={1.4}>
             {STATE_NAMES[state]}

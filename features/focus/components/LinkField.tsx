@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
+import { isKeptOn } from '@/domain/commitments/week';
 import { dayStart } from '@/domain/time';
 import { Button } from '@/shared/components/ui/Button';
 import { Field } from '@/shared/components/ui/Field';
@@ -25,8 +26,9 @@ type Props = { linked: Commitment | undefined; onChange(commitment: Commitment |
 
 /** Chooses the open commitment, if any, that a session will prove. */
 export function LinkField({ linked, onChange }: Props) {
-  const { open, hasMore, loadingMore, loadMore } = useOwnCommitments();
+  const { open: allOpen, hasMore, loadingMore, loadMore } = useOwnCommitments();
   const { today, zone } = useMember();
+  const open = allOpen.filter((commitment) => !isKeptOn(commitment, today));
   const [choosing, setChoosing] = useState(false);
   if (!linked && open.length === 0) return null;
 

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { dayEnd } from '@/domain/time';
 import { useOwnStreak } from '@/features/streak';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -91,12 +90,7 @@ export function Agenda() {
     );
   }
 
-  const { dueToday, upcoming, outcomes, tally } = agendaOf(
-    open,
-    outcomesToday,
-    dayEnd(today, zone),
-    justTicked,
-  );
+  const { dueToday, upcoming, outcomes, tally } = agendaOf(open, outcomesToday, { today, zone }, justTicked);
   const endsToday = upcoming.length === 0;
   return (
     <View className="gap-1.5">

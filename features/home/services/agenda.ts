@@ -1,6 +1,11 @@
 import { byDeadline, type Commitment } from '@/domain/commitments/commitment';
+import { isKeptOn, mustBeKeptOn } from '@/domain/commitments/week';
+import { dayEnd, type LocalDate } from '@/domain/time';
 
 export type DayProgress = { open: number; done: number; failed: number };
+
+const beforeTick = ({ week, ...done }: Commitment): Commitment =>
+  week ? { ...done, week: { ...week, keptOn: week.keptOn.slice(0, -1) } } : done;
 
 /**
  * Parts the open commitments at the member's midnight, and counts the day. One that can still be undone keeps
@@ -9,13 +14,16 @@ export type DayProgress = { open: number; done: number; failed: number };
 export function agendaOf(
   open: Commitment[],
   outcomesToday: Commitment[],
-  todayEndsAt: number,
+  { today, zone }: { today: LocalDate; zone: string },
   justTicked: string[],
 ) {
   const staying = outcomesToday.filter(({ id }) => justTicked.includes(id));
-  const rows = [...open, ...staying].sort(byDeadline);
-  // A deadline on the stroke of midnight has to be met today.
-  const dueToday = rows.filter(({ deadline }) => deadline <= todayEndsAt);
+  // Once today has counted for a weekly target, its one row is that outcome.
+  const rows = [...open.filter((row) => !isKeptOn(row, today)), ...staying].sort(byDeadline);
+  const endsAt = dayEnd(today, zone);
+  const isDue = (row: Commitment) =>
+    mustBeKeptOn(row.state === 'done' ? beforeTick(row) : row, today, endsAt);
+  const dueToday = rows.filter(isDue);
   const done = outcomesToday.filter(({ state }) => state === 'done').length;
   const tally: DayProgress = {
     open: dueToday.filter(({ state }) => state === 'open').length,
@@ -23,5 +31,5 @@ export function agendaOf(
     failed: outcomesToday.length - done,
   };
   const outcomes = outcomesToday.filter((outcome) => !staying.includes(outcome));
-  return { dueToday, upcoming: rows.slice(dueToday.length), outcomes, tally };
+  return { dueToday, upcoming: rows.filter((row) => !isDue(row)), outcomes, tally };
 }

@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Text } from '@/shared/components/ui/Text';
+import { useAbsence } from '@/shared/hooks/useAbsence';
 import { useCommand } from '@/shared/hooks/useCommand';
 import { useMember } from '@/shared/hooks/useMember';
 import { useOnline } from '@/shared/services/device/online';
@@ -51,6 +52,12 @@ export function PeerWeek({ peerId }: { peerId: string }) {
   );
 }
 
+/** It draws nothing unless the peer is away. */
+export function AwayTag({ peerId }: { peerId: string }) {
+  const away = useAbsence(peerId);
+  return away !== undefined && <Tag tone="calm" icon="airplane-outline" label={away} className="mt-1.5" />;
+}
+
 type Props = { personId: string; name: string };
 
 const WHY_QUIET = 'They have kept nothing that they share with peers for three days or more.';
@@ -83,10 +90,12 @@ export function QuietBadge({ personId, name }: Props) {
   );
 }
 
-/** For a profile. It draws nothing unless the peer has gone quiet. */
+/** For a profile. It draws nothing unless the peer is away or has gone quiet. */
 export function QuietCallout({ personId, name }: Props) {
   const { isQuiet, thoughtSent } = useQuietPeer(personId);
   const { mutate, isPending: busy } = useCommand('thinkOf');
+  const away = useAbsence(personId);
+  if (away) return <Callout icon="airplane-outline" title={away} message="They can’t be nudged meanwhile." />;
   if (!isQuiet) return null;
 
   const send = { label: 'Send a “thinking of you”', busy, onPress: () => mutate({ personId }) };

@@ -9,7 +9,7 @@ import { nameOf } from '@/shared/hooks/usePeople';
 
 import { usePeerStreak } from '../hooks/usePeerStreak';
 import type { RosterPerson } from '../services/roster';
-import { PeerWeek, QuietBadge } from './PeerWeek';
+import { AwayTag, PeerWeek, QuietBadge } from './PeerWeek';
 import { AnswerButtons, AskButton, WithdrawButton } from './RequestButtons';
 
 function PeerStanding({ personId, name }: { personId: string; name: string }) {
@@ -52,6 +52,7 @@ export const RosterRow = memo(function RosterRow({ id, profile, relationship, fi
         onPress={() => router.navigate(`/people/${id}`)}
       >
         {relationship === 'peer' && <PeerWeek peerId={id} />}
+        {relationship === 'peer' && <AwayTag peerId={id} />}
       </Row>
       {relationship === 'incoming' && (
         <View className="px-4 pb-4">

@@ -3,17 +3,15 @@ import { View } from 'react-native';
 
 import { isCounted } from '@/domain/streaks/streak';
 import { type LocalDate, localDate } from '@/domain/time';
-import { datesOf, firstDateOf, type Month, monthOf, shiftMonth, weeksOfMonth } from '@/domain/time/calendar';
+import { datesOf, firstDateOf, type Month, monthOf, shiftMonth } from '@/domain/time/calendar';
 import { Callout } from '@/shared/components/ui/Callout';
 import { Card } from '@/shared/components/ui/Card';
+import { DayDisc, MonthGrid } from '@/shared/components/ui/MonthGrid';
 import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
-import { Text } from '@/shared/components/ui/Text';
 import { useList } from '@/shared/hooks/useList';
 import { useAccount, useMember } from '@/shared/hooks/useMember';
 import { countedDaysList } from '@/shared/sync/queries/own';
-import { formatFullDate, formatMonth } from '@/shared/utils/format/dates';
-import { firstWeekday } from '@/shared/utils/format/deviceHabits';
-import { shortWeekdayName, weekOrder } from '@/shared/utils/format/weekdays';
+import { formatMonth } from '@/shared/utils/format/dates';
 import { plural } from '@/shared/utils/format/words';
 
 /** A month's counted dates. The newest runs, pending completions included, are known without the server. */
@@ -40,47 +38,28 @@ function stateOf({ date, today, counted }: DayProps) {
   return date < today ? 'not counted' : 'still to come';
 }
 
-function Day(day: DayProps) {
-  const { date, today, counted } = day;
-  const outline = date === today ? 'border-2 border-flame' : '';
-  const plainTone = date > today ? 'quiet' : 'ink';
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formatFullDate(date)}, ${stateOf(day)}`}
-      className={`h-[34px] w-[34px] items-center justify-center rounded-full ${counted ? 'bg-flame' : outline}`}
-    >
-      <Text
-        variant={counted || date === today ? 'label' : 'caption'}
-        tone={counted ? 'on-flame' : plainTone}
-        maxFontSizeMultiplier={1.3}
-      >
-        {Number(date.slice(8))}
-      </Text>
-    </View>
-  );
+function lookOf({ date, today, counted }: DayProps) {
+  if (counted) return 'counted';
+  if (date === today) return 'today';
+  return date > today ? 'later' : 'plain';
 }
 
-type Props = { week: (LocalDate | null)[]; countedDates: LocalDate[]; today: LocalDate };
+type Props = { date: LocalDate; row: (LocalDate | null)[]; countedDates: LocalDate[]; today: LocalDate };
 
 /** A band joins the counted days that follow one another. */
-function CalendarWeek({ week, countedDates, today }: Props) {
-  const counted = week.map((date) => date !== null && countedDates.includes(date));
+function Day({ date, row, countedDates, today }: Props) {
+  const isCountedAt = (offset: number) => countedDates.includes(row[row.indexOf(date) + offset] ?? '');
+  const day = { date, today, counted: isCountedAt(0) };
   return (
-    <View className="flex-row">
-      {week.map((date, index) => (
-        <View key={date ?? index} className="flex-1 items-center">
-          {counted[index] && counted[index - 1] && (
-            <View className="absolute inset-y-0 left-0 right-1/2 bg-flame-tint" />
-          )}
-          {counted[index] && counted[index + 1] && (
-            <View className="absolute inset-y-0 left-1/2 right-0 bg-flame-tint" />
-          )}
-          {date !== null && <Day date={date} today={today} counted={counted[index] === true} />}
-        </View>
-      ))}
-    </View>
+    <>
+      {day.counted && isCountedAt(-1) && (
+        <View className="absolute inset-y-0 left-0 right-1/2 bg-flame-tint" />
+      )}
+      {day.counted && isCountedAt(1) && (
+        <View className="absolute inset-y-0 left-1/2 right-0 bg-flame-tint" />
+      )}
+      <DayDisc date={date} look={lookOf(day)} state={stateOf(day)} />
+    </>
   );
 }
 
@@ -107,24 +86,9 @@ export function MonthCalendar() {
         hasLater={knownMonths.some((known) => known > month)}
         onStep={(direction) => setSteps(steps + direction)}
       />
-      <View className="-mx-1 gap-2">
-        <View aria-hidden className="flex-row">
-          {weekOrder().map((weekday) => (
-            <Text
-              key={weekday}
-              variant="fine"
-              tone="quiet"
-              maxFontSizeMultiplier={1.2}
-              className="flex-1 text-center"
-            >
-              {shortWeekdayName(weekday)}
-            </Text>
-          ))}
-        </View>
-        {weeksOfMonth(month, firstWeekday()).map((week, index) => (
-          <CalendarWeek key={index} week={week} countedDates={dates} today={today} />
-        ))}
-      </View>
+      <MonthGrid month={month}>
+        {(date, row) => <Day date={date} row={row} countedDates={dates} today={today} />}
+      </MonthGrid>
       {status === 'offline' && (
         <Callout
           tone="quiet"

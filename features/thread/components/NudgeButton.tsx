@@ -2,6 +2,7 @@ import type { Commitment } from '@/domain/commitments/commitment';
 import { isolate } from '@/domain/input/text';
 import { hasBlocked } from '@/domain/social/access';
 import { Button } from '@/shared/components/ui/Button';
+import { useAbsence } from '@/shared/hooks/useAbsence';
 import { useCommand } from '@/shared/hooks/useCommand';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useMember } from '@/shared/hooks/useMember';
@@ -14,14 +15,15 @@ type Props = {
   className?: string;
 };
 
-/** It draws nothing unless the commitment is a friend's, and open. */
+/** It draws nothing unless the commitment is open, and a friend's who is not away. */
 export function NudgeButton({ commitment, compact, className }: Props) {
   const { id: commitmentId, ownerId, title, state, nudgerIds } = commitment;
   const { id, access } = useMember();
   const owner = usePerson(ownerId);
   const haptics = useHaptics();
   const { mutate, variables, isError } = useCommand('nudge');
-  if (state !== 'open' || ownerId === id || hasBlocked(access, ownerId)) return null;
+  const away = useAbsence(ownerId);
+  if (state !== 'open' || away || ownerId === id || hasBlocked(access, ownerId)) return null;
 
   // A list may have recycled this row since the tap.
   const nudged = nudgerIds.includes(id) || (variables?.commitmentId === commitmentId && !isError);
