@@ -1,6 +1,7 @@
 import { byDeadline, type Commitment } from '../commitments/commitment';
+import { isKeptOn, mustBeKeptOn } from '../commitments/week';
 import { parseOccurrenceId } from '../recurrence/occurrences';
-import type { LocalDate } from '../time';
+import { addDays, DAY, type LocalDate } from '../time';
 import type { Group } from './group';
 import { rankMembers, type Standing, withOutcomes } from './leaderboard';
 
@@ -18,6 +19,16 @@ function ofOneDate(occurrences: Commitment[], today?: LocalDate) {
   return todays.length > 0 ? todays : onDate(occurrences, occurrences.map(firstDate).sort().at(-1));
 }
 
+/** The date that it now is for a weekly occurrence's owner, counted back from the end of their Sunday. */
+const ownersDate = (open: Commitment, now: number) =>
+  addDays(lastDate(open), 1 - Math.ceil((open.dayEndsAt! - now) / DAY));
+
+const isOpenWeek = ({ week, state }: Commitment) => week !== undefined && state === 'open';
+
+/** Without the weekly targets that have a day to spare. */
+export const countedToday = (occurrences: Commitment[], now: number) =>
+  occurrences.filter((one) => !isOpenWeek(one) || mustBeKeptOn(one, ownersDate(one, now), now));
+
 /** Each member's occurrences on the day that it now is for them, soonest first. */
 export function todayIn(
   { id, memberIds }: Roster,
@@ -33,6 +44,7 @@ export function todayIn(
         memberId === viewer?.id ? viewer.today : undefined,
       ),
     )
+    .filter((one) => !isOpenWeek(one) || !isKeptOn(one, ownersDate(one, now)))
     .sort(byDeadline);
 }
 

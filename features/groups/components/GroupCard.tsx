@@ -28,7 +28,7 @@ export function GroupCard({ group }: { group: Group }) {
   const { id, today } = useMember();
   const hasNewResult = useSeats().withNewResult.some((other) => other.id === group.id);
   const online = useOnline();
-  const { occurrences, status } = useGroupToday(group);
+  const { counted: occurrences, status } = useGroupToday(group);
   const [done, total] = [countDone(occurrences), occurrences.length];
   const ownOpen = occurrences.filter(({ ownerId, state }) => ownerId === id && state === 'open').length;
   const hasProgress = status === 'ready' && total > 0;

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 
 import type { Group } from '@/domain/groups/group';
 import type { RecurringRule } from '@/domain/recurrence/rule';
-import { SavedRuleRow, useCurrentRules } from '@/features/recurring/lazy';
+import { AwayRow, SavedRuleRow, useCurrentRules } from '@/features/recurring/lazy';
 import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
+import { RowGroup } from '@/shared/components/ui/RowGroup';
 import { useMember } from '@/shared/hooks/useMember';
 
 import { useChangeGroupRule } from '../hooks/useChangeGroupRule';
@@ -38,6 +39,9 @@ function GroupSettings({ group }: { group: Group }) {
       ) : (
         <NotReadyView status={status} retry={retry} />
       )}
+      <RowGroup>
+        <AwayRow />
+      </RowGroup>
       <LeaveButton group={group} />
     </Page>
   );

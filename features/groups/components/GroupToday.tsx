@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 
+import { absenceOn } from '@/domain/accounts/absence';
 import { type Group, invitedIds } from '@/domain/groups/group';
 import { GROUP_SEATS } from '@/domain/input/limits';
 import { CommitmentRow } from '@/features/commitments';
 import { FocusingFriends } from '@/features/focus/lazy';
-import { useCurrentRules } from '@/features/recurring/lazy';
+import { AwayRow, useCurrentRules } from '@/features/recurring/lazy';
 import { Callout } from '@/shared/components/ui/Callout';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { NotReadyView } from '@/shared/components/ui/NotReadyView';
@@ -24,7 +25,7 @@ import { MemberDay } from './MemberDay';
 import { SeatRow } from './SeatRow';
 
 export function GroupToday({ group }: { group: Group }) {
-  const { id } = useMember();
+  const { id, account, today } = useMember();
   const gutter = useGutter();
   const online = useOnline();
   const { occurrences, status, retry } = useGroupToday(group);
@@ -40,6 +41,12 @@ export function GroupToday({ group }: { group: Group }) {
   function ownDay() {
     const own = dayOf(id);
     if (own.length > 0) return own.map((item) => <CommitmentRow key={item.id} commitment={item} hideGroup />);
+    if (absenceOn(today, group.id, account.absences))
+      return (
+        <RowGroup>
+          <AwayRow />
+        </RowGroup>
+      );
     if (schedule.status !== 'ready') return <NotReadyView status={schedule.status} retry={schedule.retry} />;
     if (schedule.rules.length > 0) {
       return (
@@ -77,7 +84,9 @@ export function GroupToday({ group }: { group: Group }) {
     if (status !== 'ready') return <NotReadyView status={status} retry={retry} />;
     return group.memberIds
       .filter((memberId) => memberId !== id)
-      .map((memberId) => <MemberDay key={memberId} memberId={memberId} occurrences={dayOf(memberId)} />);
+      .map((memberId) => (
+        <MemberDay key={memberId} groupId={group.id} memberId={memberId} occurrences={dayOf(memberId)} />
+      ));
   }
 
   return (

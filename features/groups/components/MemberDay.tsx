@@ -2,23 +2,26 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
-import { countDone } from '@/domain/groups/progress';
+import { countDone, countedToday } from '@/domain/groups/progress';
 import { hasBlocked } from '@/domain/social/access';
-import { Countdown, STATE_NAMES, StateMark } from '@/features/commitments';
+import { Countdown, describeWeek, STATE_NAMES, StateMark } from '@/features/commitments';
 import { NudgeButton } from '@/features/thread/lazy';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Tag } from '@/shared/components/ui/Tag';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { useAbsence } from '@/shared/hooks/useAbsence';
+import { useMinute } from '@/shared/hooks/useClock';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 import { useOnline } from '@/shared/services/device/online';
 
 /** It gives the time left and no time of day, which would be another on the owner's clock. */
 function OccurrenceLine({ occurrence }: { occurrence: Commitment }) {
-  const { id, ownerId, title, state, deadline } = occurrence;
-  const blocked = hasBlocked(useMember().access, ownerId);
+  const { id, ownerId, title, state, deadline, week } = occurrence;
+  const { access, today } = useMember();
+  const blocked = hasBlocked(access, ownerId);
   return (
     <View className="flex-row items-center gap-3">
       <Tappable
@@ -28,7 +31,14 @@ function OccurrenceLine({ occurrence }: { occurrence: Commitment }) {
       >
         <StateMark state={state} size={24} />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text className="max-w-full">{title}</Text>
+          <View className="max-w-full">
+            <Text>{title}</Text>
+            {week && (
+              <Text variant="caption" tone="quiet">
+                {describeWeek(week, today)}
+              </Text>
+            )}
+          </View>
           {state === 'open' ? (
             <Countdown deadline={deadline} />
           ) : (
@@ -43,11 +53,14 @@ function OccurrenceLine({ occurrence }: { occurrence: Commitment }) {
   );
 }
 
+type Props = { groupId: string; memberId: string; occurrences: Commitment[] };
+
 /** Another member's occurrences on the day that it now is for them. */
-export function MemberDay({ memberId, occurrences }: { memberId: string; occurrences: Commitment[] }) {
+export function MemberDay({ groupId, memberId, occurrences }: Props) {
   const person = usePerson(memberId);
   const online = useOnline();
-  const [done, total] = [countDone(occurrences), occurrences.length];
+  const away = useAbsence(memberId, groupId);
+  const [done, total] = [countDone(occurrences), countedToday(occurrences, useMinute()).length];
 
   return (
     <Card role="group" aria-label={nameOf(person)} className="py-2">
@@ -57,7 +70,8 @@ export function MemberDay({ memberId, occurrences }: { memberId: string; occurre
           <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {nameOf(person)}
           </Text>
-          {total === 0 && (
+          {away !== undefined && <Tag plain tone="calm" icon="airplane-outline" label={away} />}
+          {occurrences.length === 0 && !away && (
             <Text variant="caption" tone="quiet">
               {online ? 'Nothing due today' : 'Their day shows when you reconnect'}
             </Text>

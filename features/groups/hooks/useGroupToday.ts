@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Group } from '@/domain/groups/group';
-import { todayIn } from '@/domain/groups/progress';
+import { countedToday, todayIn } from '@/domain/groups/progress';
 import { useMinute } from '@/shared/hooks/useClock';
 import { useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
@@ -27,5 +27,7 @@ export function useRecentOccurrences() {
 
 export function useGroupToday(group: Group) {
   const { occurrences, ...loading } = useRecentOccurrences();
-  return { ...loading, occurrences: todayIn(group, occurrences, useMinute(), useMember()) };
+  const now = useMinute();
+  const todays = todayIn(group, occurrences, now, useMember());
+  return { ...loading, occurrences: todays, counted: countedToday(todays, now) };
 }
