@@ -120,3 +120,12 @@ test('Android arms what it already lists again after each start and return, and 
   expect([await armsAgain(), await armsAgain()]).toEqual([onAndroid, false]);
   expect(phone.channels.get('reminders')).toMatchObject({ enableVibrate: true });
 });
+
+test('the alarm outlasts a new schedule, and is cancelled by itself', async () => {
+  const { push, scheduled } = onDevice();
+  await push.setAlarm(note('break'));
+  await push.schedule([note('run')]);
+  expect(scheduled()).toEqual(['break', 'run']);
+  await push.setAlarm(null);
+  expect(scheduled()).toEqual(['run']);
+});
