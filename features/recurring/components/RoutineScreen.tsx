@@ -30,7 +30,7 @@ function RoutineGate({ id, children }: { id: string; children(rule: RecurringRul
 
 function RoutinePage({ rule }: { rule: RecurringRule }) {
   const controls = useChangeRoutine(rule.id);
-  const end = async () => (await controls.end()) && router.dismissTo('/routines');
+  const end = async () => (await controls.end()) && router.dismissTo('/');
   return (
     <Page
       title="Routine"
