@@ -137,9 +137,14 @@ test('every route and the main sheets are accessible and fit a small phone, with
   await visit('/join/[token]', 'Invitation', token);
   await visit('/groups/[id]/edit', 'Group settings', groupId);
   await openDialog('Leave group');
-  await visit('/groups/[id]/rules/[ruleId]', 'Group commitment', groupId, rule.id);
+  await visit('/groups/[id]/rules/new', 'Group commitment', groupId);
+  await visit('/groups/[id]/rules/[ruleId]', 'Track record', groupId, rule.id);
+  await visit('/groups/[id]/rules/[ruleId]/edit', 'Group commitment', groupId, rule.id);
+  await visit('/away', 'Time away');
   await visit('/routines', 'Routines');
-  await visit('/routines/[id]', 'Edit routine', routine.id);
+  await visit('/routines/new', 'New routine');
+  await visit('/routines/[id]', 'Routine', routine.id);
+  await visit('/routines/[id]/edit', 'Edit routine', routine.id);
   await visit('/activity', 'Activity');
   await visit('/pending', 'Pending actions');
   await visit('/streak', 'Streak');

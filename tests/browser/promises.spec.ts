@@ -145,7 +145,7 @@ test('journey promises: a pause or a new note from a stale device leaves a routi
   await expect(row(tablet, 'Journal')).toBeVisible();
   await enterAirplaneMode(tablet);
 
-  await row(phone, 'Journal').click();
+  await changeRule(phone, 'Journal', 'Edit');
   await phone.getByLabel('Title').fill('Diary');
   await choose(phone, 'Private');
   await audit(phone, 'the routine editor');
@@ -153,7 +153,7 @@ test('journey promises: a pause or a new note from a stale device leaves a routi
   await expect.poll(terms).toMatchObject({ visibility: 'private' });
 
   await changeRule(tablet, 'Journal', 'Pause');
-  await row(tablet, 'Journal').click();
+  await changeRule(tablet, 'Journal', 'Edit');
   await tablet.getByLabel('Note').fill('Before bed');
   await button(tablet, 'Save').click();
   await tablet.context().setOffline(false);
