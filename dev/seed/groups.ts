@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { occurrenceId } from '@/domain/recurrence/occurrences';
+import { occurrenceId, turnIds } from '@/domain/recurrence/occurrences';
 import type { RuleTerms } from '@/domain/recurrence/rule';
+import { paths } from '@/domain/store/paths';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, localDate, type LocalTime, MINUTE, weekdayOf } from '@/domain/time';
 import { settleChallenge } from '@/functions/src/modules/challenges/results';
@@ -61,6 +62,18 @@ const STRETCH: Recurrence = {
   ],
 };
 
+const STRENGTH: Recurrence = {
+  author: 'maya',
+  daysAgo: 20,
+  terms: { title: 'Strength training', cadence: 'target', timesAWeek: 3, dueTime: '21:00' },
+  habits: [
+    { person: 'maya', time: '18:20', skips: [...MAYAS_EMPTY_DAYS, 1, 3, 4, 6, 9, 13, 15, 17] },
+    { person: 'theo', time: '12:15', skips: [0, 2, 4, 9, 11, 16, 18] },
+    { person: 'jonas', time: '19:30', skips: [0, 1, 2, 3, 5, 6, 7, 8, 9, 10, 11, 13, 16, 17, 18] },
+    { person: 'lucia', time: '17:45', skips: [0, 1, 3, 5, 12, 13, 14, 15] },
+  ],
+};
+
 const JOURNAL: Recurrence = {
   author: 'maya',
   daysAgo: 3,
@@ -79,16 +92,26 @@ function tellRule({ server, members, when, at }: Story, groupId: string | null, 
       : server.act(members[rule.author], { kind: 'saveRoutine', payload: edit }),
   );
 
+  async function openTurn(ownerId: string, date: string) {
+    await openDays(server.context(), ownerId);
+    for (const id of turnIds(ruleId, ownerId, date)) {
+      const turn = await server.get(paths.commitments.doc(id));
+      if (turn?.state !== 'done') return turn?.id;
+    }
+  }
+
   for (const { person, time, skips, lastCaption = '' } of rule.habits) {
     for (let daysAgo = rule.daysAgo + 1; daysAgo >= 0; daysAgo--) {
       const instant = when(person, daysAgo, time) + ((daysAgo * 7) % 20) * MINUTE;
       const date = localDate(instant, zoneOf(person));
-      const due = terms.cadence === 'daily' || terms.weekdays.includes(weekdayOf(date));
+      const due = terms.cadence !== 'weekly' || terms.weekdays.includes(weekdayOf(date));
       if (!due || instant < savedAt || skips.includes(daysAgo)) continue;
-      at(instant, () => {
+      at(instant, async () => {
         const ownerId = members[person].id;
         const caption = daysAgo === 1 ? lastCaption : '';
-        return server.complete({ id: occurrenceId(ruleId, ownerId, date), ownerId }, { caption });
+        const id =
+          terms.cadence === 'target' ? await openTurn(ownerId, date) : occurrenceId(ruleId, ownerId, date);
+        if (id) await server.complete({ id, ownerId }, { caption });
       });
     }
   }
@@ -135,7 +158,11 @@ export function tellGroups(story: Story) {
   }
   tellRule(story, groupId, RUN);
   tellRule(story, groupId, STRETCH);
+  tellRule(story, groupId, STRENGTH);
   tellRule(story, null, JOURNAL);
+  const luciasDate = (daysAgo: number) => localDate(story.when('lucia', daysAgo, '12:00'), zoneOf('lucia'));
+  const absence = { from: luciasDate(15), until: luciasDate(12), only: null };
+  at(now - 17 * DAY, () => server.command(members.lucia, 'setAway', { absence }));
   tellChallenges(story, groupId);
   at(now - MINUTE, async () => {
     const { token } = await server.command(members.maya, 'makeGroupLink', { groupId });

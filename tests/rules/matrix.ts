@@ -69,6 +69,24 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
     change: { current: 99 },
     open: { get: PEERS },
   },
+  absences: {
+    in: paths.absences,
+    doc: { id: 'owner', until: '2027-01-01' },
+    where: [['id', 'in', ['owner']]],
+    change: { until: '2027-02-01' },
+    open: { get: ['owner', 'peer', 'creator', 'groupMate'], list: PEERS },
+  },
+  trackRecords: {
+    in: paths.trackRecords,
+    doc: { id: 'rule_owner', ownerId: 'owner', groupId: GROUP_ID, visibility: 'group', months: {} },
+    change: { months: { '2027-01': { kept: [1] } } },
+    open: { get: MEMBERS },
+  },
+  "routines' track records": {
+    in: paths.trackRecords,
+    doc: { id: 'routine_owner', ownerId: 'owner', groupId: null, visibility: 'private', months: {} },
+    open: { get: OWNER },
+  },
   streakDays: {
     in: paths.streakDays,
     doc: { id: 'owner_2027-01-01', userId: 'owner', date: '2027-01-01', completions: 1 },

@@ -38,6 +38,8 @@ test("an export holds all of the member's own, and nothing that is only another'
     streakDays: [{ date: '2027-02-10', completions: 2 }],
     ledger: [{ id: '2027' }],
     routines: [{ holderId: ann.id }],
+    trackRecords: hers(1),
+    absence: [{ until: '2027-02-21' }],
     peers: including({ status: 'accepted', person: expect.objectContaining({ handle: bob.handle }) }),
     groups: including({ id: groupIds.led }),
     standings: including({ groupId: groupIds.left }),

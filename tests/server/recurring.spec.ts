@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+import { byDeadline } from '@/domain/commitments/commitment';
 import { occurrenceId } from '@/domain/recurrence/occurrences';
+import { currentRules } from '@/domain/recurrence/rule';
 import { MAX_STORED_RULES } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
@@ -262,4 +266,28 @@ test("a comment on tomorrow's occurrence, shown by a fast clock, is kept without
 
   await routine.save({ active: false });
   expect(await sandbox.get(paths.commitments.doc(tomorrows.id))).toBeUndefined();
+});
+
+test('a track record begins with the outcomes that its rule had before there were any', async ({
+  sandbox,
+}) => {
+  sandbox.setTime('2027-02-10T09:00Z');
+  const rule = await addRule(sandbox, await sandbox.addMember(), null);
+  await sandbox.complete(rule.on('2027-02-10'));
+  await catchUp(sandbox, '2027-02-12T09:00Z');
+  await sandbox.db.doc(paths.trackRecords.doc((await rule.record())!.id)).delete();
+
+  await sandbox.complete(rule.on('2027-02-12'));
+  expect((await rule.record())?.months).toEqual({ '2027-02': { kept: [10, 12], missed: [11] } });
+});
+
+test('rules that are made together keep their order, and so do their occurrences', async ({ sandbox }) => {
+  sandbox.setTime('2027-02-10T09:00Z');
+  const [ann, groupId, titles] = [await sandbox.addMember(), randomUUID(), [...'ABCDEF']];
+  const rules = titles.map((title) => ruleVersion({ title }));
+  await sandbox.command(ann, 'createGroup', { groupId, name: 'Crew', inviteeIds: [], rules });
+
+  const stored = currentRules(await sandbox.all(paths.recurring({ holderId: groupId, groupId })));
+  expect(stored.map(({ versions }) => versions[0].title)).toEqual(titles);
+  expect((await sandbox.all(paths.commitments)).sort(byDeadline).map(({ title }) => title)).toEqual(titles);
 });

@@ -53,6 +53,13 @@ export function hadCause(world: World, records: Records, deed: Deed, code: Refus
       return others.some(
         (other) => other.kind === 'complete' && other.payload.completionId === stored?.completion?.id,
       );
+    case 'day-counted':
+      return records.people
+        .get(me)!
+        .commitments.some(
+          ({ recurringId, completion }) =>
+            recurringId === shown?.recurringId && Math.abs((completion?.completedAt ?? 0) - judgedAt) < DAY,
+        );
     case 'commitment-deleted':
     case 'commitment-gone': {
       if (wasWithdrawn(world, deed)) return true;

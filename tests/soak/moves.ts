@@ -206,7 +206,12 @@ export function nextMove(world: World, { device, clock, screens }: App, dice: Di
       if (routines.length > dice.between(0, 1)) return editRoutine(dice.pick(routines));
       const visibility = dice.pick(['peers', 'peers', 'private'] as const);
       const dueTime = dice.pick(['12:00', '23:59']);
-      return saveRoutine(randomUUID(), null, sampleTerms({ title: newWords(), visibility, dueTime }));
+      const cadence = dice.pick(['daily', 'target'] as const);
+      return saveRoutine(
+        randomUUID(),
+        null,
+        sampleTerms({ title: newWords(), visibility, dueTime, cadence, timesAWeek: 6 }),
+      );
     },
     endRoutine: () =>
       routines.slice(0, 1).map(({ id }) => tap({ kind: 'endRoutine', payload: { ruleId: id } })),

@@ -29,6 +29,7 @@ export async function readRecords({ db, server, members, photosTaken }: World) {
       routines: await server.all(paths.recurring({ holderId: id, groupId: null })),
       streakDays: await whose(paths.streakDays, 'userId', id),
       commitments: await whose(paths.commitments, 'ownerId', id),
+      trackRecords: await whose(paths.trackRecords, 'ownerId', id),
       sessions: await whose(paths.focusSessions, 'ownerId', id),
       photos: await whose(paths.photos, 'ownerId', id),
     })),

@@ -21,6 +21,14 @@ function totals(amounts: [key: string, amount: number][]) {
   return sums;
 }
 
+/** A short week's one miss counts for all that was not kept of it. */
+const missesIn = ({ week, recurringId, deadline }: Commitment, all: Commitment[]) =>
+  week
+    ? week.target -
+      all.filter((one) => one.recurringId === recurringId && one.deadline === deadline && one.completion)
+        .length
+    : 1;
+
 export function recountMembers({ people }: Records, now: number, compare: Compare) {
   for (const { id, timezone, commitments, sessions, ...stored } of people.values()) {
     const on = (instant: number | null, amount = 1): [string, number] => [
@@ -30,7 +38,9 @@ export function recountMembers({ people }: Records, now: number, compare: Compar
     const expected = {
       done: totals(commitments.flatMap(({ completion }) => (completion ? [on(completion.completedAt)] : []))),
       failed: totals(
-        commitments.filter(({ state }) => state === 'failed').map(({ deadline }) => on(deadline)),
+        commitments
+          .filter(({ state }) => state === 'failed')
+          .map((miss) => on(miss.deadline, missesIn(miss, commitments))),
       ),
       focusMinutes: totals(
         sessions
@@ -48,6 +58,20 @@ export function recountMembers({ people }: Records, now: number, compare: Compar
       totals(stored.streakDays.map((day) => [day.date, day.completions])),
       expected.done,
     );
+
+    const marks = stored.trackRecords.flatMap((record) =>
+      Object.values(record.months).flatMap(({ kept = [], missed = [] }): [string, number][] => [
+        [`${record.id} done`, kept.length],
+        [`${record.id} failed`, missed.length],
+      ]),
+    );
+    const outcomes = commitments
+      .filter(({ recurringId, state }) => recurringId && state !== 'open')
+      .map((one): [string, number] => [
+        `${one.recurringId}_${id} ${one.state}`,
+        one.completion ? 1 : missesIn(one, commitments),
+      ]);
+    compare(`Track records of ${id}`, totals(marks), totals(outcomes));
 
     const runTo = (date: string): number => (expected.done[date] ? 1 + runTo(dayBefore(date)) : 0);
     const today = dateIn(timezone, now);
@@ -122,7 +146,11 @@ export async function recountGroups(world: World, records: Records, compare: Com
       const joinedOn = dateIn(timezone, start - daysOfHistory * DAY);
       for (let date = dateIn(timezone, start); date > joinedOn; date = dayBefore(date)) {
         const due = ownedBy(id).filter(({ deadline }) => dateIn(timezone, deadline) === date);
-        compare(`Occurrences of ${id} in ${groupId} on ${date}`, due.length, ruleIds.length);
+        compare(
+          `Occurrences of ${id} in ${groupId} on ${date}`,
+          due.length,
+          world.daysAway.get(id) === date ? 0 : ruleIds.length,
+        );
       }
     }
   }

@@ -14,7 +14,7 @@ import type { Remote } from '@/shared/services/firebase/remote';
 import type { RefusedAction } from '@/shared/sync/queue/queuedAction';
 import { createMutex } from '@/shared/utils/mutex';
 
-import { addChallenge, ruleVersion } from '../support/groups';
+import { addChallenge, addRule, goAway, ruleVersion } from '../support/groups';
 import { memoryStorage } from '../support/memoryStorage';
 import { diceFrom } from './dice';
 import type { Fate } from './line';
@@ -73,6 +73,8 @@ export async function buildWorld(plan: Plan) {
   while (members.length < plan.members) members.push(await server.addMember({ timezone: dice.pick(ZONES) }));
   const ringFrom = (index: number) => [...members.slice(index), ...members.slice(0, index)];
 
+  const daysAway = new Map<string, string>();
+
   async function addGroup([creator, ...others]: Member[]) {
     const groupId = randomUUID();
     // The second rule's deadline passes during the run, for those in the creator's zone.
@@ -88,6 +90,9 @@ export async function buildWorld(plan: Plan) {
     await server.command(byLink, 'joinByLink', await server.command(creator, 'makeGroupLink', { groupId }));
     const tomorrow = localDate(server.now() + DAY, creator.timezone);
     await addChallenge(server, creator, groupId, [tomorrow, localDate(start + 3 * DAY, creator.timezone)]);
+    await goAway(server, creator, tomorrow, tomorrow);
+    await addRule(server, creator, null, { cadence: 'target', timesAWeek: 5 });
+    daysAway.set(creator.id, tomorrow);
     return { id: groupId, creator, others, ruleIds: rules.map(({ ruleId }) => ruleId) };
   }
 
@@ -109,6 +114,7 @@ export async function buildWorld(plan: Plan) {
       for (const { id, timezone } of [creator, ...others]) {
         if (dice.chance(0.4) || localTime(server.now(), timezone) === '23:59') continue;
         const date = localDate(server.now(), timezone);
+        if (daysAway.get(id) === date) continue;
         await server.complete({ id: occurrenceId(ruleIds[0], id, date), ownerId: id });
       }
     }
@@ -122,6 +128,7 @@ export async function buildWorld(plan: Plan) {
     members,
     groups,
     pairs,
+    daysAway,
     devices: members.flatMap((member) =>
       [1, 2].map((): Device => ({ member, storage: memoryStorage(), photoKeys: new Set(), clockError: 0 })),
     ),

@@ -7,7 +7,7 @@ import { requestCode } from '@/functions/src/modules/signIn/requestCode';
 
 import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
-import { addGroup, addRule } from './groups';
+import { addGroup, addRule, goAway } from './groups';
 import { focus, mute, remove, startedSession } from './intents';
 import { addPhoto } from './photos';
 import type { Sandbox } from './sandbox';
@@ -86,6 +86,7 @@ export async function addFullAccount(sandbox: Sandbox) {
   await sandbox.makePeers(ann, passing);
   await sandbox.comment(passing, annsPost, 'Agreed');
   await command(ann, 'removePeer', { personId: passing.id });
+  await goAway(sandbox, ann, '2027-02-20', '2027-02-21');
 
   return { ann, bob, bobsItem, groupIds: { led, left } };
 }

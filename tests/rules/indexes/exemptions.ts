@@ -1,7 +1,7 @@
 /** Bytes, long text, maps and lists that grow, and rising times. An index of their own would serve no query. */
 export const EXEMPT_FIELDS: Record<string, string[]> = {
   access: ['groupIds', 'joinedAt', 'peerIds'],
-  accounts: ['activityMails', 'formerZones', 'streak'],
+  accounts: ['absences', 'activityMails', 'formerZones', 'streak'],
   comments: ['body'],
   commitments: ['commentAuthors', 'completion', 'note', 'reactions', 'title'],
   completions: ['caption', 'context', 'photo'],
@@ -16,6 +16,7 @@ export const EXEMPT_FIELDS: Record<string, string[]> = {
   reports: ['content', 'details'],
   results: ['places', 'stake'],
   standings: ['days', 'outcomes'],
+  trackRecords: ['months'],
 };
 
 /** Firestore deletes a document some time after the date in this field. */
