@@ -1,12 +1,4 @@
-import {
-  assignIncrementingIds,
-  DataSet,
-  englishDataset,
-  type EnglishProfaneWord,
-  englishRecommendedTransformers,
-  parseRawPattern,
-  RegExpMatcher,
-} from 'obscenity';
+import type * as Obscenity from 'obscenity';
 import type { z } from 'zod/v3';
 
 import { Refusal } from './refusals';
@@ -14,8 +6,20 @@ import { Refusal } from './refusals';
 // Refuses slurs and sexual abuse, and not swearing. Only the server and the forms import this, which keeps the
 // library out of the web's first download.
 
+// The package's ES entry is a wrapper that works only in Node, and in the web build it throws.
+const {
+  assignIncrementingIds,
+  DataSet,
+  englishDataset,
+  englishRecommendedTransformers,
+  parseRawPattern,
+  RegExpMatcher,
+} =
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('obscenity') as typeof Obscenity;
+
 /** The words of the library's list that are refused as it spells them. */
-const LISTED: EnglishProfaneWord[] = [
+const LISTED: Obscenity.EnglishProfaneWord[] = [
   'africoon',
   'arabush',
   'blowjob',
@@ -58,7 +62,7 @@ const INNOCENT = [
   'rape crisis',
 ];
 
-const listed = new DataSet<{ originalWord: EnglishProfaneWord }>()
+const listed = new DataSet<{ originalWord: Obscenity.EnglishProfaneWord }>()
   .addAll(englishDataset)
   .removePhrasesIf(({ metadata }) => !LISTED.includes(metadata!.originalWord))
   .build();
