@@ -9,7 +9,7 @@ export const privacy: Article = {
       icon: 'file-tray-full-outline',
       paragraphs: [
         'Your account: e-mail address, handle, display name, profile photo, timezone, settings, and when you last opened the app.',
-        'What you do: commitments and their outcomes, routines, photos, focus sessions, streaks, comments, reactions, muted threads, nudges, peers, groups and their links, challenges, blocks and reports.',
+        'What you do: commitments and their outcomes, routines, time away, photos, focus sessions, streaks, comments, reactions, muted threads, nudges, peers, groups and their links, challenges, blocks and reports.',
         'When we decide on a report about you, or suspend your account, we keep a record of what we did and why. It is erased with the account. If we delete an account ourselves, we keep the date, the reason and its former random id.',
         'A sign-in code is stored only as a hash, and works for 10 minutes. To limit misuse, a hash of the IP address that asked for it is kept for up to two hours after its last request. If you sign in with Apple or Google, we also keep what links your account to theirs.',
         'Photos are re-encoded on your device, which removes their location and other metadata. Upheld never reads your contacts or your location.',
@@ -22,6 +22,7 @@ export const privacy: Article = {
         'Any member who searches for your handle, or meets you in a thread or group, sees your handle, display name and profile photo. No member sees your e-mail address.',
         'Your peers see your streak and the commitments that you share with peers, with their notes, photos and threads. Members of a group see its commitments, leaderboard and challenges. Your place in a finished challenge stays in the group until your account is deleted.',
         'Anyone who has a group’s link, with or without an account, sees its creator’s display name, the group’s name, its commitments and the number of free seats. Someone who is invited also sees its members and its challenge. Neither sees any outcome.',
+        'Your peers and group mates can see the dates of your time away. Members of a group also see how you have kept each of its commitments, day by day.',
         'No other member sees a private commitment, though completing one counts toward the streak that your peers see.',
         'From what you share, peers also see your last seven days and whether you have gone quiet. If you delete a shared commitment after its first hour, those who nudged, reacted or commented are told its title.',
         'While you focus on a shared commitment, or have joined a friend’s session, everyone who can see that commitment can see so. Your other sessions are yours alone.',
