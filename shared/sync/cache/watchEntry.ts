@@ -127,8 +127,9 @@ export function watchEntry(firstSource: Source, { cache, remote, onState, onMiss
   function publish(): void {
     const answers = listeners.all();
     const error = answers.find((answer) => answer.error)?.error;
-    // To a member, a document that the security rules deny is one that isn't there.
-    if (!source.queries && error instanceof Refusal) {
+    // To a member, a document that the security rules deny is one that isn't there. Their access document
+    // is denied only while the rules are missing or broken, and its absence would mean a deleted account.
+    if (!source.queries && error instanceof Refusal && !key.startsWith(`${paths.access.path}/`)) {
       // A denial ends the listener, yet the document may be shared again.
       retry ??= setTimeout(listen, backoff(++denials));
       return store({ docs: [], hasMore: false });

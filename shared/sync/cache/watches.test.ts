@@ -151,6 +151,14 @@ test('a page that is too far from the reader to be live does not bring the post 
   expect(device.idsIn('feed')).toEqual(rest.map(({ id }) => id));
 });
 
+test('rules that deny everything do not make the account look deleted', async () => {
+  const device = await deviceThatSaved();
+  const key = paths.access.doc('ann');
+  device.watches.watch({ key });
+  device.listeners.get(key)!.onError(new Refusal('not-allowed'));
+  expect(device.idsIn(key)).toEqual(['ann']);
+});
+
 test('a post that was denied comes back once it is shared again', async () => {
   const device = await deviceThatSaved();
   const key = paths.commitments.doc(secret.id);
