@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { hasThoughtLately, peerLinkId, QUIET_SPELL } from '@/domain/social/people';
 import { paths } from '@/domain/store/paths';
 import { useAbsence } from '@/shared/hooks/useAbsence';
-import { useAbsence } from '@/shared/hooks/useAbsence';
 import { useClock } from '@/shared/hooks/useClock';
 import { useDocument, useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
@@ -26,10 +25,9 @@ export function useQuietPeer(peerId: string) {
   const outcomes = usePeerWeek(peerId);
   const streak = usePeerStreak(peerId)?.current;
   const isAway = useAbsence(peerId) !== undefined;
-  const away = useAbsence(peerId);
   const lastKeptAt = outcomes?.find(({ state }) => state === 'done')?.resolvedAt ?? 0;
   const keptNothing = useClock(
-    (now) => !away && outcomes !== undefined && streak === 0 && now - lastKeptAt >= QUIET_SPELL,
+    (now) => outcomes !== undefined && streak === 0 && now - lastKeptAt >= QUIET_SPELL,
   );
   const link = useDocument(paths.peerLinks.doc(peerLinkId(id, peerId)), {}, { paused: !keptNothing }).doc;
 
