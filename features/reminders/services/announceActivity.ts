@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { isolate } from '@/domain/input/text';
 import { type Access, withoutBlocked } from '@/domain/social/access';
-import { isActivityEvent, placeOf } from '@/domain/social/notices';
+import { isAccepted, isActivityEvent, placeOf } from '@/domain/social/notices';
 import { paths } from '@/domain/store/paths';
 import { describeEvent } from '@/features/activity';
 import { services } from '@/shared/services/registry';
@@ -29,7 +29,7 @@ export async function announceActivity(sync: Sync, access: Access) {
 
   const notifications = news.flatMap((notice) => {
     const actor = actors.find(({ id }) => id === notice.actorId);
-    if (!actor) return [];
+    if (!actor || isAccepted(notice, access)) return [];
     const { deed, detail } = describeEvent(notice);
     const words = { title: `${isolate(actor.displayName)} ${deed}`, body: detail };
     return { id: notice.id, at: notice.createdAt, path: placeOf(notice), ...words };

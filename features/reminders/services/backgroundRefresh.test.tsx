@@ -44,7 +44,7 @@ async function closedApp(systemClockLead = 0) {
   jest.spyOn(Date, 'now').mockReturnValue(NOW + systemClockLead);
   await AsyncStorage.clear();
 
-  const ann = sampleMember({ blockedIds: ['cid'] });
+  const ann = sampleMember({ peerIds: ['ben'], blockedIds: ['cid'] });
   const stored: Record<string, (Doc & Record<string, unknown>)[]> = {
     'access/ann': [ann],
     'accounts/ann': [ann],
@@ -110,7 +110,7 @@ test('it does not count as a visit', async () => {
   expect(record.scheduled[1]).toMatchObject({ at: at('2027-02-13T09:00Z'), path: '/' });
 });
 
-test('it announces unseen activity once, and never a reminder or a blocked person’s', async () => {
+test('it announces unseen activity once, and never a reminder, an answered request or a blocked person’s', async () => {
   const { stored, record, wake } = await closedApp();
   const reminder: Notice = {
     id: 'm',
@@ -120,7 +120,8 @@ test('it announces unseen activity once, and never a reminder or a blocked perso
     body: '',
     createdAt: 13,
   };
-  const inbox = [nudge('ben', 10), nudge('ben', 11), nudge('cid', 12), reminder];
+  const accepted: Notice = { id: 'request', kind: 'peerRequest', actorId: 'ben', createdAt: 12 };
+  const inbox = [nudge('ben', 10), nudge('ben', 11), nudge('cid', 12), accepted, reminder];
   stored['accounts/ann/inbox'] = inbox;
   await wake();
   inbox.push(nudge('ben', 14));
