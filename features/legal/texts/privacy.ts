@@ -11,7 +11,7 @@ export const privacy: Article = {
         'Your account: e-mail address, handle, display name, profile photo, timezone, settings, and when you last opened the app.',
         'What you do: commitments and their outcomes, routines, time away, photos, focus sessions, streaks, comments, reactions, muted threads, nudges, peers, groups and their links, challenges, blocks and reports.',
         'When we decide on a report about you, or suspend your account, we keep a record of what we did and why. It is erased with the account. If we delete an account ourselves, we keep the date, the reason and its former random id.',
-        'A sign-in code is stored only as a hash, and works for 10 minutes. To limit misuse, a hash of the IP address that asked for it is kept for up to two hours after its last request. If you sign in with Apple or Google, we also keep what links your account to theirs.',
+        'A sign-in code is stored only as a hash, and works for 10 minutes. To limit misuse, a hash of the IP address that asked for or tried a code is kept for up to two hours after its last request. If you sign in with Apple or Google, we also keep what links your account to theirs.',
         'Photos are re-encoded on your device, which removes their location and other metadata. Upheld never reads your contacts or your location.',
       ],
     },
@@ -44,7 +44,7 @@ export const privacy: Article = {
       heading: 'On your device',
       icon: 'phone-portrait-outline',
       paragraphs: [
-        'Upheld saves a copy of what you can see, so that it works offline. Signing out clears that copy and your scheduled reminders. Actions that have not synced, or were refused, stay for your next sign-in.',
+        'Upheld saves a copy of what you can see, so that it works offline. Signing out clears that copy, your unsent drafts and your scheduled reminders. Actions that have not synced, or were refused, stay for your next sign-in.',
         'The camera runs only while you take a photo or scan a code. Codes are read on the device.',
       ],
     },
