@@ -85,6 +85,7 @@ export default {
     // The app is in English, and Android would mirror it on a phone set to Arabic or Hebrew.
     ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
+    'expo-apple-authentication',
     '@react-native-community/datetimepicker',
     // The plugin uploads source maps, and fails a native build that has no Sentry project.
     ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native/expo'] : []),

@@ -44,8 +44,11 @@ test('both phones know the app by one id, and open its links and invitations', (
   );
 });
 
-test('iOS is asked for the camera, photos, invite links and background processing, and nothing else', () => {
-  expect(entitlements).toEqual({ 'com.apple.developer.associated-domains': ['applinks:upheld.example.com'] });
+test('iOS is asked for the camera, photos, invite links, sign-in and background processing, and nothing else', () => {
+  expect(entitlements).toEqual({
+    'com.apple.developer.associated-domains': ['applinks:upheld.example.com'],
+    'com.apple.developer.applesignin': ['Default'],
+  });
   expect(infoPlist.UIBackgroundModes).toEqual(['processing']);
   expect(
     Object.fromEntries(Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'))),
