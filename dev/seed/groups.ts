@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { occurrenceId, turnIds } from '@/domain/recurrence/occurrences';
 import type { RuleTerms } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
-import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, localDate, type LocalTime, MINUTE, weekdayOf } from '@/domain/time';
 import { settleChallenge } from '@/functions/src/modules/challenges/results';
 import { openDays } from '@/functions/src/modules/recurring/openDays';
