@@ -33,9 +33,9 @@ test('the web build names the app for invite and group links, and gives chats a 
       },
     },
   ]);
-  expect(readFileSync(`${folder}/index.html`, 'utf8')).toContain(
-    '"og:image" content="https://upheld.example.com/icons/maskable-512.png"',
-  );
+  const page = readFileSync(`${folder}/index.html`, 'utf8');
+  expect(page).toMatch(/"og:title" content="[^"]*Upheld/);
+  expect(page).toContain('"og:image" content="https://upheld.example.com/icons/maskable-512.png"');
 });
 
 test('without their settings the files name no app, and a bad setting is named', () => {
