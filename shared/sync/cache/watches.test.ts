@@ -1,6 +1,6 @@
 import type { Commitment } from '@/domain/commitments/commitment';
 import { Refusal } from '@/domain/input/refusals';
-import { peersOf } from '@/domain/social/access';
+import { newAccess, peersOf } from '@/domain/social/access';
 import { type Doc, paths } from '@/domain/store/paths';
 import { type QueryPage, selectLocally } from '@/domain/store/query';
 import type { Observer, Target } from '@/shared/services/firebase/remote';
@@ -155,6 +155,7 @@ test('rules that deny everything do not make the account look deleted', async ()
   const device = await deviceThatSaved();
   const key = paths.access.doc('ann');
   device.watches.watch({ key });
+  device.listeners.get(key)!.onDocs([newAccess('ann')]);
   device.listeners.get(key)!.onError(new Refusal('not-allowed'));
   expect(device.idsIn(key)).toEqual(['ann']);
 });
