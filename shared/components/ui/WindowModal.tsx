@@ -1,17 +1,20 @@
 import { Modal, type ModalProps, Platform } from 'react-native';
 
-import { wasInputMethodKey } from './inputMethod';
+import { useInputMethodKey } from './useInputMethodKey';
 
 /** A clear layer over the whole window, the system's bars included. */
-export const WindowModal = ({ onRequestClose, ...props }: ModalProps) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    // On the web a modal is no dialog, and traps no focus, until its own animation has ended.
-    animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-    // The Escape that cancels an input method's word is not meant for the modal.
-    onRequestClose={(event) => wasInputMethodKey() || onRequestClose?.(event)}
-    {...props}
-  />
-);
+export function WindowModal({ onRequestClose, ...props }: ModalProps) {
+  const wasInputMethodKey = useInputMethodKey();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      // On the web a modal is no dialog, and traps no focus, until its own animation has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      // The Escape that cancels an input method's word is not meant for the modal.
+      onRequestClose={(event) => wasInputMethodKey() || onRequestClose?.(event)}
+      {...props}
+    />
+  );
+}

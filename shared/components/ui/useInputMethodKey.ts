@@ -1,2 +1,2 @@
 /** A phone's input method keeps its keys to itself. */
-export const wasInputMethodKey = () => false;
+export const useInputMethodKey = () => () => false;
