@@ -61,9 +61,8 @@ export function actionsOn(link: ServerLink) {
     const { ruleId, date } = parseOccurrenceId(id) ?? {};
     const [rule] = ruleId ? await read.list(rulesWithIds([ruleId])) : [];
     const unmade = rule && date && occurrenceOn(date, rule, await activeCaller(read, ownerId), Infinity);
-    return (
-      unmade || openCommitment({ ...USUAL_TERMS, id, ownerId, createdAt: now(), deadline: now() + HOUR })
-    );
+    if (unmade) return { ...unmade, id };
+    return openCommitment({ ...USUAL_TERMS, id, ownerId, createdAt: now(), deadline: now() + HOUR });
   }
 
   async function set<T extends object>(path: DocPath<T>, data: NoInfer<T>) {
