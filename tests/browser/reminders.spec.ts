@@ -52,6 +52,8 @@ test('reminders start with the first commitment, follow each change, open their 
   await expect.poll(() => storedOn(page)).not.toContain(`${ann.id}/queue/`);
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();
+  await expect(button(page, 'Stay signed in')).toBeVisible();
+  await button(page, 'Sign out').last().click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
   expect(await page.evaluate(() => [upheldDev.push.calls.at(-1), upheldDev.push.scheduled])).toEqual([
     'clear',
