@@ -13,9 +13,11 @@ type Options = {
 /** What a member had entered and not yet sent, by name. Read once, so that a form has its draft at its first frame. */
 export async function openDrafts({ storage, now, onStorageFault }: Options) {
   const drafts = await storage.all();
+  const leftOver = new Set(drafts.keys());
   let closed = false;
 
   function remove(name: string) {
+    leftOver.delete(name);
     if (drafts.delete(name)) storage.remove(name).catch(onStorageFault);
   }
 
@@ -23,9 +25,12 @@ export async function openDrafts({ storage, now, onStorageFault }: Options) {
 
   return {
     get: (name: string) => drafts.get(name)?.content,
+    /** Whether a form has a draft that it has not shown yet, counting its parts, such as `<name>/photo`. */
+    wasLeftOver: (name: string) => [...leftOver].some((key) => `${key}/`.startsWith(`${name}/`)),
     put(name: string, content: unknown) {
       if (closed) return;
       const draft = { content, savedAt: now() };
+      leftOver.delete(name);
       drafts.set(name, draft);
       storage.put(name, draft).catch(onStorageFault);
     },

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { paths } from '@/domain/store/paths';
 
 import { expect, test } from '../support/browser';
-import { button, shown, storedCommitments } from '../support/commitments';
+import { button, shown, storedCommitments, tickAndAddMore } from '../support/commitments';
 import { signInByMail } from '../support/entry';
 import { addDone, addPeerPair, comment, post, storedOn, writeComment } from '../support/feed';
 import { photosIn, pickPhoto } from '../support/proof';
@@ -116,17 +116,18 @@ for (const ending of ['sign-out', 'deletion']) {
     openApp,
   }) => {
     const { ann, bo } = await addPeerPair(live);
-    const thread = `/commitments/${(await live.addCommitment(ann, { requiresProof: true })).id}`;
+    const thread = `/commitments/${(await live.addCommitment(bo)).id}`;
+    const form = `/commitments/${(await live.addCommitment(ann, { requiresProof: true })).id}/complete`;
     let page = await openApp({ as: ann, path: thread });
     await commentBox(page).fill('Half a thought');
-    page = await killAndReopen(page, `${thread}/complete`);
+    page = await killAndReopen(page, form);
     await page.getByLabel('Caption').fill('Half a caption');
     await pickPhoto(page);
     await expect(button(page, 'Remove photo')).toBeVisible();
 
     page = await killAndReopen(page, thread);
     await expect(commentBox(page)).toHaveValue('Half a thought');
-    page = await killAndReopen(page, `${thread}/complete`);
+    page = await killAndReopen(page, form);
     await expect(page.getByLabel('Caption')).toHaveValue('Half a caption');
     await expect(button(page, 'Remove photo')).toBeVisible();
     await expect(button(page, 'Complete')).toBeEnabled();
@@ -144,6 +145,22 @@ for (const ending of ['sign-out', 'deletion']) {
     await expect(commentBox(page)).toHaveValue('');
   });
 }
+
+test('a note that was being added to a one-tap completion can still be read after a kill', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember();
+  const item = await live.addCommitment(ann);
+  let page = await openApp({ as: ann });
+  await tickAndAddMore(page, item.title);
+  await page.getByLabel('Caption').fill('Half a caption');
+
+  page = await killAndReopen(page, `/commitments/${item.id}`);
+  await expect.poll(() => live.get(paths.commitments.doc(item.id))).toMatchObject({ state: 'done' });
+  await button(page, 'See the draft').click();
+  await expect(page.getByLabel('Caption')).toHaveValue('Half a caption');
+});
 
 test('a form asks for other words and keeps the draft, unless the item is private', async ({
   live,

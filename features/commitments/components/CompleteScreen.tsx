@@ -31,6 +31,7 @@ import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
 import { clock } from '@/shared/services/clock/clock';
 import { newId } from '@/shared/utils/newId';
 
+import { completionDraftName } from '../services/draft';
 import { CommitmentGate } from './CommitmentGate';
 import { CommitmentSummary } from './CommitmentSummary';
 import { StartFocusButton } from './StartFocusButton';
@@ -89,7 +90,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
   // What was begun as private stays so, even if another device shares the commitment meanwhile.
   const [beganPrivate] = useState(latest.visibility === 'private');
   const commitment: Commitment = beganPrivate ? { ...latest, visibility: 'private' } : latest;
-  const draftName = `complete/${latest.id}`;
+  const draftName = completionDraftName(latest.id);
   const photo = usePhotoDraft(draftName);
   const session = useProofSession(commitment);
   const complete = useComplete(commitment, photo, session);

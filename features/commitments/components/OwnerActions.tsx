@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
@@ -9,9 +10,10 @@ import { askToConfirm } from '@/shared/components/feedback/confirm';
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
 import { Text } from '@/shared/components/ui/Text';
-import { useMember } from '@/shared/hooks/useMember';
+import { useMember, useSync } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
 
+import { completionDraftName } from '../services/draft';
 import { StartFocusButton } from './StartFocusButton';
 
 type Props = { commitment: Commitment; onExplain(): void };
@@ -97,10 +99,35 @@ function OnceKept({ commitment }: Props) {
   );
 }
 
+/** Once there is an outcome, nothing else leads to the form that holds the draft. */
+function LeftoverDraft({ id }: { id: string }) {
+  const { drafts } = useSync();
+  const [waiting, setWaiting] = useState(() => drafts.wasLeftOver(completionDraftName(id)));
+  if (!waiting) return null;
+
+  function open() {
+    setWaiting(false);
+    complete(id);
+  }
+
+  return (
+    <Callout
+      icon="create-outline"
+      message="Upheld was closed before your photo or note was added."
+      action={{ label: 'See the draft', onPress: open }}
+    />
+  );
+}
+
 const BY_STATE = { open: WhileOpen, failed: OnceMissed, done: OnceKept };
 
 /** What a commitment's owner can do next. */
 export function OwnerActions(props: Props) {
   const Actions = BY_STATE[props.commitment.state];
-  return <Actions {...props} />;
+  return (
+    <>
+      {props.commitment.state !== 'open' && <LeftoverDraft id={props.commitment.id} />}
+      <Actions {...props} />
+    </>
+  );
 }

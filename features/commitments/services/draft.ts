@@ -72,3 +72,5 @@ export function draftSchema(repeats: boolean, now: number, standingDeadline?: nu
     Draft
   >;
 }
+
+export const completionDraftName = (commitmentId: string) => `complete/${commitmentId}`;
