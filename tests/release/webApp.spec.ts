@@ -130,6 +130,7 @@ test("the camera, the scanner, the chime and the export work under the host's po
   await commitFromHome(page, 'Paint the gate');
   await tickAndAddMore(page, 'Paint the gate');
   await button(page, 'Take photo').click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await button(page, 'Shutter').click();
   await expect(button(page, 'Retake')).toBeVisible();
   await button(page, 'Save').click();
