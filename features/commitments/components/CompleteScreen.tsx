@@ -124,6 +124,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
       ) : (
         <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.2} className="text-center">
           {WHO_SEES[commitment.visibility]}
+          {held && ' Save before you leave Upheld.'}
         </Text>
       )}
       <Button

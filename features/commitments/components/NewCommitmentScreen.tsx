@@ -39,7 +39,7 @@ function AddedList({ added }: { added: CheckedDraft[] }) {
       <Text variant="label" tone="done">{`${added.length} added`}</Text>
       {added.map(({ repeats, terms }, index) => (
         <View key={added.length - index} className="flex-row gap-2">
-          <Icon name="add" size={20} tone="done" />
+          <Icon name="flag-outline" size={18} tone="done" />
           <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
             <Text variant="label" className="shrink">
               {terms.title}

@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 
 import { deadlineRefusal } from '@/domain/commitments/commitment';
 import { refusalMessage } from '@/domain/input/refusals';
-import { quoted } from '@/domain/input/text';
 import { Callout } from '@/shared/components/ui/Callout';
 import { Field } from '@/shared/components/ui/Field';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -54,7 +53,7 @@ function OneDeadline({ control }: { control: DraftControl }) {
   return (
     <Field
       label="Deadline"
-      hint={`From your title. Tap it to keep ${quoted(found.words)} as words.`}
+      hint="Taken from your title. Tap it to undo."
       error={refusal ? refusalMessage(refusal) : undefined}
     >
       <Tappable

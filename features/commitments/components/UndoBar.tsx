@@ -10,6 +10,7 @@ import { HomeBarSpacer } from '@/shared/components/ui/HomeBarSpacer';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { useCramped } from '@/shared/components/ui/useCramped';
 import { useSync } from '@/shared/hooks/useMember';
 import { useHeldCompletions } from '@/shared/hooks/useQueue';
 
@@ -31,6 +32,7 @@ const ChoiceLabel = ({ children }: { children: string }) => (
 function Bar({ tick }: Props) {
   const { holds } = useSync().queue;
   const { title } = tick.payload.commitment;
+  const cramped = useCramped();
   const undoButton = useRef<View>(null);
   // The check that had the focus is gone.
   useEffect(() => void (undoButton.current && moveFocusTo(undoButton.current)), []);
@@ -46,17 +48,19 @@ function Bar({ tick }: Props) {
   }
 
   return (
-    <View className="pointer-events-auto flex-row items-center rounded-2xl bg-ink pl-3.5 pr-1.5">
-      <View className="flex-1 flex-row items-center gap-2">
-        <Icon name="checkmark-circle" size={20} tone="card" />
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink text-card">
-          {title}
-        </Text>
-      </View>
+    <View className="pointer-events-auto flex-row items-center justify-between rounded-2xl bg-ink px-1.5">
+      {!cramped && (
+        <View className="flex-1 flex-row items-center gap-2 overflow-hidden pl-2 max-[359px]:hidden">
+          <Icon name="checkmark-circle" size={20} tone="card" />
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink text-card">
+            {title}
+          </Text>
+        </View>
+      )}
       <Tappable ref={undoButton} aria-label={`Undo completing ${title}`} onPress={undo} className={CHOICE}>
         <ChoiceLabel>Undo</ChoiceLabel>
       </Tappable>
-      <Tappable onPress={addMore} className={CHOICE}>
+      <Tappable onPress={addMore} className={`shrink ${CHOICE}`}>
         <ChoiceLabel>Add photo or note</ChoiceLabel>
       </Tappable>
     </View>

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Haptics from 'expo-haptics';
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
@@ -8,7 +8,11 @@ import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/accoun
 import { NO_STREAK } from '@/domain/streaks/streak';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 import { MemberProvider } from '@/shared/hooks/useMember';
-import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
+import {
+  OwnCommitmentsProvider,
+  StillWhileHidden,
+  useOwnCommitments,
+} from '@/shared/hooks/useOwnCommitments';
 import { clock, startClock } from '@/shared/services/clock/clock';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
@@ -49,6 +53,13 @@ const run = sampleCommitment({ createdAt: NOW - 59 * MINUTE, deadline: NOW + 3 *
 const swim = sampleCommitment({ id: 'swim', title: 'Swim', createdAt: NOW, deadline: NOW + 9 * HOUR });
 const onSwimDrawn = jest.fn();
 
+const onFeedDrawn = jest.fn();
+
+function Feed() {
+  onFeedDrawn(useOwnCommitments().outcomesToday.length);
+  return null;
+}
+
 let sync: Sync;
 afterEach(() => sync.close());
 
@@ -78,6 +89,11 @@ async function open(initialUrl: string) {
             <CommitmentRow commitment={swim} />
           </Profiler>
         </>
+      ),
+      feed: () => (
+        <StillWhileHidden>
+          <Feed />
+        </StillWhileHidden>
       ),
       new: () => <NewCommitmentScreen fromId={undefined} />,
       edit: () => <EditCommitmentScreen id={run.id} />,
@@ -121,6 +137,17 @@ test('a row’s check completes at once, with a haptic, and redraws no other row
   expect(shown()).toMatchObject([{ state: 'done', completion: { completedAt: clock.now() } }]);
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   expect(onSwimDrawn).not.toHaveBeenCalled();
+});
+
+test('a tick reaches a hidden feed only when that is shown again', async () => {
+  await open('/feed');
+  act(() => router.push('/'));
+  await pass(SECOND);
+  onFeedDrawn.mockClear();
+  await press(`Complete ${run.title}`);
+  expect(onFeedDrawn).not.toHaveBeenCalled();
+  act(() => router.back());
+  expect(onFeedDrawn).toHaveBeenLastCalledWith(1);
 });
 
 test('a row says that it is not synced only once the wait is longer than ordinary', async () => {

@@ -3,13 +3,6 @@ import { casual } from 'chrono-node/en';
 
 import { addDays, isLocalDate, type LocalDate, localDate, type LocalTime, zonedInstant } from '@/domain/time';
 
-export type TitleDeadline = {
-  deadline: number;
-  /** The words that gave it, and the title without them. */
-  words: string;
-  title: string;
-};
-
 const END_OF_DAY = '23:59';
 const PART_OF_DAY_ENDS = { morning: '12:00', afternoon: '18:00' };
 
@@ -86,8 +79,8 @@ function instantOf(found: ParsedResult, now: number, zone: string) {
     .find((instant) => instant > now);
 }
 
-/** The deadline that a title names, such as "tomorrow 10am" or "by Friday". Of several, the last counts. */
-export function readTitleDeadline(typed: string, now: number, zone: string): TitleDeadline | null {
+/** The last deadline that a title names, such as "tomorrow 10am" or "by Friday", and the title without it. */
+export function readTitleDeadline(typed: string, now: number, zone: string) {
   for (const found of mentionsIn(typed, localDate(now, zone)).reverse()) {
     const before = typed.slice(0, found.index).replace(LEAD_IN, '');
     const after = typed.slice(found.index + found.text.length);
@@ -97,7 +90,7 @@ export function readTitleDeadline(typed: string, now: number, zone: string): Tit
       /^['’]s/i.test(after) || /\b(?:last|past)\s/i.test(words) || /\bevery\s+$/i.test(before);
     const deadline = !isSubject && meansDeadline(found, words) && instantOf(found, now, zone);
     const title = `${before.trimEnd()}${after}`.replace(/^[\s,:;–—-]+|[\s,:;–—-]+$/g, '');
-    if (deadline && deadline > now && title) return { deadline, words: words.trim(), title };
+    if (deadline && deadline > now && title) return { deadline, title };
   }
   return null;
 }

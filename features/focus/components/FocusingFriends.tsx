@@ -49,7 +49,6 @@ function FocusingFriend({ commitment }: Props) {
     <Row
       title={`${nameOf(person)} is focusing until ${until}`}
       subtitle={commitment.title}
-      lines={2}
       leading={<PersonAvatar person={person} size="sm" />}
       trailing={idleTimer && <JoinButton commitment={commitment} name={nameOf(person)} timer={idleTimer} />}
     />
