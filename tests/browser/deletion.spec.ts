@@ -1,9 +1,13 @@
+import { enterAirplaneMode, photosIn, pickPhoto } from '../support/proof';
+import { storedOn } from '../support/feed';
+import type { Member } from '@/dev/seed/actions';
+import type { Live } from '../support/live';
 import type { Page } from '@playwright/test';
 
 import { DAY } from '@/domain/time';
 
-import { expect, test } from '../support/browser';
-import { button, commitFromHome, completeFromHome } from '../support/commitments';
+import { expect, type OpenApp, test } from '../support/browser';
+import { button, commitFromHome, completeFromHome, row } from '../support/commitments';
 import { setUpProfile, signInByMail } from '../support/entry';
 
 const handleInput = (page: Page) => page.getByLabel('Type your handle to confirm');
@@ -62,6 +66,59 @@ test('a deletion that never arrives can be tried again, and one whose reply is l
 
   await page.route('**/api', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Delete for good').click();
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expectWiped(page, ann.id);
+});
+
+/** A device on which the app was closed while a completion and its photo waited for a connection. */
+async function closeWithPhotoQueued(live: Live, openApp: OpenApp, member: Member) {
+  await live.addCommitment(member, { title: 'Paint the gate', requiresProof: true });
+  const page = await openApp({ as: member });
+  await button(page, 'Complete Paint the gate').click();
+  await enterAirplaneMode(page);
+  await pickPhoto(page);
+  await button(page, 'Complete').click();
+  await expect(row(page, 'Paint the gate')).toContainText('Done');
+  expect(await photosIn(page, 'queued-photos')).toBe(1);
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  return page;
+}
+
+for (const purged of [false, true]) {
+  test(`a device that was closed is wiped and told, ${purged ? 'after' : 'before'} the purge’s last pass`, async ({
+    live,
+    openApp,
+  }) => {
+    const ann = await live.addMember();
+    const page = await closeWithPhotoQueued(live, openApp, ann);
+    await live.command(ann, 'deleteAccount', { handle: ann.handle });
+    if (purged) await live.db.doc(paths.access.doc(ann.id)).delete();
+
+    await page.goto('/');
+    await expect(page.getByText('Your account is deleted.')).toBeVisible();
+    await expectWiped(page, ann.id);
+    await expect.poll(() => photosIn(page, 'queued-photos')).toBe(0);
+  });
+}
+
+test('a device that has only lost its sign-in keeps its queue, until the account is deleted', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember();
+  const page = await closeWithPhotoQueued(live, openApp, ann);
+  await live.auth.updateUser(ann.id, { disabled: true });
+  const answer = page.waitForResponse((response) => response.url().endsWith('/accountExists'));
+  await page.goto('/');
+  expect(await (await answer).json()).toMatchObject({ result: { result: true } });
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  expect(await storedOn(page)).toContain('Paint the gate');
+  expect(await photosIn(page, 'queued-photos')).toBe(1);
+
+  await live.auth.updateUser(ann.id, { disabled: false });
+  await live.command(ann, 'deleteAccount', { handle: ann.handle });
+  await page.reload();
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   await expectWiped(page, ann.id);
 });

@@ -1,3 +1,4 @@
+import manifest from '@/package.json';
 import { TEST_ACCOUNTS } from '@/dev/seed/accounts';
 
 import { expect, test } from '../support/browser';
@@ -21,4 +22,9 @@ test('the dev panel shows a mailed code and signs in as a test account, covering
   const tabsBottom = await page.getByRole('tablist').evaluate((tabs) => tabs.getBoundingClientRect().bottom);
   const panelTop = await panel.evaluate((strip) => strip.getBoundingClientRect().top);
   expect(tabsBottom).toBeLessThanOrEqual(panelTop);
+});
+
+test('the dev entry gives the release’s version', async ({ live, openApp }) => {
+  const page = await openApp({ as: await live.addMember(), path: '/settings' });
+  await expect(page.getByText(`Upheld ${manifest.version}`)).toBeVisible();
 });

@@ -187,3 +187,81 @@ test('a saved feed is drawn behind Home, and asks for newer posts only once it i
   await expect(page).toHaveURL('/streak');
   await expect(page.getByRole('heading', { name: 'Streak', exact: true })).toBeVisible();
 });
+
+test('a reader far down keeps their place through a new peer, and is offered new posts', async ({
+  live,
+  openApp,
+}) => {
+  const [{ ann, bo }, cy, dee] = await Promise.all([addPeerPair(live), live.addMember(), live.addMember()]);
+  const start = live.now() - MINUTE;
+  const postsBy = (owner: { id: string }, name: string, length: number, latest: number) =>
+    Array.from({ length }, (_, index) =>
+      missBy(owner, { title: `${name} ${index}`, deadline: latest - index * MINUTE }),
+    );
+  await storeAll(live, paths.commitments, [
+    ...postsBy(bo, 'Post', 150, start),
+    ...postsBy(cy, 'Cy', 8, start + 1),
+    ...postsBy(dee, 'Dee', 8, start + 2),
+  ]);
+  const page = await openApp({ as: ann, path: '/feed' });
+  const tab = (name: string) => page.getByRole('tab', { name });
+  const pill = page.getByRole('button', { name: 'New posts' });
+  const firstInView = async () => (await titlesInView(page))[0];
+
+  async function scrollToPost(number: number) {
+    await page.mouse.move(195, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, 900);
+      await page.waitForTimeout(250);
+      expect(Number((await firstInView())?.replace('Post ', ''))).toBeGreaterThanOrEqual(number);
+    }).toPass({ intervals: [0] });
+  }
+
+  await expect(post(page, 'Post 0')).toBeVisible();
+  await scrollToPost(100);
+  const place = await firstInView();
+  await expect(pill).toBeHidden();
+
+  await live.makePeers(cy, ann);
+  await expect(pill).toBeVisible();
+  await expect.poll(firstInView).toBe(place);
+
+  await test.step('also when they accept on the Peers tab', async () => {
+    await live.command(dee, 'requestPeer', { personId: ann.id });
+    await tab('Peers').click();
+    await page.getByRole('button', { name: /^Accept / }).click();
+    await expect.poll(() => storedOn(page)).toContain('Dee 0');
+    await tab('Feed').click();
+    await expect.poll(firstInView).toBe(place);
+  });
+
+  await pill.click();
+  await expect.poll(firstInView).toBe('Dee 0');
+  await expect(pill).toBeHidden();
+
+  await scrollToPost(20);
+  await tab('Feed').click();
+  await expect.poll(firstInView).toBe('Dee 0');
+});
+
+test('a peer’s new name shows after a restart, and an item that was private for a while comes back', async ({
+  live,
+  openApp,
+}) => {
+  const { ann, bo } = await addPeerPair(live);
+  await addDone(live, bo, { title: 'Swim 1 km' });
+  const { id } = await live.addCommitment(bo, { title: 'Call the bank' });
+  const page = await openApp({ as: ann, path: '/feed' });
+  await expect.poll(() => storedOn(page)).toContain('Bo Diaz');
+  await live.act(bo, { kind: 'rename', payload: { displayName: 'Bo Rivera' } });
+  await page.reload();
+  await expect(post(page, 'Swim 1 km')).toContainText('Bo Rivera');
+
+  await page.goto(`/commitments/${id}`);
+  const title = page.getByText('Call the bank').filter({ visible: true });
+  await expect(title).toBeVisible();
+  await live.update(paths.commitments.doc(id), { visibility: 'private' });
+  await expect(page.getByText('This commitment is no longer available')).toBeVisible();
+  await live.update(paths.commitments.doc(id), { visibility: 'peers' });
+  await expect(title).toBeVisible();
+});

@@ -1,7 +1,10 @@
+import { enterAirplaneMode, restartOffline } from '../support/proof';
+import { sampleCommitment } from '../support/domainSamples';
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { paths } from '@/domain/store/paths';
-import { HOUR, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 
 import { addresses } from '../support/addresses';
 import { expect, test } from '../support/browser';
@@ -15,7 +18,7 @@ import {
   storedCommitments,
   tickAndAddMore,
 } from '../support/commitments';
-import { storedOn, writeComment } from '../support/feed';
+import { storeAll, storedOn, writeComment } from '../support/feed';
 import { pressInDialog } from '../support/groupScreens';
 import { greyJpeg } from '../support/jpeg';
 
@@ -202,4 +205,34 @@ test('when storage refuses a write the member is told, and keeps what they typed
   await setItem.evaluate((original) => void (Storage.prototype.setItem = original));
   await button(page, 'Save').click();
   await expect.poll(() => storedCommitments(live, ann)).toMatchObject([{ title: 'Back up the photos' }]);
+});
+
+test('at every limit, an offline restart still has all that is due, and what is far off is not read', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const due = (name: string, length: number, deadline: number) =>
+    Array.from({ length }, (_, index) =>
+      sampleCommitment({
+        id: randomUUID(),
+        ownerId: ann.id,
+        title: `${name} ${index}`,
+        note: 'n'.repeat(500),
+        deadline: deadline + index,
+      }),
+    );
+  await storeAll(live, paths.commitments, [
+    ...due('Item', 220, Date.now() + HOUR),
+    ...due('Later', 100, Date.now() + 30 * DAY),
+  ]);
+  const page = await openApp({ as: ann });
+  await expect(shown(page, '0 of 220 kept')).toBeVisible();
+
+  await enterAirplaneMode(page);
+  await restartOffline(page);
+  await expect(shown(page, '0 of 220 kept')).toBeVisible();
+  for (let rows = 30; rows < 220; rows += 30) await button(page, 'Show more').first().click();
+  await expect(row(page, 'Item')).toHaveCount(220);
+  expect(await storedOn(page)).not.toContain('Later 99');
 });

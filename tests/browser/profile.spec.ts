@@ -1,9 +1,10 @@
+import { addGroup } from '../support/groups';
 import { paths } from '@/domain/store/paths';
 import { addDays, DAY } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
 import { button, daytimeZone, row, shown } from '../support/commitments';
-import { storedOn } from '../support/feed';
+import { addDone, storedOn } from '../support/feed';
 import { giveLedger, givePastCompletions, scrollUntil, todayOf } from '../support/history';
 import { greyJpeg } from '../support/jpeg';
 
@@ -71,4 +72,36 @@ test('the profile totals the whole history, and loads it a page at a time', asyn
   await scrollUntil(row(page, 'Walk 46'));
   await row(page, 'Walk 46').click();
   await expect(page).toHaveURL(/\/commitments\//);
+});
+
+test('the Escape that cancels an input method’s word leaves the sheet alone', async ({ live, openApp }) => {
+  const page = await openApp({ as: await live.addMember(), path: '/profile' });
+  await button(page, 'Edit name').click();
+  await page.getByLabel('Display name').fill('山田');
+  const chromium = await page.context().newCDPSession(page);
+  const compose = (text: string) =>
+    chromium.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+
+  await compose('たろう');
+  await page.keyboard.down('Escape');
+  await compose('');
+  await page.keyboard.up('Escape');
+  await expect(page.getByLabel('Display name')).toHaveValue('山田');
+  await expect(button(page, 'Keep editing')).toBeHidden();
+
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeVisible();
+});
+
+test('the history still names a group that the member has left', async ({ live, openApp }) => {
+  const ann = await live.addMember();
+  const groupId = await addGroup(live, ann);
+  await addDone(live, ann, { title: 'Read ten pages', groupId, visibility: 'group' });
+  await live.command(ann, 'leaveGroup', { groupId });
+  const page = await openApp({ as: ann, path: '/profile' });
+  await expect(row(page, 'Read ten pages')).toContainText('Book club');
 });

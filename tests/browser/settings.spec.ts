@@ -82,3 +82,24 @@ test('a device in another zone offers the switch, warns of the day it ends, and 
   await expect(atHome.getByText('No commitments yet')).toBeVisible();
   await expect(button(atHome, 'Switch')).toBeHidden();
 });
+
+test('after a switch into tomorrow, Home does not pass off yesterday’s completion as today’s', async ({
+  live,
+  openApp,
+}) => {
+  // As Tokyo is in a Los Angeles evening, Tongatapu is a date ahead of Pago Pago, but at any hour.
+  const ann = await live.addMember({ timezone: 'Pacific/Pago_Pago' });
+  await live.complete(await live.addCommitment(ann, { title: 'Pack' }));
+  const page = await openApp({ as: ann, timezoneId: 'Pacific/Tongatapu' });
+  await expect(shown(page, 'All done for today')).toBeVisible();
+
+  await button(page, 'Switch').click();
+  await expect(shown(page, 'Keep one commitment and the day counts.')).toBeVisible();
+  await expect(shown(page, 'Pack')).toBeHidden();
+
+  await live.complete(await live.addCommitment(ann, { title: 'Unpack' }));
+  await expect(shown(page, 'All done for today')).toBeVisible();
+  await live.command(ann, 'setTimezone', { timezone: ann.timezone });
+  await expect(shown(page, 'Pack')).toBeVisible();
+  await expect(shown(page, 'Unpack')).toBeHidden();
+});
