@@ -1,8 +1,8 @@
-// Fails if a bundle in the given folders was built from dev/ or tests/, or names the local stack.
+// Fails if a bundle in the given folders was built from dev/, tests/ or ops/, or names the local stack.
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
-const DEV_SOURCE = /^(\.\.\/|\/)*(dev|tests|bench)\//;
+const DEV_SOURCE = /^(\.\.\/|\/)*(dev|tests|bench|ops)\//;
 const DEV_TEXT = /demo-upheld|upheld\.test|upheldDev/;
 const root = path.dirname(__dirname);
 

@@ -18,7 +18,7 @@ export const SETTINGS = {
   UPHELD_FUNCTIONS_URL: 'https://functions.upheld.test',
   UPHELD_WEB_URL: 'https://app.upheld.test',
   UPHELD_SUPPORT_EMAIL: 'support@upheld.test',
-  UPHELD_SIGN_IN_PROVIDERS: '',
+  UPHELD_SIGN_IN_PROVIDERS: 'google',
   UPHELD_SENTRY_DSN: 'https://key@sentry.upheld.test/1',
 };
 

@@ -90,7 +90,8 @@ test('on the production services, a member signs up, starts offline and syncs a 
   const setOffline = (offline: boolean) => (internet.setUp(!offline), page.context().setOffline(offline));
   const ann = visitor('Ann Lee');
   await expect(button(page, 'Send code')).toBeVisible();
-  await expect(button(page, /Continue with/)).toHaveCount(0);
+  await expect(button(page, /with Google/)).toBeVisible();
+  await expect(button(page, /with Apple/)).toHaveCount(0);
   await signInByMail(page, live, ann);
   await setUpProfile(page, ann);
   await commitFromHome(page, 'Paint the gate');
@@ -147,6 +148,19 @@ test("the camera, the scanner, the chime and the export work under the host's po
 
   const chime = (await readdir(BUILD, { recursive: true })).find((file) => file.endsWith('.wav'));
   await page.evaluate((file) => new Audio(`/${file}`).play(), chime);
+});
+
+test("under the host's headers, a provider's window can hand its answer back", async ({ page }) => {
+  const opening = page.waitForEvent('popup');
+  await button(page, 'Continue with Google').click();
+  const popup = await opening;
+  await popup.waitForURL(`${SETTINGS.UPHELD_FUNCTIONS_URL}/signInReturn/begin?**`);
+
+  // The local server returns only to the dev app, so the test makes the last leap itself.
+  const asked = new URL(popup.url()).searchParams;
+  const answer = `${asked.get('redirect_uri')}?error=server_error&state=${asked.get('state')}`;
+  await popup.evaluate((url) => void setTimeout(() => location.assign(url)), answer);
+  await expect(page.getByText(/That sign-in didn.t go through/)).toBeVisible();
 });
 
 test('the host guards every screen with its headers, and answers a missing file with a 404', async ({

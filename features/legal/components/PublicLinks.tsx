@@ -8,7 +8,7 @@ const PAGES = [
   { href: '/privacy', label: 'Privacy' },
   { href: '/support', label: 'Support' },
   { href: '/delete-account', label: 'Deletion' },
-  { href: '/child-safety', label: 'Child safety' },
+  { href: '/child-safety', label: 'Safety' },
 ] as const;
 
 /** With `replace`, Back leaves the public pages however many of them were read. */

@@ -30,10 +30,7 @@ export function SuspendedScreen() {
           message="What had not synced is saved on this device, and is sent if the suspension ends."
         />
       )}
-      <ContactCard
-        prompt="If you think this is a mistake, tell us why."
-        subject={`Appeal for @${profile.handle}`}
-      />
+      <ContactCard prompt="Is this a mistake? Tell us why." subject={`Appeal for @${profile.handle}`} />
       <AccountSection />
       <PublicLinks />
     </Page>
