@@ -16,7 +16,6 @@ const termsWords = ({ title, note }: { title: string; note: string }) => [title,
 const SHARED_BY_COMMAND: { [Name in CommandName]?: (input: CommandInput<Name>) => string[] } = {
   onboard: ({ displayName, handle }) => [displayName, handle],
   createGroup: ({ name, rules }) => [name, ...rules.flatMap(({ terms }) => termsWords(terms))],
-  setChallenge: ({ stake }) => [stake],
   renameGroup: ({ name }) => [name],
   setChallenge: ({ stake }) => [stake],
   saveRule: ({ terms }) => termsWords(terms),

@@ -1,11 +1,12 @@
 import { z } from 'zod/v3';
 
-import { idField, instantField, optionalText, requiredLine } from '../input/fields';
+import { cleanedField, idField, instantField, optionalText, requiredLine } from '../input/fields';
 import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from '../input/limits';
 import type { RefusalCode } from '../input/refusals';
+import { plainLine } from '../input/text';
 import { type Access, hasBlocked, type Visibility } from '../social/access';
 import type { Emoji } from '../social/thread';
-import { HOUR, type LocalDate, MINUTE } from '../time';
+import { type LocalDate, MINUTE } from '../time';
 import type { Photo } from './photo';
 
 /** A completion. The server keeps a copy on its commitment, so a feed card costs one read. */
@@ -91,6 +92,8 @@ export const visibilityField = z.enum(['peers', 'group', 'private']);
 /** A commitment as the member saw it when they acted on it. */
 export const shownCommitmentSchema = commitmentTermsSchema.extend({
   id: idField,
+  // Format 1 took some titles with nothing visible, and those can still be completed.
+  title: cleanedField(plainLine, optionalText('title', TEXT_LIMITS.title).refine(Boolean, 'Enter a title.')),
   createdAt: instantField,
   deadline: instantField,
   visibility: visibilityField,

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { ZoneHistory } from '../accounts/account';
 import { cleanedField, dateField, optionalText } from '../input/fields';
 import { SYNC_WINDOW, TEXT_LIMITS } from '../input/limits';
-import { oneLine } from '../input/text';
+import { plainLine } from '../input/text';
 import { addDays, datesFrom, dayEnd, daysBetween, dayStart, type LocalDate } from '../time';
 import { exactRate, type Standing, type Tally, talliesByDate, withRanks } from './leaderboard';
 
@@ -14,7 +14,7 @@ const MAX_DAYS_AHEAD = 60;
 export const challengeFields = z.object({
   firstDate: dateField,
   lastDate: dateField,
-  stake: cleanedField(oneLine, optionalText('stake', TEXT_LIMITS.stake)),
+  stake: cleanedField(plainLine, optionalText('stake', TEXT_LIMITS.stake)),
 });
 
 export type ChallengeTerms = z.infer<typeof challengeFields>;

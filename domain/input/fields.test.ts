@@ -25,7 +25,7 @@ test('blank or invisible text is no text', () => {
 });
 
 test('a name or title is one line', () => {
-  expect(requiredLine('name', 9).parse('Bo\r\n\nDiaz\n')).toBe('Bo Diaz');
+  expect(requiredLine('name', 9).parse('Bo\r\n\n\u202eDiaz\n')).toBe('Bo Diaz');
 });
 
 test('half of a surrogate pair becomes a character that can be stored', () => {

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import { isLocalDate, isLocalTime, isZone } from '../time';
 import { currentZoneName } from '../time/zoneNames';
-import { characterCount, cleanText, hasVisibleText, oneLine } from './text';
+import { characterCount, cleanText, hasVisibleText, plainLine } from './text';
 
 /** A string that is cleaned first and checked afterwards. */
 export const cleanedField = (clean: (text: string) => string, checks: z.ZodType<string>) =>
@@ -22,7 +22,7 @@ export const requiredText = (label: string, limit: number) =>
 
 /** A name or a title. A line break that is pasted into one becomes a space. */
 export const requiredLine = (label: string, limit: number) =>
-  cleanedField(oneLine, requiredText(label, limit));
+  cleanedField(plainLine, requiredText(label, limit));
 
 export const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 

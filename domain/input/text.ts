@@ -23,7 +23,7 @@ export const hasVisibleText = (text: string) =>
 export const contained = (text: string) =>
   text.replace(/[\u202a-\u202e\u2066-\u2069]/g, '').replace(/(\p{M}{5})\p{M}+/gu, '$1');
 
-export const oneLine = (text: string) => text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ');
+export const plainLine = (text: string) => contained(text).replace(/[\p{Cc}\u2028\u2029]+/gu, ' ');
 
 const RIGHT_TO_LEFT =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
@@ -33,7 +33,7 @@ const RIGHT_TO_LEFT =
  * isolates, after a mark that keeps the sentence itself left-to-right, also in a system dialog or notification.
  */
 export function isolate(words: string) {
-  const line = oneLine(contained(words)).replace(/^\u200e/, '');
+  const line = plainLine(words).replace(/^\u200e/, '');
   return RIGHT_TO_LEFT.test(line) ? `\u200e\u2068${line}\u2069` : line;
 }
 

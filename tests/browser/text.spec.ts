@@ -21,7 +21,8 @@ async function killAndReopen(page: Page, path: string) {
 test('no name turns the words that follow it', async ({ live, openApp }) => {
   const ann = await live.addMember();
   for (const displayName of ['Bo \u202eDiaz', 'ليلى']) {
-    const friend = await live.addMember({ displayName });
+    const friend = await live.addMember();
+    await live.update(paths.profiles.doc(friend.id), { displayName });
     await live.makePeers(ann, friend);
     await live.comment(friend, await addDone(live, ann, {}), 'Well done');
   }

@@ -96,3 +96,12 @@ for (const { name, schema, write } of FIELDS) {
     }
   });
 }
+
+test('a new name must be visible, and a stored title that is not can still be completed', async ({
+  sandbox,
+}) => {
+  await expect(sandbox.addMember({ displayName: '\u3164' })).rejects.toThrow('Enter a name.');
+  const blank = await sandbox.addCommitment(await sandbox.addMember(), { title: '\u3164' });
+  await sandbox.complete(blank);
+  expect(await sandbox.get(paths.commitments.doc(blank.id))).toMatchObject({ state: 'done' });
+});
