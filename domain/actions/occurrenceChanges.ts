@@ -57,7 +57,12 @@ export function changeTrackRecord(
   change: (was: TrackRecord) => TrackRecord,
 ) {
   const path = paths.trackRecords.doc(trackRecordId(keeper));
-  const record = docs.get(path) ?? withOutcomesOf(emptyTrackRecord(keeper), docs.list(occurrencesOf(keeper)));
+  const record =
+    docs.get(path) ??
+    withOutcomesOf(
+      emptyTrackRecord(keeper),
+      docs.list(occurrencesOf(keeper.ruleId, keeper.ownerId, keeper.groupId)),
+    );
   docs.set(path, change(record));
 }
 

@@ -4,7 +4,6 @@ import type { Group } from '../groups/group';
 import type { GroupLink } from '../groups/groupLink';
 import { MAX_COMMENTS, MAX_GROUP_RULES, MAX_GROUPS } from '../input/limits';
 import { MAX_STORED_RULES, type RecurringRule } from '../recurrence/rule';
-import type { Keeper } from '../recurrence/trackRecord';
 import type { Notice } from '../social/notices';
 import type { Profile } from '../social/people';
 import { paths } from './paths';
@@ -39,7 +38,11 @@ export const rulesWithIds = (ruleIds: string[]): QuerySpec<RecurringRule> => ({
 });
 
 /** What a track record starts from. Only a rule of format 1 has outcomes before it has a record. */
-export const occurrencesOf = ({ ruleId, ownerId, groupId }: Keeper): QuerySpec<Commitment> => ({
+export const occurrencesOf = (
+  ruleId: string,
+  ownerId: string,
+  groupId: string | null,
+): QuerySpec<Commitment> => ({
   from: paths.commitments,
   where: [
     ['ownerId', '==', ownerId],

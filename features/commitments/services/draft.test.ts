@@ -23,7 +23,7 @@ test('a routine is not held to the deadline that it hides', () => {
   expect(check({ repeats: true, deadline: NOW })).toEqual({
     repeats: true,
     savedAt: NOW,
-    terms: sampleTerms({ title: 'Read', dueTime: '21:00' }),
+    terms: sampleTerms({ title: 'Read', dueTime: '21:00', timesAWeek: 3 }),
   });
 });
 

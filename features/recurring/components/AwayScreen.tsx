@@ -158,8 +158,8 @@ export function AwayScreen() {
       />
       <ScopeField value={only.value} onChange={only.onChange} error={formState.errors.only?.message} />
       <Text variant="caption" tone="quiet">
-        Nothing repeats on those days, and weekly targets shrink to fit. Your peers and group mates see that
-        you’re away, and can’t nudge you.
+        Nothing repeats on those days. A weekly target shrinks to fit your other days, and is still due on
+        Sunday. Your peers and group mates see that you’re away, and can’t nudge you.
       </Text>
     </Page>
   );

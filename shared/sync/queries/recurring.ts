@@ -10,7 +10,7 @@ import type { ListDescriptor, Viewer } from './descriptor';
 /** Stands in for a track record that the server has yet to begin. */
 export const occurrencesList = (_: Viewer, keeper: Keeper): ListDescriptor<Commitment> => ({
   key: `occurrences:${keeper.ruleId}:${keeper.ownerId}`,
-  queries: [occurrencesOf(keeper)],
+  queries: [occurrencesOf(keeper.ruleId, keeper.ownerId, keeper.groupId)],
 });
 
 /** Only a peer with time away has a document, so most cost no read. */
