@@ -2,6 +2,7 @@ import { Link } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/shared/components/ui/Text';
+import { useTapGuard } from '@/shared/components/ui/useTapGuard';
 
 const PAGES = [
   { href: '/terms', label: 'Terms' },
@@ -13,10 +14,11 @@ const PAGES = [
 
 /** With `replace`, Back leaves the public pages however many of them were read. */
 export function PublicLinks({ replace = false }: { replace?: boolean }) {
+  const stopSecondTap = useTapGuard(() => {});
   return (
     <View className="flex-row flex-wrap justify-center">
       {PAGES.map(({ href, label }) => (
-        <Link key={href} href={href} replace={replace} asChild>
+        <Link key={href} href={href} replace={replace} onPress={stopSecondTap} asChild>
           <Pressable className="min-h-11 justify-center rounded-xl px-2 active:opacity-60">
             <Text variant="label" tone="flame">
               {label}

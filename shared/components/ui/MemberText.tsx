@@ -6,35 +6,30 @@ import { contained, hasVisibleText } from '@/domain/input/text';
 
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useTapGuard } from './useTapGuard';
 
 const LINE_HEIGHTS = { body: 22, caption: 20 };
 
 /** "More" is as tall as this many lines, so folding away fewer would gain nothing. */
 const BUTTON_LINES = 2;
 
-const opening = (href: string): object =>
-  Platform.OS === 'web'
-    ? // The browser follows the link. A handler keeps the click from the card around it.
-      { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' }, onPress() {} }
-    : { onPress: () => void Linking.openURL(href) };
+function TextLink({ words, variant }: { words: string; variant: keyof typeof LINE_HEIGHTS }) {
+  const href = words.replace(/^https/i, 'https');
+  const inBrowser = Platform.OS === 'web';
+  // A browser follows the link itself. There the handler only keeps the click from the card around it.
+  const press = useTapGuard(() => inBrowser || void Linking.openURL(href));
+  const anchor = inBrowser && { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } };
+  return (
+    <Text role="link" variant={variant} tone="calm" className="underline" onPress={press} {...anchor}>
+      {words}
+    </Text>
+  );
+}
 
 function withLinks(text: string, variant: keyof typeof LINE_HEIGHTS) {
   if (!/https:/i.test(text)) return text;
   return tokenize(text).map(({ isLink, v: words }, index) =>
-    isLink && /^https:\/\//i.test(words) ? (
-      <Text
-        key={index}
-        role="link"
-        variant={variant}
-        tone="calm"
-        className="underline"
-        {...opening(words.replace(/^https/i, 'https'))}
-      >
-        {words}
-      </Text>
-    ) : (
-      words
-    ),
+    isLink && /^https:\/\//i.test(words) ? <TextLink key={index} words={words} variant={variant} /> : words,
   );
 }
 

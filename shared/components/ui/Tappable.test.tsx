@@ -9,6 +9,7 @@ function tap(name: string, { after = 200, pageX = 100 } = {}) {
   now += after;
   fireEvent.press(screen.getByRole('button', { name }), {
     nativeEvent: { pageX, pageY: 300, timestamp: now },
+    preventDefault() {},
   });
 }
 

@@ -41,6 +41,8 @@ export function useTapGuard(onPress: () => void, meaning = '') {
   return (event?: GestureResponderEvent) => {
     const tap = tapOf(event);
     if (!tap || admit(tap, control)) onPress();
+    // Or a browser would follow a link by itself.
+    else event?.preventDefault();
   };
 }
 
