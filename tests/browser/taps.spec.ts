@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { peerLinkId } from '@/domain/social/people';
 import { paths } from '@/domain/store/paths';
+import { DAY, MINUTE } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
 import { button, daytimeZone, row, shown, storedCommitments } from '../support/commitments';
@@ -74,7 +76,13 @@ test('journey taps: a member who double-taps every primary action does each once
   const changes = recordChanges(page);
   const tab = (name: string) => page.getByRole('tab', { name });
   const inDialog = (name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+  const pageWithout = (gone: Locator) => page.locator('body').filter({ hasNot: gone });
   const home = button(page, 'New commitment');
+
+  async function endSession() {
+    await doubleTap(button(page, 'End early'), page.getByRole('dialog'));
+    await doubleTap(page.getByRole('dialog').getByRole('button').last(), button(page, 'Start again'));
+  }
 
   const expected: string[] = [];
   const step = (title: string, sends: string[], taps: () => Promise<void>) =>
@@ -124,18 +132,16 @@ test('journey taps: a member who double-taps every primary action does each once
   await step('a focus session', ['focus', 'focus'], async () => {
     await doubleTap(button(page, 'Focus'), button(page, 'Start'));
     await doubleTap(button(page, 'Start'), button(page, 'End early'));
-    await doubleTap(button(page, 'End early'), page.getByRole('dialog'));
-    await doubleTap(page.getByRole('dialog').getByRole('button').last(), button(page, 'Start again'));
+    await endSession();
     await doubleTap(button(page, 'Not now'), home);
   });
 
   await step('answering requests, as the next slides up', ['answerRequest', 'answerRequest'], async () => {
     for (const stranger of strangers) await live.command(stranger, 'requestPeer', { personId: ann.id });
     const [accept, decline] = [button(page, /^Accept /), button(page, /^Decline /)];
-    const withOnly = (count: number) => page.locator('body').filter({ hasNot: accept.nth(count) });
     await doubleTap(tab('Peers'), accept.nth(2));
-    await doubleTap(accept.first(), withOnly(2));
-    await doubleTap(decline.first(), withOnly(1));
+    await doubleTap(accept.first(), pageWithout(accept.nth(2)));
+    await doubleTap(decline.first(), pageWithout(accept.nth(1)));
     await expect(accept).toHaveCount(1);
     expect((await live.get(paths.access.doc(ann.id)))?.peerIds).toHaveLength(1);
   });
@@ -148,7 +154,7 @@ test('journey taps: a member who double-taps every primary action does each once
     await doubleTap(button(page, 'Send request'), withdraw);
   });
 
-  await step('cheering a friend', ['nudge', 'react', 'comment', 'report'], async () => {
+  await step('cheering a friend', ['nudge', 'react', 'comment', 'mute', 'report'], async () => {
     await live.makePeers(ann, bo);
     await addDone(live, bo, { title: 'Run 5 km' });
     await live.addCommitment(bo, { title: 'Call the bank' });
@@ -162,15 +168,37 @@ test('journey taps: a member who double-taps every primary action does each once
     await doubleTap(card.getByRole('link', { name: 'Run 5 km' }), button(page, 'Send comment'));
     await page.getByRole('textbox', { name: 'Comment' }).fill('Well run');
     await doubleTap(button(page, 'Send comment'), comment(page, 'Well run'));
+    await doubleTap(button(page, 'Mute these comments'), button(page, 'Unmute these comments'));
 
     await doubleTap(button(page, 'Options for this post'), inDialog('Report this post'));
     await doubleTap(inDialog('Report this post'), inDialog('Send report'));
     await doubleTap(page.getByRole('radio', { name: 'Spam' }), page.getByRole('radio', { checked: true }));
-    await doubleTap(
-      inDialog('Send report'),
-      page.locator('body').filter({ hasNot: page.getByRole('dialog') }),
-    );
+    await doubleTap(inDialog('Send report'), pageWithout(page.getByRole('dialog')));
   });
+
+  await step(
+    'keeping a friend company',
+    ['answerRequest', 'thinkOf', 'create', 'focus', 'focus'],
+    async () => {
+      await page.goto('/activity');
+      await doubleTap(button(page, /^Accept /), pageWithout(button(page, /^Accept /)));
+
+      const quietId = (await live.get(paths.access.doc(ann.id)))!.peerIds[0]!;
+      await live.update(paths.peerLinks.doc(peerLinkId(ann.id, quietId)), {
+        answeredAt: live.now() - 9 * DAY,
+      });
+      await page.goto('/peers');
+      await doubleTap(button(page, /^Send .*thinking of you/), inDialog('Send'));
+      await doubleTap(inDialog('Send'), button(page, /^You sent /));
+
+      const { id } = await live.addCommitment(bo, { title: 'Revise', focusUntil: live.now() + 20 * MINUTE });
+      await page.goto(`/commitments/${id}`);
+      await doubleTap(button(page, 'I’m in too'), page.getByLabel('Title'));
+      await doubleTap(button(page, 'Save'), button(page, 'Join Bo'));
+      await doubleTap(button(page, 'Join Bo'), button(page, 'End early'));
+      await endSession();
+    },
+  );
 
   await step('making a group and its challenge', ['createGroup', 'setChallenge'], async () => {
     await page.goto('/groups');

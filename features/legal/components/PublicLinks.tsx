@@ -18,8 +18,11 @@ export function PublicLinks({ replace = false }: { replace?: boolean }) {
   return (
     <View className="flex-row flex-wrap justify-center">
       {PAGES.map(({ href, label }) => (
-        <Link key={href} href={href} replace={replace} onPress={stopSecondTap} asChild>
-          <Pressable className="min-h-11 justify-center rounded-xl px-2 active:opacity-60">
+        <Link key={href} href={href} replace={replace} asChild>
+          <Pressable
+            onPress={stopSecondTap}
+            className="min-h-11 justify-center rounded-xl px-2 active:opacity-60"
+          >
             <Text variant="label" tone="flame">
               {label}
             </Text>
