@@ -5,7 +5,7 @@ import { paths } from '@/domain/store/paths';
 import { expect, test } from '../support/browser';
 import { button, shown } from '../support/commitments';
 
-const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
+const toggle = (page: Page, name: string) => page.getByRole('switch', { name: new RegExp(`^${name}`) });
 const option = (page: Page, name: string) => page.getByRole('radio', { name });
 
 test('settings are saved, and one that needs the network goes back without it', async ({ live, openApp }) => {
