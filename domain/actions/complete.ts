@@ -27,7 +27,15 @@ import { isCounted, sharedStreak, withCountedDate } from '../streaks/streak';
 import { clamp, dayEnd, type LocalDate, localDate } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
 import { attachPhoto, withThreadOf } from './effects';
-import { findCommitment, findOrigin, mayBeTold, routineBehind, storedTurns, wasDeleted } from './lookups';
+import {
+  findCommitment,
+  findOrigin,
+  mayBeTold,
+  originsOf,
+  storedTurns,
+  substituteId,
+  wasDeleted,
+} from './lookups';
 import { trackOutcome } from './occurrenceChanges';
 
 const schema = completionWordsSchema.extend({
@@ -74,7 +82,7 @@ function fromShown(docs: ChangeSet, { commitment: shown, completionId }: Payload
 
   // A wrong clock can show a later day's occurrence, whose id must stay free for that day. So must a week's.
   const isReserved = occurrence && (occurrence.turn || occurrence.date > dateAt(member, arrivedAt));
-  const id = isReserved ? `${completionId}-early` : shown.id;
+  const id = isReserved ? substituteId(shown.id, completionId) : shown.id;
   const visibility = occurrence || shown.visibility !== 'peers' ? 'private' : 'peers';
   const createdAt = Math.max(Math.min(shown.createdAt, judgedAt), member.createdAt);
   const made = openCommitment({ ...shown, id, ownerId: member.id, visibility, createdAt });
@@ -167,7 +175,7 @@ export const complete = defineAction({
   quota: [500, 'completions'],
   subject: ({ commitment }) => paths.commitments.doc(commitment.id),
   reliesOn: ({ commitment, session }, memberId) => [
-    ...routineBehind(commitment.id, memberId),
+    ...originsOf(commitment.id, memberId),
     ...(session ? [paths.focusSessions.doc(session.id)] : []),
   ],
   photo: ({ photo }) => photo,

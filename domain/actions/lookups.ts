@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import type { ActiveMember } from '../accounts/account';
 import { type Commitment, listsEveryComment, visibilityField } from '../commitments/commitment';
-import { idField } from '../input/fields';
+import { idField, UUID_PATTERN } from '../input/fields';
 import { MAX_COMMENTS } from '../input/limits';
 import { Refusal } from '../input/refusals';
 import { occurrenceOn, parseOccurrenceId, turnIds } from '../recurrence/occurrences';
@@ -37,8 +37,15 @@ export function storedTurns(docs: Documents, id: string) {
   return ids.flatMap((turnId) => docs.get(paths.commitments.doc(turnId)) ?? []);
 }
 
-/** The paths of what a commitment may follow from: its routine, and the earlier occurrences of its week. */
-export function routineBehind(commitmentId: string, holderId: string) {
+/** For a completion that can't take the id of the occurrence that it was made for. */
+export const substituteId = (occurrenceId: string, completionId: string) => `${occurrenceId}-${completionId}`;
+
+const SUBSTITUTE_ID = new RegExp(`^(.+)-${UUID_PATTERN}$`);
+
+/** The paths of what a commitment may follow from: its routine, its week's earlier turns, or what it stands in for. */
+export function originsOf(commitmentId: string, holderId: string) {
+  const [, replacedId] = SUBSTITUTE_ID.exec(commitmentId) ?? [];
+  if (replacedId) return [paths.commitments.doc(replacedId)];
   const parts = parseOccurrenceId(commitmentId);
   if (!parts) return [];
   const { ruleId, memberId, date, turn = 1 } = parts;
@@ -60,7 +67,7 @@ type OnPost = { post: z.infer<typeof postField> };
 
 export const onPost = {
   subject: ({ post }: OnPost) => paths.commitments.doc(post.id),
-  reliesOn: ({ post }: OnPost, memberId: string) => routineBehind(post.id, memberId),
+  reliesOn: ({ post }: OnPost, memberId: string) => originsOf(post.id, memberId),
 };
 
 /** A commitment that the member may see. Any other is refused as gone. */

@@ -36,8 +36,11 @@ export const removePhoto = defineAction({
   ...onPost,
 
   apply(docs, { post, photoKey }, { member, arrivedAt }) {
-    const commitment = docs.get(paths.commitments.doc(post.id));
+    // Its completion may have landed elsewhere than the device showed, such as on a later turn of the week.
+    const use = docs.get(paths.photos.doc(photoKey))?.use;
+    const id = use?.kind === 'proof' ? use.commitmentId : post.id;
+    const commitment = docs.get(paths.commitments.doc(id));
     if (commitment?.ownerId !== member.id) throw new Refusal('commitment-gone');
-    if (commitment.completion?.photo?.key === photoKey) takePhotoDown(docs, post.id, arrivedAt);
+    if (commitment.completion?.photo?.key === photoKey) takePhotoDown(docs, id, arrivedAt);
   },
 });

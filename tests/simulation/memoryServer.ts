@@ -3,6 +3,7 @@ import type { Action } from '@/domain/actions';
 import { type ActionResult, applyBatch, batchSchema, parseBatch } from '@/domain/actions/batch';
 import { openDueDays } from '@/domain/actions/openDays';
 import { failedFields } from '@/domain/commitments/commitment';
+import { missCount } from '@/domain/commitments/week';
 import { CLOCK_TOLERANCE } from '@/domain/input/limits';
 import { canSee, newAccess } from '@/domain/social/access';
 import { type ChangeSet, createChangeSet, type Documents } from '@/domain/store/changeSet';
@@ -52,16 +53,22 @@ export function memoryServer() {
   }
 
   function openDays(docs: ChangeSet) {
-    const [ann, now] = [member(), Date.now()];
+    const now = Date.now();
+    const ann = { ...member(), lastSeenAt: now };
     if (ann.dayDueAt === null || ann.dayDueAt > now) return;
     docs.update(paths.accounts.doc(ann.id), openDueDays(docs, ann, committed.list(rulesOf(ann.id)), now));
   }
 
   function failOverdue(docs: ChangeSet) {
-    for (const { id, state, deadline } of all(paths.commitments)) {
+    for (const { id, state, deadline, week } of all(paths.commitments)) {
       if (state !== 'open' || deadline > Date.now()) continue;
       docs.update(paths.commitments.doc(id), failedFields({ deadline }));
-      docs.addToLedger({ memberId: ANN.id, date: dateAt(ANN, deadline), figure: 'failed', amount: 1 });
+      docs.addToLedger({
+        memberId: ANN.id,
+        date: dateAt(ANN, deadline),
+        figure: 'failed',
+        amount: missCount({ week }),
+      });
     }
   }
 

@@ -1,6 +1,7 @@
 import { dateAt } from '@/domain/accounts/account';
 import { type Intent, payloadsOf, photoOf } from '@/domain/actions';
 import type { Commitment } from '@/domain/commitments/commitment';
+import { missCount } from '@/domain/commitments/week';
 import { latestTerms } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 import { rulesOf } from '@/domain/store/queries';
@@ -112,8 +113,14 @@ export function watchPromises(server: MemoryServer) {
 
   function recount() {
     const commitments = server.all(paths.commitments);
-    const outcomes = commitments.flatMap(({ state, resolvedAt }) =>
-      state === 'open' ? [] : { date: dateAt(ANN, resolvedAt!), figure: state, amount: 1 },
+    const outcomes = commitments.flatMap(({ state, resolvedAt, week }) =>
+      state === 'open'
+        ? []
+        : {
+            date: dateAt(ANN, resolvedAt!),
+            figure: state,
+            amount: state === 'done' ? 1 : missCount({ week }),
+          },
     );
     const focused = server
       .all(paths.focusSessions)

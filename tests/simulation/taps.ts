@@ -113,9 +113,13 @@ export function tapper({ pick, chance, weighted }: Dice) {
       saveRoutine() {
         const rule = routines.length < 2 && chance(0.3) ? undefined : pick(routines);
         const shown = rule ? latestTerms(rule) : null;
+        const cadence = pick(['daily', 'target'] as const);
         const terms = shown
-          ? { ...shown, ...someOf({ ...newTerms(shown), dueTime: dueTime(), active: !shown.active }) }
-          : sampleTerms({ ...firstTerms(), dueTime: dueTime() });
+          ? {
+              ...shown,
+              ...someOf({ ...newTerms(shown), dueTime: dueTime(), cadence, active: !shown.active }),
+            }
+          : sampleTerms({ ...firstTerms(), dueTime: dueTime(), cadence, timesAWeek: pick([2, 5]) });
         return {
           kind: 'saveRoutine',
           payload: { ruleId: rule?.id ?? newId(), versionId: newId(), shown, terms },
