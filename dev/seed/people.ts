@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
@@ -14,7 +16,7 @@ const PEERS: [Person, Person][] = [
   ['priya', 'lucia'],
 ];
 
-/** Five friends, and Sam, who has just joined and asked Maya to be a peer. */
+/** Five friends, and Sam, who has just joined and asked Maya to be a peer. Jonas's report waits for the operator. */
 export function tellPeople({ server, members, now, at }: Story) {
   for (const person of Object.keys(TEST_ACCOUNTS) as Person[]) {
     at(now - (person === 'sam' ? 3 * HOUR : 25 * DAY), async () => {
@@ -25,4 +27,12 @@ export function tellPeople({ server, members, now, at }: Story) {
   }
   for (const [one, other] of PEERS) at(now - 24 * DAY, () => server.makePeers(members[one], members[other]));
   at(now - 2 * HOUR, () => server.command(members.sam, 'requestPeer', { personId: members.maya.id }));
+  at(now - HOUR, () =>
+    server.command(members.jonas, 'report', {
+      reportId: randomUUID(),
+      target: { kind: 'person', personId: members.sam.id },
+      reason: 'spam',
+      details: 'Nobody I know has heard of this account.',
+    }),
+  );
 }

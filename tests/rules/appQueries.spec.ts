@@ -17,7 +17,7 @@ test("the rules allow every query of the app, on a member's own items and groups
   await sandbox.addCommitment({ id }, { id });
   const device = attemptsOn(deviceOf({ id }));
   const queries = Object.fromEntries(
-    Object.entries(declaredQueries()).filter(([name]) => !name.includes(' in functions')),
+    Object.entries(declaredQueries()).filter(([name]) => !/ in (functions|ops)\//.test(name)),
   );
 
   const allowed = await allowedAmong(queries, ({ from, collectionGroup, where = [] }) => {
