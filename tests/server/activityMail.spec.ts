@@ -163,7 +163,7 @@ test('an unsubscribe link asks when opened, acts on a POST, and serves one membe
     ).status;
   const choices = () => live.get(paths.accounts.doc(ann.id));
 
-  expect(await (await fetch(url)).text()).toContain('Stop reminders by e-mail?');
+  expect(await (await fetch(url)).text()).toContain('Stop e-mail reminders?');
   const altered = [
     url.replace(ann.id, ben.id),
     url.replace('emailReminders', 'emailActivity'),

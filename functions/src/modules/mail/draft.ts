@@ -2,7 +2,7 @@ import { type Account, isAbandoned, reminderChoicesOf } from '@/domain/accounts/
 
 /** The kinds of mail that a member can turn off, by the choice that does so. */
 export const TOPICS = {
-  emailReminders: 'reminders by e-mail',
+  emailReminders: 'e-mail reminders',
   emailActivity: 'e-mail about friends',
 };
 

@@ -54,6 +54,6 @@ export const mailEndpoints = ({ context, options }: Deployment) => ({
       return show(`Stop ${mail}?`, 'You’ll still find everything in Activity.', 'Unsubscribe');
 
     await turnOff(ctx, link.member, link.topic);
-    show('You’re unsubscribed', `You’ll get no more ${mail}. You can change your mind in Settings.`);
+    show('You’re unsubscribed', `No more ${mail}. You can change your mind in Settings.`);
   }),
 });
