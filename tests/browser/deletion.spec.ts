@@ -4,6 +4,7 @@ import type { Member } from '@/dev/seed/actions';
 import type { Live } from '../support/live';
 import type { Page } from '@playwright/test';
 
+import { paths } from '@/domain/store/paths';
 import { DAY } from '@/domain/time';
 
 import { expect, type OpenApp, test } from '../support/browser';

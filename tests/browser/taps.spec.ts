@@ -194,7 +194,8 @@ test('journey taps: a member who double-taps every primary action does each once
       const { id } = await live.addCommitment(bo, { title: 'Revise', focusUntil: live.now() + 20 * MINUTE });
       await page.goto(`/commitments/${id}`);
       await doubleTap(button(page, 'I’m in too'), page.getByLabel('Title'));
-      await doubleTap(button(page, 'Save'), button(page, 'Join Bo'));
+      await doubleTap(button(page, 'Save'), button(page, 'I’m in too'));
+      await page.goto(`/people/${bo.id}`);
       await doubleTap(button(page, 'Join Bo'), button(page, 'End early'));
       await endSession();
     },
