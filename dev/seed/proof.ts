@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { FocusSession } from '@/domain/commitments/focus';
 import { photoKey } from '@/domain/commitments/photo';
-import { DAY, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { storeUpload } from '@/functions/src/modules/photos/storeUpload';
 
 import { fromRoot } from '../stack/paths';
@@ -71,8 +71,14 @@ export function tellAvatars({ server, members, now, at }: Story) {
   }
 }
 
-/** Maya's sessions that prove no commitment. */
-export function tellFocus({ server, members, when, at }: Story) {
+/** Maya's sessions that prove no commitment, and one of Priya's that she can join. */
+export function tellFocus({ server, members, now, when, at }: Story) {
+  at(now - MINUTE, async () => {
+    const terms = { title: 'Go through the ECG slides', deadline: now + 2 * HOUR };
+    const { id } = await server.addCommitment(members.priya, terms);
+    const running = { startedAt: server.now(), endedAt: null, state: 'running' } as const;
+    await addSession(server, members.priya, 90, { ...running, commitmentId: id, shownOn: id });
+  });
   at(when('maya', 4, '16:20'), () => addSession(server, members.maya, 25));
   at(when('maya', 2, '15:05'), () =>
     addSession(server, members.maya, 18, { plannedMinutes: 50, state: 'interrupted' }),
