@@ -35,7 +35,7 @@ export function LinkWelcomeScreen({ token, onContinue }: { token: string; onCont
   return (
     <EntryPage title="Invitation" tagline={TAGLINE} beneath={<PublicLinks />}>
       {preview ? (
-        <LinkOffer preview={preview} zone={deviceZone() ?? 'UTC'} level={1} />
+        <LinkOffer preview={preview} invitee={{ timezone: deviceZone() ?? 'UTC' }} level={1} />
       ) : (
         <LinkTrouble error={error} retry={refetch} />
       )}

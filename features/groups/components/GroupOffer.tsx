@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import type { Account } from '@/domain/accounts/account';
 import { isolate, quoted } from '@/domain/input/text';
 import type { RuleTerms } from '@/domain/recurrence/rule';
 import { firstDue } from '@/features/commitments/lazy';
@@ -21,10 +22,13 @@ export const OfferHeading = ({ inviter, name, level }: { inviter: string; name: 
   </View>
 );
 
+/** What decides when something is first due for the reader, who may have no account yet. */
+export type Invitee = Pick<Account, 'timezone' | 'absences'>;
+
 /** Inside a card: the commitments, and the first deadline that joining now would bring. */
-export function OfferedRules({ rules, zone }: { rules: RuleTerms[]; zone: string }) {
+export function OfferedRules({ rules, invitee }: { rules: RuleTerms[]; invitee: Invitee }) {
   const now = useMinute();
-  const newcomer = { id: 'newcomer', timezone: zone, formerZones: [], joinedAt: {} };
+  const newcomer = { ...invitee, id: 'newcomer', formerZones: [], joinedAt: {} };
   const [first] = rules
     .flatMap((terms) => {
       const deadline = firstDue(terms, newcomer, now);
@@ -50,7 +54,7 @@ export function OfferedRules({ rules, zone }: { rules: RuleTerms[]; zone: string
       {first && (
         <Callout
           icon="time-outline"
-          title={`First due: ${formatDeadline(first.deadline, now, zone)}`}
+          title={`First due: ${formatDeadline(first.deadline, now, invitee.timezone)}`}
           message={`That is ${quoted(first.title)}, on your own clock, if you join now.`}
         />
       )}

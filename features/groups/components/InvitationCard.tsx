@@ -35,7 +35,7 @@ export function InvitationCard({ group: { id, name, creatorId, memberIds, challe
       </View>
       {status === 'ready' ? (
         <>
-          <OfferedRules rules={currentRules(rules).map(latestTerms)} zone={member.zone} />
+          <OfferedRules rules={currentRules(rules).map(latestTerms)} invitee={member.account} />
           {challenge && challenge.lastDate >= member.today && (
             <Callout
               tone="flame"

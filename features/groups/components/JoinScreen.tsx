@@ -23,12 +23,14 @@ import { peerRequestsList } from '@/shared/sync/queries/social';
 import { plural } from '@/shared/utils/format/words';
 import { queryKeys } from '@/shared/utils/queryKeys';
 
-import { OfferedRules, OfferHeading } from './GroupOffer';
+import { type Invitee, OfferedRules, OfferHeading } from './GroupOffer';
 
 const TITLE = 'Invitation';
 
+type OfferProps = { preview: GroupPreview; invitee: Invitee; level?: number };
+
 /** Inside a card: all that a link shows. */
-export function LinkOffer({ preview, zone, level }: { preview: GroupPreview; zone: string; level?: number }) {
+export function LinkOffer({ preview, invitee, level }: OfferProps) {
   const { creatorName, groupName, rules, seatsLeft } = preview;
   return (
     <>
@@ -38,7 +40,7 @@ export function LinkOffer({ preview, zone, level }: { preview: GroupPreview; zon
           <Text tone="quiet" className="-mt-2">
             {`${plural(seatsLeft, 'seat')} left. Everyone takes on the same commitments, and sees who kept them.`}
           </Text>
-          <OfferedRules rules={rules} zone={zone} />
+          <OfferedRules rules={rules} invitee={invitee} />
         </>
       ) : (
         <Callout
@@ -103,7 +105,7 @@ function JoinPage({ token, offer }: { token: string; offer: CommandResult<'openG
   return (
     <Page title={TITLE} header="close" footer={asked ? waiting : offer.seatsLeft > 0 && join}>
       <Card className="gap-4 p-5">
-        <LinkOffer preview={offer} zone={member.zone} />
+        <LinkOffer preview={offer} invitee={member.account} />
       </Card>
       {relationship !== 'peer' && (
         <Text variant="caption" tone="quiet" className="px-4 text-center web:text-balance">
