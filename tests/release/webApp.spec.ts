@@ -19,6 +19,7 @@ import {
   tickAndAddMore,
 } from '../support/commitments';
 import { peersTab, setUpProfile, signInByMail, visitor } from '../support/entry';
+import { storedOn } from '../support/feed';
 import { greyJpeg } from '../support/jpeg';
 import { pickPhoto } from '../support/proof';
 import { expect, test as base } from '../support/server';
@@ -137,6 +138,7 @@ test("the camera, the scanner, the chime and the export work under the host's po
   await button(page, 'Save').click();
   const { uid: id } = await live.auth.getUserByEmail(ann.email);
   await expect.poll(() => storedCommitments(live, { id })).toMatchObject([{ state: 'done' }]);
+  await expect.poll(() => storedOn(page), { timeout: 30_000 }).not.toContain('/queue/');
 
   await page.goto(`${SETTINGS.UPHELD_WEB_URL}/settings`);
   await button(page, /^Export my data/).click();
