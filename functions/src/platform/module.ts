@@ -7,7 +7,7 @@ import type { ServerContext } from './context';
 export const NEWCOMER_COMMANDS = ['checkHandle', 'suggestHandle', 'onboard'] as const;
 
 /** All that is left to a suspended member. */
-export const SUSPENDED_COMMANDS: CommandName[] = ['checkIn', 'exportPage', 'deleteAccount'];
+export const SUSPENDED_COMMANDS: CommandName[] = ['exportPage', 'deleteAccount'];
 
 export type CallerContext = ServerContext & { uid: string };
 
