@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
-import { type FocusSession, shiftSession } from '@/domain/commitments/focus';
+import { shiftSession } from '@/domain/commitments/focus';
 import { MAX_FOCUS_MINUTES, MIN_FOCUS_MINUTES } from '@/domain/input/limits';
 import { occurrenceId } from '@/domain/recurrence/occurrences';
 import { paths } from '@/domain/store/paths';
