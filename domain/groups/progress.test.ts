@@ -1,7 +1,7 @@
 import { at, sampleCommitment } from '@/tests/support/domainSamples';
 
 import type { Commitment } from '../commitments/commitment';
-import { leaderboardWith, todayIn } from './progress';
+import { countedToday, leaderboardWith, todayIn } from './progress';
 
 const NOW = at('2027-02-10T20:00Z');
 const club = { id: 'club', memberIds: ['ann', 'bo', 'cy'] };
@@ -57,4 +57,22 @@ test('a member who has met two dates in two zones is shown one, with their week'
   expect(seenBy('ann', '2027-02-12')).toEqual([friday, week]);
   expect(seenBy('ann', '2027-02-11')).toEqual([thursday, week]);
   expect(seenBy('bo', '2027-02-11')).toEqual([friday, week]);
+});
+
+test('a weekly target is one line of a member’s day, and counts only with no day to spare', () => {
+  const saturday = Date.parse('2027-02-13T12:00Z');
+  const weekly = (turn: number, target: number, keptOn: string[], fields: Partial<Commitment> = {}) =>
+    occurrence(`gym_ann_2027-02-14-${turn}`, {
+      deadline: Date.parse('2027-02-14T21:00Z'),
+      dayEndsAt: Date.parse('2027-02-15T00:00Z'),
+      week: { target, keptOn, days: ['2027-02-12', '2027-02-13', '2027-02-14'] },
+      ...fields,
+    });
+  expect(countedToday([weekly(1, 1, []), weekly(1, 2, [])], saturday)).toMatchObject([
+    { week: { target: 2 } },
+  ]);
+
+  const done = weekly(1, 2, ['2027-02-13'], { state: 'done' });
+  const group = { id: 'club', memberIds: ['ann'] };
+  expect(todayIn(group, [done, weekly(2, 2, ['2027-02-13'])], saturday)).toEqual([done]);
 });

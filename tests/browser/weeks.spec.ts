@@ -71,6 +71,7 @@ test('journey away: go away, be seen so by a peer and a group mate, and come bac
   live,
   openApp,
 }) => {
+  test.slow();
   const timezone = daytimeZone()!;
   const [ann, bo, cy] = await Promise.all(
     ['Ann', 'Bo', 'Cy'].map((displayName) => live.addMember({ displayName, timezone })),

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { byDeadline } from '@/domain/commitments/commitment';
 import { occurrenceId } from '@/domain/recurrence/occurrences';
-import { currentRules } from '@/domain/recurrence/rule';
-import { MAX_STORED_RULES } from '@/domain/recurrence/rule';
+import { currentRules, MAX_STORED_RULES } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 
