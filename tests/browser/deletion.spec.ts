@@ -1,15 +1,15 @@
-import { enterAirplaneMode, photosIn, pickPhoto } from '../support/proof';
-import { storedOn } from '../support/feed';
-import type { Member } from '@/dev/seed/actions';
-import type { Live } from '../support/live';
 import type { Page } from '@playwright/test';
 
+import type { Member } from '@/dev/seed/actions';
 import { paths } from '@/domain/store/paths';
 import { DAY } from '@/domain/time';
 
 import { expect, type OpenApp, test } from '../support/browser';
 import { button, commitFromHome, completeFromHome, row } from '../support/commitments';
 import { setUpProfile, signInByMail } from '../support/entry';
+import { storedOn } from '../support/feed';
+import type { Live } from '../support/live';
+import { enterAirplaneMode, photosIn, pickPhoto } from '../support/proof';
 
 const handleInput = (page: Page) => page.getByLabel('Type your handle to confirm');
 

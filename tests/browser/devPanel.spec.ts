@@ -1,5 +1,5 @@
-import manifest from '@/package.json';
 import { TEST_ACCOUNTS } from '@/dev/seed/accounts';
+import manifest from '@/package.json';
 
 import { expect, test } from '../support/browser';
 

@@ -1,6 +1,5 @@
-import { enterAirplaneMode, restartOffline } from '../support/proof';
-import { sampleCommitment } from '../support/domainSamples';
 import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { paths } from '@/domain/store/paths';
@@ -18,9 +17,11 @@ import {
   storedCommitments,
   tickAndAddMore,
 } from '../support/commitments';
+import { sampleCommitment } from '../support/domainSamples';
 import { storeAll, storedOn, writeComment } from '../support/feed';
 import { pressInDialog } from '../support/groupScreens';
 import { greyJpeg } from '../support/jpeg';
+import { enterAirplaneMode, restartOffline } from '../support/proof';
 
 /** Room for the queue's pauses between attempts. */
 const AFTER_RETRIES = { timeout: MINUTE };

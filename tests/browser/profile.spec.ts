@@ -1,10 +1,10 @@
-import { addGroup } from '../support/groups';
 import { paths } from '@/domain/store/paths';
 import { addDays, DAY } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
 import { button, daytimeZone, row, shown } from '../support/commitments';
 import { addDone, storedOn } from '../support/feed';
+import { addGroup } from '../support/groups';
 import { giveLedger, givePastCompletions, scrollUntil, todayOf } from '../support/history';
 import { greyJpeg } from '../support/jpeg';
 

@@ -194,7 +194,7 @@ test('journey taps: a member who double-taps every primary action does each once
       const { id } = await live.addCommitment(bo, { title: 'Revise', focusUntil: live.now() + 20 * MINUTE });
       await page.goto(`/commitments/${id}`);
       await doubleTap(button(page, 'I’m in too'), page.getByLabel('Title'));
-      await doubleTap(button(page, 'Save'), button(page, 'I’m in too'));
+      await doubleTap(button(page, 'Save'), button(page, 'Complete Revise'));
       await page.goto(`/people/${bo.id}`);
       await doubleTap(button(page, 'Join Bo'), button(page, 'End early'));
       await endSession();
