@@ -26,9 +26,13 @@ export function SendToSignIn({ comeBack }: { comeBack: boolean }) {
 
   useFocusEffect(
     useCallback(() => {
-      // A plain launch must not displace an invitation that is still waiting.
-      if (comeBack && path !== HOME) void openedLink.write(path);
-      if (!token) goToSignIn();
+      // When the app is already open, the router gives the new address only after this effect.
+      const timer = setTimeout(() => {
+        // A plain launch must not displace an invitation that is still waiting.
+        if (comeBack && path !== HOME) void openedLink.write(path);
+        if (!token) goToSignIn();
+      });
+      return () => clearTimeout(timer);
     }, [comeBack, path, token]),
   );
   // Written again, as the page may have lain open for longer than a link is remembered.
