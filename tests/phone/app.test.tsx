@@ -9,7 +9,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { SECOND } from '@/domain/time';
-import { mailedAddress } from '@/features/auth/services/notes';
+import { mailedAddress, openedLink } from '@/features/auth/services/notes';
 import { productionServices } from '@/shared/services/productionServices';
 import { Root } from '@/shared/session/Root';
 import { signOut } from '@/shared/session/signIn';
@@ -56,6 +56,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 const uuid = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const [RUN, SWIM, GROUP, GROUP_RULE, ROUTINE] = [1, 4, 20, 21, 25].map(uuid);
+const GROUP_LINK = `/join/${'0'.repeat(32)}`;
 
 /** Each address, and words that it shows on Ann's phone. */
 const TOUR: [string, ...(string | RegExp)[]][] = [
@@ -80,7 +81,7 @@ const TOUR: [string, ...(string | RegExp)[]][] = [
   [`/groups/${GROUP}/rules/${GROUP_RULE}/edit`, /^Changes hold from each member/],
   [`/groups/${GROUP}/challenge`, 'No challenge is set'],
   [`/groups/${GROUP}/challenge/new`, 'Set the challenge'],
-  [`/join/${'0'.repeat(32)}`, 'Invitation'],
+  [GROUP_LINK, 'Invitation'],
   ['/insights', 'Week by week'],
   ['/invite/ann', 'This is your own invite link'],
   ['/pending', 'Complete “Do the dishes”', 'Delete “Wash the car”'],
@@ -222,6 +223,12 @@ test('offline, a phone opens what the first release stored, shows every screen a
   await act(signOut);
   await screen.findByText('Check your mail');
   expect(phone.scheduled.size).toBe(0);
+
+  act(() => router.navigate(GROUP_LINK));
+  await wait();
+  await tap('Go to sign-in');
+  await screen.findByText('Check your mail');
+  expect(await openedLink.read()).toBe(GROUP_LINK);
 
   expect(complaints).toEqual([]);
 }, 240_000);
