@@ -31,24 +31,28 @@ export function withdrawPhoto(docs: Pick<ChangeSet, 'set' | 'remove'>, key: stri
   noteLoose(docs, key, null, now);
 }
 
+const hasPrivateThread = ({ visibility, commentCount }: Commitment) =>
+  visibility === 'private' && commentCount > 0;
+
 /** Removes a commitment, and notes that its thread is to be swept. The minute job sweeps what nobody else has. */
-export function dropCommitment(
-  docs: Pick<ChangeSet, 'set' | 'remove'>,
-  { id, ownerId }: Pick<Commitment, 'id' | 'ownerId'>,
-  now: number,
-) {
+export function dropCommitment(docs: Pick<ChangeSet, 'set' | 'remove'>, commitment: Commitment, now: number) {
+  const { id, ownerId } = commitment;
   docs.remove(paths.commitments.doc(id));
-  docs.set(paths.threadSweeps.doc(id), { id, ownerId, dueAt: now + MINUTE });
+  docs.set(paths.threadSweeps.doc(id), {
+    id,
+    ownerId,
+    dueAt: now + MINUTE,
+    ...(hasPrivateThread(commitment) && { isPrivate: true }),
+  });
 }
 
 /** A commitment that takes the place of a former one inherits its thread. Comments written as private stay so. */
 export function withThreadOf(former: Commitment | undefined, commitment: Commitment): Commitment {
   if (!former) return commitment;
   const { reactions, commentCount, commentAuthors, nudgerIds } = former;
-  const staysPrivate = former.visibility === 'private' && commentCount > 0;
   return {
     ...commitment,
-    visibility: staysPrivate ? 'private' : commitment.visibility,
+    visibility: hasPrivateThread(former) ? 'private' : commitment.visibility,
     reactions,
     commentCount,
     ...(commentAuthors && { commentAuthors }),

@@ -95,7 +95,12 @@ function mend(docs: ChangeSet, member: ActiveMember, [before, after]: Revision, 
   if (JSON.stringify(before) === JSON.stringify(after)) return;
   const { since, now, committed } = span;
   const pathOf = ({ id }: Commitment) => paths.commitments.doc(id);
-  const make = (made: Commitment) => docs.set(pathOf(made), withThreadOf(committed?.get(pathOf(made)), made));
+  function make(made: Commitment) {
+    // One that was withdrawn a moment ago may have left private comments, which this one would take over.
+    const isPrivate = docs.get(paths.threadSweeps.doc(made.id))?.isPrivate;
+    const occurrence = withThreadOf(committed?.get(pathOf(made)), made);
+    docs.set(pathOf(made), isPrivate ? { ...occurrence, visibility: 'private' } : occurrence);
+  }
 
   const stored = storedTurns(docs, (after ?? before)!.id).at(-1);
   if (!stored) {

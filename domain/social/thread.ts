@@ -24,7 +24,7 @@ export type Mute = { id: string; userId: string };
 export const commentField = requiredText('comment', TEXT_LIMITS.comment);
 
 /** A deleted commitment whose thread and notices are yet to be cleared away. Its id is the commitment's. */
-export type ThreadSweep = { id: string; ownerId: string; dueAt: number };
+export type ThreadSweep = { id: string; ownerId: string; dueAt: number; isPrivate?: true };
 
 export const commentNoticeId = (commitmentId: string, commentId: string) =>
   `comment_${commitmentId}_${commentId}`;

@@ -290,3 +290,20 @@ test('rules that are made together keep their order, and so do their occurrences
   expect(stored.map(({ versions }) => versions[0].title)).toEqual(titles);
   expect((await sandbox.all(paths.commitments)).sort(byDeadline).map(({ title }) => title)).toEqual(titles);
 });
+
+test('an occurrence that is made again before its private comments were swept stays private', async ({
+  sandbox,
+}) => {
+  sandbox.setTime('2027-02-10T09:00Z');
+  const ann = await sandbox.addMember();
+  const routine = await addRule(sandbox, ann, null, { visibility: 'private' });
+  await catchUp(sandbox, '2027-02-15T09:00Z');
+  const todays = routine.on('2027-02-15');
+  await sandbox.comment(ann, todays, 'For my eyes');
+
+  // It withdraws five, which is more than are swept before the reply.
+  await routine.save({ active: false }, Date.parse('2027-02-10T12:00Z'));
+  await routine.save({ visibility: 'peers' }, Date.parse('2027-02-14T20:00Z'));
+  expect(await sandbox.all(paths.comments(todays.id))).toHaveLength(1);
+  expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({ visibility: 'private' });
+});
