@@ -34,7 +34,10 @@ function recordChanges(page: Page) {
  */
 async function fingerOn(page: Page) {
   const chromium = await page.context().newCDPSession(page);
-  const place = async () => ({ url: page.url(), dialogs: await page.getByRole('dialog').count() });
+  const place = async () => ({
+    title: await page.getByRole('heading', { level: 1 }).allTextContents(),
+    dialogs: await page.getByRole('dialog').count(),
+  });
   let doubleTaps = 0;
 
   async function tap(point: { x: number; y: number }, at: number) {
