@@ -181,6 +181,12 @@ export const complete = defineAction({
   photo: ({ photo }) => photo,
   assumes: ({ session }) => (session ? [[paths.focusSessions.doc(session.id), session]] : []),
 
+  tooEarlyBy(docs, { commitment, photo, session }, madeAt) {
+    const isNeeded = proofRefusal(commitment, { hasPhoto: photo !== null, sessionMinutes: null }) !== null;
+    const proof = isNeeded && session && docs.get(paths.focusSessions.doc(session.id));
+    return proof && proof.state === 'finished' ? sessionEnd(proof) - madeAt : 0;
+  },
+
   apply(docs, payload, context) {
     const { commitment: shown, completionId, caption } = payload;
     const { member, madeAt, judgedAt, arrivedAt } = context;

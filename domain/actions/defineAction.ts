@@ -31,6 +31,8 @@ export type ActionDefinition<Payload> = {
   assumes?(payload: Payload): [path: string, doc: Doc][];
   /** The payload of an action whose clock turns out to have been wrong, and that was really made at `madeAt`. */
   shift?(payload: Payload, by: number, madeAt: number): Payload;
+  /** How far it is dated before something that it really followed, as two stamps can be off by different amounts. */
+  tooEarlyBy?(docs: Documents, payload: Payload, madeAt: number): number;
   /**
    * Writes the new state to `docs`, or throws a Refusal. It must change nothing when the documents
    * already hold its result: a device runs it until its listeners have caught up.

@@ -49,6 +49,14 @@ export const focus = defineAction({
   subject: ({ session }) => paths.focusSessions.doc(session.id),
   shift: ({ session }, by) => ({ session: shiftSession(session, by) }),
 
+  tooEarlyBy(docs, { session: { id, commitmentId, startedAt, state } }, madeAt) {
+    const started = docs.get(paths.focusSessions.doc(id));
+    if (started) return state === 'finished' ? sessionEnd(started) - madeAt : 0;
+    // An occurrence is dated by the calendar, and a fast clock can show it early.
+    const linked = commitmentId && docs.get(paths.commitments.doc(commitmentId));
+    return linked && !linked.recurringId && madeAt < linked.createdAt ? linked.createdAt - startedAt : 0;
+  },
+
   apply(docs, { session: { shownOn, ...sent } }, context) {
     const { member, judgedAt, arrivedAt } = context;
     const path = paths.focusSessions.doc(sent.id);

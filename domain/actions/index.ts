@@ -105,6 +105,12 @@ export function shiftAction<Shifted extends Action>(action: Shifted, by: number)
   return { ...action, madeAt, payload };
 }
 
+/** The action, dated no earlier than what it followed. That is the device's to do, like any shift. */
+export function inOrder<Dated extends Action>(docs: Documents, action: Dated): Dated {
+  const by = definitionOf(action).tooEarlyBy?.(docs, action.payload, action.madeAt) ?? 0;
+  return by > 0 ? shiftAction(action, by) : action;
+}
+
 /** Runs `apply` on the documents, and throws a Refusal if it would share words that are not allowed. */
 export type WordFilter = (docs: ChangeSet, apply: (docs: ChangeSet) => void) => void;
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Commitment } from '@/domain/commitments/commitment';
+import { sessionEnd, shiftSession } from '@/domain/commitments/focus';
+import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 import { type Device, NOON, openDevice, wait } from '@/tests/simulation/device';
 import { ANN } from '@/tests/simulation/memoryServer';
@@ -62,6 +64,118 @@ test.each(NAMES)(
     await PAUSES[pause](HOUR);
     await ann.setNetwork(true);
     expect(ann.server.ledger).toMatchObject([{ figure: 'focusMinutes', amount: 25 }]);
+  },
+);
+
+describe('a session that ran its full length proves its commitment', () => {
+  let essay: Commitment;
+
+  async function makeEssay() {
+    essay = unsent(ANN, 0, { deadline: ann.clock.now() + DAY, requiresProof: true });
+    await ann.act(create(essay));
+  }
+
+  /** The timer moves its session with the clock, so an end may name another start than was sent. */
+  async function startSession() {
+    const session = sampleSession(essay, { id: randomUUID(), startedAt: ann.clock.now() });
+    await ann.act(focus({ ...session, state: 'running', endedAt: null }));
+    return async function finishAndComplete() {
+      const finished = { ...session, startedAt: ann.clock.now() - 25 * MINUTE, endedAt: ann.clock.now() };
+      await ann.act(focus(finished), complete(ann.shown(essay), { session: finished }));
+    };
+  }
+
+  function expectProof() {
+    expect(ann.notSent().map(({ verdict }) => verdict.code)).toEqual([]);
+    expect(ann.server.commitment(essay)?.completion).toMatchObject({ focusMinutes: 25 });
+  }
+
+  beforeEach(async () => {
+    await ann.checkIn();
+    await ann.setNetwork(false);
+    ann.sleep(2 * HOUR);
+  });
+
+  test.each([
+    ['the app restarts', () => ann.launch()],
+    [
+      'a tab that was already open sends it',
+      async (tab: Device) => {
+        await ann.clock.save();
+        await tab.clock.save();
+        ann = tab;
+      },
+    ],
+  ])('on a clock that is 3 minutes fast, if then %s', async (_, handOver) => {
+    const tab = await openDevice(ann.server, ann.storage, { hasNetwork: false });
+    ann.clockError = tab.clockError = 3 * MINUTE;
+    await makeEssay();
+    const finishAndComplete = await startSession();
+    PAUSES.runs(25 * MINUTE);
+    await finishAndComplete();
+    await handOver(tab);
+    await ann.setNetwork(true);
+    expectProof();
+    expect(ann.server.all(paths.focusSessions).map(sessionEnd)).toEqual([Date.now()]);
+  });
+
+  test.each([20 * SECOND, 3 * MINUTE])(
+    'on a clock that is %i ms fast, if its start is sent after a restart half-way',
+    async (error) => {
+      ann.clockError = error;
+      await makeEssay();
+      const finishAndComplete = await startSession();
+      PAUSES.runs(12 * MINUTE);
+      await PAUSES.restarts(MINUTE);
+      await ann.setNetwork(true);
+      PAUSES.runs(12 * MINUTE);
+      await finishAndComplete();
+      expectProof();
+    },
+  );
+
+  test('on a fast clock, if a sleep hides that the commitment was made on it too', async () => {
+    ann.clockError = 3 * MINUTE;
+    await makeEssay();
+    ann.sleep(2 * MINUTE);
+    const finishAndComplete = await startSession();
+    PAUSES.runs(25 * MINUTE);
+    await finishAndComplete();
+    ann.sleep(2 * MINUTE);
+    await ann.setNetwork(true);
+    expectProof();
+  });
+
+  test('if a slow reply dates its end too early', async () => {
+    await makeEssay();
+    const finishAndComplete = await startSession();
+    await ann.setNetwork(true);
+    await ann.setNetwork(false);
+    ann.clockError = HOUR;
+    PAUSES.runs(25 * MINUTE);
+    await finishAndComplete();
+    const [learnTime, serverTime] = [ann.clock.expectReply(), Date.now()];
+    PAUSES.runs(10 * SECOND);
+    learnTime(serverTime);
+    await ann.setNetwork(true);
+    expectProof();
+  });
+});
+
+test.each(NAMES)(
+  'a session keeps its length if the clock is set back in it and the app then %s',
+  async (pause) => {
+    await ann.checkIn();
+    await ann.setNetwork(false);
+    ann.sleep(2 * HOUR);
+    const session = sampleSession(unsent(ANN, ann.clock.now()), { id: randomUUID() });
+    await ann.act(focus({ ...session, state: 'running', endedAt: null }));
+    ann.clockError = -HOUR;
+    PAUSES.runs(25 * MINUTE);
+    await ann.act(focus(shiftSession(session, -HOUR)));
+    await PAUSES[pause](10 * MINUTE);
+    await ann.setNetwork(true);
+    expect(ann.server.all(paths.focusSessions)).toMatchObject([session]);
   },
 );
 

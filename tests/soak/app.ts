@@ -47,6 +47,7 @@ export async function launch(
     steady: () => Math.floor(performance.now()),
   });
   await clock.restore();
+  if (!storage.full) await clock.save();
 
   const backend: Backend = {
     options: { projectId: PROJECT_ID, apiKey: 'demo-key' },

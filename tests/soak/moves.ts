@@ -67,7 +67,7 @@ export function nextMove(world: World, { device, clock, screens }: App, dice: Di
     const { wall, steady, floor } = reading;
     return {
       intent,
-      reading: { ...reading, wall: wall - ago, steady: steady - ago, floor: floor - ago },
+      reading: { ...reading, wall: wall - ago, steady: steady - ago, floor: floor && floor - ago },
       madeAt: trueNow - ago,
     };
   }

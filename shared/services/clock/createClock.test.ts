@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
 import { memoryStorage } from '@/tests/support/memoryStorage';
 
 import { createClock } from './createClock';
@@ -88,4 +88,18 @@ test('a stamp from a fast clock that had never heard the server is dated at the 
   const clock = await device.launch();
   clock.expectReply()(NOON + MINUTE);
   expect(clock.correctionFor(stamp)).toBe(-12 * HOUR);
+});
+
+test('a clock that is nudged back a few seconds moves a stamp by no more, also after a restart', async () => {
+  const device = phone(NOON);
+  const first = await device.launch();
+  first.expectReply()(NOON);
+  device.wall += 5 * HOUR + 4 * SECOND;
+  const stamp = first.read();
+  device.wall -= 4 * SECOND;
+  device.pass(HOUR);
+  await first.save();
+  const clock = await device.launch();
+  clock.expectReply()(NOON + 6 * HOUR);
+  expect(clock.correctionFor(stamp)).toBe(-4 * SECOND);
 });

@@ -1,3 +1,4 @@
+import { CLOCK_TOLERANCE } from '@/domain/input/limits';
 import { clamp, SECOND } from '@/domain/time';
 
 import { type DeviceStorage, scopedStorage } from '../storage';
@@ -5,8 +6,14 @@ import { type DeviceStorage, scopedStorage } from '../storage';
 /** `floor` is the server's last known time, plus how long the app has run since. It is 0 until one is known. */
 type ClockState = { offset: number; floor: number };
 
-/** `putRightBy` is how far the wall clock was seen to be set right. Readings leave that out, so offsets hold. */
-type SavedState = ClockState & { putRightBy?: number };
+type SavedState = ClockState & {
+  /** How far the wall clock was seen to be set right. Readings leave that out, so offsets hold. */
+  putRightBy?: number;
+  /** What the steady clocks of the last few launches would read, had they gone on whenever the app ran. */
+  launches?: [launch: number, steady: number][];
+};
+
+const LAUNCHES_REMEMBERED = 20;
 
 /** Format 1 took its floor from the wall clock, which may have been wrong. */
 const MIGRATIONS = [({ offset }: ClockState): ClockState => ({ offset, floor: 0 })];
@@ -28,6 +35,8 @@ const PRECISION = 2 * SECOND;
 export function createClock(storage: DeviceStorage, time = DEVICE) {
   const saved = scopedStorage<SavedState>(storage, 'clock', MIGRATIONS);
   const launch = Math.random();
+  /** How far each launch's steady clock is ahead of this one's. */
+  const leads = new Map([[launch, 0]]);
   const listeners = new Set<() => void>();
   let offset = 0;
   let anchor = { floor: 0, steady: time.steady() };
@@ -55,8 +64,8 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
    * if the clock was set before. What is known of the time since then rules out one or both, as a rule.
    */
   function trueTimeOf(reading: ClockReading) {
-    const sameLaunch = reading.launch === launch;
-    const latest = now() - (sameLaunch ? time.steady() - reading.steady : 0);
+    const lead = leads.get(reading.launch);
+    const latest = now() - (lead === undefined ? 0 : Math.max(0, time.steady() + lead - reading.steady));
     const candidates = [reading.wall + offset, reading.wall + reading.offset];
     // If the app has run unbroken since, the running time says which it is.
     const measured = candidates.find((candidate) => Math.abs(candidate - latest) <= PRECISION);
@@ -69,8 +78,19 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
     const errorIf = (candidate: number) => Math.abs(candidate - reading.wall - putRightBy);
     const [likeliest] = possible.sort((a, b) => errorIf(a) - errorIf(b));
     if (likeliest !== undefined) return likeliest;
-    // The clock was set both before and after it. Across a restart, only the floor keeps readings apart.
-    return sameLaunch ? clamp(timeOf(reading), reading.floor, latest) : reading.floor || latest;
+    // The clock was set both before and after it. The app may have been closed for long since, so there the
+    // floor is nearer the truth, unless the clock was only nudged.
+    const isNear = reading.launch === launch || timeOf(reading) - latest <= CLOCK_TOLERANCE;
+    return isNear ? clamp(timeOf(reading), reading.floor, latest) : reading.floor || latest;
+  }
+
+  /** The saved state also tells of earlier launches, and of other tabs. */
+  async function load() {
+    const stored = await saved.get('state');
+    for (const [other, steady] of stored?.launches ?? []) {
+      if (!leads.has(other)) leads.set(other, steady - time.steady());
+    }
+    return stored;
   }
 
   return {
@@ -82,9 +102,15 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
       const correction = Math.round(trueTimeOf(reading) - timeOf(reading));
       return Math.abs(correction) > PRECISION ? correction : 0;
     },
-    save: () => saved.put('state', { offset, floor: read().floor, putRightBy }),
+    async save() {
+      await load();
+      const { floor, steady } = read();
+      const newest = [...leads].sort(([, a], [, b]) => a - b).slice(0, LAUNCHES_REMEMBERED);
+      const launches: SavedState['launches'] = newest.map(([other, lead]) => [other, steady + lead]);
+      await saved.put('state', { offset, floor, putRightBy, launches });
+    },
     async restore() {
-      const stored = await saved.get('state');
+      const stored = await load();
       offset = stored?.offset ?? 0;
       putRightBy = stored?.putRightBy ?? 0;
       anchor = { floor: stored?.floor ?? 0, steady: time.steady() };

@@ -1,4 +1,4 @@
-import { applyAction, definitionOf, dependenciesOf, photoOf, subjectOf } from '@/domain/actions';
+import { applyAction, definitionOf, dependenciesOf, inOrder, photoOf, subjectOf } from '@/domain/actions';
 import { MAX_DEADLINE_LEAD } from '@/domain/input/limits';
 import type { Refusal } from '@/domain/input/refusals';
 import { type ChangeSet, createChangeSet, type Documents } from '@/domain/store/changeSet';
@@ -10,10 +10,14 @@ import { isWaiting, type QueuedAction } from './queuedAction';
 export type Knowledge = { memberId: string; cached: Documents; onError(error: unknown): void };
 
 /** The cache, with what the actions take as given. Their photos will be uploaded before they are judged. */
-function withAssumptions(cached: Documents, actions: QueuedAction[]): Documents {
+function withAssumptions(cached: Documents, actions: QueuedAction[], memberId: string): Documents {
   const assumed = new Map<string, Doc>();
+  const subjects = new Set(actions.map((action) => subjectOf(action, memberId)));
   for (const action of actions) {
-    for (const [path, doc] of definitionOf(action).assumes?.(action.payload) ?? []) assumed.set(path, doc);
+    for (const [path, doc] of definitionOf(action).assumes?.(action.payload) ?? []) {
+      // What the queue itself makes may have been dated again since it was shown.
+      if (!subjects.has(path)) assumed.set(path, doc);
+    }
     const photo = photoOf(action);
     if (photo) assumed.set(paths.photos.doc(photo.key), { ...photo, id: photo.key });
   }
@@ -38,22 +42,26 @@ export function forecast(
     }
   }
 
-  const known = withAssumptions(cached, actions);
+  const known = withAssumptions(cached, actions, memberId);
   const applied = createChangeSet(known);
   for (const action of actions) {
     if (action.verdict?.status !== 'applied') continue;
     // The server took it, so a refusal now means that the cache is already further on.
-    const cacheIsAhead = apply(applied, action, known, action.verdict.arrivedAt) !== null;
+    const cacheIsAhead = apply(applied, inOrder(applied, action), known, action.verdict.arrivedAt) !== null;
     if (cacheIsAhead) applied.changes.delete(subjectOf(action, memberId));
   }
 
   const expected = createChangeSet(applied);
   const refusals = new Map<string, Refusal>();
-  for (const action of actions.filter(isWaiting)) {
+  /** The waiting actions, dated as they are to be sent. */
+  const outgoing = new Map<string, QueuedAction>();
+  for (const stamped of actions.filter(isWaiting)) {
+    const action = inOrder(expected, stamped);
+    outgoing.set(action.id, action);
     const refusal = apply(expected, action, applied, arrivedAt);
     if (refusal) refusals.set(action.id, refusal);
   }
-  return { applied, expected, refusals };
+  return { applied, expected, refusals, outgoing };
 }
 
 /** The first instant at which `holds` is false, given that it never turns true again. */

@@ -154,7 +154,8 @@ export async function openQueue(options: QueueOptions) {
       ids.has(action.id) && !action.sent ? { ...action, sent: true } : action,
     );
     // The server takes a batch only if the clock is right now. The corrections are kept once it has said so.
-    const batch = dueBatch().map(withTrueTime);
+    const { outgoing } = forecast(options, actions().map(withTrueTime), clock.now());
+    const batch = dueBatch().map(({ id }) => outgoing.get(id)!);
     // What was added meanwhile, here or in another tab, goes with these in the next round.
     if (batch.length === 0 || batch.some(({ id }) => !ids.has(id)) || closed) return;
     try {
