@@ -38,6 +38,9 @@ test('journey group-link: a stranger goes from a pasted link to a seat, on one A
   await expect(his.getByText('Ann Lee invites you to')).toBeVisible();
   await expect(heading(his, 'Book club')).toBeVisible();
   await expect(his.getByText(/^First due: Today, 11:30/)).toBeVisible();
+  await his.getByRole('link', { name: 'Terms' }).click();
+  await expect(heading(his, 'Terms of use')).toBeVisible();
+  await his.goBack();
   await expect(his).toHaveURL(link);
   await button(his, 'Continue').click();
   await signInByMail(his, live, ben);
@@ -71,8 +74,12 @@ test("a link takes the creator's peer straight in, and tells the next that the g
   await live.makePeers(ann!, ben!);
   const path = `/join/${(await live.command(ann!, 'makeGroupLink', { groupId })).token}`;
 
-  const his = await openApp({ as: ben, path });
+  const his = await openApp({ path });
   await expect(his.getByText(/^1 seat left/)).toBeVisible();
+  await button(his, 'Continue').click();
+  await signInByMail(his, live, ben!);
+  await expect(button(his, 'Join')).toBeVisible();
+  await his.reload();
   await button(his, 'Join').click();
   await expect(his.getByText('5 members')).toBeVisible();
   await button(his, 'Back').click();

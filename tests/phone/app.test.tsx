@@ -228,7 +228,7 @@ test('offline, a phone opens what the first release stored, shows every screen a
   await wait();
   await tap('Go to sign-in');
   await screen.findByText('Check your mail');
-  expect(await openedLink.read()).toBe(GROUP_LINK);
+  expect(await openedLink.read()).toBe(`/(app)${GROUP_LINK}`);
 
   expect(complaints).toEqual([]);
 }, 240_000);

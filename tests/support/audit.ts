@@ -10,6 +10,7 @@ export const allRoutes = () =>
   readdirSync(fromRoot('app'), { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
     .map((file) => `/${file.replace(/\(\w+\)\//g, '').replace(/\/?(index)?\.tsx$/, '')}`)
+    .filter((route, index, routes) => routes.indexOf(route) === index)
     .sort();
 
 /** Goes to an address as the browser's Forward does, without starting the app again. */
