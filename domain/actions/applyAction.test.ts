@@ -18,6 +18,8 @@ const [run, swim] = [tap.unsent({ id }, NOW - 30 * MINUTE), tap.unsent({ id }, N
 const session = sampleSession(run, { id: randomUUID() });
 const [ruleId, commentId, key] = [randomUUID(), randomUUID(), photoKey(id, randomUUID())];
 
+const photo = { key: photoKey(id, randomUUID()), width: 4, height: 3 };
+
 const EVERY_KIND: Intent[] = [
   tap.create(run),
   tap.create(swim),
@@ -26,7 +28,9 @@ const EVERY_KIND: Intent[] = [
   tap.focus({ ...session, state: 'running' }),
   tap.focus(session),
   tap.sessionPhoto(session.id, key),
-  tap.complete(run, { session }),
+  tap.complete(run, { session, photo }),
+  tap.removePhoto(run, photo.key),
+  tap.mute(run),
   tap.react(run, '🔥'),
   tap.comment(run, 'Phew', commentId),
   tap.uncomment(run, commentId),
@@ -51,7 +55,9 @@ function newMember(): Documents {
   docs.set(paths.settings.doc(id), { id, ...DEFAULT_PREFERENCES });
   docs.set<Doc>(paths.accounts.doc(id), account);
   docs.set<Doc>(paths.profiles.doc(id), { id });
-  docs.set<Doc>(paths.photos.doc(key), { id: key });
+  for (const uploaded of [key, photo.key]) {
+    docs.set(paths.photos.doc(uploaded), { ...photo, id: uploaded, ownerId: id, createdAt: NOW, use: null });
+  }
   return docs;
 }
 
