@@ -17,6 +17,7 @@ import {
   subjectOf,
   usagePath,
 } from '.';
+import { announceHiddenPosts } from './takeDowns';
 
 // One call's worth of actions: which the device sends together, and how the server answers each.
 
@@ -156,5 +157,6 @@ export function applyBatch(docs: ChangeSet, batch: Batch, arrival: Arrival) {
       unsettled.add(subjectOf(action, memberId));
     return result;
   });
+  announceHiddenPosts(docs, arrival.committed, arrival.arrivedAt);
   return { results, errors };
 }

@@ -1,18 +1,13 @@
 import { z } from 'zod/v3';
 
-import type { Commitment } from '../commitments/commitment';
-import { photoKeyField } from '../commitments/photo';
+import { photoId, photoKeyField } from '../commitments/photo';
 import { Refusal } from '../input/refusals';
 import type { ChangeSet } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { defineAction } from './defineAction';
 import { withdrawPhoto } from './effects';
 import { onPost, postField } from './lookups';
-
-function othersWhoSee(docs: ChangeSet, { ownerId, visibility, groupId }: Commitment) {
-  if (groupId !== null) return docs.get(paths.groups.doc(groupId))?.memberIds ?? [];
-  return visibility === 'peers' ? (docs.get(paths.access.doc(ownerId))?.peerIds ?? []) : [];
-}
+import { announceTakeDown } from './takeDowns';
 
 /** Takes a post's photo down if it has one, and tells the devices that may hold a copy. The outcome stands. */
 export function takePhotoDown(docs: ChangeSet, commitmentId: string, now: number) {
@@ -24,9 +19,7 @@ export function takePhotoDown(docs: ChangeSet, commitmentId: string, now: number
   docs.update(path, { completion });
   docs.set(paths.completions(commitmentId).doc(completion.id), completion);
   withdrawPhoto(docs, commitment.completion.photo.key, now);
-  for (const id of [commitment.ownerId, ...othersWhoSee(docs, commitment)]) {
-    docs.update(paths.access.doc(id), { photoRemovedAt: now });
-  }
+  announceTakeDown(docs, commitment, now);
 }
 
 export const removePhoto = defineAction({
@@ -41,6 +34,9 @@ export const removePhoto = defineAction({
     const id = use?.kind === 'proof' ? use.commitmentId : post.id;
     const commitment = docs.get(paths.commitments.doc(id));
     if (commitment?.ownerId !== member.id) throw new Refusal('commitment-gone');
-    if (commitment.completion?.photo?.key === photoKey) takePhotoDown(docs, id, arrivedAt);
+    if (commitment.completion?.photo?.key !== photoKey) return;
+    takePhotoDown(docs, id, arrivedAt);
+    // A second upload of it may still be on its way, from another tab or from the background.
+    docs.set(paths.tombstones(member.id).doc(photoId(photoKey)), { id: photoId(photoKey) });
   },
 });

@@ -10,6 +10,8 @@ export const photoKey = (ownerId: string, uuid: string) => `${ownerId}_${uuid}`;
 
 export const photoOwner = (key: string) => key.slice(0, key.lastIndexOf('_'));
 
+export const photoId = (key: string) => key.slice(key.lastIndexOf('_') + 1);
+
 export const photoKeyField = z.string().regex(new RegExp(`^[A-Za-z0-9][\\w-]{0,127}_${UUID_PATTERN}$`));
 
 export const photoSchema = z.object({ key: photoKeyField, width: z.number(), height: z.number() });

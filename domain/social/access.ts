@@ -9,8 +9,8 @@ export type Access = {
   blockedIds: string[];
   /** The operator's doing. The account stays active, but can only be read by its member, exported or deleted. */
   suspension?: { reason: string };
-  /** When a photo that the member could see was last taken down. Their devices then clear their copies. */
-  photoRemovedAt?: number;
+  /** When a post or photo that the member could see was last taken down. Their devices then clear their copies. */
+  takenDownAt?: number;
 };
 
 export const newAccess = (id: string): Access => ({

@@ -7,7 +7,7 @@ import type { Session } from './sessionStore';
 
 type Followers = {
   onSession(session: Session): void;
-  /** A peer, a group or a photo is gone. */
+  /** A peer, a group, a post or a photo is gone. */
   onAccessRevoked(): void;
   onDeleted(): void;
 };
@@ -40,7 +40,7 @@ export function followMember(sync: Sync, { onSession, onAccessRevoked, onDeleted
       sync.watches.expire();
       onAccessRevoked();
     }
-    if (before && before.photoRemovedAt !== access.photoRemovedAt) onAccessRevoked();
+    if (before && before.takenDownAt !== access.takenDownAt) onAccessRevoked();
     if (before?.suspension && !access.suspension) sync.queue.sendNow();
 
     const account = cache.getDoc(own.account);

@@ -10,7 +10,7 @@ import { laidOver } from '@/shared/sync/openOverlay';
 import type { Sync } from '@/shared/sync/openSync';
 import type { ListDescriptor, Viewer } from '@/shared/sync/queries/descriptor';
 import { groupsTodayList } from '@/shared/sync/queries/groups';
-import { ownOpenList, rulesList } from '@/shared/sync/queries/own';
+import { ownOpenList, rulesList, todaysOutcomesList } from '@/shared/sync/queries/own';
 import {
   commentsList,
   dueSoonList,
@@ -21,7 +21,7 @@ import {
 
 import type { Dice } from './dice';
 
-const LISTS = ['feed/due', 'groups:today', 'own/open', 'feed'];
+const LISTS = ['feed/due', 'groups:today', 'own/open', 'own/outcomes', 'feed'];
 
 /** What the app's hooks listen to and show, without React. */
 export function openScreens(sync: Sync, clock: Clock, start: number) {
@@ -46,7 +46,14 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
     const viewer = viewerNow();
     if (!viewer || !looking) return;
     leaveAll();
-    for (const describe of [ownOpenList, rulesList, feedList, dueSoonList, groupsTodayList])
+    for (const describe of [
+      ownOpenList,
+      todaysOutcomesList,
+      rulesList,
+      feedList,
+      dueSoonList,
+      groupsTodayList,
+    ])
       watch(describe(viewer));
   }
 

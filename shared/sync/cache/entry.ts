@@ -1,6 +1,6 @@
 import type { Commitment } from '@/domain/commitments/commitment';
 import { type Access, type Audience, canSee } from '@/domain/social/access';
-import type { Doc } from '@/domain/store/paths';
+import { type Doc, paths } from '@/domain/store/paths';
 
 export type Retention = {
   /**
@@ -15,9 +15,21 @@ export type Retention = {
 };
 
 /** The last that the server said of one document or list. */
-export type Entry<T extends Doc = Doc> = Retention & { docs: T[]; hasMore: boolean };
+export type Entry<T extends Doc = Doc> = Retention & {
+  docs: T[];
+  hasMore: boolean;
+  /** Of other people's saved posts: the last take-down that was known when they were heard. */
+  takenDownAt?: number;
+};
 
 export const isCommitment = (doc: Doc): doc is Commitment => 'deadline' in doc && 'ownerId' in doc;
+
+/** Whether it is a saved list or thread of other people's posts. */
+export const savesOthersPosts = (key: string, { keep, audience, docs }: Entry, memberId: string) =>
+  keep === 'recent' &&
+  audience !== undefined &&
+  audience.ownerId !== memberId &&
+  (key.startsWith(`${paths.commitments.path}/`) || docs.some(isCommitment));
 
 const hasAudience = (doc: Doc): doc is Doc & Audience => 'visibility' in doc;
 

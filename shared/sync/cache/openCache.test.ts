@@ -44,6 +44,36 @@ test("losing a peer drops their items and threads from memory and disk, and keep
   expect([...storage.items.values()].join()).not.toContain('secret');
 });
 
+test.each([false, true])(
+  'a take-down clears saved posts and threads, also across a kill: %s',
+  async (killed) => {
+    const storage = memoryStorage();
+    let cache = await open(storage);
+    const recent = (doc: object, ownerId: string) =>
+      kept([doc], { keep: 'recent', audience: peersOf(ownerId) });
+    const post = (id: string) => recent({ ...item(id, 'bo'), deadline: 1 }, 'bo');
+    cache.put('access/ann', access(['bo'], []));
+    cache.put('peers/bo/outcomes', post('secret-post'));
+    cache.put('commitments/secret-post/comments', recent({ id: 'comment' }, 'bo'));
+    cache.put('commitments/own/comments', recent({ id: 'comment' }, 'ann'));
+    const before = [...storage.items].filter(([key]) => !key.includes('access'));
+
+    cache.put(
+      'access/ann',
+      kept([{ id: 'ann', active: true, peerIds: ['bo'], groupIds: [], takenDownAt: 5 }]),
+    );
+    if (killed) {
+      before.forEach(([key, value]) => storage.items.set(key, value));
+      cache = await open(storage);
+    }
+    expect(JSON.stringify([cache.entries(), [...storage.items]])).not.toContain('secret');
+
+    cache.put('peers/bo/outcomes', post('later'));
+    const keys = (await open(storage)).entries().map(({ key }) => key);
+    expect(keys.sort()).toEqual(['access/ann', 'commitments/own/comments', 'peers/bo/outcomes']);
+  },
+);
+
 describe("a lost peer's saved thread", () => {
   const THREAD = 'commitments/secret-post/comments';
   const thread = kept([{ id: 'secret-comment' }], { keep: 'recent', audience: peersOf('bo') });

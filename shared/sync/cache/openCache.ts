@@ -75,9 +75,11 @@ export async function openCache({ memberId, storage, now, onStorageFault }: Cach
   }
 
   function put(key: string, offered: Entry) {
-    const visible = visiblePart(offered, getDoc<Access>(accessPath));
-    if (visible) store(key, visible);
-    else drop(key);
+    const access = getDoc<Access>(accessPath);
+    const visible = visiblePart(offered, access);
+    if (!visible) return drop(key);
+    const takenDownAt = savesOthersPosts(key, visible, memberId) && access?.takenDownAt;
+    store(key, takenDownAt ? { ...visible, takenDownAt } : visible);
   }
 
   /** Removes another person's commitment from every list, with its thread. */
@@ -95,7 +97,11 @@ export async function openCache({ memberId, storage, now, onStorageFault }: Cach
     const access = getDoc(accessPath);
     for (const { key, entry } of entries()) {
       const rest = withoutLeftGroups(entry, access);
-      if (visiblePart(rest, access) !== entry) put(key, rest);
+      if (access && savesOthersPosts(key, entry, memberId) && entry.takenDownAt !== access.takenDownAt) {
+        // It may hold what was taken down. One that is on screen has a listener to put it right.
+        put(key, { ...rest, keep: undefined });
+        release(key);
+      } else if (visiblePart(rest, access) !== entry) put(key, rest);
     }
   }
 

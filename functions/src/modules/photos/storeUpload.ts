@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { noteLoose, withdrawPhoto } from '@/domain/actions/effects';
-import { type Photo, photoKeyField, photoOwner } from '@/domain/commitments/photo';
+import { type Photo, photoId, photoKeyField, photoOwner } from '@/domain/commitments/photo';
 import type { Size } from '@/domain/commitments/photoSize';
 import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { parseInput } from '@/domain/input/parse';
@@ -32,10 +32,15 @@ function measure(bytes: Buffer): Size {
 }
 
 /** Holds the key for these bytes, so that two uploads at once can't store different ones. */
-function reserve({ db, now }: CallerContext, key: string, bytes: Buffer) {
+function reserve({ db, now, uid }: CallerContext, key: string, bytes: Buffer) {
   const digest = createHash('sha256').update(bytes).digest('hex');
   return transact(db, async (tx) => {
-    const [record, loose] = await tx.getAll(paths.photos.doc(key), paths.loosePhotos.doc(key));
+    const [record, loose, tombstone] = await tx.getAll(
+      paths.photos.doc(key),
+      paths.loosePhotos.doc(key),
+      paths.tombstones(uid).doc(photoId(key)),
+    );
+    if (tombstone) return 'taken-down';
     if (record) {
       if (!record.use) tx.update(paths.photos.doc(key), { expiresAt: now + UPLOAD_LIFETIME });
       return 'already-stored';
@@ -73,7 +78,10 @@ export async function storeUpload(ctx: CallerContext, key: string, bytes: Buffer
   await limitRate(ctx, ctx.uid, 'upload', UPLOAD_RATE);
   await countBytes(bytes.length);
 
-  if ((await reserve(ctx, key, bytes)) === 'already-stored') {
+  const reservation = await reserve(ctx, key, bytes);
+  // No refusal: the device goes on to learn that its action was applied long ago.
+  if (reservation === 'taken-down') return { key, ...size };
+  if (reservation === 'already-stored') {
     if (!(await media.get(key))?.equals(bytes)) throw keyTaken();
     return { key, ...size };
   }
