@@ -7,7 +7,7 @@ import type { ScopedStorage } from '@/shared/services/storage';
 import { queryKeys } from '@/shared/utils/queryKeys';
 
 import { cachedDocuments } from './cachedDocuments';
-import { type Entry, isCommitment, visiblePart, withoutLeftGroups } from './entry';
+import { type Entry, isCommitment, savesOthersPosts, visiblePart, withoutLeftGroups } from './entry';
 import { openDiskCache, type SavedEntry } from './openDiskCache';
 
 type CacheOptions = {
