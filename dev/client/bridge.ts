@@ -3,7 +3,7 @@ import type { PushRecord, PushSetup } from './recordingPush';
 export const CRASH_REPORT_LABEL = 'Crash report:';
 
 /** What a browser test may set before the page loads. */
-export type DevSetup = { hidePanel?: boolean; push?: PushSetup };
+export type DevSetup = { mediaFunction?: string; hidePanel?: boolean; push?: PushSetup };
 
 /** What the dev entry offers to browser tests and to the browser's console. */
 type DevBridge = {

@@ -24,7 +24,7 @@ export const devServices: Services = {
     firestoreSettings: { host: addresses.firestoreHost, ssl: false },
     prepareAuth: (auth) => connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true }),
   },
-  media: createMediaStore(),
+  media: createMediaStore(globalThis.upheldSetup?.mediaFunction),
   push: push.service,
   crashes: { start() {}, report: (error) => console.warn(CRASH_REPORT_LABEL, error) },
   signInProviders: ['apple', 'google'],

@@ -8,21 +8,21 @@ import { queuedPhotos } from './queuedPhotos';
 import { sendFile } from './sendFile';
 import { type Fetch, transferPhoto } from './transferPhoto';
 
-const endpoint = (send: Fetch) => ({
-  fetch: send,
-  loadClient,
-  url: `${services().backend.functionsUrl}/media`,
-});
-
-async function bytesOf(key: string) {
-  const queued = await queuedPhotos.find(key);
-  return queued ? readBytes(queued) : transferPhoto(endpoint(fetch), key);
-}
-
 /** The app's side of the media function. */
-export function createMediaStore(): MediaStore {
+export function createMediaStore(functionName = 'media'): MediaStore {
   const copies = photoCopies();
   const underWay = new Map<string, Promise<string>>();
+
+  const endpoint = (send: Fetch) => ({
+    fetch: send,
+    loadClient,
+    url: `${services().backend.functionsUrl}/${functionName}`,
+  });
+
+  async function bytesOf(key: string) {
+    const queued = await queuedPhotos.find(key);
+    return queued ? readBytes(queued) : transferPhoto(endpoint(fetch), key);
+  }
 
   async function locate(key: string) {
     if (!(await copies.uriOf(key))) await copies.keep(key, bytesOf(key));
