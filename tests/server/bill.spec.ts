@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { paths } from '@/domain/store/paths';
-import { DAY, HOUR } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { byteTallies, DAILY_BYTES } from '@/functions/src/modules/photos/byteQuota';
 import { visiblePhoto } from '@/functions/src/modules/photos/endpoints';
 
+import * as tap from '../support/intents';
 import { greyJpeg } from '../support/jpeg';
 import { addPhoto, newPhotoKey } from '../support/photos';
 import { expect, test } from '../support/server';
@@ -57,4 +60,17 @@ test('an account exports 600 pages a day', async ({ sandbox }) => {
   expect(await exportPage()).toBe('quota-reached');
   sandbox.advance(HOUR);
   expect(await exportPage()).toBe('ok');
+});
+
+test('an account sends 1,000 actions a minute, and one that is sent again counts again', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const batch = Array(100).fill({ ...tap.rename('Annie'), id: randomUUID() });
+  const send = () => verdictOf(sandbox.send(ann, ...batch));
+  for (let sent = 0; sent < 10; sent += 1) expect(await send()).toBe('ok');
+
+  expect(await send()).toBe('too-frequent');
+  sandbox.advance(MINUTE);
+  expect(await send()).toBe('ok');
 });

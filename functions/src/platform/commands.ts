@@ -10,6 +10,7 @@ import { z } from 'zod/v3';
 import { isNewVisit } from '@/domain/accounts/account';
 import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
 import {
+  type CommandInput,
   type CommandName,
   type CommandResult,
   commandSchemas,
@@ -71,7 +72,8 @@ export const commandRunner =
     // The whole call is refused, so a batch gets no verdicts and stays in its device's queue.
     if (access?.suspension && !SUSPENDED_COMMANDS.includes(name)) throw new Refusal('suspended');
 
-    await limitCommandRate(ctx, uid, name);
+    const batchSize = name === 'sendActions' && (input as CommandInput<'sendActions'>).actions.length;
+    await limitCommandRate(ctx, uid, name, batchSize || 1);
     const refusal = commandWordsRefusal(name, input as never);
     if (refusal) throw refusal;
     const caller = { ...ctx, uid, access } as never;

@@ -6,17 +6,24 @@ import { DAY, HOUR, MINUTE } from '@/domain/time';
 import type { ServerContext } from './context';
 import { transact, type Tx } from './store';
 
-export type Rate = { calls: number; per: number };
+/** `weight` is how many calls this one counts as. */
+export type Rate = { calls: number; per: number; weight?: number };
 
 const counters = (uid: string) =>
   collectionAt<{ id: string; calls: number; resetsAt: number }>(`accounts/${uid}/rates`);
 
 /** Counts one call, if the rate has room for it. It makes its transaction's last read. */
-export async function spendRate(tx: Tx, uid: string, id: string, { calls, per }: Rate, now: number) {
+export async function spendRate(
+  tx: Tx,
+  uid: string,
+  id: string,
+  { calls, per, weight = 1 }: Rate,
+  now: number,
+) {
   const stored = await tx.get(counters(uid).doc(id));
   const counter = stored && now < stored.resetsAt ? stored : { id, calls: 0, resetsAt: now + per };
-  if (counter.calls >= calls) return false;
-  tx.set(counters(uid).doc(id), { ...counter, calls: counter.calls + 1 });
+  if (counter.calls + weight > calls) return false;
+  tx.set(counters(uid).doc(id), { ...counter, calls: counter.calls + weight });
   return true;
 }
 
@@ -36,11 +43,11 @@ const RATES: Partial<Record<CommandName, Rate>> = {
   createGroup: { calls: 40, per: HOUR },
   report: { calls: 20, per: HOUR },
   setTimezone: { calls: 10, per: HOUR },
-  // A long-offline queue arrives in a burst.
-  sendActions: { calls: 600, per: MINUTE },
+  // Each action counts, since each is read for. A long-offline queue arrives in a burst.
+  sendActions: { calls: 1000, per: MINUTE },
   // A page holds 300 records, so this is several exports of a very long history.
   exportPage: { calls: 600, per: DAY },
 };
 
-export const limitCommandRate = (ctx: ServerContext, uid: string, name: CommandName) =>
-  limitRate(ctx, uid, name, RATES[name] ?? USUAL_RATE);
+export const limitCommandRate = (ctx: ServerContext, uid: string, name: CommandName, weight: number) =>
+  limitRate(ctx, uid, name, { ...(RATES[name] ?? USUAL_RATE), weight });
