@@ -7,31 +7,17 @@ import { clock, startClock } from '@/shared/services/clock/clock';
 import { useOnline } from '@/shared/services/device/online';
 import { leftForOwnDialog } from '@/shared/services/device/ownDialogs';
 import { watchNetwork } from '@/shared/services/device/watchNetwork';
-import { callServer, loadClient } from '@/shared/services/firebase/callServer';
-import type { Client } from '@/shared/services/firebase/createClient';
-import { connectAs, type Database } from '@/shared/services/firebase/remote';
+import { callServer, loadClient, loadFirebase } from '@/shared/services/firebase/callServer';
+import { connectAs } from '@/shared/services/firebase/remote';
 import { draftPhotos, queuedPhotos } from '@/shared/services/media/queuedPhotos';
 import { reportUnexpected, services } from '@/shared/services/registry';
 import { accountStorage, scopedStorage, storedAccountIds } from '@/shared/services/storage';
 import { openSync, QUEUE_SCOPE } from '@/shared/sync/openSync';
-import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 import { createMutex } from '@/shared/utils/mutex';
 import { newId } from '@/shared/utils/newId';
 
 import { followMember } from './followMember';
 import { setSession, useSession } from './sessionStore';
-
-let database: Database | undefined;
-
-async function loadFirebase(): Promise<[Client, Database]> {
-  await afterFirstFrame();
-  const [client, { createDatabase }] = await Promise.all([
-    loadClient(),
-    import('@/shared/services/firebase/createDatabase'),
-  ]);
-  database ??= createDatabase(client.app, services().backend.firestoreSettings);
-  return [client, database];
-}
 
 /** A member's cache and queue on this device's storage, clock and services. */
 function openAppSync(memberId: string) {
@@ -41,7 +27,9 @@ function openAppSync(memberId: string) {
   return openSync({
     memberId,
     storage: AsyncStorage,
-    remote: connectAs(memberId, loadFirebase),
+    remote: connectAs(memberId, () =>
+      loadFirebase().then(({ appClient, appDatabase }) => [appClient, appDatabase()]),
+    ),
     clock,
     newId,
     uploadPhoto: async (key) => media.upload(await queuedPhotos.uriOf(key), key),

@@ -6,6 +6,7 @@ import { invitingHandle } from '@/domain/social/inviteLinks';
 import { PublicLinks } from '@/features/legal';
 import { Callout } from '@/shared/components/ui/Callout';
 import { Text } from '@/shared/components/ui/Text';
+import { loadFirebase } from '@/shared/services/firebase/callServer';
 
 import { mailedAddress, openedLink } from '../services/notes';
 import { AddressStep } from './AddressStep';
@@ -34,6 +35,8 @@ export function CodeSignInScreen() {
 
   useEffect(() => {
     void mailedAddress.read().then((email) => email && setStep({ email, mailed: true }));
+    // It arrives while the address is typed. After a failure here, sending the code tries again.
+    loadFirebase().catch(() => undefined);
   }, []);
 
   return (

@@ -7,6 +7,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
 import { failureMessage } from '@/shared/services/failures';
 import { services } from '@/shared/services/registry';
+import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 
 import { AppleButton, type ProviderButtonProps } from './AppleButton';
 
@@ -16,8 +17,10 @@ const GoogleButton = (props: ProviderButtonProps) => (
 
 const BUTTONS = { apple: AppleButton, google: GoogleButton };
 
-const prepare = async (provider: SignInProvider) =>
-  (await import('../services/signInWith')).prepareSignIn(provider);
+async function prepare(provider: SignInProvider) {
+  await afterFirstFrame();
+  return (await import('../services/signInWith')).prepareSignIn(provider);
+}
 
 export function ProviderButtons() {
   const providers = services().signInProviders;

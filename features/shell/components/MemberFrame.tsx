@@ -7,6 +7,7 @@ import { SyncBanner } from '@/features/pending';
 import { useReturnFromPicker } from '@/features/proof';
 import { RemindersHost } from '@/features/reminders';
 import { MilestoneHost } from '@/features/streak';
+import { useImageLibrary } from '@/shared/components/photos/useImageLibrary';
 import { MemberProvider, useMember } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import type { MemberDocs } from '@/shared/session/sessionStore';
@@ -32,6 +33,8 @@ const screenLayout: ComponentProps<typeof Stack>['screenLayout'] = ({ route, chi
 /** Apart from the frame, which would otherwise redraw on every navigation. */
 function PickerHost() {
   useReturnFromPicker();
+  // Fetched ahead, so that a photo picked offline can be shown.
+  useImageLibrary();
   return null;
 }
 

@@ -1,12 +1,15 @@
-import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
+
+import { useImageLibrary } from './useImageLibrary';
 
 type Props = { uri: string; label?: string; fit?: 'cover' | 'contain'; onError?(): void };
 
 /** A picture on this device, filling its parent. */
 export function Picture({ uri, label = '', fit = 'cover', onError }: Props) {
+  const library = useImageLibrary();
+  if (!library) return null;
   return (
-    <Image
+    <library.Image
       // A recycled row must not show the last row's picture, even for a frame.
       key={uri}
       source={{ uri }}

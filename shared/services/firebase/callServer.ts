@@ -5,11 +5,13 @@ import { useOnline } from '../device/online';
 import { OfflineError, withTimeLimit } from '../failures';
 import type { Client } from './createClient';
 
-/** Firebase loads on first use: the first screen draws without it. */
-export async function loadClient() {
-  await afterFirstFrame();
-  return (await import('./appClient')).appClient;
-}
+/**
+ * The first screen draws without Firebase. It comes as one download, since Expo would put what its parts share
+ * into the first.
+ */
+export const loadFirebase = () => afterFirstFrame().then(() => import('./appClient'));
+
+export const loadClient = async () => (await loadFirebase()).appClient;
 
 async function askNow<Result>(ask: (client: Client) => Promise<Result>) {
   if (!useOnline.getState()) throw new OfflineError();
