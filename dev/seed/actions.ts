@@ -11,7 +11,8 @@ import { rulesWithIds } from '@/domain/store/queries';
 import { HOUR } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/platform/context';
 import { activeCaller } from '@/functions/src/platform/members';
-import { reader } from '@/functions/src/platform/store';
+import { withShard } from '@/functions/src/platform/shards';
+import { dataOf, reader } from '@/functions/src/platform/store';
 
 export type Identified = { id: string };
 
@@ -66,7 +67,7 @@ export function actionsOn(link: ServerLink) {
   }
 
   async function set<T extends object>(path: DocPath<T>, data: NoInfer<T>) {
-    await db.doc(path).set(data);
+    await db.doc(path).set(withShard(path, data));
     return data;
   }
 
@@ -84,8 +85,7 @@ export function actionsOn(link: ServerLink) {
     get: read.get,
     set,
     update: <T>(path: DocPath<T>, fields: Partial<NoInfer<T>>) => db.doc(path).update(fields as object),
-    all: async <T>({ path }: Collection<T>) =>
-      (await db.collection(path).get()).docs.map((doc) => doc.data() as T),
+    all: async <T>({ path }: Collection<T>) => (await db.collection(path).get()).docs.map(dataOf<T>),
 
     addNewcomer,
 

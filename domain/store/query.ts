@@ -22,6 +22,8 @@ export type QuerySpec<T extends Doc> = {
   collectionGroup?: true;
   where?: Filter<T>[];
   orderBy?: Order<T>;
+  /** On the server, orders the ties. A document that lacks this field is in neither the result nor its index. */
+  thenBy?: FieldName<T>;
   limit: number;
 };
 

@@ -1,10 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
-import { onSchedule } from 'firebase-functions/scheduler';
+import type { IntParam } from 'firebase-functions/params';
 
-import { SECOND } from '@/domain/time';
-
+import { jobEndpoints } from './jobEndpoints';
 import { deletionEndpoints } from './modules/deletion';
 import { joiningEndpoints } from './modules/joining';
 import { mailEndpoints } from './modules/mail/unsubscribe';
@@ -13,13 +12,13 @@ import { photoEndpoints } from './modules/photos/endpoints';
 import { signInEndpoints } from './modules/signIn';
 import { commandEndpoints } from './platform/commands';
 import type { Deployment, ServerServices } from './platform/context';
-import { JOB_TIME_LIMIT } from './platform/jobs';
-import { runCommand, runHourlyJob, runMailJob, runMinuteJob } from './registry';
+import { runCommand } from './registry';
 
 /** Every Cloud Function, on the services that an entry point hands in. */
 export function buildServer(
   makeServices: (db: Firestore, auth: Auth) => ServerServices,
   options: Deployment['options'] = {},
+  jobFunctions?: IntParam,
 ) {
   const app = initializeApp();
   // Parameters and secrets can be read only while a function runs.
@@ -33,11 +32,6 @@ export function buildServer(
     },
   };
 
-  const scheduled = (schedule: string, job: typeof runMinuteJob) =>
-    onSchedule({ ...options, schedule, timeoutSeconds: JOB_TIME_LIMIT / SECOND, memory: '512MiB' }, () =>
-      job(deployment.context()),
-    );
-
   return {
     ...signInEndpoints(deployment),
     ...openIdEndpoints(deployment),
@@ -46,8 +40,6 @@ export function buildServer(
     ...deletionEndpoints(deployment),
     ...photoEndpoints(deployment),
     ...mailEndpoints(deployment),
-    minuteJob: scheduled('* * * * *', runMinuteJob),
-    mailJob: scheduled('* * * * *', runMailJob),
-    hourlyJob: scheduled('17 * * * *', runHourlyJob),
+    ...jobEndpoints(deployment, jobFunctions),
   };
 }

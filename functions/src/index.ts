@@ -1,15 +1,19 @@
 import { projectID } from 'firebase-functions/params';
 
 import { buildServer } from './buildServer';
+import { migrationTriggers } from './modules/migration';
 import { openIdClients } from './modules/openId/clients';
-import { readParameters, secrets } from './parameters';
+import { jobFunctions, readParameters, secrets, servesRelease1 } from './parameters';
 import { createFirestoreMediaStore } from './platform/firestoreMediaStore';
 import { createInboxPush } from './platform/inboxPush';
 import { smtpServices } from './platform/smtpMailer';
 
 const IMPLICIT_TLS_PORT = 465;
 
-module.exports = buildServer(
+/** An instance answers 80 requests at once. Without a limit, each function may start a hundred. */
+const maxInstances = 10;
+
+const server = buildServer(
   (db) => {
     const given = readParameters();
     const mail = smtpServices(
@@ -36,6 +40,8 @@ module.exports = buildServer(
       functionsUrl: `https://us-central1-${projectID.value()}.cloudfunctions.net`,
     };
   },
-  // An instance answers 80 requests at once. Without a limit, each function may start a hundred.
-  { secrets, maxInstances: 10 },
+  { secrets, maxInstances },
+  jobFunctions,
 );
+
+module.exports = { ...server, ...migrationTriggers({ maxInstances, omit: servesRelease1.equals(false) }) };

@@ -1,10 +1,17 @@
-import { defineInt, defineJsonSecret, defineSecret, defineString } from 'firebase-functions/params';
+import {
+  defineBoolean,
+  defineInt,
+  defineJsonSecret,
+  defineSecret,
+  defineString,
+} from 'firebase-functions/params';
 import { z } from 'zod/v3';
 
 import { emailField } from '@/domain/accounts/signIn';
 import { parseSettings, secureUrlField } from '@/domain/input/parse';
 
 import { providerKeysSchema } from './modules/openId/clients';
+import { SHARD_COUNT } from './platform/shards';
 
 export const secrets = [
   defineSecret('HASH_KEY'),
@@ -12,7 +19,17 @@ export const secrets = [
   defineJsonSecret('PROVIDER_KEYS'),
 ];
 
+export const jobFunctions = defineInt('JOB_FUNCTIONS', {
+  default: 1,
+  description: `How many functions share the scheduled work, from 1 to ${SHARD_COUNT}`,
+});
+
+export const servesRelease1 = defineBoolean('SERVES_RELEASE_1', {
+  description: 'Whether apps of 1.x still use this project: true or false',
+});
+
 const parameters = [
+  jobFunctions,
   defineString('SMTP_HOST'),
   defineInt('SMTP_PORT', { default: 465 }),
   defineString('SMTP_USER'),
@@ -33,6 +50,7 @@ const schema = z.object({
   HASH_KEY: z.string().min(32, 'needs at least 32 characters'),
   SMTP_PASSWORD: text,
   PROVIDER_KEYS: providerKeysSchema,
+  JOB_FUNCTIONS: z.number().min(1).max(SHARD_COUNT),
   SMTP_HOST: text,
   SMTP_PORT: z.number().min(1),
   SMTP_USER: text,

@@ -6,6 +6,7 @@ import { exportsModule } from './modules/exports';
 import { groupsModule } from './modules/groups';
 import { joiningModule } from './modules/joining';
 import { mailModule } from './modules/mail';
+import { migrationModule } from './modules/migration';
 import { nudgesModule } from './modules/nudges';
 import { outcomesModule } from './modules/outcomes';
 import { peersModule } from './modules/peers';
@@ -37,26 +38,32 @@ export const runCommand = commandRunner({
   ...exportsModule.commands,
 });
 
-/** The most urgent first. */
+const { deadlines, threadSweeps } = outcomesModule.minuteSteps;
+const { inactivityReminders, clearOldNotices } = remindersModule.hourlySteps;
+
+/** The most urgent first. A streak says when it lapses, so nobody waits for its reset. */
 const minuteSteps: Record<string, JobStep> = {
-  ...outcomesModule.minuteSteps,
-  ...streaksModule.minuteSteps,
+  deadlines,
   ...recurringModule.minuteSteps,
   ...remindersModule.minuteSteps,
   ...challengesModule.minuteSteps,
+  ...streaksModule.minuteSteps,
+  ...migrationModule.minuteSteps,
+  threadSweeps,
   ...deletionModule.minuteSteps,
 };
 
 const hourlySteps: Record<string, JobStep> = {
+  ...safetyModule.hourlySteps,
+  inactivityReminders,
   ...signInModule.hourlySteps,
   ...photosModule.hourlySteps,
   ...recurringModule.hourlySteps,
-  ...remindersModule.hourlySteps,
-  ...safetyModule.hourlySteps,
+  clearOldNotices,
 };
 
-export const runMinuteJob = (ctx: ServerContext) => runSteps(minuteSteps, ctx);
+export const runMinuteJob = (ctx: ServerContext, shards?: number[]) => runSteps(minuteSteps, ctx, shards);
 
 export const runMailJob = (ctx: ServerContext) => runSteps(mailModule.mailSteps, ctx);
 
-export const runHourlyJob = (ctx: ServerContext) => runSteps(hourlySteps, ctx);
+export const runHourlyJob = (ctx: ServerContext, shards?: number[]) => runSteps(hourlySteps, ctx, shards);

@@ -85,3 +85,21 @@ test('a query that no index could serve is named', () => {
   expect(() => planFor({ from, where: [['days.2027-01-01', '==', 1]] })).toThrow(/sample uses days.*exempt/);
   expect(() => planFor({ where: [['at', '>', 1]], orderBy: ['name', 'asc'] })).toThrow('not ordered by');
 });
+
+test("no index that the jobs read of a member's documents begins with a time", () => {
+  const sharded = deployed.indexes.filter(({ fields }) =>
+    fields.some(({ fieldPath }) => fieldPath === 'shard'),
+  );
+  expect(new Set(sharded.map(({ collectionGroup }) => collectionGroup))).toEqual(
+    new Set(['accounts', 'commitments', 'inbox', 'streaks']),
+  );
+  for (const { collectionGroup, queryScope, fields } of sharded) {
+    expect(fields[0]!.fieldPath).toBe('shard');
+    const time = fields.find(({ fieldPath }) => /At$|^deadline$/.test(fieldPath))!.fieldPath;
+    const own = deployed.fieldOverrides.find(
+      (one) => one.collectionGroup === collectionGroup && one.fieldPath === time,
+    );
+    // Without an override a field is indexed within its collection, and not across collections.
+    expect(own?.indexes, time).toEqual(queryScope === 'COLLECTION' ? [] : undefined);
+  }
+});

@@ -1,6 +1,7 @@
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 import { failOverdue } from '@/functions/src/modules/outcomes/failOverdue';
+import { runSteps } from '@/functions/src/platform/jobs';
 
 import { addGroup, addRule, catchUp } from '../support/groups';
 import { expect, test } from '../support/server';
@@ -30,7 +31,10 @@ test('overlapping runs count each of several pages of misses once', async ({ san
   for (const member of members)
     await Promise.all(Array.from({ length: 260 }, () => sandbox.addCommitment(member)));
   sandbox.advance(HOUR);
-  await Promise.all([failOverdue(sandbox.context()), failOverdue(sandbox.context())]);
+  await Promise.all([
+    runSteps({ failOverdue }, sandbox.context()),
+    runSteps({ failOverdue }, sandbox.context()),
+  ]);
 
   expect((await sandbox.all(paths.commitments)).filter(({ state }) => state === 'failed')).toHaveLength(520);
   for (const { id } of members) {
@@ -51,7 +55,7 @@ test('a completion that lands after the job found it overdue stays done, and the
     await sandbox.complete(kept, { completedAt: kept.deadline - 1 });
     return runTransaction(work);
   };
-  await failOverdue(sandbox.context());
+  await runSteps({ failOverdue }, sandbox.context());
 
   const stored = await Promise.all([kept, missed].map(({ id }) => sandbox.get(paths.commitments.doc(id))));
   expect(stored).toMatchObject([{ state: 'done' }, { state: 'failed' }]);

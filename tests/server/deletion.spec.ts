@@ -6,6 +6,7 @@ import { purge, resumePurges } from '@/functions/src/modules/deletion/purge';
 import { codeRecordId, codeRecords } from '@/functions/src/modules/signIn/codeRecords';
 import { requestCode } from '@/functions/src/modules/signIn/requestCode';
 import type { ServerContext } from '@/functions/src/platform/context';
+import { runSteps } from '@/functions/src/platform/jobs';
 import { runCommand } from '@/functions/src/registry';
 
 import { NETWORK } from '../support/addresses';
@@ -108,7 +109,7 @@ test('an old token brings nothing back, and a new account with the same names st
   const expected = await everyDocument(sandbox.db);
   for (const path of bookkeeping(old)) delete expected[path];
   sandbox.advance(2 * HOUR);
-  await resumePurges(sandbox.context());
+  await runSteps({ resumePurges }, sandbox.context());
 
   expect(await everyDocument(sandbox.db)).toEqual(expected);
   expect(await revive()).toBe('no-account');

@@ -26,11 +26,38 @@ test('the functions are locked to the versions that the tests run, from no parti
   expect(JSON.stringify(lock)).not.toContain('"resolved"');
 });
 
-test('every deployed function has a limit on its instances', () => {
+type Endpoint = { maxInstances: unknown; omit?: false | { value(): boolean } };
+
+function declaredFunctions(): Record<string, { __endpoint: Endpoint }> {
   Object.assign(process.env, emulatorEnvironment(addresses));
-  const deployed: Record<string, { __endpoint: { maxInstances: unknown } }> = createRequire(__filename)(
-    fromRoot('functions/src/index.ts'),
+  return createRequire(__filename)(fromRoot('functions/src/index.ts'));
+}
+
+test('the parameters choose how many job functions are deployed, and whether the triggers are', () => {
+  function deployedWith(parameters: object) {
+    Object.assign(process.env, parameters);
+    return Object.entries(declaredFunctions())
+      .flatMap(
+        ([
+          name,
+          {
+            __endpoint: { omit },
+          },
+        ]) => (/Job|shard/.test(name) && !(omit && omit.value()) ? name : []),
+      )
+      .sort()
+      .join(' ');
+  }
+  expect(deployedWith({ JOB_FUNCTIONS: '2', SERVES_RELEASE_1: 'false' })).toBe(
+    'hourlyJob hourlyJob2 mailJob minuteJob minuteJob2',
   );
+  expect(deployedWith({ JOB_FUNCTIONS: '1', SERVES_RELEASE_1: 'true' })).toBe(
+    'hourlyJob mailJob minuteJob shardAccount shardCommitment shardNotice shardStreak',
+  );
+});
+
+test('every deployed function has a limit on its instances', () => {
+  const deployed = declaredFunctions();
   expect(Object.keys(deployed)).toContain('api');
   for (const [name, { __endpoint }] of Object.entries(deployed))
     expect(__endpoint.maxInstances, name).toBe(10);
@@ -41,6 +68,7 @@ test('every bad parameter is refused by name', () => {
     HASH_KEY: 'k'.repeat(32),
     SMTP_PASSWORD: 'password',
     PROVIDER_KEYS: '{}',
+    JOB_FUNCTIONS: '1',
     SMTP_HOST: 'smtp.upheld.test',
     SMTP_PORT: '465',
     SMTP_USER: 'upheld',

@@ -5,7 +5,10 @@ import { fromRoot } from '@/dev/stack/paths';
 import { ACTIONS } from '@/domain/actions';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
+import { migrationTriggers } from '@/functions/src/modules/migration';
+import { addShards, passPath } from '@/functions/src/modules/migration/addShards';
 import { storeUpload } from '@/functions/src/modules/photos/storeUpload';
+import { ALL_SHARDS, shardOf } from '@/functions/src/platform/shards';
 import { createClock } from '@/shared/services/clock/createClock';
 import { openSync } from '@/shared/sync/openSync';
 
@@ -140,6 +143,8 @@ test('a database of format 1 takes new actions, goes on through the job, and los
   });
 
   await sandbox.command(priya, 'deleteAccount', { handle: priya.handle });
+  // The first run gives out the shards.
+  await sandbox.runJob();
   await catchUp(sandbox, sandbox.now() + DAY + 2 * HOUR);
   const chapter = (await sandbox.get(paths.commitments.doc(id)))!;
   expect([chapter.commentCount, Object.keys(chapter.reactions).length]).toEqual([1, 2]);
@@ -152,4 +157,62 @@ test('a database of format 1 takes new actions, goes on through the job, and los
   expect(
     commitments.filter(({ title, state }) => title.startsWith('Stretch') && state === 'open'),
   ).toHaveLength(4);
+});
+
+const runOutOfTime = (sandbox: Sandbox) =>
+  addShards({ ...sandbox.context(), shards: ALL_SHARDS, hasTime: () => false, takeTurn: () => true });
+
+test('runs with time for one page each add every shard, and change nothing else', async ({ sandbox }) => {
+  await runOutOfTime(sandbox);
+  expect(await sandbox.get(passPath)).toMatchObject({
+    part: 0,
+    after: expect.stringMatching(/^commitments/),
+  });
+  for (let run = 0; run < 4; run++) await runOutOfTime(sandbox);
+
+  const expected = DATABASE.map(([path, doc]) => {
+    const [collection, id, beneath = 'inbox'] = path.split('/');
+    if (collection === 'commitments' && doc.state === 'open') return { ...doc, shard: shardOf(doc.ownerId) };
+    return ['accounts', 'streaks'].includes(collection) && beneath === 'inbox'
+      ? { ...doc, shard: shardOf(id) }
+      : doc;
+  });
+  const stored = await sandbox.db.getAll(...DATABASE.map(([path]) => sandbox.db.doc(path)));
+  expect(stored.map((doc) => doc.data())).toEqual(expected);
+});
+
+test('what falls due before it has a shard, or is written behind a pass, is still handled', async ({
+  sandbox,
+}) => {
+  const overdue = async () =>
+    (await sandbox.all(paths.commitments)).filter(
+      ({ state, deadline }) => state === 'open' && deadline <= sandbox.now(),
+    );
+  await sandbox.runJob(sandbox.now() + DAY);
+  const [waiting] = await overdue();
+  await sandbox.db
+    .doc(paths.commitments.doc('0'))
+    .set({ ...waiting!, id: '0', recurringId: null, groupId: null });
+  await catchUp(sandbox, sandbox.now() + MINUTE);
+  expect(await overdue()).toMatchObject([{ id: '0' }]);
+
+  await catchUp(sandbox, sandbox.now() + HOUR);
+  expect(await overdue()).toEqual([]);
+  await sandbox.runJob(sandbox.now() + HOUR);
+  expect(await sandbox.get(passPath)).toMatchObject({ dueAt: null });
+});
+
+test('a trigger gives its shard to what release 1 writes later, unless that is gone again', async ({
+  sandbox,
+}) => {
+  const { shardCommitment } = migrationTriggers({});
+  const open = (await sandbox.all(paths.commitments)).filter(({ state }) => state === 'open');
+  const [kept, deleted] = await sandbox.db.getAll(
+    ...open.map(({ id }) => sandbox.db.doc(paths.commitments.doc(id))),
+  );
+  await deleted!.ref.delete();
+  for (const after of [kept, deleted]) await shardCommitment.run({ data: { after } } as never);
+
+  expect((await kept!.ref.get()).data()).toEqual({ ...open[0], shard: shardOf(open[0]!.ownerId) });
+  expect((await deleted!.ref.get()).exists).toBe(false);
 });

@@ -5,6 +5,7 @@ import { editedFields } from '@/domain/commitments/commitment';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { morningReminders } from '@/functions/src/modules/reminders/steps';
+import { runSteps } from '@/functions/src/platform/jobs';
 import manifest from '@/package.json';
 
 import { at } from '../support/domainSamples';
@@ -134,7 +135,7 @@ test('the morning reminder counts today’s occurrences before they are made, bu
   sandbox.setTime('2027-02-10T08:00Z');
   await sandbox.complete(stretch.on('2027-02-10'));
 
-  await morningReminders(sandbox.context());
+  await runSteps({ morningReminders }, sandbox.context());
   expect(sandbox.notices).toMatchObject([{ notice: { title: '1 commitment due today', body: 'Read' } }]);
 });
 

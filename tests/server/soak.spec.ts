@@ -4,6 +4,7 @@ import type { Action } from '@/domain/actions';
 import { outcomesModule } from '@/functions/src/modules/outcomes';
 import { recurringModule } from '@/functions/src/modules/recurring';
 import type { ServerContext } from '@/functions/src/platform/context';
+import { runSteps } from '@/functions/src/platform/jobs';
 import type { Remote } from '@/shared/services/firebase/remote';
 
 import { soak } from '../soak/soak';
@@ -19,10 +20,8 @@ const SHORT_RUN = {
   troubles: 1,
   movesAVisit: 15,
   // The whole job would also work through the reminders of every other test's members.
-  async job(ctx: ServerContext) {
-    await recurringModule.minuteSteps.occurrences(ctx);
-    await outcomesModule.minuteSteps.deadlines(ctx);
-  },
+  job: (ctx: ServerContext) =>
+    runSteps({ ...recurringModule.minuteSteps, deadlines: outcomesModule.minuteSteps.deadlines }, ctx),
 };
 
 // A run opens the app on each device several times, and waits for its queue to empty.

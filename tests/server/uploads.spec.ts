@@ -2,6 +2,7 @@ import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 import { clearExpiredUploads } from '@/functions/src/modules/photos/clearPhotos';
 import { UPLOAD_LIFETIME } from '@/functions/src/modules/photos/storeUpload';
+import { runSteps } from '@/functions/src/platform/jobs';
 
 import { greyJpeg } from '../support/jpeg';
 import { addPhoto, newPhotoKey } from '../support/photos';
@@ -82,7 +83,7 @@ test('a photo that is attached just after the job has found it expired is kept',
   const commitment = await sandbox.addCommitment(ann, { requiresProof: true });
 
   beforeNext(sandbox.db, 'runTransaction', () => sandbox.complete(commitment, { photoKey }));
-  await clearExpiredUploads(sandbox.context());
+  await runSteps({ clearExpiredUploads }, sandbox.context());
 
   expect((await sandbox.get(paths.commitments.doc(commitment.id)))?.completion?.photo?.key).toBe(photoKey);
   expect(sandbox.files.has(photoKey)).toBe(true);

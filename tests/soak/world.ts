@@ -9,7 +9,7 @@ import { GROUP_SEATS } from '@/domain/input/limits';
 import { occurrenceId } from '@/domain/recurrence/occurrences';
 import { DAY, localDate, localTime, MINUTE } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/platform/context';
-import type { JobStep } from '@/functions/src/platform/module';
+import type { ServerContext } from '@/functions/src/platform/context';
 import type { Remote } from '@/shared/services/firebase/remote';
 import type { RefusedAction } from '@/shared/sync/queue/queuedAction';
 import { createMutex } from '@/shared/utils/mutex';
@@ -44,7 +44,7 @@ export type Plan = Pick<ServerContext, 'db' | 'auth'> & {
   /** How often members make each move, in place of the usual mix. */
   moves?: Partial<Record<Move, number>>;
   /** Runs in place of the whole minute job. */
-  job?: JobStep;
+  job?(ctx: ServerContext): Promise<void>;
   /** Stands between the queue and the server, for a run that is meant to fail. */
   tamper?(remote: Remote): Remote;
 };

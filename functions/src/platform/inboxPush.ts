@@ -5,6 +5,7 @@ import { paths } from '@/domain/store/paths';
 
 import type { PushService } from './context';
 import { outbox } from './outbox';
+import { withShard } from './shards';
 import { ignoreExisting, transact, writer } from './store';
 
 /** Stores a notice once, with its mail if it has one. */
@@ -19,7 +20,7 @@ export const createInboxPush = (db: Firestore): PushService => ({
     }
 
     // The sender has just read the account. If it was deleted since, the purge's last pass clears this.
-    const batch = db.batch().create(db.doc(path), notice);
+    const batch = db.batch().create(db.doc(path), withShard(path, notice));
     if (mail) writer(db, batch).set(outbox.doc(mail.id), mail);
     await batch.commit().catch(ignoreExisting);
   },

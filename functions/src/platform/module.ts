@@ -21,8 +21,16 @@ export type Handler<Name extends CommandName> = (
 
 export type Handlers = { [Name in CommandName]: Handler<Name> };
 
+export type JobContext = ServerContext & {
+  /** Whose documents this function handles. */
+  shards: number[];
+  hasTime(): boolean;
+  /** False once a member has had their turn. The step then runs again for the rest, after all the others. */
+  takeTurn(memberId: string): boolean;
+};
+
 /** A step asks only for what is due, and is safe to run late, twice, at once with itself, or half-way. */
-export type JobStep = (ctx: ServerContext) => Promise<void>;
+export type JobStep = (ctx: JobContext) => Promise<void>;
 
 /** What one module of the server adds to the command function and the scheduled jobs. */
 export type ServerModule = {

@@ -45,6 +45,8 @@ function openSnapshot(read: Reader) {
       docs.has(path) && isDeepStrictEqual(docs.get(path) ?? null, doc),
     lacksAny: () => wantedDocs.size + wantedLists.size > 0,
     async fetchWanted() {
+      // A list may be wanted only because a document seemed to be missing. If not, the next run asks again.
+      if (wantedDocs.size > 0) wantedLists.clear();
       await Promise.all([
         fetchDocs([...wantedDocs]),
         ...[...wantedLists].map(async ([key, spec]) => lists.set(key, await read.list(spec))),

@@ -25,7 +25,8 @@ const settled = <T>(items: T[]): T[] =>
   [...new Set(items.map((item) => JSON.stringify(item)))].sort().map((item) => JSON.parse(item));
 
 /** The index that answers a query in one scan: the fields that it matches, then the one that it walks. */
-function indexFor(name: string, { from, collectionGroup: isGroup, where = [], orderBy }: AnyQuery): Index {
+function indexFor(name: string, query: AnyQuery): Index {
+  const { from, collectionGroup: isGroup, where = [], orderBy, thenBy } = query;
   const ranged = where.filter(([, operator]) => /[<>]/.test(operator)).map(([field]) => field);
   const [walked, direction] = orderBy ?? ([ranged[0], 'asc'] as const);
   if (ranged.some((field) => field !== walked)) {
@@ -38,7 +39,11 @@ function indexFor(name: string, { from, collectionGroup: isGroup, where = [], or
       fieldPath,
       ...MODES[operator === 'array-contains' ? 'contains' : 'asc'],
     }));
-  const fields = [...settled(matched), ...(walked ? [{ fieldPath: walked, ...MODES[direction] }] : [])];
+  const fields = [
+    ...settled(matched),
+    ...(walked ? [{ fieldPath: walked, ...MODES[direction] }] : []),
+    ...(thenBy ? [{ fieldPath: thenBy, ...MODES.asc }] : []),
+  ];
 
   const collectionGroup = collectionName(from);
   // An exemption leaves composite indexes alone.

@@ -5,7 +5,7 @@ import { parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
 
-import { forEachDue } from '../../platform/jobs';
+import { forEachDue, unsharded } from '../../platform/jobs';
 import { activeCaller, activeMembers } from '../../platform/members';
 import type { Handler, ServerModule } from '../../platform/module';
 import { reader, transact } from '../../platform/store';
@@ -54,7 +54,8 @@ const askForRematch: Handler<'askForRematch'> = async (ctx, { groupId }) => {
 export const challengesModule = {
   commands: { setChallenge, callOffChallenge, askForRematch },
   minuteSteps: {
-    challenges: (ctx) =>
+    challenges: unsharded((ctx) =>
       forEachDue(ctx, groupsWithChallengeDue(ctx.now), (group) => settleChallenge(ctx, group)),
+    ),
   },
 } satisfies ServerModule;

@@ -4,6 +4,7 @@ import { paths } from '@/domain/store/paths';
 
 import { callable } from '../../platform/commands';
 import type { Deployment } from '../../platform/context';
+import { unsharded } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
 import { reader } from '../../platform/store';
 import { closeAccount } from './closeAccount';
@@ -19,5 +20,5 @@ export const deletionEndpoints = ({ context, options }: Deployment) => ({
 
 export const deletionModule = {
   commands: { deleteAccount: closeAccount },
-  minuteSteps: { resumePurges },
+  minuteSteps: { resumePurges: unsharded(resumePurges) },
 } satisfies ServerModule;

@@ -3,7 +3,7 @@ import { groupLinksBy, groupsSeating } from '@/domain/store/queries';
 import type { QuerySpec } from '@/domain/store/query';
 
 import type { MemberContext } from '../../platform/module';
-import { reader, toQuery } from '../../platform/store';
+import { dataOf, reader, toQuery } from '../../platform/store';
 import * as own from '../accounts/queries';
 import { decisionsAbout } from '../safety/queries';
 
@@ -30,7 +30,7 @@ const paged =
     const { docs } = await (after ? query.startAfter(await db.doc(after).get()) : query).get();
     return {
       docs: docs.map((doc) => ({
-        ...(doc.data() as T),
+        ...dataOf<T>(doc),
         ...(parentField ? { [parentField]: doc.ref.parent.parent?.id } : {}),
       })),
       last: docs[spec.limit - 1]?.ref.path ?? null,

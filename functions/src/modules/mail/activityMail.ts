@@ -27,7 +27,7 @@ const MOST_LISTED = 10;
 const cursorPath = collectionAt<{ id: string; through: number }>('cursors').doc('activityMail');
 
 /** Puts one mail in the outbox for each member with a notice that has just come of age. */
-export const queueActivityMail: JobStep = async ({ db, now }) => {
+export const queueActivityMail: JobStep = async ({ db, now, hasTime }) => {
   const after = Math.max((await reader(db).get(cursorPath))?.through ?? 0, now - STALE_AFTER);
   let through = after;
   for await (const page of pagesOf(db, mailedNoticesBetween(after, now - UNSEEN_FOR))) {
@@ -37,6 +37,10 @@ export const queueActivityMail: JobStep = async ({ db, now }) => {
     );
     await Promise.all(mails.map((mail) => db.doc(outbox.doc(mail.id)).create(mail).catch(ignoreExisting)));
     through = page.at(-1)!.data().createdAt;
+    if (hasTime()) continue;
+    // The next page may begin in the same millisecond.
+    through -= 1;
+    break;
   }
   if (through > after) await db.doc(cursorPath).set({ id: 'activityMail', through });
 };

@@ -12,6 +12,7 @@ export const dueMail = (now: number): QuerySpec<OutboxMail> => ({
   limit: 50,
 });
 
+/** Reminders have no actor, which keeps a morning's rush of them out of this index. */
 export const mailedNoticesBetween = (after: number, through: number): QuerySpec<Notice> => ({
   from: paths.inbox('*'),
   collectionGroup: true,
@@ -21,6 +22,7 @@ export const mailedNoticesBetween = (after: number, through: number): QuerySpec<
     ['createdAt', '<=', through],
   ],
   orderBy: ['createdAt', 'asc'],
+  thenBy: 'actorId',
   limit: 200,
 });
 

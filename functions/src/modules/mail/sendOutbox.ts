@@ -1,12 +1,12 @@
 import { logger } from 'firebase-functions/logger';
 
-import { HOUR, MINUTE, SECOND } from '@/domain/time';
+import { HOUR, MINUTE } from '@/domain/time';
 
 import { findAuthUser } from '../../platform/authUsers';
 import type { Mailer, ServerContext } from '../../platform/context';
 import { groupBy } from '../../platform/groupBy';
 import { JOB_TIME_LIMIT } from '../../platform/jobs';
-import type { JobStep } from '../../platform/module';
+import type { JobContext, JobStep } from '../../platform/module';
 import type { OutboxMail } from '../../platform/outbox';
 import { MailError, POOL_CONNECTIONS } from '../../platform/smtpMailer';
 import { pagesOf } from '../../platform/store';
@@ -15,9 +15,6 @@ import { composeActivity } from './activityMail';
 import type { Composed } from './draft';
 import { dueMail } from './queries';
 import { composeReminder } from './reminderMail';
-
-/** The next run takes the rest, with a fresh reading of the clock. */
-const RUN_BUDGET = 45 * SECOND;
 
 const retryDelay = (attempts: number) => Math.min(2 ** (attempts - 1) * MINUTE, 2 * HOUR);
 
@@ -71,11 +68,10 @@ async function deliver(ctx: ServerContext, mailer: Mailer, found: Found<OutboxMa
 }
 
 /** One recipient's mails at a time, or their transactions would fight over the count of that member's mail. */
-async function* eachDue({ db, now }: ServerContext) {
-  const startedAt = performance.now();
+async function* eachDue({ db, now, hasTime }: JobContext) {
   for await (const page of pagesOf(db, dueMail(now))) {
     for (const mails of groupBy(page, (found) => JSON.stringify(found.data().to)).values()) {
-      if (performance.now() - startedAt > RUN_BUDGET) return;
+      if (!hasTime()) return;
       yield mails;
     }
   }

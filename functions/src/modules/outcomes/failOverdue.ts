@@ -6,23 +6,20 @@ import { chunksOf } from '@/domain/store/query';
 
 import type { ServerContext } from '../../platform/context';
 import { groupBy } from '../../platform/groupBy';
-import { failingAtEnd, type OnFailure } from '../../platform/jobs';
+import { duePages, failingAtEnd, type OnFailure } from '../../platform/jobs';
 import type { JobStep } from '../../platform/module';
-import { pagesOf, reader, transact, type Tx, writer } from '../../platform/store';
+import { transact } from '../../platform/store';
+import { transactAsFound } from '../../platform/transactAsFound';
 import { overdueCommitments } from './queries';
 import { recordMisses } from './recordMisses';
 
 const OWNERS_AT_ONCE = 100;
 
-/** Spares a second read: nothing is written unless every commitment is still as the query found it. */
+const ownerOf = (found: QueryDocumentSnapshot<Commitment>): string => found.get('ownerId');
+
 function failAsFound({ db, now }: ServerContext, found: QueryDocumentSnapshot<Commitment>[]) {
-  const foundAt = new Map(found.map(({ ref, updateTime }) => [ref.path, updateTime]));
   const overdue = found.map((snapshot) => snapshot.data());
-  return db.runTransaction((transaction) => {
-    const update: Tx['update'] = (path, data) =>
-      void transaction.update(db.doc(path), data as object, { lastUpdateTime: foundAt.get(path) });
-    return recordMisses({ ...reader(db, transaction), ...writer(db, transaction), update }, overdue, now);
-  });
+  return transactAsFound(db, { found }, (tx) => recordMisses(tx, overdue, now));
 }
 
 /** If this transaction fails too, each half gets its own, down to the document that is at fault. */
@@ -42,7 +39,7 @@ async function failAfresh(ctx: ServerContext, ids: string[], onFailure: OnFailur
 
 function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Commitment>[], onFailure: OnFailure) {
   // An owner's misses stay together, so no two transactions meet on a ledger or a standing.
-  const byOwner = [...groupBy(page, (snapshot) => snapshot.get('ownerId')).values()];
+  const byOwner = [...groupBy(page, ownerOf).values()];
   const units = chunksOf(byOwner, OWNERS_AT_ONCE).map((owners) => owners.flat());
   const idsOf = (unit: typeof page) => unit.map(({ id }) => id);
   return Promise.all(
@@ -55,7 +52,7 @@ export const failOverdue: JobStep = (ctx) =>
   failingAtEnd(async (onFailure) => {
     let writing: Promise<unknown> | undefined;
     try {
-      for await (const page of pagesOf(ctx.db, overdueCommitments(ctx.now))) {
+      for await (const page of duePages(ctx, overdueCommitments(ctx.shards, ctx.now), ownerOf)) {
         await writing;
         writing = failPage(ctx, page, onFailure);
       }

@@ -1,4 +1,4 @@
-import { forEachDue } from '../../platform/jobs';
+import { forEachDue, unsharded } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
 import { failOverdue } from './failOverdue';
 import { dueThreadSweeps } from './queries';
@@ -7,6 +7,13 @@ import { sweepThread } from './sweepThread';
 export const outcomesModule = {
   minuteSteps: {
     deadlines: failOverdue,
-    threadSweeps: (ctx) => forEachDue(ctx, dueThreadSweeps(ctx.now), (sweep) => sweepThread(ctx, sweep)),
+    threadSweeps: unsharded((ctx) =>
+      forEachDue(
+        ctx,
+        dueThreadSweeps(ctx.now),
+        (sweep) => sweepThread(ctx, sweep),
+        ({ ownerId }) => ownerId,
+      ),
+    ),
   },
 } satisfies ServerModule;

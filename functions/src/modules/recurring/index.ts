@@ -1,20 +1,22 @@
 import { RECURRENCE_MEMORY } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 
-import { forEachDue } from '../../platform/jobs';
+import { forEachDue, unsharded } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
-import { openDays, setAway } from './openDays';
+import { openDaysAsFound, setAway } from './openDays';
 import { accountsWithDayDue, rulesEndedBy } from './queries';
 
 export const recurringModule = {
   commands: { setAway },
   minuteSteps: {
-    occurrences: (ctx) => forEachDue(ctx, accountsWithDayDue(ctx.now), ({ id }) => openDays(ctx, id)),
+    occurrences: (ctx) =>
+      forEachDue(ctx, accountsWithDayDue(ctx.shards, ctx.now), (_, found) => openDaysAsFound(ctx, found)),
   },
   hourlySteps: {
-    endedRules: (ctx) =>
+    endedRules: unsharded((ctx) =>
       forEachDue(ctx, rulesEndedBy(ctx.now - RECURRENCE_MEMORY), (rule) =>
         ctx.db.doc(paths.recurring(rule).doc(rule.id)).delete(),
       ),
+    ),
   },
 } satisfies ServerModule;

@@ -3,6 +3,8 @@ import type { RecurringRule } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
+import { inShards } from '../../platform/shards';
+
 export const rulesEndedBy = (instant: number): QuerySpec<RecurringRule> => ({
   from: paths.recurring({ holderId: '*', groupId: null }),
   collectionGroup: true,
@@ -11,9 +13,9 @@ export const rulesEndedBy = (instant: number): QuerySpec<RecurringRule> => ({
   limit: 200,
 });
 
-export const accountsWithDayDue = (now: number): QuerySpec<Account> => ({
+export const accountsWithDayDue = (shards: number[], now: number): QuerySpec<Account> => ({
   from: paths.accounts,
-  where: [['dayDueAt', '<=', now]],
+  where: [inShards(shards), ['dayDueAt', '<=', now]],
   orderBy: ['dayDueAt', 'asc'],
   limit: 100,
 });

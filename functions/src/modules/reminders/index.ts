@@ -7,13 +7,14 @@ import { deadlineWarnings, eveningReminders, inactivityReminders, morningReminde
 
 const KEPT_FOR = 30 * DAY;
 
-const clearOldNotices: JobStep = async ({ db, now }) => {
-  for await (const page of pagesOf(db, noticesSentBy(now - KEPT_FOR))) {
+const clearOldNotices: JobStep = async ({ db, now, shards, hasTime }) => {
+  for await (const page of pagesOf(db, noticesSentBy(shards, now - KEPT_FOR))) {
     await page.reduce((batch, { ref }) => batch.delete(ref), db.batch()).commit();
+    if (!hasTime()) return;
   }
 };
 
 export const remindersModule = {
-  minuteSteps: { morningReminders, deadlineWarnings, eveningReminders },
+  minuteSteps: { deadlineWarnings, morningReminders, eveningReminders },
   hourlySteps: { inactivityReminders, clearOldNotices },
 } satisfies ServerModule;

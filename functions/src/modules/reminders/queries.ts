@@ -4,27 +4,33 @@ import type { Notice } from '@/domain/social/notices';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
+import { inShards } from '../../platform/shards';
+
 const accountsDue = (
   field: 'morningDueAt' | 'eveningDueAt' | 'inactivityDueAt',
+  shards: number[],
   now: number,
 ): QuerySpec<Account> => ({
   from: paths.accounts,
-  where: [[field, '<=', now]],
+  where: [inShards(shards), [field, '<=', now]],
   orderBy: [field, 'asc'],
   limit: 100,
 });
 
-export const accountsWithMorningDue = (now: number) => accountsDue('morningDueAt', now);
+export const accountsWithMorningDue = (shards: number[], now: number) =>
+  accountsDue('morningDueAt', shards, now);
 
-export const accountsWithEveningDue = (now: number) => accountsDue('eveningDueAt', now);
+export const accountsWithEveningDue = (shards: number[], now: number) =>
+  accountsDue('eveningDueAt', shards, now);
 
-export const accountsWithInactivityDue = (now: number) => accountsDue('inactivityDueAt', now);
+export const accountsWithInactivityDue = (shards: number[], now: number) =>
+  accountsDue('inactivityDueAt', shards, now);
 
-export const commitmentsWithWarningDue = (now: number): QuerySpec<Commitment> => ({
+export const commitmentsWithWarningDue = (shards: number[], now: number): QuerySpec<Commitment> => ({
   from: paths.commitments,
-  where: [['warnAt', '<=', now]],
+  where: [inShards(shards), ['warnAt', '<=', now]],
   orderBy: ['warnAt', 'asc'],
-  limit: 100,
+  limit: 500,
 });
 
 /** The member's open weekly targets that can be kept on a date. */
@@ -55,10 +61,10 @@ export const openCommitmentsBetween = (
   limit,
 });
 
-export const noticesSentBy = (instant: number): QuerySpec<Notice> => ({
+export const noticesSentBy = (shards: number[], instant: number): QuerySpec<Notice> => ({
   from: paths.inbox('*'),
   collectionGroup: true,
-  where: [['createdAt', '<=', instant]],
+  where: [inShards(shards), ['createdAt', '<=', instant]],
   orderBy: ['createdAt', 'asc'],
   limit: 300,
 });

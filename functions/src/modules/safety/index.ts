@@ -1,3 +1,4 @@
+import { unsharded } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
 import { block, unblock } from './blocking';
 import { mailWaitingReports } from './mailReport';
@@ -6,5 +7,5 @@ import { removeCommentsBy } from './theirComments';
 
 export const safetyModule = {
   commands: { block, unblock, removeCommentsBy, report },
-  hourlySteps: { mailWaitingReports },
+  hourlySteps: { mailWaitingReports: unsharded(mailWaitingReports) },
 } satisfies ServerModule;

@@ -1,6 +1,6 @@
 import { callable } from '../../platform/commands';
 import type { Deployment } from '../../platform/context';
-import { forEachDue } from '../../platform/jobs';
+import { forEachDue, unsharded } from '../../platform/jobs';
 import type { JobStep, ServerModule } from '../../platform/module';
 import { transact } from '../../platform/store';
 import { callerNetwork } from './callerNetwork';
@@ -26,4 +26,6 @@ const clearStaleCodes: JobStep = (ctx) =>
     }),
   );
 
-export const signInModule = { hourlySteps: { clearStaleCodes } } satisfies ServerModule;
+export const signInModule = {
+  hourlySteps: { clearStaleCodes: unsharded(clearStaleCodes) },
+} satisfies ServerModule;

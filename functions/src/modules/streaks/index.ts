@@ -1,22 +1,19 @@
-import { paths } from '@/domain/store/paths';
+import type { SharedStreak } from '@/domain/streaks/streak';
 
-import type { ServerContext } from '../../platform/context';
 import { forEachDue } from '../../platform/jobs';
 import type { ServerModule } from '../../platform/module';
-import { transact } from '../../platform/store';
+import { type Found, updateAsFound } from '../../platform/updateAsFound';
 import { lapsedStreaks } from './queries';
 
-/** Looks again first: a completion or a zone switch may just have saved the streak. */
-const resetStreak = ({ db, now }: ServerContext, uid: string) =>
-  transact(db, async (tx) => {
-    const [access, streak] = await tx.getAll(paths.access.doc(uid), paths.streaks.doc(uid));
-    if (access?.active && (streak?.lapsesAt ?? Infinity) <= now) {
-      tx.update(paths.streaks.doc(uid), { current: 0, lapsesAt: null });
-    }
-  });
+/** A completion or a zone switch may just have saved the streak. */
+const resetStreak = (found: Found<SharedStreak>, now: number) =>
+  updateAsFound(found, ({ lapsesAt }) =>
+    (lapsesAt ?? Infinity) <= now ? { current: 0, lapsesAt: null } : null,
+  );
 
 export const streaksModule = {
   minuteSteps: {
-    midnight: (ctx) => forEachDue(ctx, lapsedStreaks(ctx.now), ({ id }) => resetStreak(ctx, id)),
+    midnight: (ctx) =>
+      forEachDue(ctx, lapsedStreaks(ctx.shards, ctx.now), (_, found) => resetStreak(found, ctx.now)),
   },
 } satisfies ServerModule;
