@@ -32,8 +32,8 @@ const isFirstOfItem = ({ kind, payload }: Deed) =>
  * Each device's actions keep their order, and an edit changes only what the member changed in it. So what
  * stands in each field is the last word of one of the member's devices.
  */
-function checkLastWords({ deeds }: World, accepted: Deed[], records: Records, compare: Compare) {
-  const shownAsPrivate = new Set(deeds.filter((deed) => shownAudience(deed) === 'private').map(itemOf));
+function checkLastWords(world: World, accepted: Deed[], records: Records, compare: Compare) {
+  const shownAsPrivate = new Set(world.deeds.filter((deed) => shownAudience(deed) === 'private').map(itemOf));
   const writes = accepted.flatMap((deed) => {
     const target = targetOf(deed, records);
     return Object.entries(target ? enteredIn(deed) : {}).map(([name, value]) => ({
@@ -49,6 +49,14 @@ function checkLastWords({ deeds }: World, accepted: Deed[], records: Records, co
     // The narrower audience holds whichever came last, and a deadline can move with the clock that it was set by.
     if (name === 'visibility' && stored === 'private' && shownAsPrivate.has(itemOf(first))) continue;
     if (name === 'deadline' && toPlace.some(({ deed }) => deed.device.clockWasSet)) continue;
+    // A withdrawn occurrence takes its thread along, though a late completion brings its id back.
+    const isCleared = (name === 'emoji' || name === 'muted') && !stored;
+    if (
+      isCleared &&
+      records.commitments.get(itemOf(first)!)?.recurringId === null &&
+      wasWithdrawn(world, first)
+    )
+      continue;
 
     const changes = toPlace.length > 1 ? toPlace.filter(({ deed }) => !isFirstOfItem(deed)) : toPlace;
     const lastWords = [...new Map(changes.map(({ deed, value }) => [deed.device, value])).values()];

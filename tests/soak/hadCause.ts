@@ -1,3 +1,4 @@
+import { dependenciesOf, subjectOf } from '@/domain/actions';
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { RefusalCode } from '@/domain/input/refusals';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
@@ -62,7 +63,16 @@ export function hadCause(world: World, records: Records, deed: Deed, code: Refus
         );
     case 'commitment-deleted':
     case 'commitment-gone': {
-      if (wasWithdrawn(world, deed)) return true;
+      // A week's next occurrence exists only if the completion before it stands.
+      const reliedOnRefused = world.deeds.some(
+        (other) =>
+          other.kind === 'complete' &&
+          other.device === device &&
+          other.madeAt <= madeAt &&
+          world.notSent.has(other.id) &&
+          dependenciesOf(deed, me).slice(1).includes(subjectOf(other, me)),
+      );
+      if (reliedOnRefused || wasWithdrawn(world, deed)) return true;
       const { ownerId, groupId } = shown!;
       return ownerId !== me && (wasSet('visibility', 'private') || hasLost(world, me, groupId ?? ownerId));
     }
