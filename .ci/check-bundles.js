@@ -2,6 +2,7 @@
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
+const OWN_SOURCE = /^(\.\.\/|\/)*domain\//;
 const DEV_SOURCE = /^(\.\.\/|\/)*(dev|tests|bench|ops)\//;
 const DEV_TEXT = /demo-upheld|upheld\.test|upheldDev/;
 const root = path.dirname(__dirname);
@@ -12,7 +13,7 @@ function problemsIn(folder) {
     .filter((file) => file.endsWith('.js.map'))
     .flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources)
     .map((source) => source.replace(root, ''));
-  if (!sources.some((source) => source.endsWith('domain/time.ts'))) {
+  if (!sources.some((source) => OWN_SOURCE.test(source))) {
     return [`${folder} has no source maps of Upheld's code to check.`];
   }
   return [
