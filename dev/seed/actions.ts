@@ -67,7 +67,7 @@ export function actionsOn(link: ServerLink) {
   }
 
   async function set<T extends object>(path: DocPath<T>, data: NoInfer<T>) {
-    await db.doc(path).set(withShard(path, data));
+    await db.doc(path).set(withShard(db, path, data));
     return data;
   }
 

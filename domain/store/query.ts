@@ -5,7 +5,7 @@ type Operator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
 export type FieldName<T> = T extends unknown ? Extract<keyof T, string> : never;
 
 export type Filter<T> = [
-  field: FieldName<T> | `${FieldName<T>}.${string}`,
+  field: FieldName<T> | `${FieldName<T>}.${string}` | 'shard',
   operator: Operator,
   value: unknown,
 ];

@@ -12,6 +12,7 @@ import { photoEndpoints } from './modules/photos/endpoints';
 import { signInEndpoints } from './modules/signIn';
 import { commandEndpoints } from './platform/commands';
 import type { Deployment, ServerServices } from './platform/context';
+import { setShardCount } from './platform/shards';
 import { runCommand } from './registry';
 
 /** Every Cloud Function, on the services that an entry point hands in. */
@@ -28,6 +29,7 @@ export function buildServer(
     context() {
       const [db, auth] = [getFirestore(app), getAuth(app)];
       services ??= makeServices(db, auth);
+      if (jobFunctions) setShardCount(db, jobFunctions.value());
       return { db, auth, services, now: Date.now() };
     },
   };

@@ -44,4 +44,7 @@ const server = buildServer(
   jobFunctions,
 );
 
-module.exports = { ...server, ...migrationTriggers({ maxInstances, omit: servesRelease1.equals(false) }) };
+module.exports = {
+  ...server,
+  ...migrationTriggers({ maxInstances, omit: servesRelease1.equals(false) }, jobFunctions),
+};

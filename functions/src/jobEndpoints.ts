@@ -5,12 +5,12 @@ import { SECOND } from '@/domain/time';
 
 import type { Deployment, ServerContext } from './platform/context';
 import { JOB_TIME_LIMIT } from './platform/jobs';
-import { ALL_SHARDS, shardsFor } from './platform/shards';
+import { MOST_SHARDS } from './platform/shards';
 import { runHourlyJob, runMailJob, runMinuteJob } from './registry';
 
 const [EVERY_MINUTE, EVERY_HOUR] = ['* * * * *', '17 * * * *'];
 
-/** The scheduled functions. `count` of them share the minute job's shards, and as many the hourly job's. */
+/** The scheduled functions. Each of `count` shards has a minute job and an hourly one. */
 export function jobEndpoints({ options, context }: Deployment, count?: IntParam) {
   const scheduled = (
     schedule: string,
@@ -22,18 +22,17 @@ export function jobEndpoints({ options, context }: Deployment, count?: IntParam)
       () => job(context()),
     );
 
-  function share(index: number) {
-    const shards = () => shardsFor(index, count?.value() ?? 1);
-    const omit = index > 0 && count?.lessThanOrEqualTo(index);
+  function jobsOf(shard: number) {
+    const omit = shard > 0 && count?.lessThanOrEqualTo(shard);
     return {
-      minuteJob: scheduled(EVERY_MINUTE, (ctx) => runMinuteJob(ctx, shards()), omit),
-      hourlyJob: scheduled(EVERY_HOUR, (ctx) => runHourlyJob(ctx, shards()), omit),
+      minuteJob: scheduled(EVERY_MINUTE, (ctx) => runMinuteJob(ctx, shard), omit),
+      hourlyJob: scheduled(EVERY_HOUR, (ctx) => runHourlyJob(ctx, shard), omit),
     };
   }
 
   // A deploy lists the functions before it reads the parameters, so all are declared and it omits the spare ones.
-  const further = (count ? ALL_SHARDS.slice(1) : []).flatMap((index) =>
-    Object.entries(share(index)).map(([name, job]) => [`${name}${index + 1}`, job] as const),
+  const further = Array.from({ length: count ? MOST_SHARDS - 1 : 0 }, (_, index) => index + 1).flatMap(
+    (shard) => Object.entries(jobsOf(shard)).map(([name, job]) => [`${name}${shard + 1}`, job] as const),
   );
-  return { ...Object.fromEntries(further), ...share(0), mailJob: scheduled(EVERY_MINUTE, runMailJob) };
+  return { ...Object.fromEntries(further), ...jobsOf(0), mailJob: scheduled(EVERY_MINUTE, runMailJob) };
 }

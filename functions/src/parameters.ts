@@ -11,7 +11,7 @@ import { emailField } from '@/domain/accounts/signIn';
 import { parseSettings, secureUrlField } from '@/domain/input/parse';
 
 import { providerKeysSchema } from './modules/openId/clients';
-import { SHARD_COUNT } from './platform/shards';
+import { MOST_SHARDS } from './platform/shards';
 
 export const secrets = [
   defineSecret('HASH_KEY'),
@@ -21,7 +21,7 @@ export const secrets = [
 
 export const jobFunctions = defineInt('JOB_FUNCTIONS', {
   default: 1,
-  description: `How many functions share the scheduled work, from 1 to ${SHARD_COUNT}`,
+  description: `How many functions share the scheduled work, from 1 to ${MOST_SHARDS}`,
 });
 
 export const servesRelease1 = defineBoolean('SERVES_RELEASE_1', {
@@ -50,7 +50,7 @@ const schema = z.object({
   HASH_KEY: z.string().min(32, 'needs at least 32 characters'),
   SMTP_PASSWORD: text,
   PROVIDER_KEYS: providerKeysSchema,
-  JOB_FUNCTIONS: z.number().min(1).max(SHARD_COUNT),
+  JOB_FUNCTIONS: z.number().min(1).max(MOST_SHARDS),
   SMTP_HOST: text,
   SMTP_PORT: z.number().min(1),
   SMTP_USER: text,

@@ -62,8 +62,8 @@ const hourlySteps: Record<string, JobStep> = {
   clearOldNotices,
 };
 
-export const runMinuteJob = (ctx: ServerContext, shards?: number[]) => runSteps(minuteSteps, ctx, shards);
+export const runMinuteJob = (ctx: ServerContext, shard?: number) => runSteps(minuteSteps, ctx, shard);
 
 export const runMailJob = (ctx: ServerContext) => runSteps(mailModule.mailSteps, ctx);
 
-export const runHourlyJob = (ctx: ServerContext, shards?: number[]) => runSteps(hourlySteps, ctx, shards);
+export const runHourlyJob = (ctx: ServerContext, shard?: number) => runSteps(hourlySteps, ctx, shard);

@@ -8,7 +8,7 @@ import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { migrationTriggers } from '@/functions/src/modules/migration';
 import { addShards, passPath } from '@/functions/src/modules/migration/addShards';
 import { storeUpload } from '@/functions/src/modules/photos/storeUpload';
-import { ALL_SHARDS, shardOf } from '@/functions/src/platform/shards';
+import { setShardCount, shardOf } from '@/functions/src/platform/shards';
 import { createClock } from '@/shared/services/clock/createClock';
 import { openSync } from '@/shared/sync/openSync';
 
@@ -160,9 +160,10 @@ test('a database of format 1 takes new actions, goes on through the job, and los
 });
 
 const runOutOfTime = (sandbox: Sandbox) =>
-  addShards({ ...sandbox.context(), shards: ALL_SHARDS, hasTime: () => false, takeTurn: () => true });
+  addShards({ ...sandbox.context(), shard: 0, hasTime: () => false, takeTurn: () => true });
 
 test('runs with time for one page each add every shard, and change nothing else', async ({ sandbox }) => {
+  setShardCount(sandbox.db, 16);
   await runOutOfTime(sandbox);
   expect(await sandbox.get(passPath)).toMatchObject({
     part: 0,
@@ -172,9 +173,10 @@ test('runs with time for one page each add every shard, and change nothing else'
 
   const expected = DATABASE.map(([path, doc]) => {
     const [collection, id, beneath = 'inbox'] = path.split('/');
-    if (collection === 'commitments' && doc.state === 'open') return { ...doc, shard: shardOf(doc.ownerId) };
+    if (collection === 'commitments' && doc.state === 'open')
+      return { ...doc, shard: shardOf(doc.ownerId, 16) };
     return ['accounts', 'streaks'].includes(collection) && beneath === 'inbox'
-      ? { ...doc, shard: shardOf(id) }
+      ? { ...doc, shard: shardOf(id, 16) }
       : doc;
   });
   const stored = await sandbox.db.getAll(...DATABASE.map(([path]) => sandbox.db.doc(path)));
@@ -205,7 +207,7 @@ test('what falls due before it has a shard, or is written behind a pass, is stil
 test('a trigger gives its shard to what release 1 writes later, unless that is gone again', async ({
   sandbox,
 }) => {
-  const { shardCommitment } = migrationTriggers({});
+  const { shardCommitment } = migrationTriggers({}, { value: () => 16 });
   const open = (await sandbox.all(paths.commitments)).filter(({ state }) => state === 'open');
   const [kept, deleted] = await sandbox.db.getAll(
     ...open.map(({ id }) => sandbox.db.doc(paths.commitments.doc(id))),
@@ -213,6 +215,6 @@ test('a trigger gives its shard to what release 1 writes later, unless that is g
   await deleted!.ref.delete();
   for (const after of [kept, deleted]) await shardCommitment.run({ data: { after } } as never);
 
-  expect((await kept!.ref.get()).data()).toEqual({ ...open[0], shard: shardOf(open[0]!.ownerId) });
+  expect((await kept!.ref.get()).data()).toEqual({ ...open[0], shard: shardOf(open[0]!.ownerId, 16) });
   expect((await deleted!.ref.get()).exists).toBe(false);
 });

@@ -20,7 +20,7 @@ export const createInboxPush = (db: Firestore): PushService => ({
     }
 
     // The sender has just read the account. If it was deleted since, the purge's last pass clears this.
-    const batch = db.batch().create(db.doc(path), withShard(path, notice));
+    const batch = db.batch().create(db.doc(path), withShard(db, path, notice));
     if (mail) writer(db, batch).set(outbox.doc(mail.id), mail);
     await batch.commit().catch(ignoreExisting);
   },

@@ -7,7 +7,6 @@ import { MINUTE, SECOND } from '@/domain/time';
 
 import type { ServerContext } from './context';
 import type { JobContext, JobStep } from './module';
-import { ALL_SHARDS } from './shards';
 import { pagesOf } from './store';
 import type { Found } from './updateAsFound';
 
@@ -84,7 +83,7 @@ export const forEachDue = <T extends Doc>(
 export const unsharded =
   (step: JobStep): JobStep =>
   async (ctx) => {
-    if (ctx.shards.includes(0)) await step(ctx);
+    if (ctx.shard === 0) await step(ctx);
   };
 
 function startBudget() {
@@ -99,7 +98,7 @@ function startBudget() {
 export async function runSteps(
   steps: Record<string, JobStep>,
   ctx: ServerContext,
-  shards = ALL_SHARDS,
+  shard = 0,
   hasTime = startBudget(),
 ) {
   const [failed, withBacklog] = [new Set<string>(), new Set<string>()];
@@ -113,7 +112,7 @@ export async function runSteps(
       if (count > turn) withBacklog.add(name);
       return count <= turn;
     }
-    await steps[name]!({ ...ctx, shards, hasTime, takeTurn }).catch((error: unknown) => {
+    await steps[name]!({ ...ctx, shard, hasTime, takeTurn }).catch((error: unknown) => {
       logger.error(`The job step ${name} failed`, error);
       failed.add(name);
     });

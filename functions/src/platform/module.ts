@@ -23,7 +23,7 @@ export type Handlers = { [Name in CommandName]: Handler<Name> };
 
 export type JobContext = ServerContext & {
   /** Whose documents this function handles. */
-  shards: number[];
+  shard: number;
   hasTime(): boolean;
   /** False once a member has had their turn. The step then runs again for the rest, after all the others. */
   takeTurn(memberId: string): boolean;

@@ -76,7 +76,7 @@ export function writer(db: Firestore, target: Transaction | WriteBatch) {
   const writes = target as WriteBatch;
   return {
     set: <T extends object>(path: DocPath<T>, data: NoInfer<T>) =>
-      void writes.set(db.doc(path), withShard(path, data)),
+      void writes.set(db.doc(path), withShard(db, path, data)),
     /** Merges nested maps, and creates the document if it is missing. */
     merge: <T extends object>(path: DocPath<T>, data: PartialWithFieldValue<NoInfer<T>> & object) =>
       void writes.set(db.doc(path), data as object, { merge: true }),

@@ -43,7 +43,7 @@ export function transactAsFound<T>(
       get: (async (path) => (await getAll(path))[0]) as Tx['get'],
       set(path, data) {
         if (byPath.has(path) || !unchecked.delete(path)) return plain.set(path, data);
-        transaction.create(db.doc(path), withShard(path, data));
+        transaction.create(db.doc(path), withShard(db, path, data));
       },
       update(path, data) {
         const { ref, updateTime } = byPath.get(path) ?? {};

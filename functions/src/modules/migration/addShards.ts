@@ -5,7 +5,7 @@ import type { QuerySpec } from '@/domain/store/query';
 import { HOUR } from '@/domain/time';
 
 import type { JobStep } from '../../platform/module';
-import { shardFieldOf } from '../../platform/shards';
+import { shardCountOf, shardFieldOf } from '../../platform/shards';
 import { pagesOf, reader, transact } from '../../platform/store';
 import { updateAsFound } from '../../platform/updateAsFound';
 import { everyAccount, everyNotice, everyOpenCommitment, everyStreak } from './queries';
@@ -13,35 +13,45 @@ import { everyAccount, everyNotice, everyOpenCommitment, everyStreak } from './q
 /** The most urgent first. */
 const PARTS = [everyOpenCommitment(), everyAccount(), everyStreak(), everyNotice()] as QuerySpec<Doc>[];
 
-/** One walk through the parts. `dueAt` is null once the migration is over. */
-type Pass = { id: string; dueAt: number | null; part: number; after: string | null; foundAny: boolean };
-
-const passAt = (dueAt: number | null): Pass => ({
-  id: 'shards',
-  dueAt,
-  part: 0,
-  after: null,
-  foundAny: false,
-});
+/** One walk through the parts, for `count` shards. `dueAt` is null once the migration is over. */
+type Pass = {
+  id: string;
+  count: number;
+  dueAt: number | null;
+  part: number;
+  after: string | null;
+  foundAny: boolean;
+};
 
 export const passPath = collectionAt<Pass>('cursors').doc('shards');
 
-export const lacksShard = (found: QueryDocumentSnapshot) => found.get('shard') === undefined;
-
-export const addShard = (found: QueryDocumentSnapshot) =>
-  updateAsFound(found, (doc) => shardFieldOf(found.ref.path, doc));
+export const addShard = (found: QueryDocumentSnapshot, count: number) =>
+  updateAsFound(found, (doc) => shardFieldOf(found.ref.path, doc, count));
 
 /**
- * Gives the documents of format 1 their shard, as far as each run's time reaches. They stay due meanwhile.
- * Release 1 may write behind a pass before the triggers are up, so passes follow until one finds nothing.
+ * Gives documents their shard, after format 1 or a change of the count, as far as each run's time reaches. They
+ * stay due meanwhile. A former deployment may still write behind a pass, so passes follow until one finds nothing.
  */
 export const addShards: JobStep = async ({ db, now, hasTime }) => {
-  const pass = (await reader(db).get(passPath)) ?? passAt(0);
+  const count = shardCountOf(db);
+  const passAt = (dueAt: number | null): Pass => ({
+    id: 'shards',
+    count,
+    dueAt,
+    part: 0,
+    after: null,
+    foundAny: false,
+  });
+  const current = (stored?: Pass) => (stored?.count === count ? stored : passAt(0));
+  const lacksShard = (found: QueryDocumentSnapshot) =>
+    found.get('shard') !== shardFieldOf(found.ref.path, found.data(), count)?.shard;
+
+  const pass = current(await reader(db).get(passPath));
   if (pass.dueAt === null || pass.dueAt > now) return;
 
   const save = (change: (stored: Pass) => Partial<Pass>) =>
     transact(db, async (tx) => {
-      const stored = (await tx.get(passPath)) ?? pass;
+      const stored = current(await tx.get(passPath));
       // An overlapping run may have ended this pass.
       if (stored.dueAt === pass.dueAt) tx.set(passPath, { ...stored, ...change(stored) });
     });
@@ -51,7 +61,7 @@ export const addShards: JobStep = async ({ db, now, hasTime }) => {
     for await (const page of pagesOf(db, PARTS[part]!, after)) {
       const lacking = page.filter(lacksShard);
       if (lacking.length > 0) await save(() => ({ foundAny: true }));
-      await Promise.all(lacking.map(addShard));
+      await Promise.all(lacking.map((found) => addShard(found, count)));
       if (!hasTime()) return save(() => ({ part, after: page.at(-1)!.ref.path }));
     }
   }

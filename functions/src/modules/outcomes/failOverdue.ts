@@ -52,7 +52,7 @@ export const failOverdue: JobStep = (ctx) =>
   failingAtEnd(async (onFailure) => {
     let writing: Promise<unknown> | undefined;
     try {
-      for await (const page of duePages(ctx, overdueCommitments(ctx.shards, ctx.now), ownerOf)) {
+      for await (const page of duePages(ctx, overdueCommitments(ctx.shard, ctx.now), ownerOf)) {
         await writing;
         writing = failPage(ctx, page, onFailure);
       }

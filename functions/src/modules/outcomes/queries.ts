@@ -4,12 +4,14 @@ import type { Comment, Mute, Reaction, ThreadSweep } from '@/domain/social/threa
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
-import { inShards } from '../../platform/shards';
-
 /** An owner's come together, so that the owner is read once. */
-export const overdueCommitments = (shards: number[], now: number): QuerySpec<Commitment> => ({
+export const overdueCommitments = (shard: number, now: number): QuerySpec<Commitment> => ({
   from: paths.commitments,
-  where: [inShards(shards), ['state', '==', 'open'], ['deadline', '<=', now]],
+  where: [
+    ['shard', '==', shard],
+    ['state', '==', 'open'],
+    ['deadline', '<=', now],
+  ],
   orderBy: ['deadline', 'asc'],
   thenBy: 'ownerId',
   limit: 500,

@@ -10,7 +10,7 @@ export const recurringModule = {
   commands: { setAway },
   minuteSteps: {
     occurrences: (ctx) =>
-      forEachDue(ctx, accountsWithDayDue(ctx.shards, ctx.now), (_, found) => openDaysAsFound(ctx, found)),
+      forEachDue(ctx, accountsWithDayDue(ctx.shard, ctx.now), (_, found) => openDaysAsFound(ctx, found)),
   },
   hourlySteps: {
     endedRules: unsharded((ctx) =>

@@ -3,8 +3,6 @@ import type { RecurringRule } from '@/domain/recurrence/rule';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
-import { inShards } from '../../platform/shards';
-
 export const rulesEndedBy = (instant: number): QuerySpec<RecurringRule> => ({
   from: paths.recurring({ holderId: '*', groupId: null }),
   collectionGroup: true,
@@ -13,9 +11,12 @@ export const rulesEndedBy = (instant: number): QuerySpec<RecurringRule> => ({
   limit: 200,
 });
 
-export const accountsWithDayDue = (shards: number[], now: number): QuerySpec<Account> => ({
+export const accountsWithDayDue = (shard: number, now: number): QuerySpec<Account> => ({
   from: paths.accounts,
-  where: [inShards(shards), ['dayDueAt', '<=', now]],
+  where: [
+    ['shard', '==', shard],
+    ['dayDueAt', '<=', now],
+  ],
   orderBy: ['dayDueAt', 'asc'],
   limit: 100,
 });

@@ -7,8 +7,8 @@ import { deadlineWarnings, eveningReminders, inactivityReminders, morningReminde
 
 const KEPT_FOR = 30 * DAY;
 
-const clearOldNotices: JobStep = async ({ db, now, shards, hasTime }) => {
-  for await (const page of pagesOf(db, noticesSentBy(shards, now - KEPT_FOR))) {
+const clearOldNotices: JobStep = async ({ db, now, shard, hasTime }) => {
+  for await (const page of pagesOf(db, noticesSentBy(shard, now - KEPT_FOR))) {
     await page.reduce((batch, { ref }) => batch.delete(ref), db.batch()).commit();
     if (!hasTime()) return;
   }

@@ -4,31 +4,33 @@ import type { Notice } from '@/domain/social/notices';
 import { paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
 
-import { inShards } from '../../platform/shards';
-
 const accountsDue = (
   field: 'morningDueAt' | 'eveningDueAt' | 'inactivityDueAt',
-  shards: number[],
+  shard: number,
   now: number,
 ): QuerySpec<Account> => ({
   from: paths.accounts,
-  where: [inShards(shards), [field, '<=', now]],
+  where: [
+    ['shard', '==', shard],
+    [field, '<=', now],
+  ],
   orderBy: [field, 'asc'],
   limit: 100,
 });
 
-export const accountsWithMorningDue = (shards: number[], now: number) =>
-  accountsDue('morningDueAt', shards, now);
+export const accountsWithMorningDue = (shard: number, now: number) => accountsDue('morningDueAt', shard, now);
 
-export const accountsWithEveningDue = (shards: number[], now: number) =>
-  accountsDue('eveningDueAt', shards, now);
+export const accountsWithEveningDue = (shard: number, now: number) => accountsDue('eveningDueAt', shard, now);
 
-export const accountsWithInactivityDue = (shards: number[], now: number) =>
-  accountsDue('inactivityDueAt', shards, now);
+export const accountsWithInactivityDue = (shard: number, now: number) =>
+  accountsDue('inactivityDueAt', shard, now);
 
-export const commitmentsWithWarningDue = (shards: number[], now: number): QuerySpec<Commitment> => ({
+export const commitmentsWithWarningDue = (shard: number, now: number): QuerySpec<Commitment> => ({
   from: paths.commitments,
-  where: [inShards(shards), ['warnAt', '<=', now]],
+  where: [
+    ['shard', '==', shard],
+    ['warnAt', '<=', now],
+  ],
   orderBy: ['warnAt', 'asc'],
   limit: 500,
 });
@@ -61,10 +63,13 @@ export const openCommitmentsBetween = (
   limit,
 });
 
-export const noticesSentBy = (shards: number[], instant: number): QuerySpec<Notice> => ({
+export const noticesSentBy = (shard: number, instant: number): QuerySpec<Notice> => ({
   from: paths.inbox('*'),
   collectionGroup: true,
-  where: [inShards(shards), ['createdAt', '<=', instant]],
+  where: [
+    ['shard', '==', shard],
+    ['createdAt', '<=', instant],
+  ],
   orderBy: ['createdAt', 'asc'],
   limit: 300,
 });

@@ -18,7 +18,7 @@ export type RunReader = Reader & { account(id: string): Promise<Account | undefi
 
 type Plan<Field extends string, T extends Doc> = {
   kind: ReminderKind;
-  due(shards: number[], now: number): QuerySpec<T>;
+  due(shard: number, now: number): QuerySpec<T>;
   /** The field by which a document is due. */
   field: Field;
   memberIdOf(doc: T): string;
@@ -92,6 +92,6 @@ export function reminderStep<Field extends string, T extends Doc & { [Name in Fi
 
   return (ctx) => {
     const read = runReader(ctx);
-    return forEachDue(ctx, due(ctx.shards, ctx.now), (_, found) => handle(ctx, read, found), memberIdOf);
+    return forEachDue(ctx, due(ctx.shard, ctx.now), (_, found) => handle(ctx, read, found), memberIdOf);
   };
 }

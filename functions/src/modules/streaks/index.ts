@@ -14,6 +14,6 @@ const resetStreak = (found: Found<SharedStreak>, now: number) =>
 export const streaksModule = {
   minuteSteps: {
     midnight: (ctx) =>
-      forEachDue(ctx, lapsedStreaks(ctx.shards, ctx.now), (_, found) => resetStreak(found, ctx.now)),
+      forEachDue(ctx, lapsedStreaks(ctx.shard, ctx.now), (_, found) => resetStreak(found, ctx.now)),
   },
 } satisfies ServerModule;
