@@ -10,6 +10,9 @@ import { reportUnexpected } from '@/shared/services/registry';
 /** Time for the listeners to come back, before their silence means anything. */
 const GRACE = 4 * SECOND;
 
+/** By then even a slow line has let the listeners connect. */
+const PROBES_BEFORE_RECONNECT = 3;
+
 /**
  * Whether the server can be reached. A network on which no call is answered and no listener hears counts as
  * offline. All traffic goes through the `remote` that this returns, by which it knows.
@@ -35,7 +38,10 @@ export function openConnection(memberId: string, server: Remote, now: () => numb
     const timer = (probeTimer = setTimeout(async () => {
       if (!answered) setOnline(false);
       await Promise.allSettled([command('sendActions', { actions: [], deviceTime: now() })]);
-      if (timer === probeTimer) watchSilence(answered ? backoff(probes + 1) : GRACE, probes + 1);
+      if (timer !== probeTimer) return;
+      // After a broken stream the SDK can wait 90 seconds, though the server answers.
+      if (answered && !hearing && hasNetwork && probes >= PROBES_BEFORE_RECONNECT) reconnect();
+      watchSilence(answered ? backoff(probes + 1) : GRACE, probes + 1);
     }, wait));
   }
 

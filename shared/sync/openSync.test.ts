@@ -56,6 +56,16 @@ test.each([
   expect(changed).not.toHaveBeenCalled();
 });
 
+test('listeners that stay silent while the server answers are connected again', async () => {
+  ann.deaf = true;
+  ann.hear();
+  ann.deaf = false;
+  await wait(10 * SECOND);
+  expect(ann.sync.watches.caughtUp()).toBe(false);
+  await wait(10 * SECOND);
+  expect(ann.sync.watches.caughtUp()).toBe(true);
+});
+
 test('an outdated app says so, and keeps its queue for the update', async () => {
   ann.requests = () => Promise.reject(new Refusal('app-outdated'));
   await ann.act(create(run), complete(run));
