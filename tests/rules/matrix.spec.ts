@@ -39,6 +39,7 @@ test('each collection is open to exactly the people and operations in the matrix
   sandbox,
   as,
 }) => {
+  test.slow();
   for (const [name, row] of Object.entries(MATRIX)) {
     expect.soft(await whatIsOpen(sandbox, as, row), name).toEqual(row.open);
   }

@@ -35,6 +35,7 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   deleteAccount: { handle: 'nobody' },
   sendActions: { deviceTime: Date.now(), actions: [] },
   nudge: { commitmentId: id },
+  thinkOf: { personId: id },
   searchPeople: { prefix: 'nobody' },
   requestPeer: { personId: id },
   answerRequest: { personId: id, accept: true },
@@ -42,6 +43,7 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   removePeer: { personId: id },
   block: { personId: id },
   unblock: { personId: id },
+  removeCommentsBy: { personId: id },
   report: { reportId: id, target: { kind: 'post', commitmentId: id }, reason: 'spam', details: '' },
   createGroup: { groupId: id, name: 'Nobody', inviteeIds: [id], rules: [] },
   renameGroup: { groupId: id, name: 'Nobody' },
@@ -59,6 +61,7 @@ const INPUTS: { [Name in CommandName]: CommandInput<Name> } = {
   askForRematch: { groupId: id },
   saveRule: { ...ruleVersion(), groupId: id, shown: null },
   endRule: { ruleId: id, groupId: id },
+  setAway: { absence: null },
 };
 
 const NAMES = Object.keys(commandSchemas) as CommandName[];
@@ -137,7 +140,8 @@ test("every command refuses a caller who is signed out, and a deleted account's 
 
 test('someone without a profile can do nothing but make one', async ({ live }) => {
   const newcomer = await live.addNewcomer();
-  for (const name of NAMES.filter((other) => other !== 'checkHandle' && other !== 'onboard')) {
+  const makingOne = ['checkHandle', 'suggestHandle', 'onboard'];
+  for (const name of NAMES.filter((other) => !makingOne.includes(other))) {
     expect(await verdictOf(send(live, name, newcomer)), name).toBe('no-account');
   }
 });
@@ -153,7 +157,9 @@ test('every command refuses a caller who has used up its allowance', async ({ li
       calls: 1000,
       resetsAt: Date.now() + HOUR,
     });
-    expect(await verdictOf(send(live, name, ann)), name).toBe('too-frequent');
+    // An export's allowance is the day's.
+    const refusal = name === 'exportPage' ? 'quota-reached' : 'too-frequent';
+    expect(await verdictOf(send(live, name, ann)), name).toBe(refusal);
   }
 });
 
