@@ -1,7 +1,9 @@
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 import { failOverdue } from '@/functions/src/modules/outcomes/failOverdue';
+import { overdueCommitments } from '@/functions/src/modules/outcomes/queries';
 import { runSteps } from '@/functions/src/platform/jobs';
+import { writer } from '@/functions/src/platform/store';
 
 import { addGroup, addRule, catchUp } from '../support/groups';
 import { expect, test } from '../support/server';
@@ -28,17 +30,27 @@ test("the job fails a commitment at its deadline, and counts the miss on its own
 
 test('overlapping runs count each of several pages of misses once', async ({ sandbox }) => {
   const members = [await sandbox.addMember(), await sandbox.addMember()];
-  for (const member of members)
-    await Promise.all(Array.from({ length: 260 }, () => sandbox.addCommitment(member)));
+  const each = overdueCommitments(0, 0).limit / 2 + 50;
+  const batch = sandbox.db.batch();
+  for (const member of members) {
+    const first = await sandbox.addCommitment(member);
+    for (let made = 1; made < each; made++) {
+      const id = `${first.id}-${made}`;
+      writer(sandbox.db, batch).set(paths.commitments.doc(id), { ...first, id });
+    }
+  }
+  await batch.commit();
   sandbox.advance(HOUR);
   await Promise.all([
     runSteps({ failOverdue }, sandbox.context()),
     runSteps({ failOverdue }, sandbox.context()),
   ]);
 
-  expect((await sandbox.all(paths.commitments)).filter(({ state }) => state === 'failed')).toHaveLength(520);
+  expect((await sandbox.all(paths.commitments)).filter(({ state }) => state === 'failed')).toHaveLength(
+    2 * each,
+  );
   for (const { id } of members) {
-    expect(await sandbox.all(paths.ledger(id))).toMatchObject([{ days: { '2027-02-10': { failed: 260 } } }]);
+    expect(await sandbox.all(paths.ledger(id))).toMatchObject([{ days: { '2027-02-10': { failed: each } } }]);
   }
 });
 

@@ -14,7 +14,7 @@ export const overdueCommitments = (shard: number, now: number): QuerySpec<Commit
   ],
   orderBy: ['deadline', 'asc'],
   thenBy: 'ownerId',
-  limit: 500,
+  limit: 3000,
 });
 
 export const dueThreadSweeps = (now: number): QuerySpec<ThreadSweep> => ({
