@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { CODE_LENGTH, codeRequestSchema } from '@/domain/accounts/signIn';
@@ -6,6 +5,7 @@ import { Refusal } from '@/domain/input/refusals';
 import { Button } from '@/shared/components/ui/Button';
 import { FormTextField } from '@/shared/components/ui/FormTextField';
 import { failureMessage } from '@/shared/services/failures';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { mailCodeTo } from '../services/codes';
 import { EntryHeading } from './EntryPage';

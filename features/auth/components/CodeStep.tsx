@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { Text } from '@/shared/components/ui/Text';
 import { useClock } from '@/shared/hooks/useClock';
 import { clock } from '@/shared/services/clock/clock';
 import { failureMessage } from '@/shared/services/failures';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { mailCodeTo, signInWithCode } from '../services/codes';
 import { EntryHeading } from './EntryPage';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { QueryClientProvider, skipToken, useQuery } from '@tanstack/react-query';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
@@ -20,6 +19,7 @@ import { useSession } from '@/shared/session/sessionStore';
 import { signOut } from '@/shared/session/signIn';
 import { deviceZone } from '@/shared/utils/deviceZone';
 import { queryKeys } from '@/shared/utils/queryKeys';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { useSuggestedHandle } from '../hooks/useSuggestedHandle';
 import { EntryHeading, EntryPage } from './EntryPage';

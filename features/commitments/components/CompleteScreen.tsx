@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -30,6 +29,7 @@ import { useEnqueue, useHeldCompletions } from '@/shared/hooks/useQueue';
 import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
 import { clock } from '@/shared/services/clock/clock';
 import { newId } from '@/shared/utils/newId';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { completionDraftName } from '../services/draft';
 import { CommitmentGate } from './CommitmentGate';

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useMember } from '@/shared/hooks/useMember';
 import { clock } from '@/shared/services/clock/clock';
 import { timeOf } from '@/shared/services/clock/createClock';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { type CheckedDraft, type Draft, draftSchema, titleDeadlineOf } from '../services/draft';
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -30,6 +29,7 @@ import { useList } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
 import { resultsList } from '@/shared/sync/queries/groups';
 import { newId } from '@/shared/utils/newId';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { GroupGate } from './GroupGate';
 

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { groupNameField } from '@/domain/groups/group';
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { filterWords } from '@/domain/input/wordFilter';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 const resolver = zodResolver(z.object({ name: groupNameField }).superRefine(filterWords('name')));
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -13,6 +12,7 @@ import { Sheet } from '@/shared/components/ui/Sheet';
 import { askToDiscard } from '@/shared/hooks/useDiscardGuard';
 import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 const resolver = zodResolver(
   z.object({ displayName: displayNameField }).superRefine(filterWords('displayName')),

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
@@ -22,6 +21,7 @@ import { useGroups } from '@/shared/hooks/useGroups';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameDay } from '@/shared/utils/format/dates';
 import { plural } from '@/shared/utils/format/words';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { useCurrentRules } from '../hooks/useCurrentRules';
 

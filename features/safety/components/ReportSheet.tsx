@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
@@ -15,6 +14,7 @@ import { askToDiscard } from '@/shared/hooks/useDiscardGuard';
 import { failureMessage } from '@/shared/services/failures';
 import { sendCommand } from '@/shared/services/firebase/callServer';
 import { newId } from '@/shared/utils/newId';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 type Report = CommandInput<'report'>;
 

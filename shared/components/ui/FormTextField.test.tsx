@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod/v3';
 
 import { characterCount } from '@/domain/input/text';
+import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { Button } from './Button';
 import { FormTextField } from './FormTextField';
