@@ -2,7 +2,8 @@
 const { Buffer } = require('node:buffer');
 const { writeFileSync } = require('node:fs');
 
-const RATE = 16_000;
+/** Over twice the highest overtone, so nothing is lost. */
+const RATE = 8000;
 const SECONDS = 1.6;
 const PEAK = 0.8 * 32_767;
 
