@@ -3,9 +3,13 @@ const { getDefaultConfig } = require('expo/metro-config');
 /** What the app and its dev entry are both bundled with. */
 module.exports = (projectRoot, options) => {
   const config = getDefaultConfig(projectRoot, options);
-  // A browser then runs only the modules that its first screen uses.
   config.transformer.getTransformOptions = async (_, { platform }) => ({
-    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+    transform: {
+      // It wraps most exports in a getter, and Hermes's bytecode pays for each. Babel's transform does not.
+      experimentalImportSupport: platform === 'web',
+      // A browser then runs only the modules that its first screen uses.
+      inlineRequires: platform === 'web',
+    },
   });
   return config;
 };
