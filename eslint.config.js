@@ -39,7 +39,7 @@ const ORDER = {
   ops: 'operator smoke',
   'functions/src': 'platform modules',
   'functions/src/modules':
-    'signIn openId photos peers streaks outcomes recurring mail reminders actions accounts groups joining challenges nudges safety exports deletion',
+    'signIn openId photos peers streaks outcomes recurring mail reminders actions accounts groups joining challenges nudges safety exports deletion migration',
 };
 
 /** All that the rest of the app may import of a feature. On the web, lazy.ts is not in the first download. */
