@@ -9,7 +9,6 @@ import { GROUP_SEATS } from '@/domain/input/limits';
 import { occurrenceId } from '@/domain/recurrence/occurrences';
 import { DAY, localDate, localTime, MINUTE } from '@/domain/time';
 import type { ServerContext } from '@/functions/src/platform/context';
-import type { ServerContext } from '@/functions/src/platform/context';
 import type { Remote } from '@/shared/services/firebase/remote';
 import type { RefusedAction } from '@/shared/sync/queue/queuedAction';
 import { createMutex } from '@/shared/utils/mutex';
