@@ -103,3 +103,12 @@ test('a clock that is nudged back a few seconds moves a stamp by no more, also a
   clock.expectReply()(NOON + 6 * HOUR);
   expect(clock.correctionFor(stamp)).toBe(-4 * SECOND);
 });
+
+test('a stamp from a slow clock that had never heard the server takes the first offset', async () => {
+  const device = phone(NOON - 2 * DAY);
+  const stamp = (await device.launch()).read();
+  device.pass(HOUR);
+  const clock = await device.launch();
+  clock.expectReply()(NOON + HOUR);
+  expect(clock.correctionFor(stamp)).toBe(2 * DAY);
+});

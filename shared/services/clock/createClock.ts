@@ -76,7 +76,9 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
     );
     // Clocks are right far more often than wrong, so of two, the one nearer to the wall clock is likelier.
     const errorIf = (candidate: number) => Math.abs(candidate - reading.wall - putRightBy);
-    const [likeliest] = possible.sort((a, b) => errorIf(a) - errorIf(b));
+    // But one that had never been checked was most likely as wrong then as now.
+    const wasChecked = reading.floor !== 0 || reading.offset !== 0;
+    const [likeliest] = wasChecked ? possible.sort((a, b) => errorIf(a) - errorIf(b)) : possible;
     if (likeliest !== undefined) return likeliest;
     // The clock was set both before and after it. The app may have been closed for long since, so there the
     // floor is nearer the truth, unless the clock was only nudged.
