@@ -32,12 +32,19 @@ export function useCommitment(id: string) {
   const own = useOwnCommitments().all.find((commitment) => commitment.id === id);
   const answered = status === 'ready';
 
-  const known = useMemo(() => {
+  const stored = useMemo(() => {
     const listed = answered ? [] : cache.entries().flatMap(({ entry }) => entry.docs as Commitment[]);
-    const found = own ?? doc ?? listed.find((candidate) => candidate.id === id);
-    return found && canSee(access, found) ? [found] : [];
-  }, [own, doc, answered, cache, id, access]);
+    return doc ?? listed.find((candidate) => candidate.id === id);
+  }, [doc, answered, cache, id]);
+  const found = own ?? stored;
+  // The server's answer is mostly what the list had.
+  const known = useSameData(found && canSee(access, found) ? [found] : []);
   const commitment = useAsShown(known).find((shown) => shown.id === id);
 
-  return { commitment, status: commitment ? ('ready' as const) : status, retry, onServer: doc !== undefined };
+  return {
+    commitment,
+    status: commitment ? ('ready' as const) : status,
+    retry,
+    onServer: stored !== undefined,
+  };
 }

@@ -48,6 +48,7 @@ export type LiveList<T> = {
 };
 
 const NO_DOCS: never[] = [];
+const SHOWN_STATES = ['failed', 'paging'] as const;
 
 export const useEntry = <T extends Doc>(key: string) =>
   useQuery<Entry<T>>({ queryKey: queryKeys.entry(key), queryFn: skipToken }).data;
@@ -64,7 +65,8 @@ function useSource<T extends Doc>(given: Source, paused = false) {
   const source = useSameData(given);
   const { key } = source;
   const entry = useEntry<T>(key);
-  const state = useStore(watches.states, (states) => states[key]);
+  // Waiting and live look alike, so a listener's first answer redraws nothing unless it brings news.
+  const state = useStore(watches.states, (states) => SHOWN_STATES.find((shown) => shown === states[key]));
   const online = useOnline();
   const live = useIsLive() && !paused;
   useEffect(() => (live ? watches.watch(source) : undefined), [watches, source, live]);
@@ -103,6 +105,15 @@ export function useList<T extends Doc>(
   }, [hasMore, isThinnedOut, allDocs, loadMore]);
 
   return { ...list, docs };
+}
+
+/** The function starts on a list whose screen is about to open, so that the server works while that is drawn. */
+export function useReadAhead() {
+  const { watches } = useSync();
+  return <T extends Doc>({ hideBlocked, ...source }: ListDescriptor<T>) => {
+    // A watch lingers once it is let go.
+    watches.watch(source as Source)();
+  };
 }
 
 /** A live document. Once 'ready', no `doc` means that it is gone or not the member's to see. */

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { isolate } from '@/domain/input/text';
 import type { Profile } from '@/domain/social/people';
@@ -6,25 +7,30 @@ import { SECOND } from '@/domain/time';
 import { useOnline } from '@/shared/services/device/online';
 import { type KnownPerson, PEOPLE_KEY } from '@/shared/sync/peopleLoader';
 
-import { useEntry, useIsLive } from './useList';
+import { useIsLive } from './useList';
 import { useMember, useSync } from './useMember';
 
 const ASK_AGAIN_EVERY = 10 * SECOND;
 
 /** Profiles by id: missing while loading, and null for someone who has left. A list asks for all of its people at once. */
 export function usePeople(ids: string[]): Map<string, Profile | null> {
-  const { loadPeople } = useSync();
+  const { cache, loadPeople } = useSync();
   const { profile: own } = useMember();
-  const known = useEntry<KnownPerson>(PEOPLE_KEY)?.docs;
   const online = useOnline();
   const live = useIsLive();
   const signature = [...new Set(ids)].join(' ');
   const wanted = useMemo(() => new Set(signature.split(' ').filter(Boolean)), [signature]);
 
-  const people = useMemo(() => {
-    const candidates = [...(known ?? []), { id: own.id, profile: own }];
+  // Every name on screen asks, so each follows its own people and not the whole entry.
+  const subscribe = useCallback(
+    (notify: () => void) => cache.onChange((key) => key === PEOPLE_KEY && notify()),
+    [cache],
+  );
+  const pick = useShallow((known: KnownPerson[] = []) => {
+    const candidates = [...known, { id: own.id, profile: own }];
     return new Map(candidates.filter(({ id }) => wanted.has(id)).map(({ id, profile }) => [id, profile]));
-  }, [known, own, wanted]);
+  });
+  const people = useSyncExternalStore(subscribe, () => pick(cache.get<KnownPerson>(PEOPLE_KEY)?.docs));
   const complete = people.size === wanted.size;
 
   useEffect(() => {

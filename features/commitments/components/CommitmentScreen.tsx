@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
@@ -54,43 +54,43 @@ function FriendActions({ commitment }: { commitment: Commitment }) {
 
 const TITLE = 'Commitment';
 
-export function CommitmentScreen({ id, commentId }: { id: unknown; commentId?: unknown }) {
+type PageProps = { commitment: Commitment; onServer: boolean; commentId?: string };
+
+const CommitmentPage = memo(function CommitmentPage({ commitment, ...thread }: PageProps) {
   const composer = useRef<TextInput>(null);
-  const member = useMember();
+  const own = commitment.ownerId === useMember().id;
+  const actions = own ? (
+    <ChangeButtons commitment={commitment} />
+  ) : (
+    <SafetyMenu
+      variant="card"
+      personId={commitment.ownerId}
+      target={{ kind: 'post', commitmentId: commitment.id }}
+    />
+  );
 
   return (
-    <CommitmentGate id={id} title={TITLE}>
-      {(commitment, onServer) => {
-        const own = commitment.ownerId === member.id;
-        const actions = own ? (
-          <ChangeButtons commitment={commitment} />
-        ) : (
-          <SafetyMenu
-            variant="card"
-            personId={commitment.ownerId}
-            target={{ kind: 'post', commitmentId: commitment.id }}
-          />
-        );
-        return (
-          <ThreadPage
-            title={TITLE}
-            commitment={commitment}
-            onServer={onServer}
-            actions={actions}
-            commentId={uuidField.safeParse(commentId).data}
-            composerRef={composer}
-          >
-            <CommitmentCard commitment={commitment} />
-            <FocusingFriends among={[commitment]} />
-            <NudgesCallout commitment={commitment} />
-            {own ? (
-              <OwnerActions commitment={commitment} onExplain={() => composer.current?.focus()} />
-            ) : (
-              <FriendActions commitment={commitment} />
-            )}
-          </ThreadPage>
-        );
-      }}
-    </CommitmentGate>
+    <ThreadPage title={TITLE} commitment={commitment} actions={actions} composerRef={composer} {...thread}>
+      <CommitmentCard commitment={commitment} />
+      <FocusingFriends among={[commitment]} />
+      <NudgesCallout commitment={commitment} />
+      {own ? (
+        <OwnerActions commitment={commitment} onExplain={() => composer.current?.focus()} />
+      ) : (
+        <FriendActions commitment={commitment} />
+      )}
+    </ThreadPage>
   );
-}
+});
+
+export const CommitmentScreen = ({ id, commentId }: { id: unknown; commentId?: unknown }) => (
+  <CommitmentGate id={id} title={TITLE}>
+    {(commitment, onServer) => (
+      <CommitmentPage
+        commitment={commitment}
+        onServer={onServer}
+        commentId={uuidField.safeParse(commentId).data}
+      />
+    )}
+  </CommitmentGate>
+);

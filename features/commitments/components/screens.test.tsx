@@ -7,6 +7,7 @@ import { Profiler } from 'react';
 import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
+import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider } from '@/shared/hooks/useMember';
 import {
   OwnCommitmentsProvider,
@@ -77,9 +78,11 @@ async function open(initialUrl: string) {
     {
       _layout: () => (
         <MemberProvider sync={sync} docs={ann}>
-          <OwnCommitmentsProvider>
-            <Stack />
-          </OwnCommitmentsProvider>
+          <GroupsProvider>
+            <OwnCommitmentsProvider>
+              <Stack />
+            </OwnCommitmentsProvider>
+          </GroupsProvider>
         </MemberProvider>
       ),
       index: () => (

@@ -40,6 +40,7 @@ function FeedPage() {
         renderItem={renderCard}
         onEndReached={loadMore}
         {...readingPlace}
+        loading={status === 'loading'}
         loadingMore={loadingMore}
         ListHeaderComponent={DueSoon}
         // It is often empty, and brings its own margin when it is not.

@@ -4,6 +4,7 @@ import { type Account, DEFAULT_PREFERENCES } from '@/domain/accounts/account';
 import { type Commitment, failedFields } from '@/domain/commitments/commitment';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import * as reactions from '@/features/thread/services/reactions';
+import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import type { MemberDocs } from '@/shared/session/sessionStore';
@@ -26,8 +27,9 @@ const BO: MemberDocs = {
 const missed = (title: string, fields?: Partial<Commitment>) =>
   sampleCommitment({ id: title, title, ...failedFields({ deadline: 1 }), ...fields });
 
+/** By place, as a list recycles them. */
 const Cards = () =>
-  useFeed().outcomes.map((outcome) => <OutcomeCard key={outcome.id} commitment={outcome} />);
+  useFeed().outcomes.map((outcome, place) => <OutcomeCard key={place} commitment={outcome} />);
 
 let sync: Sync;
 afterEach(() => sync.close());
@@ -38,9 +40,11 @@ async function showFeed(docs: Commitment[]) {
   sync.cache.put('feed', { docs, hasMore: false });
   render(
     <MemberProvider sync={sync} docs={BO}>
-      <OwnCommitmentsProvider>
-        <Cards />
-      </OwnCommitmentsProvider>
+      <GroupsProvider>
+        <OwnCommitmentsProvider>
+          <Cards />
+        </OwnCommitmentsProvider>
+      </GroupsProvider>
     </MemberProvider>,
   );
 }
@@ -80,6 +84,14 @@ test('a friend’s new reaction shows beside one’s own that is still waiting',
   await screen.findByRole('checkbox', { name: 'Love, 1' });
   expect(pill('Run', 'Fire')).toBeOnTheScreen();
   expect(pill('Run', 'Ouch, 1')).toBeChecked();
+});
+
+test('a card that is handed to another post reacts to that one', async () => {
+  await showFeed([missed('Run')]);
+  act(() => sync.cache.put('feed', { docs: [missed('Swim')], hasMore: false }));
+  await screen.findByLabelText('Swim');
+  await tap('Swim', 'Fire');
+  expect(sync.queue.store.getState().actions).toMatchObject([{ payload: { post: { id: 'Swim' } } }]);
 });
 
 test('only other people’s posts can be reported', async () => {

@@ -1,5 +1,4 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -9,7 +8,14 @@ import type { Comment } from '@/domain/social/thread';
 import { describeWeek, STATE_NAMES, StateMark } from '@/features/commitments';
 import { CompletionPost } from '@/features/proof/lazy';
 import { SafetyMenu } from '@/features/safety/lazy';
-import { Byline, ReactionPills, useByline, useIsThreadOpen, useLatestComment } from '@/features/thread/lazy';
+import {
+  Byline,
+  ReactionPills,
+  useByline,
+  useIsThreadOpen,
+  useLatestComment,
+  useOpenThread,
+} from '@/features/thread/lazy';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -110,6 +116,25 @@ function CommentLine({ comment: { userId, body } }: { comment: Comment }) {
   );
 }
 
+type ButtonProps = { label: string; count: number | undefined; open(): void };
+
+const CommentsButton = memo(function CommentsButton({ label, count, open }: ButtonProps) {
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={open}
+      className="ml-auto min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-0.5"
+    >
+      <Icon name="chatbubble-outline" size={20} tone="quiet" />
+      {Boolean(count) && (
+        <Text variant="label" tone="quiet">
+          {count}
+        </Text>
+      )}
+    </Tappable>
+  );
+});
+
 /** The latest comment, the reactions and the count. The comment's place is held while it loads. */
 function Responses({ commitment, open }: PartProps) {
   const { count, latest } = useLatestComment(commitment);
@@ -131,18 +156,11 @@ function Responses({ commitment, open }: PartProps) {
       )}
       <View className="-mr-2">
         <ReactionPills commitment={commitment}>
-          <Tappable
-            aria-label={counted ?? (takesFirst ? 'Add a comment' : 'Comments')}
-            onPress={open}
-            className="ml-auto min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-0.5"
-          >
-            <Icon name="chatbubble-outline" size={20} tone="quiet" />
-            {counted !== undefined && (
-              <Text variant="label" tone="quiet">
-                {count}
-              </Text>
-            )}
-          </Tappable>
+          <CommentsButton
+            label={counted ?? (takesFirst ? 'Add a comment' : 'Comments')}
+            count={count}
+            open={open}
+          />
         </ReactionPills>
       </View>
     </>
@@ -151,7 +169,7 @@ function Responses({ commitment, open }: PartProps) {
 
 type Props = { commitment: Commitment; hideGroup?: boolean };
 
-/** A commitment is a new object after a new post shifts its list, and while an action on it is pending. */
+/** A commitment is a new object as a pending action on it gives way to the server's copy. */
 const sameContent = (before: Props, after: Props) => replaceEqualDeep(before, after) === before;
 
 /** A commitment that was kept or missed, as a post in a feed. */
@@ -159,7 +177,7 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
   const { id, ownerId, groupId, title, deadline, resolvedAt, completion } = commitment;
   const groupName = useGroupName(groupId);
   const byline = { personId: ownerId, at: resolvedAt ?? deadline, note: hideGroup ? undefined : groupName };
-  const open = () => router.navigate(`/commitments/${id}`);
+  const open = useOpenThread(commitment);
   const pressBody = useTapGuard(open, id);
   const Head = completion?.photo || completion?.caption ? FullHead : CompactHead;
 

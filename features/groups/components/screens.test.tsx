@@ -6,6 +6,7 @@ import { type Account, DEFAULT_PREFERENCES } from '@/domain/accounts/account';
 import { failedFields } from '@/domain/commitments/commitment';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import { DAY, MINUTE } from '@/domain/time';
+import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import { useOnline } from '@/shared/services/device/online';
@@ -60,9 +61,11 @@ async function open(index: () => React.JSX.Element) {
 
   const Frame = () => (
     <MemberProvider sync={sync} docs={useAnn()}>
-      <OwnCommitmentsProvider>
-        <Stack />
-      </OwnCommitmentsProvider>
+      <GroupsProvider>
+        <OwnCommitmentsProvider>
+          <Stack />
+        </OwnCommitmentsProvider>
+      </GroupsProvider>
     </MemberProvider>
   );
   renderRouter({ _layout: Frame, index });

@@ -46,7 +46,9 @@ function usePermissionPrompt() {
   }, [committed, permission, memberId]);
 }
 
-/** Plans again on every change, and on each return to the app. */
+const TIME_TO_PAINT = 100;
+
+/** Plans again once each change is on screen, and on each return to the app. */
 function useReminderSchedule() {
   const sync = useSync();
   const { access } = useMember();
@@ -69,10 +71,23 @@ function useReminderSchedule() {
   useEffect(() => {
     if (permission !== 'granted' || status !== 'ready') return;
     const situation = { member: { ...account, ...access }, commitments, rules };
-    const plan = () => void scheduleReminders(sync, situation).catch(services().crashes.report);
-    plan();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && plan());
-    return () => subscription.remove();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function plan() {
+      clearTimeout(timer);
+      timer = undefined;
+      scheduleReminders(sync, situation).catch(services().crashes.report);
+    }
+    // An app out of sight has nothing to paint, and its timers may not run.
+    if (AppState.currentState === 'active') timer = setTimeout(plan, TIME_TO_PAINT);
+    else plan();
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => (state === 'active' || timer) && plan(),
+    );
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [permission, status, sync, account, access, commitments, rules, clockLead, unsent]);
 }
 

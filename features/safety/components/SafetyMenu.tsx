@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { CommandInput } from '@/domain/api/commands';
 import { ActionMenu, type MenuAction } from '@/shared/components/ui/ActionMenu';
 import { IconButton } from '@/shared/components/ui/IconButton';
+import { useSteadyHandler } from '@/shared/components/ui/useSteadyHandler';
 import { useMember } from '@/shared/hooks/useMember';
 import { nameOf, usePerson } from '@/shared/hooks/usePeople';
 
@@ -51,6 +52,7 @@ export function SafetyMenu({ variant = 'plain', ...subject }: Subject & { varian
   // The subject is held from the tap on, since a list may recycle this row for another while a sheet is open.
   const [opened, setOpened] = useState<Subject & { step: Step }>();
   const own = useMember().id === subject.personId;
+  const open = useSteadyHandler(() => setOpened({ ...subject, step: 'menu' }));
 
   return (
     <>
@@ -60,7 +62,7 @@ export function SafetyMenu({ variant = 'plain', ...subject }: Subject & { varian
           label={`Options for this ${subject.target.kind}`}
           variant={variant}
           tone={variant === 'plain' ? 'quiet' : 'ink'}
-          onPress={() => setOpened({ ...subject, step: 'menu' })}
+          onPress={open}
         />
       )}
       {opened && <SafetySheets {...opened} goTo={(step) => setOpened({ ...opened, step })} />}

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { useSeats } from '@/features/groups';
 import { useIncomingRequestCount } from '@/features/peers';
+import { useReadAhead } from '@/shared/hooks/useList';
 import { useMember, useSync } from '@/shared/hooks/useMember';
 import { feedList } from '@/shared/sync/queries/posts';
 
@@ -21,6 +22,14 @@ function TabShell(options: TabOptions) {
 
 export function MainTabs() {
   const badges = { peers: useIncomingRequestCount(), groups: useGroupNewsCount() };
-  const hasSavedPosts = Boolean(useSync().cache.get(feedList(useMember()).key)?.docs.length);
-  return <TabShell badges={badges} drawAhead={hasSavedPosts ? 'feed' : undefined} />;
+  const feed = feedList(useMember());
+  const readAhead = useReadAhead();
+  const hasSavedPosts = Boolean(useSync().cache.get(feed.key)?.docs.length);
+  return (
+    <TabShell
+      badges={badges}
+      drawAhead={hasSavedPosts ? 'feed' : undefined}
+      onTouch={(name) => name === 'feed' && readAhead(feed)}
+    />
+  );
 }

@@ -8,11 +8,11 @@ import { useReturnFromPicker } from '@/features/proof';
 import { RemindersHost } from '@/features/reminders';
 import { MilestoneHost } from '@/features/streak';
 import { useImageLibrary } from '@/shared/components/photos/useImageLibrary';
+import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider, useMember } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
-import { afterFirstFrame } from '@/shared/utils/afterLaunch';
 
 import { loadMemberScreens, memberScreen } from '../memberScreen';
 
@@ -57,10 +57,13 @@ const Screens = memo(function Screens() {
 
 /** Everything behind sign-in: the member's data, their screens, and what runs beside every screen. */
 export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
-  useEffect(() => void afterFirstFrame().then(loadMemberScreens), []);
+  // Ahead of the other downloads, as the first tap waits for this one.
+  useEffect(loadMemberScreens, []);
   return (
     <MemberProvider sync={sync} docs={docs}>
-      <Screens />
+      <GroupsProvider>
+        <Screens />
+      </GroupsProvider>
     </MemberProvider>
   );
 }

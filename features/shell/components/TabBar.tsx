@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { Platform, View } from 'react-native';
 
 import { CountDot, labelWithCount } from '@/shared/components/ui/CountDot';
@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/ui/Icon';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 import { useKeyboardOpen } from '@/shared/components/ui/useKeyboardOpen';
+import { useSteadyHandler } from '@/shared/components/ui/useSteadyHandler';
 
 const TABS = [
   { name: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
@@ -21,57 +22,88 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 /** By then the first tab has drawn, and is still being read. */
 const DRAW_AHEAD_AFTER_MS = 1000;
 
-type TabName = (typeof TABS)[number]['name'];
+type Tab = (typeof TABS)[number];
+type TabName = Tab['name'];
 
 export type TabOptions = {
   badges?: Partial<Record<TabName, number>>;
   /** This tab mounts out of sight, so that its first opening takes no longer than a return to it. */
   drawAhead?: TabName;
+  /** A finger is on this tab, which has yet to open. */
+  onTouch?(name: TabName): void;
 };
 
-export function TabBar({ state, navigation, insets, badges, drawAhead }: BottomTabBarProps & TabOptions) {
+type ButtonProps = Pick<TabOptions, 'onTouch'> & {
+  tab: Tab;
+  active: boolean;
+  badge?: number;
+  onPress(name: TabName): void;
+};
+
+const TabButton = memo(function TabButton({ tab, active, badge, onTouch, onPress }: ButtonProps) {
+  const { name, label, icon, activeIcon } = tab;
+  const tone = active ? 'flame' : 'quiet';
+  return (
+    <Tappable
+      role={TAB_ROLE}
+      aria-selected={active}
+      aria-label={labelWithCount(label, badge)}
+      className="ring-inside flex-1 items-center gap-0.5 rounded-2xl pb-1.5 pt-2"
+      onPressIn={() => onTouch?.(name)}
+      onPress={() => onPress(name)}
+    >
+      <View
+        className={`h-8 w-14 items-center justify-center rounded-2xl ${active ? 'bg-flame-tint' : 'bg-card'}`}
+      >
+        <Icon name={active ? activeIcon : icon} tone={tone} />
+        <CountDot count={badge} className="absolute -top-1 left-8" />
+      </View>
+      <Text variant="fine" tone={tone} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+});
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  badges,
+  drawAhead,
+  onTouch,
+}: BottomTabBarProps & TabOptions) {
+  const activeName = state.routes[state.index]?.name;
   const preload = useEffectEvent((name: TabName) => {
-    if (state.routes[state.index]?.name !== name) navigation.preload(name);
+    if (name !== activeName) navigation.preload(name);
   });
   useEffect(() => {
     const timer = drawAhead && setTimeout(() => preload(drawAhead), DRAW_AHEAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [drawAhead]);
 
+  const touch = useSteadyHandler((name: TabName) => onTouch?.(name));
+  const press = useSteadyHandler((name: TabName) => {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== activeName) navigation.navigate(name);
+  });
+
   if (useKeyboardOpen()) return null;
 
   return (
     <View role="navigation" className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="page-column flex-row px-2">
-        {TABS.map(({ name, label, icon, activeIcon }) => {
-          const route = state.routes.find((candidate) => candidate.name === name);
-          if (!route) return null;
-          const active = route === state.routes[state.index];
-          const tone = active ? 'flame' : 'quiet';
-          return (
-            <Tappable
-              key={name}
-              role={TAB_ROLE}
-              aria-selected={active}
-              aria-label={labelWithCount(label, badges?.[name])}
-              className="ring-inside flex-1 items-center gap-0.5 rounded-2xl pb-1.5 pt-2"
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                if (!active) navigation.navigate(name);
-              }}
-            >
-              <View
-                className={`h-8 w-14 items-center justify-center rounded-2xl ${active ? 'bg-flame-tint' : 'bg-card'}`}
-              >
-                <Icon name={active ? activeIcon : icon} tone={tone} />
-                <CountDot count={badges?.[name]} className="absolute -top-1 left-8" />
-              </View>
-              <Text variant="fine" tone={tone} maxFontSizeMultiplier={1.3}>
-                {label}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            active={tab.name === activeName}
+            badge={badges?.[tab.name]}
+            onTouch={touch}
+            onPress={press}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,16 +1,51 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
 import { EMOJI, type Emoji } from '@/domain/social/thread';
 import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
+import { useSteadyHandler } from '@/shared/components/ui/useSteadyHandler';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
 
 import { useIsThreadOpen } from '../hooks/useIsThreadOpen';
 import { EMOJI_NAMES, reactorsSeenBy } from '../services/reactions';
+
+type PillProps = {
+  emoji: Emoji;
+  count: number;
+  own: boolean;
+  disabled: boolean;
+  choose(emoji: Emoji | null): void;
+};
+
+/** Most pills stay as they are when a list hands their card to another post. */
+const Pill = memo(function Pill({ emoji, count, own, disabled, choose }: PillProps) {
+  const othersLook = count > 0 ? 'border-quiet-tint bg-quiet-tint' : 'border-line bg-card';
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={own}
+      disabled={disabled}
+      aria-label={count > 0 ? `${EMOJI_NAMES[emoji]}, ${count}` : EMOJI_NAMES[emoji]}
+      onPress={() => choose(own ? null : emoji)}
+      className="min-h-11 min-w-11 max-w-[96px] grow justify-center rounded-full px-0.5"
+    >
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-0.5 rounded-full border-[1.5px] px-0.5 ${own ? 'border-flame bg-flame-tint' : othersLook}`}
+      >
+        <Text maxFontSizeMultiplier={1.5}>{emoji}</Text>
+        {count > 0 && (
+          <Text variant="label" tone={own ? 'flame' : 'ink'} maxFontSizeMultiplier={1.5}>
+            {count}
+          </Text>
+        )}
+      </View>
+    </Tappable>
+  );
+});
 
 type Props = {
   commitment: Commitment;
@@ -27,10 +62,10 @@ export function ReactionPills({ commitment, children }: Props) {
   const haptics = useHaptics();
   const reactors = reactorsSeenBy(access, reactions);
 
-  function choose(emoji: Emoji | null) {
+  const choose = useSteadyHandler((emoji: Emoji | null) => {
     haptics.tap();
     void enqueue({ kind: 'react', payload: { post: commitment, emoji } });
-  }
+  });
 
   return (
     <View className="-mx-0.5 flex-row flex-wrap items-center">
@@ -38,29 +73,7 @@ export function ReactionPills({ commitment, children }: Props) {
         const count = reactors.filter((reactor) => reactor.emoji === emoji).length;
         const own = reactions[id] === emoji;
         if (!isOpen && count === 0) return null;
-        const othersLook = count > 0 ? 'border-quiet-tint bg-quiet-tint' : 'border-line bg-card';
-        return (
-          <Tappable
-            key={emoji}
-            role="checkbox"
-            aria-checked={own}
-            disabled={!isOpen && !own}
-            aria-label={count > 0 ? `${EMOJI_NAMES[emoji]}, ${count}` : EMOJI_NAMES[emoji]}
-            onPress={() => choose(own ? null : emoji)}
-            className="min-h-11 min-w-11 max-w-[96px] grow justify-center rounded-full px-0.5"
-          >
-            <View
-              className={`min-h-9 flex-row items-center justify-center gap-0.5 rounded-full border-[1.5px] px-0.5 ${own ? 'border-flame bg-flame-tint' : othersLook}`}
-            >
-              <Text maxFontSizeMultiplier={1.5}>{emoji}</Text>
-              {count > 0 && (
-                <Text variant="label" tone={own ? 'flame' : 'ink'} maxFontSizeMultiplier={1.5}>
-                  {count}
-                </Text>
-              )}
-            </View>
-          </Tappable>
-        );
+        return <Pill key={emoji} {...{ emoji, count, own, choose }} disabled={!isOpen && !own} />;
       })}
       {children}
     </View>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import type { Commitment } from '@/domain/commitments/commitment';
@@ -22,7 +22,7 @@ import { MuteButton } from './MuteButton';
 import { ReactionPills } from './ReactionPills';
 import { Reactors } from './Reactors';
 
-function ReactionsCard({ commitment }: { commitment: Commitment }) {
+const ReactionsCard = memo(function ReactionsCard({ commitment }: { commitment: Commitment }) {
   const reactors = reactorsSeenBy(useMember().access, commitment.reactions);
   const isOpen = useIsThreadOpen(commitment);
   if (!isOpen && reactors.length === 0) return null;
@@ -33,7 +33,7 @@ function ReactionsCard({ commitment }: { commitment: Commitment }) {
       {reactors.length > 0 && <Reactors reactors={reactors} />}
     </Card>
   );
-}
+});
 
 type Props = {
   commitment: Commitment;

@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSteadyHandler } from '../ui/useSteadyHandler';
 import { useImageLibrary } from './useImageLibrary';
 
 type Props = { uri: string; label?: string; fit?: 'cover' | 'contain'; onError?(): void };
 
-/** A picture on this device, filling its parent. */
-export function Picture({ uri, label = '', fit = 'cover', onError }: Props) {
+/** On the web, expo-image makes the browser lay the page out each time that it redraws. */
+const StillImage = memo(function StillImage({ uri, label = '', fit = 'cover', onError }: Props) {
   const library = useImageLibrary();
   if (!library) return null;
   return (
@@ -22,4 +24,9 @@ export function Picture({ uri, label = '', fit = 'cover', onError }: Props) {
       style={StyleSheet.absoluteFill}
     />
   );
+});
+
+/** A picture on this device, filling its parent. */
+export function Picture({ onError, ...image }: Props) {
+  return <StillImage {...image} onError={useSteadyHandler(() => onError?.())} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type glyphs from '@/assets/glyphs.json';
@@ -12,11 +13,11 @@ export type IconName = keyof typeof glyphs;
 type Props = { name: IconName; size?: number; tone?: ColorToken; color?: string };
 
 /** Decoration only: the control or text beside it carries the label. Holds its place while the font loads. */
-export function Icon({ name, size = 22, tone = 'ink', color }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'ink', color }: Props) {
   const palette = usePalette();
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
       <Glyph name={name} size={size} color={color ?? palette[tone]} />
     </View>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { ColorToken } from '@/shared/theme/tokens';
 
 import { CountDot, labelWithCount } from './CountDot';
@@ -17,7 +19,7 @@ type Props = {
   className?: string;
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -38,4 +40,4 @@ export function IconButton({
       <CountDot count={badge} className="absolute -right-0.5 -top-0.5" />
     </Tappable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef, useFlashListContext } from '@shopify/flash-list';
-import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
 import { FLOATING_SHADOW } from '@/shared/theme/shadows';
@@ -14,6 +14,8 @@ import { useGutter } from './useGutter';
 import { rowNumber, useReadingOrder } from './useReadingOrder';
 
 type Props<Item> = FlashListProps<Item> & {
+  /** The first page has yet to arrive, though some items may be known already. */
+  loading?: boolean;
   /** Shows a spinner after the last item. */
   loadingMore?: boolean;
   /** The words of a pill that tells a reader further down of new items at the top. */
@@ -25,6 +27,9 @@ const HEADER = { paddingBottom: 12 };
 const NEAR_TOP = 80;
 // FlashList ignores scrolling for 100 ms after it has made room for an item.
 const REVEAL_DELAY_MS = 150;
+
+/** FlashList's own defaults. */
+const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
 
 const Gap = () => <View className="h-3" />;
 
@@ -85,8 +90,20 @@ function useFirstItemChange<Item>(
   }, [data]);
 }
 
+/** The rows beyond the screen's edge wait until the first ones have been painted. */
+function useDrawDistance(loading: boolean) {
+  const [distance, setDistance] = useState(0);
+  useEffect(() => {
+    if (loading) return;
+    const frame = requestAnimationFrame(() => setDistance(DRAW_DISTANCE));
+    return () => cancelAnimationFrame(frame);
+  }, [loading]);
+  return distance;
+}
+
 /** A long list, as the last child of `<Page scroll={false}>`. Its rows are recycled. */
 export function PageList<Item>({
+  loading = false,
   loadingMore = false,
   newItemsLabel,
   ListFooterComponent,
@@ -99,6 +116,7 @@ export function PageList<Item>({
   const gutter = useGutter();
   const frame = useRef<View>(null);
   const readingOrder = useReadingOrder(frame);
+  const drawDistance = useDrawDistance(loading);
   const atTop = useRef(true);
   const [hasNewItems, setHasNewItems] = useState(false);
   const toTop = (animated: boolean) => list.current?.scrollToOffset({ offset: 0, animated });
@@ -128,6 +146,7 @@ export function PageList<Item>({
           if (atTop.current) setHasNewItems(false);
           onScroll?.(event);
         }}
+        drawDistance={drawDistance}
         onEndReachedThreshold={0.6}
         CellRendererComponent={Cell}
         {...readingOrder}

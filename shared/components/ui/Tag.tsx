@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { TINT_CLASS, type Tone } from '@/shared/theme/tones';
@@ -14,7 +15,7 @@ type Props = {
   className?: string;
 };
 
-export function Tag({ label, tone = 'quiet', icon, plain = false, className = '' }: Props) {
+export const Tag = memo(function Tag({ label, tone = 'quiet', icon, plain = false, className = '' }: Props) {
   const pill = plain ? '' : `rounded-full px-2.5 py-1 ${TINT_CLASS[tone]}`;
   return (
     // The outer row keeps the pill at its own size, whichever way its parent stretches it.
@@ -27,4 +28,4 @@ export function Tag({ label, tone = 'quiet', icon, plain = false, className = ''
       </View>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -38,7 +39,7 @@ type Props = TextProps & {
   leftToRight?: boolean;
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'ink',
   level = HEADING_LEVELS[variant],
@@ -61,4 +62,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -188,3 +188,15 @@ test('a snapshot that repeats what is cached is announced to nobody', async () =
   for (const peerIds of [['bo'], ['bo'], []]) cache.put('access/ann', access(peerIds, []));
   expect(changed).toHaveBeenCalledTimes(2);
 });
+
+test('a document that has not changed stays the same object when its list shifts', async () => {
+  const cache = await open(memoryStorage());
+  const shown = () => cache.queryClient.getQueryData<{ docs: object[] }>(queryKeys.entry('feed'))!.docs;
+  cache.put('feed', kept([item('run', 'bo'), item('swim', 'bo')]));
+  const [run] = shown();
+
+  cache.put('feed', kept([item('read', 'bo'), item('run', 'bo'), { ...item('swim', 'bo'), note: 'Cold' }]));
+
+  expect(shown()[1]).toBe(run);
+  expect(shown()[2]).toMatchObject({ id: 'swim', note: 'Cold' });
+});

@@ -19,6 +19,13 @@ type CacheOptions = {
 
 const NOTHING: Entry = { docs: [], hasMore: false };
 
+/** The offered entry, in which whatever is as before is the same object, even if it has moved in the list. */
+function keepingUnchanged(before: Entry, offered: Entry): Entry {
+  const known = new Map(before.docs.map((doc) => [doc.id, doc]));
+  const entry = { ...offered, docs: offered.docs.map((doc) => replaceEqualDeep(known.get(doc.id), doc)) };
+  return replaceEqualDeep(before, entry) === before ? before : entry;
+}
+
 /** One account's server data. It never holds what the account's access document rules out. */
 export async function openCache({ memberId, storage, now, onStorageFault }: CacheOptions) {
   const queryClient = new QueryClient({
@@ -27,7 +34,7 @@ export async function openCache({ memberId, storage, now, onStorageFault }: Cach
       mutations: { networkMode: 'always' },
     },
   });
-  queryClient.setQueryDefaults(queryKeys.entries, { gcTime: Infinity });
+  queryClient.setQueryDefaults(queryKeys.entries, { gcTime: Infinity, structuralSharing: false });
   const accessPath = paths.access.doc(memberId);
   const disk = await openDiskCache(storage, now);
   /** In the order of their last change. The query client has them too, and tells the screens. */
@@ -59,7 +66,7 @@ export async function openCache({ memberId, storage, now, onStorageFault }: Cach
   function store(key: string, offered: Entry) {
     if (closed) return;
     const before = get(key);
-    const entry = replaceEqualDeep(before, offered);
+    const entry = before ? keepingUnchanged(before, offered) : offered;
     // At launch the server mostly repeats what was cached, which must redraw nothing.
     if (entry === before) return;
     show(key, entry);
