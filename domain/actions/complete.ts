@@ -125,7 +125,8 @@ function spendProof(docs: ChangeSet, commitment: Commitment, offered: Payload, c
 
   // The photo is the last thing asked for, so that none is uploaded for a completion that is refused.
   const use = { kind: 'proof', commitmentId: commitment.id } as const;
-  const photo = offered.photo && attachPhoto(docs, commitment.ownerId, offered.photo.key, use);
+  const photo =
+    offered.photo && attachPhoto(docs, commitment.ownerId, offered.photo.key, use, commitment.groupId);
   if (session) docs.update(paths.focusSessions.doc(session.id), { usedAsProof: true });
   return { photo, focusSessionId: session?.id ?? null, focusMinutes };
 }

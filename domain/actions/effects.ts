@@ -6,12 +6,19 @@ import { paths } from '../store/paths';
 import { MINUTE } from '../time';
 
 /** Puts a member's upload to its one use, which ends its expiry. */
-export function attachPhoto(docs: ChangeSet, memberId: string, key: string, use: PhotoUse): Photo {
+export function attachPhoto(
+  docs: ChangeSet,
+  memberId: string,
+  key: string,
+  use: PhotoUse,
+  groupId: string | null = null,
+): Photo {
   if (photoOwner(key) !== memberId) throw new Refusal('not-allowed', "That photo isn't yours.");
-  const record = docs.get(paths.photos.doc(key));
+  const [record, rendition] = [docs.get(paths.photos.doc(key)), docs.get(paths.renditions.doc(key))];
   if (!record) throw new Refusal('photo-missing');
   if (record.use) throw new Refusal('not-allowed', 'That photo is already in use.');
   docs.set(paths.photos.doc(key), { ...record, use, expiresAt: null });
+  if (rendition) docs.set(paths.renditions.doc(key), { ...rendition, use, groupId });
   return { key, width: record.width, height: record.height };
 }
 
@@ -28,6 +35,7 @@ export const noteLoose = (
 /** From here on the photo can't be fetched or attached. The server then removes its bytes. */
 export function withdrawPhoto(docs: Pick<ChangeSet, 'set' | 'remove'>, key: string, now: number) {
   docs.remove(paths.photos.doc(key));
+  docs.remove(paths.renditions.doc(key));
   noteLoose(docs, key, null, now);
 }
 

@@ -31,6 +31,16 @@ export type PhotoRecord = {
 };
 
 /**
+ * A small copy of a photo, which its owner's device made. It is written and removed together with the photo's
+ * record, and repeats what decides who may see it, so that serving it takes one read.
+ */
+export type Rendition = Pick<PhotoRecord, 'id' | 'ownerId' | 'use'> & {
+  /** That of the commitment that it proves. */
+  groupId: string | null;
+  bytes: Uint8Array;
+};
+
+/**
  * The media store can't join a transaction, yet a photo's record promises that its bytes are there.
  * So bytes on their way in or out are noted here instead, and the hourly job clears what a crash leaves.
  */

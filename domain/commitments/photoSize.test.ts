@@ -1,4 +1,4 @@
-import { avatarCut, frameRatio, storedSize } from './photoSize';
+import { avatarCut, frameRatio, renditionSize, storedSize } from './photoSize';
 
 test.each([
   [3024, 4032, 1200, 1600],
@@ -25,4 +25,14 @@ test('an avatar is the middle square of a picture, at most 512 pixels wide and n
 test('a card follows its photo’s shape, short of a sliver', () => {
   const ratios = [1200, 1, 90_000].map((height) => frameRatio({ width: 1600, height }));
   expect(ratios).toEqual([4 / 3, 2, 4 / 5]);
+});
+
+test.each([
+  ['card', 1600, 1200, 720, 540],
+  ['card', 1200, 1600, 720, 960],
+  ['card', 1600, 400, 1440, 360],
+  ['card', 400, 300, 400, 300],
+  ['avatar', 512, 512, 128, 128],
+] as const)('for a %s, %i×%i shrinks to %i×%i', (kind, width, height, smallWidth, smallHeight) => {
+  expect(renditionSize({ width, height }, kind)).toEqual({ width: smallWidth, height: smallHeight });
 });

@@ -1,6 +1,7 @@
-import { PHOTO_LONG_EDGE } from '../input/limits';
+import { PHOTO_LONG_EDGE, type RENDITION_MAX_BYTES } from '../input/limits';
 
 const AVATAR_EDGE = 512;
+const WIDEST_FRAME = 2;
 
 export type Size = { width: number; height: number };
 
@@ -20,4 +21,19 @@ export function avatarCut({ width, height }: Size) {
 }
 
 /** The shape of a photo's place in a card. A very tall or wide one shows whole only when it is opened. */
-export const frameRatio = ({ width, height }: Size) => Math.min(2, Math.max(4 / 5, width / height));
+export const frameRatio = ({ width, height }: Size) =>
+  Math.min(WIDEST_FRAME, Math.max(4 / 5, width / height));
+
+export type RenditionKind = keyof typeof RENDITION_MAX_BYTES;
+
+/** Over two pixels to the point in a phone's card, and nearly three in a list's avatar. */
+const RENDITION_WIDTHS = { card: 720, avatar: 128 };
+
+/** The first that fits the limit is used. */
+export const RENDITION_QUALITIES = [0.6, 0.3];
+
+/** Just enough to cover the picture's frame. */
+export function renditionSize({ width, height }: Size, kind: RenditionKind) {
+  const scale = RENDITION_WIDTHS[kind] / Math.min(width, WIDEST_FRAME * height);
+  return storedSize({ width, height }, scale * Math.max(width, height));
+}

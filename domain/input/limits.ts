@@ -37,5 +37,11 @@ export const ABANDONED_AFTER = 30 * DAY;
 export const MIN_FOCUS_MINUTES = 5;
 export const MAX_FOCUS_MINUTES = 180;
 
+/** The bell then says "9+". */
+export const MAX_UNREAD_COUNTED = 10;
+
 export const PHOTO_LONG_EDGE = 1600;
 export const PHOTO_MAX_BYTES = 2_000_000;
+export const RENDITION_MAX_BYTES = { card: 160_000, avatar: 8000 };
+/** Together they are no larger than one photo. */
+export const RENDITIONS_A_REQUEST = 12;

@@ -70,6 +70,8 @@ export const ACTIVITY_KINDS: ActivityEvent['kind'][] = [
 
 export const isActivityEvent = (notice: Notice): notice is Notice & ActivityEvent => 'actorId' in notice;
 
+export const ANSWERABLE_KINDS: ActivityEvent['kind'][] = ['peerRequest', 'groupInvite'];
+
 /** Whether it is a request or an invitation that the reader has accepted. One that they decline is removed. */
 export const isAccepted = (event: ActivityEvent, { peerIds, groupIds }: Access) =>
   (event.kind === 'peerRequest' && peerIds.includes(event.actorId)) ||

@@ -6,7 +6,14 @@ import { cleanIdentifier } from '../input/text';
 import { DAY } from '../time';
 
 /** What any member may know of a person whose id they hold. */
-export type Profile = { id: string; handle: string; displayName: string; avatarKey: string | null };
+export type Profile = {
+  id: string;
+  handle: string;
+  displayName: string;
+  avatarKey: string | null;
+  /** The avatar's rendition in base64, so that a list of people costs no second read for each. */
+  smallAvatar?: string | null;
+};
 
 export type PeerLink = {
   id: string;

@@ -2,7 +2,7 @@ import type { SharedAbsence } from '../accounts/absence';
 import type { Account, Preferences } from '../accounts/account';
 import type { Commitment, Completion } from '../commitments/commitment';
 import type { StoredFocusSession } from '../commitments/focus';
-import type { LoosePhoto, PhotoRecord } from '../commitments/photo';
+import type { LoosePhoto, PhotoRecord, Rendition } from '../commitments/photo';
 import type { ChallengeResult } from '../groups/challenge';
 import type { Group, GroupMember } from '../groups/group';
 import type { GroupLink } from '../groups/groupLink';
@@ -55,6 +55,7 @@ export const paths = {
   mutes: (commitmentId: string) => collectionAt<Mute>(`commitments/${commitmentId}/mutes`),
   focusSessions: collectionAt<StoredFocusSession>('focusSessions'),
   photos: collectionAt<PhotoRecord>('photos'),
+  renditions: collectionAt<Rendition>('renditions'),
   loosePhotos: collectionAt<LoosePhoto>('loosePhotos'),
   groups: collectionAt<Group>('groups'),
   groupLinks: collectionAt<GroupLink>('groupLinks'),

@@ -17,7 +17,7 @@ import { dismissReport, PARTS, removeReported, requireReport } from './reports';
 const USAGE = `Usage: npm run operator -- --project <id> <command>
 
   reports                                 List the open reports, oldest first
-  show <report>                           Show one, and save its photo to a file
+  show <report>                           Show one, and save its pictures to files
   dismiss <report> --reason <text>        Close it, and remove nothing
   remove <report> <part>… --reason <text> Close it, and remove the comment, photo, caption, title or name
   suspend <member> --reason <text>        A member is an @handle, an e-mail address or an id
@@ -47,13 +47,19 @@ async function listReports(project: Project) {
   console.log(`Open reports: ${count}`);
 }
 
-async function savePhoto({ services }: Project, key: string) {
-  const bytes = await services.media.get(key);
-  if (!bytes) return 'no longer stored';
+/** A member's device made the rendition, so it need not show what the photo does. */
+async function savePhoto({ db, services }: Project, key: string) {
+  const photo = await services.media.get(key);
+  if (!photo) return { photo: 'no longer stored' };
+  const rendition = await reader(db).get(paths.renditions.doc(key));
   // Only the operator can open this folder.
-  const file = join(await mkdtemp(join(tmpdir(), 'upheld-report-')), 'photo.jpg');
-  await writeFile(file, bytes);
-  return file;
+  const folder = await mkdtemp(join(tmpdir(), 'upheld-report-'));
+  const save = (name: string, bytes: Uint8Array) =>
+    writeFile(join(folder, name), bytes).then(() => join(folder, name));
+  return {
+    photo: await save('photo.jpg', photo),
+    ...(rendition && { shownInLists: await save('shown-in-lists.jpg', rendition.bytes) }),
+  };
 }
 
 async function showReport(project: Project, id: string) {
@@ -69,7 +75,7 @@ async function showReport(project: Project, id: string) {
     details,
     reported: await nameOf(project, report.reportedId),
     [target.kind]: words,
-    ...(key && { photo: await savePhoto(project, key) }),
+    ...(key && (await savePhoto(project, key))),
     removable: PARTS[target.kind],
   });
 }

@@ -48,7 +48,7 @@ function removeFromProfile(docs: ChangeSet, { reportedId, content }: Report, par
   }
   if (parts.includes('photo') && profile.avatarKey && profile.avatarKey === content.avatarKey) {
     withdrawPhoto(docs, profile.avatarKey, now);
-    docs.update(path, { avatarKey: null });
+    docs.update(path, { avatarKey: null, smallAvatar: null });
   }
 }
 

@@ -3,6 +3,7 @@ import type { Auth } from 'firebase/auth';
 import type { FirestoreSettings } from 'firebase/firestore';
 
 import type { SignInProvider } from '@/domain/accounts/signIn';
+import type { RenditionKind } from '@/domain/commitments/photoSize';
 
 import { isExpected } from './failures';
 
@@ -17,10 +18,15 @@ export type Backend = {
   prepareAuth?: (auth: Auth) => void;
 };
 
+/** 'small' is enough for a card or a list. */
+export type PhotoDetail = 'small' | 'whole';
+
 export type MediaStore = {
-  upload(localUri: string, key: string): Promise<string>;
+  upload(localUri: string, key: string, kind?: RenditionKind): Promise<string>;
   /** An address on this device for the photo, if the member may see it. */
-  urlFor(key: string): Promise<string>;
+  urlFor(key: string, detail?: PhotoDetail): Promise<string>;
+  /** Takes in a rendition that came with a document, and gives its address. */
+  keepRendition(key: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
   /** The photo itself, of which no copy is kept. */
   download(key: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Drops this device's downloaded copies of the given photos, or of all. */

@@ -4,7 +4,7 @@ import { peerProfiles } from '@/domain/store/queries';
 import { inChunks } from '@/domain/store/query';
 import { HOUR } from '@/domain/time';
 import type { Remote, Target } from '@/shared/services/firebase/remote';
-import { reportUnexpected } from '@/shared/services/registry';
+import { reportUnexpected, services } from '@/shared/services/registry';
 
 import type { Cache } from './cache/openCache';
 
@@ -19,6 +19,16 @@ const MAX_KNOWN = 500;
 
 type Options = { memberId: string; remote: Remote; cache: Cache; now(): number };
 
+/** The picture goes among the device's photos, as it would crowd names out of the saved list. */
+function keepPicture({ avatarKey, smallAvatar }: Profile) {
+  if (!avatarKey || !smallAvatar) return;
+  const bytes = Uint8Array.from(atob(smallAvatar), (character) => character.charCodeAt(0));
+  // If this fails, the picture is downloaded where it shows.
+  services()
+    .media.keepRendition(avatarKey, bytes)
+    .catch(() => undefined);
+}
+
 /** Gathers the people that a screen asks for in one go, and reads peers thirty to a request. */
 export function peopleLoader({ memberId, remote, cache, now }: Options) {
   const known = () => cache.get<KnownPerson>(PEOPLE_KEY)?.docs ?? [];
@@ -32,9 +42,12 @@ export function peopleLoader({ memberId, remote, cache, now }: Options) {
     ids.forEach((id) => underWay.delete(id));
     if (!found) return;
     ids.forEach((id) => loadedAt.set(id, now()));
-    const loaded = ids.map((id) => ({ id, profile: found.find((one) => one.id === id) ?? null }));
+    const profiles = found.map(({ smallAvatar: _kept, ...profile }) => profile);
+    const loaded = ids.map((id) => ({ id, profile: profiles.find((one) => one.id === id) ?? null }));
     const docs = [...loaded, ...known().filter(({ id }) => !ids.includes(id))].slice(0, MAX_KNOWN);
     cache.put(PEOPLE_KEY, { docs, hasMore: false, keep: 'always' });
+    // The cache takes nothing after a sign-out.
+    if (known().length > 0) found.forEach(keepPicture);
   }
 
   function loadGathered() {

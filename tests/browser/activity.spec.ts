@@ -78,3 +78,30 @@ test('the bell counts what others did, and its list opens each place, pages and 
   await page.context().setOffline(true);
   await expect(row(page, 'Ben nudged you Swim')).toContainText('New');
 });
+
+test('the bell counts all that is new, offline too, but no accepted request or blocked person', async ({
+  live,
+  openApp,
+}) => {
+  const [ann, ben, cy] = await Promise.all([live.addMember(), live.addMember(), live.addMember()]);
+  await live.update(paths.access.doc(ann.id), { peerIds: [ben.id] });
+  const createdAt = Date.now();
+  const tell = (id: string, kind: 'thinkingOfYou' | 'peerRequest', actorId: string) =>
+    live.set(paths.inbox(ann.id).doc(id), { id, kind, actorId, createdAt });
+  await Promise.all([...'cdefgh'].map((id) => tell(id, 'thinkingOfYou', id < 'e' ? cy.id : ben.id)));
+  const page = await openApp({ as: ann });
+  await expect(button(page, 'Activity, 6 new')).toBeVisible();
+  await tell('i', 'thinkingOfYou', ben.id);
+  await expect(button(page, 'Activity, 7 new')).toBeVisible();
+
+  await page.route(/firestore|runAggregationQuery/i, (route) => route.abort());
+  await page.reload();
+  await expect(button(page, 'Activity, 7 new')).toBeVisible();
+
+  await page.unrouteAll();
+  await Promise.all([tell('a', 'peerRequest', ben.id), tell('j', 'thinkingOfYou', ben.id)]);
+  await page.reload();
+  await expect(button(page, 'Activity, 8 new')).toBeVisible();
+  await live.update(paths.access.doc(ann.id), { blockedIds: [cy.id] });
+  await expect(button(page, 'Activity, 6 new')).toBeVisible();
+});

@@ -155,6 +155,39 @@ test('a photo is taken, removed, taken again and retaken, and opens full screen'
   expect([...hosts]).toEqual([new URL(page.url()).hostname]);
 });
 
+test('a peer’s feed draws renditions, and only the viewer downloads the photo', async ({ live, openApp }) => {
+  const { ann, bo } = await addPeerPair(live);
+  const { id } = await live.addCommitment(ann, { title: 'Paint the gate', requiresProof: true });
+  const hers = await openApp({ as: ann });
+  await button(hers, 'Complete Paint the gate').click();
+  await pickPhoto(hers, asPhoneShot(greyJpeg(1200, 1600)));
+  await button(hers, 'Complete').click();
+  await expect.poll(() => live.get(paths.commitments.doc(id)), PATIENTLY).toMatchObject({ state: 'done' });
+  const { key } = (await live.get(paths.commitments.doc(id)))!.completion!.photo!;
+  expect(Buffer.from((await live.get(paths.renditions.doc(key)))!.bytes).includes('Exif')).toBe(false);
+
+  await button(hers, 'Profile').click();
+  await button(hers, 'Add photo').click();
+  const chooser = hers.waitForEvent('filechooser');
+  await button(hers, 'Choose from library').click();
+  await (await chooser).setFiles({ name: 'me', mimeType: 'image/jpeg', buffer: greyJpeg(800, 600) });
+  await expect(button(hers, 'Change photo')).toBeVisible(PATIENTLY);
+
+  const asked: string[] = [];
+  const his = await openApp({
+    as: bo,
+    path: '/feed',
+    prepare: async (blank) =>
+      void blank.on('request', (request) => asked.push(...request.url().split('/media/').slice(1))),
+  });
+  const photo = button(his, 'Proof photo for Paint the gate');
+  await expect.poll(() => drawnSize(photo)).toBe('720×540');
+  await expect.poll(() => drawnSize(post(his, 'Paint the gate').getByRole('link').first())).toBe('128×128');
+  expect(asked).toEqual([`renditions?keys=${key}`]);
+  await photo.click();
+  await expect.poll(() => drawnSize(his.getByRole('dialog'))).toBe('1600×1200');
+});
+
 test('a peer’s photo holds its place, can be retried, and leaves the device with the peer', async ({
   live,
   openApp,

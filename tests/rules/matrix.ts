@@ -212,6 +212,7 @@ export const MATRIX: Record<keyof typeof paths, Row> & Record<string, Row> = {
   },
 
   tombstones: serverOnly(paths.tombstones('owner').path),
+  renditions: serverOnly(paths.renditions.path),
   loosePhotos: serverOnly(paths.loosePhotos.path),
   threadSweeps: serverOnly(paths.threadSweeps.path),
   ...Object.fromEntries(

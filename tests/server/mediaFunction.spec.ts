@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Identified } from '@/dev/seed/actions';
 import { PRODUCTION_PREFIX } from '@/dev/server/names';
+import { pack, PACKED_TYPE, unpack } from '@/domain/api/packedFiles';
 import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { paths } from '@/domain/store/paths';
 import { HOUR } from '@/domain/time';
@@ -11,7 +12,7 @@ import { createFirestoreMediaStore } from '@/functions/src/platform/firestoreMed
 import { addresses } from '../support/addresses';
 import { greyJpeg } from '../support/jpeg';
 import type { Live } from '../support/live';
-import { mediaAs, newPhotoKey } from '../support/photos';
+import { mediaAs, newPhotoKey, RENDITION } from '../support/photos';
 import { expect, test } from '../support/server';
 
 const MISSING = { status: 404, code: 'photo-missing', message: 'That photo is no longer available.' };
@@ -54,6 +55,19 @@ test('the largest photo goes to the production store and comes back whole, for n
     'cache-control': 'private, no-store',
     'x-content-type-options': 'nosniff',
   });
+});
+
+test('a photo and its rendition go up in one request, and come back apart', async ({ live }) => {
+  const owner = await live.addMember();
+  const [media, key] = [mediaAs(live, owner), newPhotoKey(owner)];
+  const bytesAt = async (path: string) => Buffer.from(await (await media.get(path)).arrayBuffer());
+
+  expect((await media.send('PUT', key, pack([greyJpeg(), RENDITION]), PACKED_TYPE)).status).toBe(200);
+  expect(await bytesAt(key)).toEqual(greyJpeg());
+  expect(unpack(await bytesAt(`renditions?keys=${newPhotoKey(owner)},${key}`), 2)).toEqual([
+    Buffer.alloc(0),
+    RENDITION,
+  ]);
 });
 
 test('a proof is served to whoever may see its commitment at that moment', async ({ live }) => {

@@ -17,7 +17,7 @@ import { addRule } from '../support/groups';
 import { greyJpeg } from '../support/jpeg';
 import { pathsMentioning } from '../support/mentions';
 import { operatorOf, runScript } from '../support/operator';
-import { addPhoto } from '../support/photos';
+import { addPhoto, addPhotoWithRendition, RENDITION } from '../support/photos';
 import type { Sandbox } from '../support/sandbox';
 import { expect, test } from '../support/server';
 import { verdictOf } from '../support/verdicts';
@@ -59,7 +59,7 @@ test('neither tool has a project to fall back on', async () => {
 test("a post's photo and words are shown, and then removed, and its outcome stands", async ({ sandbox }) => {
   const { ann, rex, operator } = await addPeers(sandbox);
   const post = await sandbox.addCommitment(rex, { title: 'A nasty title', note: 'A nasty note' });
-  const photoKey = await addPhoto(sandbox, rex);
+  const photoKey = await addPhotoWithRendition(sandbox, rex);
   await sandbox.complete(post, { photoKey, caption: 'A nasty caption', context: 'A nasty context' });
   const id = await report(sandbox, ann, { kind: 'post', commitmentId: post.id });
 
@@ -68,6 +68,7 @@ test("a post's photo and words are shown, and then removed, and its outcome stan
   expect(shown).toContain(String.raw`details: 'See\nfor yourself'`);
   const [, file] = /photo: '(.+)'/.exec(shown)!;
   expect(await readFile(file)).toEqual(greyJpeg());
+  expect(await readFile(/shownInLists: '(.+)'/.exec(shown)![1])).toEqual(RENDITION);
   await rm(dirname(file), { recursive: true });
 
   await expect(operator('remove', id, 'photo')).rejects.toThrow('Say why with --reason.');
@@ -106,7 +107,7 @@ test("a person's name and photo are removed, and their export leaves out a dismi
   sandbox,
 }) => {
   const { ann, rex, operator } = await addPeers(sandbox);
-  const photoKey = await addPhoto(sandbox, rex);
+  const photoKey = await addPhotoWithRendition(sandbox, rex);
   await sandbox.command(rex, 'setAvatar', { photoKey });
   const reportRex = () => report(sandbox, ann, { kind: 'person', personId: rex.id });
 
@@ -118,6 +119,7 @@ test("a person's name and photo are removed, and their export leaves out a dismi
   expect(await sandbox.get(paths.profiles.doc(rex.id))).toMatchObject({
     displayName: 'rex',
     avatarKey: null,
+    smallAvatar: null,
   });
   expect(await sandbox.services.media.get(photoKey)).toBeNull();
 

@@ -9,12 +9,12 @@ import { NETWORK } from './addresses';
 import { sampleSession } from './domainSamples';
 import { addGroup, addRule, goAway } from './groups';
 import { focus, mute, remove, startedSession } from './intents';
-import { addPhoto } from './photos';
+import { addPhotoWithRendition } from './photos';
 import type { Sandbox } from './sandbox';
 
 async function addOwnHistory(sandbox: Sandbox, owner: Member) {
   await requestCode(sandbox.context(), { email: owner.email }, NETWORK);
-  await sandbox.command(owner, 'setAvatar', { photoKey: await addPhoto(sandbox, owner) });
+  await sandbox.command(owner, 'setAvatar', { photoKey: await addPhotoWithRendition(sandbox, owner) });
   await addRule(sandbox, owner, null);
   const dropped = await sandbox.addCommitment(owner);
   await sandbox.act(owner, remove(dropped));
@@ -22,7 +22,10 @@ async function addOwnHistory(sandbox: Sandbox, owner: Member) {
   const post = await sandbox.addCommitment(owner, { createdAt: sandbox.now() - HOUR });
   const session = sampleSession(post, { id: randomUUID() });
   await sandbox.set(paths.focusSessions.doc(session.id), session);
-  await sandbox.complete(post, { photoKey: await addPhoto(sandbox, owner), focusSessionId: session.id });
+  await sandbox.complete(post, {
+    photoKey: await addPhotoWithRendition(sandbox, owner),
+    focusSessionId: session.id,
+  });
   return post;
 }
 

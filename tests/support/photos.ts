@@ -17,19 +17,25 @@ export async function addPhoto(
   owner: Identified,
   key = newPhotoKey(owner),
   bytes = greyJpeg(),
+  rendition?: Buffer,
 ) {
-  await storeUpload({ ...sandbox.context(), uid: owner.id }, key, bytes);
+  await storeUpload({ ...sandbox.context(), uid: owner.id }, key, bytes, rendition);
   return key;
 }
 
+export const RENDITION = greyJpeg(8, 6);
+
+export const addPhotoWithRendition = (sandbox: Sandbox, owner: Identified, rendition = RENDITION) =>
+  addPhoto(sandbox, owner, newPhotoKey(owner), greyJpeg(), rendition);
+
 /** The media function as a member's device calls it. */
 export function mediaAs(live: Live, member: Identified, functionName = 'media') {
-  const send = async (method: string, key: string, bytes?: Buffer) =>
+  const send = async (method: string, key: string, bytes?: Uint8Array, type = 'image/jpeg') =>
     fetch(`${addresses.functionsUrl}/${functionName}/${key}`, {
       method,
       headers: {
         Authorization: `Bearer ${await live.idTokenOf(member)}`,
-        ...(bytes && { 'Content-Type': 'image/jpeg' }),
+        ...(bytes && { 'Content-Type': type }),
       },
       body: bytes && new Uint8Array(bytes),
     });

@@ -27,7 +27,13 @@ export async function openSilentSync(docs: MemberDocs) {
   const sync = await openSync({
     memberId: docs.access.id,
     storage: memoryStorage(),
-    remote: { listen: () => () => undefined, read: silence, reconnect: silence, command: silence },
+    remote: {
+      listen: () => () => undefined,
+      read: silence,
+      count: silence,
+      reconnect: silence,
+      command: silence,
+    },
     clock,
     newId: randomUUID,
     uploadPhoto: silence,

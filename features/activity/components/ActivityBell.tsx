@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { IconButton } from '@/shared/components/ui/IconButton';
 
-import { useUnread } from '../hooks/useUnread';
+import { useOlderUnreadCount, useUnread } from '../hooks/useUnread';
 
 export function ActivityBell() {
   return (
@@ -10,7 +10,7 @@ export function ActivityBell() {
       icon="notifications-outline"
       label="Activity"
       variant="card"
-      badge={useUnread().length}
+      badge={useUnread().length + useOlderUnreadCount()}
       onPress={() => router.navigate('/activity')}
     />
   );

@@ -22,7 +22,7 @@ function useAvatarChange() {
   return useMutation({
     async mutationFn(uri: string | null) {
       if (!useOnline.getState()) throw new OfflineError();
-      const key = uri && (await services().media.upload(uri, photoKey(id, newId())));
+      const key = uri && (await services().media.upload(uri, photoKey(id, newId()), 'avatar'));
       await sendCommand('setAvatar', { photoKey: key });
     },
     onError: (error) => showToast(failureMessage(error), 'error'),

@@ -2,7 +2,7 @@ import { showToast } from '@/shared/components/feedback/toast';
 import { ActionMenu, type MenuAction } from '@/shared/components/ui/ActionMenu';
 
 import { usePhotoIntake } from '../hooks/usePhotoIntake';
-import type { LocalPhoto } from '../services/deviceImages';
+import type { LocalPhoto } from '@/shared/services/media/deviceImages';
 import { CameraModal } from './CameraModal';
 
 type Props = {

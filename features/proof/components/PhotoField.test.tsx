@@ -48,7 +48,7 @@ jest.mock('@/shared/hooks/useMember', () => ({ useSync: () => mockSync }));
 jest.mock('@/shared/services/registry', () => ({ services: () => ({ crashes: { report: jest.fn() } }) }));
 // Jest can't run `import()`.
 jest.mock('../services/loadLibraries', () => ({
-  loadImages: async () => jest.requireActual('../services/deviceImages'),
+  loadImages: async () => jest.requireActual('@/shared/services/media/deviceImages'),
   loadCamera: async () => jest.requireMock('expo-camera'),
 }));
 

@@ -11,7 +11,7 @@ import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 
 import type { PhotoDraft } from '../hooks/usePhotoDraft';
-import type { LocalPhoto } from '../services/deviceImages';
+import type { LocalPhoto } from '@/shared/services/media/deviceImages';
 import { CameraModal } from './CameraModal';
 import { OverlayButton } from './FullScreenModal';
 

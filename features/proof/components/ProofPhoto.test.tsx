@@ -41,6 +41,16 @@ test('a recycled row never shows the photo that it held before, and no copy is m
   expect(drawn()).toEqual(['file:///second.jpg']);
 });
 
+test('only the viewer asks for the whole photo, and shows the small one meanwhile', async () => {
+  media.urlFor.mockImplementation(async (_key, detail) => detail);
+  render(photo('first'));
+  await settle();
+  fireEvent.press(screen.getByRole('button', { name: 'Proof' }));
+  expect(drawn()).toEqual(['small', 'small']);
+  await settle();
+  expect(drawn()).toEqual(['small', 'whole']);
+});
+
 test('offline it says so, and loads by itself on reconnecting', async () => {
   useOnline.setState(false);
   media.urlFor.mockRejectedValueOnce(new Error('No network'));

@@ -13,10 +13,11 @@ import { useOnline } from '@/shared/services/device/online';
 
 import { FullScreenModal } from './FullScreenModal';
 
-type PhotoViewerProps = { photoKey: string; label: string; onClose(): void };
+type PhotoViewerProps = { photoKey: string; smallUri?: string; label: string; onClose(): void };
 
-function PhotoViewer({ photoKey, label, onClose }: PhotoViewerProps) {
-  const { uri, failed, onError } = usePhotoSource(photoKey);
+/** It shows the card's picture until the whole photo has loaded, and so offline too. */
+function PhotoViewer({ photoKey, smallUri, label, onClose }: PhotoViewerProps) {
+  const { uri = smallUri, failed, onError } = usePhotoSource(photoKey, 'whole');
   return (
     <FullScreenModal visible label={label} onClose={onClose}>
       {uri ? (
@@ -59,7 +60,7 @@ function NotLoaded({ thumbnail }: { thumbnail: boolean }) {
 
 /** A stored photo. It holds its place from the start, and opens full screen. */
 export function ProofPhoto({ photo, label, thumbnail = false }: Props) {
-  const { uri, failed, retry, onError } = usePhotoSource(photo.key);
+  const { uri, failed, retry, onError } = usePhotoSource(photo.key, 'small');
   const [openKey, setOpenKey] = useState<string | null>(null);
   // A list has handed this row to another photo, perhaps because the first may no longer be seen.
   if (openKey !== null && openKey !== photo.key) setOpenKey(null);
@@ -76,7 +77,9 @@ export function ProofPhoto({ photo, label, thumbnail = false }: Props) {
         {failed ? <NotLoaded thumbnail={thumbnail} /> : <Icon name="image-outline" tone="edge" />}
         {uri && <Picture uri={uri} label={label} onError={onError} />}
       </Tappable>
-      {openKey && <PhotoViewer photoKey={openKey} label={label} onClose={() => setOpenKey(null)} />}
+      {openKey && (
+        <PhotoViewer photoKey={openKey} smallUri={uri} label={label} onClose={() => setOpenKey(null)} />
+      )}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { services } from '@/shared/services/registry';
 import { DRAFT_LIFETIME } from '@/shared/sync/openDrafts';
 import { newId } from '@/shared/utils/newId';
 
-import type { LocalPhoto } from '../services/deviceImages';
+import type { LocalPhoto } from '@/shared/services/media/deviceImages';
 import { usePhotoIntake } from './usePhotoIntake';
 
 const NO_ROOM = 'This device couldn’t save the photo. Free up some space and try again.';

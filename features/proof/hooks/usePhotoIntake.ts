@@ -4,7 +4,7 @@ import { AppState, Linking } from 'react-native';
 
 import { withOwnDialog } from '@/shared/services/device/ownDialogs';
 
-import type { LocalPhoto } from '../services/deviceImages';
+import type { LocalPhoto } from '@/shared/services/media/deviceImages';
 import { type CameraLibrary, loadCamera, loadImages } from '../services/loadLibraries';
 import { isBackFromPicker } from './useReturnFromPicker';
 

@@ -1,4 +1,4 @@
-export const loadImages = () => import('./deviceImages');
+export { loadImages } from '@/shared/services/media/loadImages';
 
 export const loadCamera = () => import('expo-camera');
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { MAX_UNREAD_COUNTED } from '@/domain/input/limits';
 import { isolate } from '@/domain/input/text';
 import { type Access, withoutBlocked } from '@/domain/social/access';
 import { isAccepted, isActivityEvent, placeOf } from '@/domain/social/notices';
@@ -21,8 +22,8 @@ export async function announceActivity(sync: Sync, access: Access) {
     notes.get('announcedThrough'),
   ]);
   const since = Math.max(preferences?.activitySeenAt ?? 0, announcedThrough);
-  const [query] = unreadList({ id: memberId, preferences: { activitySeenAt: since } }).queries;
-  const news = (await remote.read(query!)).filter(isActivityEvent);
+  const [query] = unreadList({ id: memberId, access, preferences: { activitySeenAt: since } }).queries;
+  const news = (await remote.read({ ...query!, limit: MAX_UNREAD_COUNTED })).filter(isActivityEvent);
   const actorIds = withoutBlocked(access, [...new Set(news.map(({ actorId }) => actorId))], (id) => id);
   const actors = (await Promise.all(actorIds.map((id) => remote.read(paths.profiles.doc(id))))).flat();
   if (!news[0] || !stillSignedIn(sync)) return;

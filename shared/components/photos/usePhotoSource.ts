@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useOnline } from '@/shared/services/device/online';
-import { services } from '@/shared/services/registry';
+import { type PhotoDetail, services } from '@/shared/services/registry';
 import { queryKeys } from '@/shared/utils/queryKeys';
 
 /** Where a stored photo is on this device. It has no `uri` while it loads, or after it has `failed`. */
-export function usePhotoSource(key: string) {
+export function usePhotoSource(key: string, detail: PhotoDetail) {
   const { data, dataUpdatedAt, isError, isFetching, refetch } = useQuery({
-    queryKey: queryKeys.photo(key),
-    queryFn: () => services().media.urlFor(key),
+    queryKey: queryKeys.photo(key, detail),
+    queryFn: () => services().media.urlFor(key, detail),
     retry: (failures) => failures < 2 && useOnline.getState(),
     // The copy can be cleared away at any time, so its address is not remembered.
     gcTime: 0,

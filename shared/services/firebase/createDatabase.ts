@@ -10,6 +10,7 @@ import {
   endAt,
   type FirestoreError,
   type FirestoreSettings,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   initializeFirestore,
@@ -28,7 +29,7 @@ import { Refusal } from '@/domain/input/refusals';
 import type { Doc } from '@/domain/store/paths';
 import { collectionName, type QueryPage } from '@/domain/store/query';
 
-import { RequestError } from '../failures';
+import { rejectAsUnanswered, RequestError } from '../failures';
 import type { Database } from './remote';
 
 type Snapshot = DocumentSnapshot | QuerySnapshot;
@@ -77,6 +78,14 @@ export function createDatabase(app: FirebaseApp, settings: FirestoreSettings = {
         await (
           typeof target === 'string' ? getDocFromServer(doc(db, target)) : getDocsFromServer(toQuery(target))
         ).catch((error: FirestoreError) => Promise.reject(asKnownFailure(error))),
+      ),
+
+    count: (page) =>
+      getCountFromServer(toQuery(page)).then(
+        (counted) => counted.data().count,
+        // It is a plain request, which a dead line fails as 'unknown'.
+        (error: FirestoreError) =>
+          error.code === 'unknown' ? rejectAsUnanswered(error) : Promise.reject(asKnownFailure(error)),
       ),
 
     async reconnect() {

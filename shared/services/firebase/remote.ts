@@ -19,6 +19,8 @@ export type Observer<T> = {
 export type Database = {
   listen<T extends Doc>(target: Target<T>, observer: Observer<T>): () => void;
   read<T extends Doc>(target: Target<T>): Promise<T[]>;
+  /** Costs one read for each thousand counted, up to the page's limit. */
+  count<T extends Doc>(page: QueryPage<T>): Promise<number>;
   /** Cuts short the SDK's wait after an outage, which can last 90 seconds. */
   reconnect(): Promise<void>;
 };
@@ -50,6 +52,7 @@ export function connectAs(memberId: string, load: () => Promise<[Client, Databas
       return () => void listening.then((stop) => stop?.());
     },
     read: (target) => withTimeLimit(signedIn().then(({ database }) => database.read(target))),
+    count: (page) => withTimeLimit(signedIn().then(({ database }) => database.count(page))),
     reconnect: () => signedIn().then(({ database }) => database.reconnect()),
     command: (name, input) => withTimeLimit(signedIn().then(({ client }) => client.command(name, input))),
   };

@@ -1,7 +1,8 @@
 import { fetch } from 'expo/fetch';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import { pack } from '@/domain/api/packedFiles';
+import { PHOTO_MAX_BYTES, RENDITIONS_A_REQUEST } from '@/domain/input/limits';
 
 import { provideServices, type Services } from '../registry';
 import { createMediaStore } from './createMediaStore';
@@ -10,6 +11,8 @@ import { dropWorkingCopy, readBytes } from './photoFolder';
 import { queuedPhotos } from './queuedPhotos';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('@/shared/utils/newId', () => ({ newId: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('./loadImages', () => ({ loadImages: async () => ({ makeRendition: mockMakeRendition }) }));
 jest.mock('../firebase/callServer', () => ({
   loadClient: async () => ({
     auth: { authStateReady: jest.fn(), currentUser: { getIdToken: () => 'token' } },
@@ -17,6 +20,8 @@ jest.mock('../firebase/callServer', () => ({
 }));
 
 const BYTES = new Uint8Array([0xff, 0xd8, 1, 2, 3]);
+const SMALL = new Uint8Array([0xff, 0xd8, 9]);
+const mockMakeRendition = jest.fn(async () => SMALL);
 const server = jest.mocked(fetch as unknown as (url: string, init: RequestInit) => Promise<object>);
 const copiesFolder = () => new Directory(Paths.cache, 'photos');
 
@@ -81,7 +86,7 @@ test('a queued photo lasts in the documents folder, and shows with no network ev
   expect(new File(picked).exists).toBe(false);
   expect(await queuedPhotos.uriOf('ann_1')).toContain(Paths.document.uri);
 
-  const uri = await media.urlFor('ann_1');
+  const uri = await media.urlFor('ann_1', 'small');
   await queuedPhotos.release('ann_1');
   expect(await readBytes(uri)).toEqual(BYTES);
   expect(server).not.toHaveBeenCalled();
@@ -89,7 +94,8 @@ test('a queued photo lasts in the documents folder, and shows with no network ev
 
 test('a photo goes up in a background session, and is not downloaded again', async () => {
   expect(await media.upload(pickedPhoto(), 'ann_2')).toBe('ann_2');
-  expect(await readBytes(await media.urlFor('ann_2'))).toEqual(BYTES);
+  expect(await readBytes(await media.urlFor('ann_2', 'small'))).toEqual(BYTES);
+  expect(copiesFolder().list()).toHaveLength(1);
   expect(server.mock.calls).toMatchObject([
     [
       expect.any(String),
@@ -97,10 +103,45 @@ test('a photo goes up in a background session, and is not downloaded again', asy
         httpMethod: 'PUT',
         sessionType: 'background',
         headers: { Authorization: 'Bearer token' },
-        body: BYTES,
+        body: pack([BYTES, SMALL]),
       },
     ],
   ]);
+});
+
+test('a photo goes up alone if no rendition can be made of it', async () => {
+  mockMakeRendition.mockRejectedValueOnce(new Error('Out of memory'));
+  await media.upload(pickedPhoto(), 'ann_2');
+  expect(server.mock.calls[0]![1]).toMatchObject({ headers: { 'Content-Type': 'image/jpeg' }, body: BYTES });
+});
+
+test('renditions come in one request, and a photo that has none comes whole', async () => {
+  await media.keepRendition('bo_0', SMALL);
+  server.mockResolvedValueOnce(reply(pack([SMALL, new Uint8Array()])));
+  const load = () =>
+    Promise.all(['bo_0', 'bo_1', 'bo_2'].map((key) => media.urlFor(key, 'small').then(readBytes)));
+
+  expect([await load(), await load()]).toEqual(Array(2).fill([SMALL, SMALL, BYTES]));
+  expect(await readBytes(await media.urlFor('bo_1', 'whole'))).toEqual(BYTES);
+  expect(server.mock.calls.map(([url]) => url.split('/').at(-1))).toEqual([
+    'renditions?keys=bo_1,bo_2',
+    'bo_2',
+    'bo_1',
+  ]);
+
+  await media.forget(['bo_0', 'bo_1', 'bo_2']);
+  expect(copiesFolder().list()).toEqual([]);
+});
+
+test('more renditions than a request may hold each still reach their own key', async () => {
+  const bytesFor = (key: string) => new Uint8Array([Number(key)]);
+  server.mockImplementation(async (url) => reply(pack(url.split('=')[1]!.split(',').map(bytesFor))));
+  const keys = Array.from({ length: RENDITIONS_A_REQUEST + 2 }, (_, index) => `${index}`);
+
+  expect(await Promise.all(keys.map((key) => media.urlFor(key, 'small').then(readBytes)))).toEqual(
+    keys.map(bytesFor),
+  );
+  expect(server).toHaveBeenCalledTimes(2);
 });
 
 test('a refused upload gives its reason', async () => {

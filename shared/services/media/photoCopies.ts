@@ -7,9 +7,11 @@ export const MAX_COPIES_SIZE = 60_000_000;
 /** Leaves room, so that the folder is not listed again for every new photo. */
 const SIZE_AFTER_TRIM = 0.8 * MAX_COPIES_SIZE;
 
+export const copiesFolder = () => photoFolder('photos', { lasting: false });
+
 /** This device's copies of photos. The oldest make room for the newest. */
 export function photoCopies() {
-  const folder = photoFolder('photos', { lasting: false });
+  const folder = copiesFolder();
   const exclusively = createMutex();
   const awaited = new Set<{ key: string }>();
   let totalSize = Infinity;

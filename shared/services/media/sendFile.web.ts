@@ -1,3 +1,3 @@
 import type * as native from './sendFile';
 
-export const sendFile: typeof native.sendFile = () => (url, request) => fetch(url, request);
+export const sendFile: typeof native.sendFile = (url, request) => fetch(url, request);

@@ -1,3 +1,4 @@
+import { pack, PACKED_TYPE, unpack } from '@/domain/api/packedFiles';
 import { PHOTO_MAX_BYTES } from '@/domain/input/limits';
 import { isRefusalCode, Refusal } from '@/domain/input/refusals';
 import { MINUTE } from '@/domain/time';
@@ -30,19 +31,20 @@ async function request(
   { url, fetch, loadClient }: MediaEndpoint,
   key: string,
   signal: AbortSignal,
-  body?: Bytes,
+  photo?: Bytes,
+  rendition?: Bytes,
 ) {
   const { auth } = await loadClient();
   await auth.authStateReady();
   const user = auth.currentUser;
   if (!user) throw new Error('Nobody is signed in.');
   const response = await fetch(`${url}/${key}`, {
-    method: body ? 'PUT' : 'GET',
+    method: photo ? 'PUT' : 'GET',
     headers: {
       Authorization: `Bearer ${await user.getIdToken()}`,
-      ...(body && { 'Content-Type': 'image/jpeg' }),
+      ...(photo && { 'Content-Type': rendition ? PACKED_TYPE : 'image/jpeg' }),
     },
-    body,
+    body: photo && rendition ? pack([photo, rendition]) : photo,
     signal,
   });
   if (!response.ok) throw await failureOf(response);
@@ -53,13 +55,18 @@ async function request(
 }
 
 /**
- * Uploads `body`, or downloads the photo if there is none. A transfer that runs out of time is stopped,
+ * Uploads the photo, or downloads it if none is given. A transfer that runs out of time is stopped,
  * or it would share a slow line with its own retry.
  */
-export function transferPhoto(endpoint: MediaEndpoint, key: string, body?: Bytes) {
+export function transferPhoto(endpoint: MediaEndpoint, key: string, photo?: Bytes, rendition?: Bytes) {
   const stopper = new AbortController();
-  return withTimeLimit(request(endpoint, key, stopper.signal, body), 2 * MINUTE).catch((error: unknown) => {
+  const transfer = request(endpoint, key, stopper.signal, photo, rendition);
+  return withTimeLimit(transfer, 2 * MINUTE).catch((error: unknown) => {
     stopper.abort();
     return isExpected(error) ? Promise.reject(error) : rejectAsUnanswered(error);
   });
 }
+
+/** Empty for each photo of which the server gives no rendition. */
+export const downloadRenditions = async (endpoint: MediaEndpoint, keys: string[]) =>
+  unpack(await transferPhoto(endpoint, `renditions?keys=${keys.join()}`), keys.length);

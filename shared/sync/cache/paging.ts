@@ -20,9 +20,9 @@ type Pages<T extends Doc> = { page: QueryPage<T>; docs: T[] }[];
 /** The last of the pages if it is full, and so may have more after it, with the page that would follow. */
 function openEnd<T extends Doc>(pages: Pages<T>) {
   const { page, docs = [] } = pages.at(-1) ?? {};
-  const [first, last] = [docs[0], docs.at(-1)];
-  if (!page?.orderBy || !first || !last || docs.length < page.limit) return undefined;
-  return { first, last, next: { ...page, after: cursorAt(last, page.orderBy) } };
+  const [nearEnd, last] = [docs[Math.floor(0.75 * docs.length)], docs.at(-1)];
+  if (!page?.orderBy || !nearEnd || !last || docs.length < page.limit) return undefined;
+  return { nearEnd, last, next: { ...page, after: cursorAt(last, page.orderBy) } };
 }
 
 /**
@@ -42,12 +42,12 @@ export const withoutGaps = <T extends Doc>(pages: Pages<T>): QueryPage<T>[] =>
     return [{ ...page, after: previousEnd, through: page.after }, page];
   });
 
-/** Adds a page, unless the merged list, which ends at `horizon`, has yet to reach this query's last one. */
+/** Adds a page, unless the merged list, which ends at `horizon`, is not yet near the end of this query's last one. */
 export function withNextPage<T extends Doc>(pages: Pages<T>, horizon: T): QueryPage<T>[] {
   const loaded = pages.map(({ page }) => page);
   const end = openEnd(pages);
   if (!end) return loaded;
-  const isReached = inOrder(end.next.orderBy)(end.first, horizon) <= 0;
+  const isReached = inOrder(end.next.orderBy)(end.nearEnd, horizon) <= 0;
   return isReached ? [...loaded, end.next] : loaded;
 }
 

@@ -27,6 +27,10 @@ test('with 20 peers the feed opens with two queries, and two pages of it cost 70
   expect(mostDocs(firstPages(20)) + page + 20).toBeLessThanOrEqual(70);
 });
 
+test('groups share the feed’s page with the peers', () => {
+  expect(mostDocs(feedSources(circleOf(20, ['club'])))).toBeLessThanOrEqual(24);
+});
+
 test('with the most peers that a member can have, the feed opens with at most 70 commitments', () => {
   expect(mostDocs(firstPages(MAX_PEERS))).toBeLessThanOrEqual(70);
 });

@@ -47,14 +47,17 @@ function shareOut(ids: string[], { page, leastShare }: { page: number; leastShar
   return chunksOf(ids, Math.ceil(ids.length / queries)).map((chunk) => ({ chunk, limit }));
 }
 
+/** For a member with groups, those and the peers fill half a page each. */
+const HALF_PAGE = 12;
+
 /** No commitment is visible to both peers and a group, so none is in two of these queries. */
 export const feedList = ({ access: { id, peerIds, groupIds } }: Viewer): ListDescriptor<Commitment> => ({
   key: 'feed',
   queries: [
-    ...shareOut([id, ...peerIds], { page: 22, leastShare: 8 }).map(({ chunk, limit }) =>
-      latestOutcomes(sharedBy(chunk), limit),
+    ...shareOut([id, ...peerIds], { page: groupIds.length > 0 ? HALF_PAGE : 22, leastShare: 8 }).map(
+      ({ chunk, limit }) => latestOutcomes(sharedBy(chunk), limit),
     ),
-    ...inChunks(groupIds).map((chunk) => latestOutcomes(sharedIn(chunk), 20)),
+    ...inChunks(groupIds).map((chunk) => latestOutcomes(sharedIn(chunk), HALF_PAGE)),
   ],
   keep: 'always',
   hideBlocked: 'ownerId',

@@ -1,7 +1,8 @@
-import { MAX_PENDING_REQUESTS } from '@/domain/input/limits';
-import { ACTIVITY_KINDS, type Notice } from '@/domain/social/notices';
+import { MAX_PENDING_REQUESTS, MAX_UNREAD_COUNTED } from '@/domain/input/limits';
+import { ACTIVITY_KINDS, ANSWERABLE_KINDS, type Notice } from '@/domain/social/notices';
 import type { PeerLink } from '@/domain/social/people';
 import { paths } from '@/domain/store/paths';
+import type { QuerySpec } from '@/domain/store/query';
 
 import type { ListDescriptor, Viewer } from './descriptor';
 
@@ -28,23 +29,27 @@ export const activityList = ({ id }: Viewer): ListDescriptor<Notice> => ({
   hideBlocked: 'actorId',
 });
 
-/** As many as the bell can count. */
-export const unreadList = ({
-  id,
-  preferences,
-}: Pick<Viewer, 'id' | 'preferences'>): ListDescriptor<Notice> => ({
-  key: 'activity/unread',
-  queries: [
-    {
-      from: paths.inbox(id),
-      where: [
-        ['kind', 'in', ACTIVITY_KINDS],
-        ['createdAt', '>', preferences.activitySeenAt],
-      ],
-      orderBy: ['createdAt', 'desc'],
-      limit: 10,
-    },
+type Reader = Pick<Viewer, 'id' | 'access' | 'preferences'>;
+
+const unread = ({ id, preferences }: Reader, kinds: string[], limit: number): QuerySpec<Notice> => ({
+  from: paths.inbox(id),
+  where: [
+    ['kind', 'in', kinds],
+    ['createdAt', '>', preferences.activitySeenAt],
   ],
+  orderBy: ['createdAt', 'desc'],
+  limit,
+});
+
+/** The newest few, as the bell counts the rest. A count could not leave out blocked people. */
+export const unreadList = (reader: Reader): ListDescriptor<Notice> => ({
+  key: 'activity/unread',
+  queries: [unread(reader, ACTIVITY_KINDS, reader.access.blockedIds.length > 0 ? MAX_UNREAD_COUNTED : 3)],
   keep: 'always',
   hideBlocked: 'actorId',
+});
+
+export const unreadRequestsList = (reader: Reader): ListDescriptor<Notice> => ({
+  key: 'activity/unread/requests',
+  queries: [unread(reader, ANSWERABLE_KINDS, MAX_UNREAD_COUNTED)],
 });

@@ -1,3 +1,4 @@
+import type { Profile } from '@/domain/social/people';
 import { type Collection, type Doc, paths } from '@/domain/store/paths';
 import { groupLinksBy, groupsSeating } from '@/domain/store/queries';
 import type { QuerySpec } from '@/domain/store/query';
@@ -14,7 +15,7 @@ type Part<T = Doc> = (
 ) => Promise<{ docs: T[]; last: string | null }>;
 
 const single =
-  (collection: Collection<Doc>): Part =>
+  <T extends Doc>(collection: Collection<T>): Part<T> =>
   async ({ db, uid }) => {
     const doc = await reader(db).get(collection.doc(uid));
     return { docs: doc ? [doc] : [], last: null };
@@ -37,12 +38,14 @@ const paged =
     };
   };
 
+const withoutPicture = ({ smallAvatar: _picture, ...person }: Profile) => person;
+
 const profile: Part = async (ctx) => {
   const [{ docs }, { email }] = await Promise.all([
     single(paths.profiles)(ctx, null),
     ctx.auth.getUser(ctx.uid),
   ]);
-  return { docs: docs.map((doc) => ({ ...doc, email })), last: null };
+  return { docs: docs.map((doc) => ({ ...withoutPicture(doc), email })), last: null };
 };
 
 const peers: Part = async (ctx, after) => {
@@ -52,7 +55,13 @@ const peers: Part = async (ctx, after) => {
       paths.profiles.doc(requesterId === ctx.uid ? addresseeId : requesterId),
     ),
   );
-  return { docs: docs.map((link, index) => ({ ...link, person: people[index] ?? null })), last };
+  return {
+    docs: docs.map((link, index) => ({
+      ...link,
+      person: people[index] ? withoutPicture(people[index]) : null,
+    })),
+    last,
+  };
 };
 
 /** The member's own place in each, and nobody else's. */

@@ -2,6 +2,7 @@ import type { Response } from 'express';
 import type { FirebaseAuthError } from 'firebase-admin/auth';
 import { onRequest, type Request } from 'firebase-functions/https';
 
+import { pack, PACKED_TYPE, unpack } from '@/domain/api/packedFiles';
 import { photoKeyField, type PhotoRecord } from '@/domain/commitments/photo';
 import { Refusal, type RefusalCode } from '@/domain/input/refusals';
 import { canSee } from '@/domain/social/access';
@@ -12,6 +13,7 @@ import type { MemberContext } from '../../platform/module';
 import { reader } from '../../platform/store';
 import { checkByteQuota } from './byteQuota';
 import { storeUpload } from './storeUpload';
+import { visibleRenditions } from './visibleRenditions';
 
 async function maySee({ db, uid, access }: MemberContext, { ownerId, use }: PhotoRecord) {
   if (ownerId === uid || use?.kind === 'avatar') return true;
@@ -70,7 +72,14 @@ async function answer(ctx: ServerContext, uid: string, request: Request, respons
   if (request.method === 'PUT') {
     if (access.suspension) throw new Refusal('suspended');
     // A request with no body has no rawBody, whatever its type says.
-    response.json(await storeUpload(member, key, request.rawBody ?? Buffer.alloc(0)));
+    const body = request.rawBody ?? Buffer.alloc(0);
+    const [photo, rendition] = request.get('Content-Type') === PACKED_TYPE ? unpack(body, 2) : [body];
+    response.json(await storeUpload(member, key, photo!, rendition));
+    return;
+  }
+  if (key === 'renditions') {
+    const files = await visibleRenditions(member, String(request.query.keys).split(','));
+    response.type(PACKED_TYPE).send(Buffer.from(pack(files)));
     return;
   }
   const bytes = await visiblePhoto(member, key);

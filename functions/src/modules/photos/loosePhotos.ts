@@ -11,8 +11,7 @@ export async function removePhoto({ db, services }: PhotoStores, key: string) {
   await services.media.remove(key);
   const batch = db.batch();
   const { remove } = writer(db, batch);
-  remove(paths.photos.doc(key));
-  remove(paths.loosePhotos.doc(key));
+  for (const { doc } of [paths.photos, paths.renditions, paths.loosePhotos]) remove(doc(key));
   await batch.commit();
 }
 

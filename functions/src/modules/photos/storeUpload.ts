@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { noteLoose, withdrawPhoto } from '@/domain/actions/effects';
 import { type Photo, photoId, photoKeyField, photoOwner } from '@/domain/commitments/photo';
 import type { Size } from '@/domain/commitments/photoSize';
-import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '@/domain/input/limits';
+import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES, RENDITION_MAX_BYTES } from '@/domain/input/limits';
 import { parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
@@ -24,8 +24,8 @@ export const UPLOAD_LIFETIME = 3 * DAY;
 
 const keyTaken = () => new Refusal('not-allowed', 'Another photo was already uploaded in its place.');
 
-function measure(bytes: Buffer): Size {
-  const size = bytes.length <= PHOTO_MAX_BYTES && jpegSize(bytes);
+function measure(bytes: Buffer, maxBytes: number): Size {
+  const size = bytes.length <= maxBytes && jpegSize(bytes);
   const fits = (edge: number) => edge > 0 && edge <= PHOTO_LONG_EDGE;
   if (!size || !fits(size.width) || !fits(size.height)) throw new Refusal('photo-invalid');
   return size;
@@ -53,7 +53,7 @@ function reserve({ db, now, uid }: CallerContext, key: string, bytes: Buffer) {
   });
 }
 
-function register({ db, now, uid }: CallerContext, key: string, size: Size) {
+function register({ db, now, uid }: CallerContext, key: string, size: Size, rendition?: Buffer) {
   return transact(db, async (tx) => {
     const path = paths.photos.doc(key);
     const [access, record, loose] = await tx.getAll(paths.access.doc(uid), path, paths.loosePhotos.doc(key));
@@ -63,20 +63,28 @@ function register({ db, now, uid }: CallerContext, key: string, size: Size) {
       return 'withdrawn';
     }
     const expiresAt = now + UPLOAD_LIFETIME;
-    tx.set(path, { id: key, ownerId: uid, ...size, createdAt: now, use: null, expiresAt });
+    const unused = { id: key, ownerId: uid, use: null };
+    tx.set(path, { ...unused, ...size, createdAt: now, expiresAt });
+    if (rendition) tx.set(paths.renditions.doc(key), { ...unused, groupId: null, bytes: rendition });
     tx.remove(paths.loosePhotos.doc(key));
     return 'stored';
   });
 }
 
-/** A key names one photo for good. Sending that photo again only gives it longer to be attached. */
-export async function storeUpload(ctx: CallerContext, key: string, bytes: Buffer): Promise<Photo> {
+/** A key names one photo and one rendition for good. Sending the photo again only gives it longer to be attached. */
+export async function storeUpload(
+  ctx: CallerContext,
+  key: string,
+  bytes: Buffer,
+  rendition?: Buffer,
+): Promise<Photo> {
   const { media } = ctx.services;
   if (photoOwner(parseInput(photoKeyField, key)) !== ctx.uid) throw new Refusal('not-allowed');
-  const size = measure(bytes);
+  const size = measure(bytes, PHOTO_MAX_BYTES);
+  if (rendition) measure(rendition, RENDITION_MAX_BYTES.card);
   const countBytes = await checkByteQuota(ctx, 'uploads');
   await limitRate(ctx, ctx.uid, 'upload', UPLOAD_RATE);
-  await countBytes(bytes.length);
+  await countBytes(bytes.length + (rendition?.length ?? 0));
 
   const reservation = await reserve(ctx, key, bytes);
   // No refusal: the device goes on to learn that its action was applied long ago.
@@ -87,7 +95,7 @@ export async function storeUpload(ctx: CallerContext, key: string, bytes: Buffer
   }
 
   await media.put(key, bytes);
-  if ((await register(ctx, key, size)) === 'withdrawn') {
+  if ((await register(ctx, key, size, rendition)) === 'withdrawn') {
     await removePhoto(ctx, key);
     throw new Error(`${key} or its account was removed during the upload.`);
   }

@@ -13,8 +13,8 @@ async function readTarget(tx: Reader, access: Access, target: Report['target']):
   if (target.kind === 'person') {
     const profile = await tx.get(paths.profiles.doc(target.personId));
     if (!profile) throw new Refusal('person-gone');
-    const { id, ...content } = profile;
-    return { reportedId: id, personIds: [id], content };
+    const { id, handle, displayName, avatarKey } = profile;
+    return { reportedId: id, personIds: [id], content: { handle, displayName, avatarKey } };
   }
 
   const commitment = await tx.get(paths.commitments.doc(target.commitmentId));
