@@ -2,8 +2,9 @@ import { paths } from '@/domain/store/paths';
 import { DAY, HOUR } from '@/domain/time';
 import { failOverdue } from '@/functions/src/modules/outcomes/failOverdue';
 import { overdueCommitments } from '@/functions/src/modules/outcomes/queries';
+import { recordMisses } from '@/functions/src/modules/outcomes/recordMisses';
 import { runSteps } from '@/functions/src/platform/jobs';
-import { writer } from '@/functions/src/platform/store';
+import { transact, writer } from '@/functions/src/platform/store';
 
 import { addGroup, addRule, catchUp } from '../support/groups';
 import { expect, test } from '../support/server';
@@ -113,4 +114,16 @@ test('the standing of a member who only ever misses holds 30 days and no more', 
   expect((await sandbox.all(paths.commitments)).filter(({ state }) => state === 'failed')).toHaveLength(45);
   const standing = await sandbox.get(paths.standings(groupId).doc(ann.id));
   expect(Object.values(standing?.outcomes ?? {}).map(({ done }) => done)).toEqual(Array(30).fill(false));
+});
+
+test("a miss is added to a track record without a query for the rule's history", async ({ sandbox }) => {
+  await addRule(sandbox, await sandbox.addMember(), null);
+  await sandbox.runJob(sandbox.now() + DAY);
+  const open = (await sandbox.all(paths.commitments)).filter(({ state }) => state === 'open');
+  const list = () => Promise.reject(new Error('It made a query.'));
+  await transact(sandbox.db, (tx) => recordMisses({ ...tx, list }, open, sandbox.now() + DAY));
+
+  expect(await sandbox.all(paths.trackRecords)).toMatchObject([
+    { months: { '2027-02': { missed: [10, 11] } } },
+  ]);
 });

@@ -4,6 +4,7 @@ import type { Identified } from '@/dev/seed/actions';
 import type { Commitment } from '@/domain/commitments/commitment';
 import { paths } from '@/domain/store/paths';
 import { localDate, localTime } from '@/domain/time';
+import { dataOf } from '@/functions/src/platform/store';
 
 import type { Live } from './live';
 
@@ -56,5 +57,5 @@ export async function completeFromHome(page: Page, title: string, caption = '') 
 
 export async function storedCommitments(live: Live, owner: Identified) {
   const { docs } = await live.db.collection(paths.commitments.path).where('ownerId', '==', owner.id).get();
-  return docs.map((doc) => doc.data() as Commitment).sort((a, b) => a.createdAt - b.createdAt);
+  return docs.map(dataOf<Commitment>).sort((a, b) => a.createdAt - b.createdAt);
 }

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import type { Identified } from '@/dev/seed/actions';
 import { type Commitment, failedFields } from '@/domain/commitments/commitment';
 import { type Collection, type Doc, paths } from '@/domain/store/paths';
+import { writer } from '@/functions/src/platform/store';
 
 import { sampleCommitment } from './domainSamples';
 import type { Live } from './live';
@@ -21,7 +22,7 @@ export async function addPeerPair(live: Live) {
 /** In one commit, since the emulator goes through every open listener for each. */
 export async function storeAll<T extends Doc>({ db }: Live, collection: Collection<T>, docs: T[]) {
   const batch = db.batch();
-  for (const doc of docs) batch.set(db.doc(collection.doc(doc.id)), doc);
+  for (const doc of docs) writer(db, batch).set(collection.doc(doc.id), doc);
   await batch.commit();
   return docs;
 }
