@@ -4,6 +4,7 @@ import { clearExpiredUploads } from '@/functions/src/modules/photos/clearPhotos'
 import { UPLOAD_LIFETIME } from '@/functions/src/modules/photos/storeUpload';
 import { runSteps } from '@/functions/src/platform/jobs';
 
+import { removePhoto } from '../support/intents';
 import { greyJpeg } from '../support/jpeg';
 import { addPhoto, newPhotoKey } from '../support/photos';
 import type { Sandbox } from '../support/sandbox';
@@ -130,5 +131,18 @@ test('an upload that lands after its account was deleted leaves nothing', async 
   });
 
   await expect(addPhoto(sandbox, ann)).rejects.toThrow('removed during the upload');
+  expect(await keysHeld(sandbox)).toEqual([]);
+});
+
+test('a photo’s removal that stopped half-way is finished when the device asks again', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const [run, photoKey] = [await sandbox.addCommitment(ann), await addPhoto(sandbox, ann)];
+  await sandbox.complete(run, { photoKey });
+  beforeNext(sandbox.services.media, 'remove', crash);
+  await expect(sandbox.act(ann, removePhoto(run, photoKey))).rejects.toThrow('Crashed');
+
+  await sandbox.act(ann, removePhoto(run, photoKey));
   expect(await keysHeld(sandbox)).toEqual([]);
 });

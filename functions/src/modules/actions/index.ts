@@ -1,14 +1,16 @@
 import { logger } from 'firebase-functions/logger';
 
+import { payloadsOf } from '@/domain/actions';
 import { applyBatch, firstReadsOf, parseBatch } from '@/domain/actions/batch';
 import { filterActionWords } from '@/domain/api/sharedWords';
 import { CLOCK_TOLERANCE } from '@/domain/input/limits';
+import { Refusal } from '@/domain/input/refusals';
 
 import type { Handler, ServerModule } from '../../platform/module';
 import { runChangeSet } from '../../platform/runChangeSet';
 import { transact } from '../../platform/store';
 import { sweepDropped } from '../outcomes/sweepThread';
-import { removeWithdrawn } from '../photos/loosePhotos';
+import { finishRemovals } from '../photos/loosePhotos';
 
 /** One transaction takes the whole batch, so nobody glimpses a state between its actions. */
 const sendActions: Handler<'sendActions'> = async (ctx, { actions, deviceTime }) => {
@@ -26,7 +28,10 @@ const sendActions: Handler<'sendActions'> = async (ctx, { actions, deviceTime })
     ),
   );
   for (const error of result.errors) logger.error('An action could not be applied', error);
-  await Promise.all([sweepDropped(ctx, changes), removeWithdrawn(ctx, changes)]);
+  // By the actions and not the changes, so that a repeat finishes what an earlier attempt left undone.
+  const wellFormed = batch.flatMap((action) => (action instanceof Refusal ? [] : action));
+  const removedKeys = payloadsOf(wellFormed, 'removePhoto').map(({ photoKey }) => photoKey);
+  await Promise.all([sweepDropped(ctx, changes), finishRemovals(ctx, removedKeys)]);
   return result.results;
 };
 

@@ -2,7 +2,7 @@ import { type Changes, withChanges } from '@/domain/store/changeSet';
 import { paths } from '@/domain/store/paths';
 
 import type { ServerContext, ServerServices } from '../../platform/context';
-import { writer } from '../../platform/store';
+import { reader, writer } from '../../platform/store';
 
 type PhotoStores = Pick<ServerContext, 'db'> & { services: Pick<ServerServices, 'media'> };
 
@@ -19,5 +19,15 @@ export async function removePhoto({ db, services }: PhotoStores, key: string) {
 export async function removeWithdrawn(ctx: PhotoStores, changes: Changes) {
   await Promise.all(
     withChanges([], changes, { from: paths.loosePhotos }).map(({ id }) => removePhoto(ctx, id)),
+  );
+}
+
+/** Removes those of these photos that are on their way out, whichever call withdrew them. */
+export async function finishRemovals(ctx: PhotoStores, keys: string[]) {
+  await Promise.all(
+    keys.map(async (key) => {
+      const loose = await reader(ctx.db).get(paths.loosePhotos.doc(key));
+      if (loose?.arriving === null) await removePhoto(ctx, key);
+    }),
   );
 }
