@@ -12,17 +12,11 @@ function StoredPortrait({ photoKey, detail }: { photoKey: string; detail: PhotoD
   return uri ? <Picture uri={uri} onError={onError} /> : null;
 }
 
-/** A large one is sharpened by the whole photo. */
-const Portrait = ({ person: { avatarKey, smallAvatar }, size }: Props & { person: Profile }) => (
-  <>
-    {smallAvatar ? (
-      <Picture uri={`data:image/jpeg;base64,${smallAvatar}`} />
-    ) : (
-      <StoredPortrait photoKey={avatarKey!} detail="small" />
-    )}
-    {size === 'xl' && <StoredPortrait photoKey={avatarKey!} detail="whole" />}
-  </>
-);
+function Portrait({ person: { avatarKey, smallAvatar }, size }: Props & { person: Profile }) {
+  const detail = size === 'xl' ? 'whole' : 'small';
+  if (smallAvatar && detail === 'small') return <Picture uri={`data:image/jpeg;base64,${smallAvatar}`} />;
+  return <StoredPortrait photoKey={avatarKey!} detail={detail} />;
+}
 
 /** Initials, covered by the person's photo once it has loaded. */
 export function PersonAvatar({ person, ...disc }: Props) {
