@@ -26,7 +26,9 @@ const widened = (query: AnyQuery): AnyQuery => ({
   from: collectionAt(String(query.from.path)),
   where: query.where?.map(([field, operator, value = DUMMY]) => {
     const isGivenList = operator === 'in' && (value === DUMMY || (value as unknown[]).includes(DUMMY));
-    return [field, operator, isGivenList ? sampleIds('1', LONGEST_IN_FILTER) : value];
+    // A query by ids has room for a document for each.
+    const length = field === 'id' ? query.limit : LONGEST_IN_FILTER;
+    return [field, operator, isGivenList ? sampleIds('1', length) : value];
   }),
 });
 
@@ -45,13 +47,13 @@ function asMiddlePage(query: AnyQuery) {
 async function runEach(queries: Record<string, AnyQuery>, run: (query: AnyQuery) => Promise<unknown>) {
   const failures: string[] = [];
   for (const [name, query] of Object.entries(queries)) {
-    await run({ ...query, limit: 1 }).catch((error: Error) => failures.push(`${name}: ${error.message}`));
+    await run(query).catch((error: Error) => failures.push(`${name}: ${error.message}`));
   }
   if (failures.length > 0) throw new Error(failures.join('\n'));
 }
 
 export const runServerQueries = (db: Firestore) =>
-  runEach(builtQueries(), (query) => reader(db).list(widened(query)));
+  runEach(builtQueries(), (query) => reader(db).list({ ...widened(query), limit: 1 }));
 
 /** Under the security rules, for a new member who is lent the most peers and groups that anyone can have. */
 export async function runAppQueries(db: Firestore, { id, database }: Device) {
@@ -62,7 +64,7 @@ export async function runAppQueries(db: Firestore, { id, database }: Device) {
   await db.batch().update(access, lent).set(post, samplePost(id)).commit();
   try {
     const queries = listQueries({ ...viewer, access: { ...viewer.access, ...lent } });
-    await runEach(queries, (query) => database.read(asMiddlePage(query)));
+    await runEach(queries, (query) => database.read({ ...asMiddlePage(query), limit: 1 }));
   } finally {
     await db.batch().update(access, { peerIds: [], groupIds: [] }).delete(post).commit();
   }
