@@ -21,7 +21,7 @@ export function PublicLinks({ replace = false }: { replace?: boolean }) {
         <Link key={href} href={href} replace={replace} asChild>
           <Pressable
             onPress={stopSecondTap}
-            className="min-h-11 justify-center rounded-xl px-2 active:opacity-60"
+            className="min-h-11 justify-center rounded-xl px-1.5 active:opacity-60"
           >
             <Text variant="label" tone="flame">
               {label}
