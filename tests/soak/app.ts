@@ -47,8 +47,6 @@ export async function launch(
     steady: () => Math.floor(performance.now()),
   });
   await clock.restore();
-  // The app learns the time from the reply to its sign-in. These devices sign in by a token instead.
-  if (!clock.read().floor) clock.expectReply()(Date.now());
   if (!storage.full) await clock.save();
 
   const backend: Backend = {
