@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { addressesFrom, LOOPBACK, PROJECT_ID } from '@/dev/addresses';
 import { type Lifetime, runWithLifetime, SetupError } from '@/dev/stack/lifetime';
 import { requireEmulatorTools, requireFreePorts } from '@/dev/stack/prerequisites';
@@ -24,9 +26,9 @@ const seeds = process.argv.length > 2 ? process.argv.slice(2) : ['1', '2', '3'];
 
 async function emptyDatabase() {
   const documents = `projects/${PROJECT_ID}/databases/(default)/documents`;
-  await fetch(`http://${LOOPBACK}:${addresses.ports.firestore}/emulator/v1/${documents}`, {
-    method: 'DELETE',
-  });
+  const url = `http://${LOOPBACK}:${addresses.ports.firestore}/emulator/v1/${documents}`;
+  // A job that was killed half-way holds its locks until they time out.
+  while (!(await fetch(url, { method: 'DELETE' })).ok) await delay(SECOND);
 }
 
 const simulate = (lifetime: Lifetime, seed: string) =>
@@ -54,7 +56,7 @@ runWithLifetime(async (lifetime) => {
   const { db, auth } = await startStack(lifetime, addresses);
 
   for (const [index, seed] of seeds.entries()) {
-    if (index > 0) await emptyDatabase();
+    if (index > 0) await withTimeLimit(emptyDatabase(), 5 * MINUTE);
     console.log(`Seed ${seed}: ${FULL_RUN.members} members, ${FULL_RUN.actions} actions…`);
     const began = Date.now();
     const running = soak({ ...FULL_RUN, db, auth, addresses, seed });
