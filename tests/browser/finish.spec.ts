@@ -287,7 +287,10 @@ test('a double tap in the feed opens one screen', async ({ live, openApp }) => {
   await storeAll(live, paths.commitments, [missBy(bo, { title: 'Bake', deadline: Date.now() - HOUR })]);
   const page = await openApp({ as: ann, path: '/feed' });
 
-  for (const opener of [row(page, 'Swim'), post(page, 'Bake').getByRole('link', { name: bo.displayName })]) {
+  for (const opener of [
+    row(page, 'Swim'),
+    post(page, 'Bake').getByRole('link', { name: bo.displayName, exact: true }),
+  ]) {
     // As on a phone, both taps land before the next screen covers this one.
     await opener.evaluate((element: HTMLElement) => [element.click(), element.click()]);
     await button(page, 'Back').click();
