@@ -11,6 +11,7 @@ import { post, storedOn } from '../support/feed';
 import { addGroup, addRule } from '../support/groups';
 import { changeRule, choose, placesOn, pressInDialog, zonesBeforeEvening } from '../support/groupScreens';
 import type { Live } from '../support/live';
+import { forgetTimeOfSignIn } from '../support/past';
 
 const READ = 'Read ten pages';
 
@@ -249,6 +250,7 @@ test("a phone offline since yesterday shows today's occurrence and completes it,
       path: `/groups/${groupId}`,
       async prepare(device) {
         await device.clock.setSystemTime(yesterday.now() + MINUTE);
+        await forgetTimeOfSignIn(device);
         // Any reply would tell the phone the real time.
         await device.route('**/api', (route) => route.abort());
       },

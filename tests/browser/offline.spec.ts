@@ -131,6 +131,19 @@ test('a device whose clock is three hours fast gets the same outcomes as any oth
   expect((await storedCommitments(live, ann))[1]?.createdAt).toBeLessThanOrEqual(Date.now());
 });
 
+test('signing in corrects the clock, before any function has answered', async ({ live, openApp }) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  await live.addCommitment(ann, { title: 'Practise scales' });
+  const page = await openApp({
+    as: ann,
+    async prepare(device) {
+      await device.clock.install({ time: Date.now() - 30 * HOUR });
+      await device.route('**/api', (route) => route.abort());
+    },
+  });
+  await expect(row(page, 'Practise scales')).toContainText(/5\d min left/);
+});
+
 test('Home is drawn from the cache while the backend is out of reach', async ({ live, openApp }) => {
   const ann = await live.addMember();
   await live.addCommitment(ann, { title: 'Mend the fence' });

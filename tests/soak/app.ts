@@ -47,7 +47,6 @@ export async function launch(
     steady: () => Math.floor(performance.now()),
   });
   await clock.restore();
-  if (!storage.full) await clock.save();
 
   const backend: Backend = {
     options: { projectId: PROJECT_ID, apiKey: 'demo-key' },
@@ -60,6 +59,9 @@ export async function launch(
   const farEnd = { ...clock, expectReply: () => (time: number) => void (serverTime = time) };
   const client = createClient(backend, farEnd, inMemoryPersistence, randomUUID());
   await client.signInWithToken(await world.auth.createCustomToken(member.id));
+  // Only a device's first sign-in is one. The later ones stand for the sign-in that a real device keeps.
+  if (!clock.read().floor) clock.expectReply()(serverTime);
+  if (!storage.full) await clock.save();
   const database = createDatabase(client.app, { host: line.firestoreHost, ssl: false });
 
   const command: Client['command'] = async (name, input) => {

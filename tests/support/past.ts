@@ -15,6 +15,15 @@ export async function addOldMember(live: Live, fields: Partial<Omit<Member, 'id'
   return member;
 }
 
+/** The sign-in that opens a test's device tells it the real time, which a device of the past must not know. */
+export const forgetTimeOfSignIn = (page: Page) =>
+  page.addInitScript(() => {
+    sessionStorage.loads = Number(sessionStorage.loads ?? 0) + 1;
+    if (sessionStorage.loads !== '2') return;
+    for (const key of Object.keys(localStorage))
+      if (key.endsWith('clock/state')) localStorage.removeItem(key);
+  });
+
 export type PastPage = Page & { letPass(duration: number): Promise<void> };
 
 /**
@@ -39,6 +48,7 @@ export async function openInThePast(openApp: OpenApp, ago: number, options: AppO
     ...options,
     async prepare(device) {
       await device.clock.install({ time: Date.now() - ago });
+      await forgetTimeOfSignIn(device);
       // A call may still be under way when the device closes.
       await device.context().route('**/api', (route) => translate(route).catch(() => undefined));
     },

@@ -36,4 +36,6 @@ export async function startClock(onJump: () => void) {
   tick(0);
   setInterval(() => tick(SAVE_EVERY), SECOND);
   AppState.addEventListener('change', () => tick(0));
+  // Until the first one is saved, nothing on the device can show that its clock is wrong.
+  clock.onServerTime(() => last.floor === 0 && tick(0));
 }

@@ -6,6 +6,7 @@ import {
   type Persistence,
   signInWithCredential,
   signInWithCustomToken,
+  type UserCredential,
 } from 'firebase/auth';
 import { type FunctionsError, getFunctions, httpsCallableFromURL } from 'firebase/functions';
 
@@ -42,12 +43,20 @@ export function createClient(
     return data.result;
   }
 
+  /** A new token tells the time, so nobody is signed in on a clock that has never been checked. */
+  async function signIn(method: () => Promise<UserCredential>) {
+    const learnTime = clock.expectReply();
+    const credential = await method();
+    learnTime(Date.parse((await credential.user.getIdTokenResult()).issuedAtTime));
+    return credential;
+  }
+
   return {
     app,
     auth,
-    signInWithToken: (token: string) => signInWithCustomToken(auth, token),
+    signInWithToken: (token: string) => signIn(() => signInWithCustomToken(auth, token)),
     signInWithProvider: (provider: SignInProvider, proof: OAuthCredentialOptions) =>
-      signInWithCredential(auth, new OAuthProvider(`${provider}.com`).credential(proof)),
+      signIn(() => signInWithCredential(auth, new OAuthProvider(`${provider}.com`).credential(proof))),
     call,
     command: <Name extends CommandName>(name: Name, input: CommandInput<Name>) =>
       call<CommandResult<Name>>('api', {
