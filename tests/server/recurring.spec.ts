@@ -291,7 +291,7 @@ test('rules that are made together keep their order, and so do their occurrences
   expect((await sandbox.all(paths.commitments)).sort(byDeadline).map(({ title }) => title)).toEqual(titles);
 });
 
-test('an occurrence that is made again before its private comments were swept stays private', async ({
+test('an occurrence that is made again before its private comments were swept stays private, and counts them', async ({
   sandbox,
 }) => {
   sandbox.setTime('2027-02-10T09:00Z');
@@ -306,4 +306,7 @@ test('an occurrence that is made again before its private comments were swept st
   await routine.save({ visibility: 'peers' }, Date.parse('2027-02-14T20:00Z'));
   expect(await sandbox.all(paths.comments(todays.id))).toHaveLength(1);
   expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({ visibility: 'private' });
+
+  await catchUp(sandbox, '2027-02-15T09:02Z');
+  expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({ commentCount: 1 });
 });

@@ -1,3 +1,4 @@
+import { MAX_COMMENTS } from '@/domain/input/limits';
 import { type Changes, withChanges } from '@/domain/store/changeSet';
 import { type Doc, paths } from '@/domain/store/paths';
 import type { QuerySpec } from '@/domain/store/query';
@@ -9,9 +10,20 @@ import { commentsToSweep, mutesToSweep, noticesToSweep, reactionsToSweep } from 
 const pathsOf = async <T extends Doc>(tx: Tx, spec: QuerySpec<T>) =>
   (await tx.list(spec)).map(({ id }) => spec.from.doc(id));
 
+/** An occurrence that was made again before the sweep keeps what is left of its thread, so it must count it. */
+async function recountThread(tx: Tx, { id }: Doc) {
+  const [comments, reactions] = await Promise.all([
+    tx.list({ ...commentsToSweep(id), limit: MAX_COMMENTS }),
+    tx.list({ ...reactionsToSweep(id), limit: MAX_COMMENTS }),
+  ]);
+  tx.update(paths.commitments.doc(id), {
+    commentCount: comments.length,
+    commentAuthors: Object.fromEntries(comments.map((comment) => [comment.id, comment.userId])),
+    reactions: Object.fromEntries(reactions.map(({ userId, emoji }) => [userId, emoji])),
+  });
+}
+
 async function leftoversOf({ db }: ServerContext, tx: Tx, { id }: Doc): Promise<string[]> {
-  const madeAgainOnRejoining = await tx.get(paths.commitments.doc(id));
-  if (madeAgainOnRejoining) return [];
   const parts = await Promise.all([
     pathsOf(tx, commentsToSweep(id)),
     pathsOf(tx, reactionsToSweep(id)),
@@ -27,7 +39,9 @@ async function leftoversOf({ db }: ServerContext, tx: Tx, { id }: Doc): Promise<
 /** Clears away a dropped commitment's comments, reactions, mutes and notices. */
 export async function sweepThread(ctx: ServerContext, dropped: Doc): Promise<void> {
   const removed = await transact(ctx.db, async (tx) => {
-    const leftovers = await leftoversOf(ctx, tx, dropped);
+    const madeAgain = await tx.get(paths.commitments.doc(dropped.id));
+    if (madeAgain) await recountThread(tx, dropped);
+    const leftovers = madeAgain ? [] : await leftoversOf(ctx, tx, dropped);
     leftovers.forEach(tx.remove);
     if (leftovers.length === 0) tx.remove(paths.threadSweeps.doc(dropped.id));
     return leftovers.length;
