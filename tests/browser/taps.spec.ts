@@ -9,8 +9,9 @@ import { DAY, MINUTE } from '@/domain/time';
 import { expect, test } from '../support/browser';
 import { button, daytimeZone, row, shown, storedCommitments } from '../support/commitments';
 import { codeInput, heading, visitor } from '../support/entry';
-import { addDone, comment, post } from '../support/feed';
-import { addGroup } from '../support/groups';
+import { addDone, comment, post, writeComment } from '../support/feed';
+import { addGroup, addRule } from '../support/groups';
+import { todayOf } from '../support/history';
 
 /** The commands that change nothing. */
 const QUESTIONS = ['checkIn', 'checkHandle', 'searchPeople', 'openGroupLink'];
@@ -237,6 +238,22 @@ test('journey taps: a member who double-taps every primary action does each once
     await doubleTap(button(page, 'Save'), row(page, 'Floss'));
     await doubleTap(row(page, 'Time away'), heading(page, 'Time away'));
     await doubleTap(button(page, 'Save'), row(page, 'Floss'));
+  });
+
+  await step('trying again, and unblocking', ['comment', 'comment', 'unblock'], async () => {
+    const bosDay = (await addRule(live, bo, await addGroup(live, bo, [ann]))).on(todayOf(bo));
+    await live.complete(bosDay);
+    await live.command(bo, 'block', { personId: ann.id });
+    await page.goto(`/commitments/${bosDay.id}`);
+    await writeComment(page, 'Only ten?');
+    await doubleTap(button(page, '1 action not sent'), button(page, 'Try again'));
+    await live.command(bo, 'unblock', { personId: ann.id });
+    await doubleTap(button(page, 'Try again'), shown(page, 'Everything is synced'));
+
+    await live.command(ann, 'block', { personId: cy.id });
+    await page.goto('/settings/blocked');
+    await doubleTap(button(page, /^Unblock .?Cy/), inDialog('Unblock'));
+    await doubleTap(inDialog('Unblock'), page.getByText('You haven’t blocked anyone'));
   });
 
   await step('settings, and deleting the account', ['deleteAccount'], async () => {
