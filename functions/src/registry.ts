@@ -1,4 +1,5 @@
 import { accountsModule } from './modules/accounts';
+import { noteVisit } from './modules/accounts/settings';
 import { actionsModule } from './modules/actions';
 import { challengesModule } from './modules/challenges';
 import { deletionModule } from './modules/deletion';
@@ -23,7 +24,7 @@ import type { JobStep } from './platform/module';
 
 // The modules' commands and job steps, each listed once.
 
-export const runCommand = commandRunner({
+const handlers = {
   ...accountsModule.commands,
   ...peersModule.commands,
   ...safetyModule.commands,
@@ -36,7 +37,9 @@ export const runCommand = commandRunner({
   ...challengesModule.commands,
   ...deletionModule.commands,
   ...exportsModule.commands,
-});
+};
+
+export const runCommand = commandRunner(handlers, noteVisit);
 
 const { deadlines, threadSweeps } = outcomesModule.minuteSteps;
 const { inactivityReminders, clearOldNotices } = remindersModule.hourlySteps;

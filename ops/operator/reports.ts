@@ -1,9 +1,9 @@
 import { withdrawPhoto } from '@/domain/actions/effects';
 import { takePhotoDown } from '@/domain/actions/removePhoto';
 import { removeComment } from '@/domain/actions/uncomment';
-import type { ChangeSet } from '@/domain/store/changeSet';
+import { type ChangeSet, withChanges } from '@/domain/store/changeSet';
 import { paths } from '@/domain/store/paths';
-import { removeWithdrawn } from '@/functions/src/modules/photos/loosePhotos';
+import { finishRemovals } from '@/functions/src/modules/photos/loosePhotos';
 import { type Report, reports } from '@/functions/src/modules/safety/reports';
 import { runChangeSet } from '@/functions/src/platform/runChangeSet';
 import { pagesOf, type Reader, reader, transact, type Writer } from '@/functions/src/platform/store';
@@ -127,5 +127,6 @@ export async function removeReported(ctx: OperatorContext, id: string, parts: st
     ]);
     return changes;
   });
-  await removeWithdrawn(ctx, changes);
+  const withdrawn = withChanges([], changes, { from: paths.loosePhotos }).map(({ id }) => id);
+  await finishRemovals(ctx, withdrawn);
 }

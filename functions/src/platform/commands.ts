@@ -7,7 +7,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod/v3';
 
-import { isNewVisit } from '@/domain/accounts/account';
+import type { Account } from '@/domain/accounts/account';
 import { MAX_BATCH_LENGTH } from '@/domain/actions/batch';
 import {
   type CommandInput,
@@ -20,12 +20,13 @@ import {
 import { commandWordsRefusal } from '@/domain/api/sharedWords';
 import { isNestedTooDeep, parseInput } from '@/domain/input/parse';
 import { Refusal } from '@/domain/input/refusals';
+import type { Access } from '@/domain/social/access';
 import { paths } from '@/domain/store/paths';
 
 import type { Deployment, ServerContext } from './context';
 import { type Handlers, NEWCOMER_COMMANDS, SUSPENDED_COMMANDS } from './module';
 import { limitCommandRate } from './rateLimits';
-import { reader } from './store';
+import type { Found } from './updateAsFound';
 
 /** The SDK walks a body before any handler sees it. A bottomless one is emptied first, and so refused as malformed. */
 function guardingDepth<Endpoint extends HttpsFunction>(endpoint: Endpoint): Endpoint {
@@ -53,9 +54,14 @@ export const callable = <Result>(
     }),
   );
 
+/** The commands that carry a batch: how long that may be, and how many calls it counts as. */
+const BATCHES: { [Name in CommandName]?: { maxLength: number; count(input: CommandInput<Name>): number } } = {
+  sendActions: { maxLength: MAX_BATCH_LENGTH, count: ({ actions }) => actions.length },
+};
+
 /** Checks a command's input, its caller and its rate, and then runs it. One from an open app is also a visit. */
 export const commandRunner =
-  (handlers: Handlers) =>
+  (handlers: Handlers, onVisit: (ctx: ServerContext, account: Found<Account>) => Promise<void>) =>
   async <Name extends CommandName>(
     ctx: ServerContext,
     uid: string,
@@ -63,23 +69,24 @@ export const commandRunner =
     rawInput: unknown,
     { inBackground = false } = {},
   ): Promise<CommandResult<Name>> => {
-    const maxLength = name === 'sendActions' ? MAX_BATCH_LENGTH : undefined;
-    const input = parseInput<unknown>(commandSchemas[name], rawInput, maxLength);
+    const batch = BATCHES[name];
+    const input = parseInput<unknown>(commandSchemas[name], rawInput, batch?.maxLength) as never;
     // A token outlives its account, so the access document has the last word.
-    const [access, account] = await reader(ctx.db).getAll(paths.access.doc(uid), paths.accounts.doc(uid));
+    const [foundAccess, account] = await ctx.db.getAll(
+      ctx.db.doc(paths.access.doc(uid)),
+      ctx.db.doc(paths.accounts.doc(uid)),
+    );
+    const access = foundAccess?.data() as Access | undefined;
     const allowed = access ? access.active : NEWCOMER_COMMANDS.some((open) => open === name);
     if (!allowed) throw new Refusal('no-account');
     // The whole call is refused, so a batch gets no verdicts and stays in its device's queue.
     if (access?.suspension && !SUSPENDED_COMMANDS.includes(name)) throw new Refusal('suspended');
 
-    const batchSize = name === 'sendActions' && (input as CommandInput<'sendActions'>).actions.length;
-    await limitCommandRate(ctx, uid, name, batchSize || 1);
-    const refusal = commandWordsRefusal(name, input as never);
+    await limitCommandRate(ctx, uid, name, batch?.count(input) || 1);
+    const refusal = commandWordsRefusal(name, input);
     if (refusal) throw refusal;
-    const caller = { ...ctx, uid, access } as never;
-    if (account && !inBackground && name !== 'checkIn' && isNewVisit(account, ctx.now))
-      await handlers.checkIn(caller, {});
-    return handlers[name](caller, input as never);
+    if (account?.exists && !inBackground) await onVisit(ctx, account as Found<Account>);
+    return handlers[name]({ ...ctx, uid, access } as never, input);
   };
 
 const commandName = z.object(commandSchemas).keyof();

@@ -6,8 +6,10 @@ import { paths } from '@/domain/store/paths';
 import { sharedStreak } from '@/domain/streaks/streak';
 import { dayStart, localDate } from '@/domain/time';
 
+import type { ServerContext } from '../../platform/context';
 import type { Handler, MemberContext } from '../../platform/module';
 import { transact, type Tx } from '../../platform/store';
+import { type Found, updateAsFound } from '../../platform/updateAsFound';
 import { openDays } from '../recurring/openDays';
 import { lengthenWarnings } from '../reminders/steps';
 
@@ -22,25 +24,27 @@ const withAccount = <Result>(
     return work(account, tx);
   });
 
-export const checkIn: Handler<'checkIn'> = async (ctx) => {
-  const { uid, now } = ctx;
-  const hasReturned = await withAccount(ctx, (account, tx) => {
-    if (!isNewVisit(account, now)) return false;
+/** Notes that the member has the app open. */
+export async function noteVisit(ctx: ServerContext, found: Found<Account>) {
+  const { now } = ctx;
+  const noted = await updateAsFound(found, (account) => {
+    if (!isNewVisit(account, now)) return null;
     const { inactivityOn, timezone, dayDueAt } = account;
-    const returns = isAbandoned(account, now);
-    tx.update(paths.accounts.doc(uid), {
+    return {
       lastSeenAt: now,
       inactivityDueAt: nextInactivity(inactivityOn, now),
       // Today is opened again, this time with their routines.
-      ...(returns && {
+      ...(isAbandoned(account, now) && {
         returnedAt: now,
         dayDueAt: Math.min(dayDueAt ?? now, dayStart(localDate(now, timezone), timezone)),
       }),
-    });
-    return returns;
+    };
   });
-  if (hasReturned) await openDays(ctx, uid);
-};
+  if (noted?.data().returnedAt === now) await openDays(ctx, noted.ref.id);
+}
+
+/** Every command from an open app is a visit. This one is nothing else. */
+export const checkIn: Handler<'checkIn'> = async () => undefined;
 
 export const setReminders: Handler<'setReminders'> = (ctx, choices) =>
   withAccount(ctx, async (account, tx) => {

@@ -1,4 +1,3 @@
-import { type Changes, withChanges } from '@/domain/store/changeSet';
 import { paths } from '@/domain/store/paths';
 
 import type { ServerContext, ServerServices } from '../../platform/context';
@@ -13,13 +12,6 @@ export async function removePhoto({ db, services }: PhotoStores, key: string) {
   const { remove } = writer(db, batch);
   for (const { doc } of [paths.photos, paths.renditions, paths.loosePhotos]) remove(doc(key));
   await batch.commit();
-}
-
-/** Removes the bytes of the photos that a stored change set has withdrawn. */
-export async function removeWithdrawn(ctx: PhotoStores, changes: Changes) {
-  await Promise.all(
-    withChanges([], changes, { from: paths.loosePhotos }).map(({ id }) => removePhoto(ctx, id)),
-  );
 }
 
 /** Removes those of these photos that are on their way out, whichever call withdrew them. */
