@@ -38,11 +38,11 @@
         display: flex;
       }
       /* The page's colour until the app draws. */
-      body:has(#root:empty) {
+      #root:empty {
         background: #fff7f1;
       }
       @media (prefers-color-scheme: dark) {
-        body:has(#root:empty) {
+        #root:empty {
           background: #17110e;
         }
       }

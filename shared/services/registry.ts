@@ -25,6 +25,8 @@ export type MediaStore = {
   upload(localUri: string, key: string, kind?: RenditionKind): Promise<string>;
   /** An address on this device for the photo, if the member may see it. */
   urlFor(key: string, detail?: PhotoDetail): Promise<string>;
+  /** The same at once, if it has been found before and the copy is still there. */
+  knownUrlFor(key: string, detail?: PhotoDetail): string | undefined;
   /** Takes in a rendition that came with a document, and gives its address. */
   keepRendition(key: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
   /** The photo itself, of which no copy is kept. */

@@ -44,6 +44,19 @@ body :is(input, textarea)::placeholder {
   color: rgb(var(--quiet));
 }
 
+/* An icon. Like a view, it keeps its size and is drawn over what comes before it. */
+.glyph {
+  position: relative;
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  width: 1em;
+  height: 1em;
+  font: 1em glyphs;
+  user-select: none;
+}
+
 textarea {
   field-sizing: content;
 }
@@ -55,4 +68,6 @@ textarea {
 [aria-hidden='true']:has(main) {
   display: flex !important;
   visibility: hidden;
+  /* Spares the browser restyling all that is in it, on the way out and back. */
+  content-visibility: hidden;
 }

@@ -22,7 +22,7 @@ const renderCard = ({ item }: { item: Commitment }) => <OutcomeCard commitment={
 const buildOf = ({ completion }: Commitment) =>
   completion?.photo ? 'photo' : completion?.caption ? 'caption' : 'compact';
 
-function FeedPage() {
+function Posts() {
   const { listKey, outcomes, status, retry, hasMore, loadingMore, loadMore } = useFeed();
   const readingPlace = useReadingPlace(listKey);
   const list = useRef<FlashListRef<Commitment>>(null);
@@ -30,38 +30,38 @@ function FeedPage() {
   const empty = outcomes.length === 0;
 
   return (
-    <Page title="Feed" header="tab" scroll={false}>
-      <PageList
-        ref={list}
-        newItemsLabel="New posts"
-        data={outcomes}
-        keyExtractor={idOf}
-        getItemType={buildOf}
-        renderItem={renderCard}
-        onEndReached={loadMore}
-        {...readingPlace}
-        loading={status === 'loading'}
-        loadingMore={loadingMore}
-        ListHeaderComponent={DueSoon}
-        // It is often empty, and brings its own margin when it is not.
-        ListHeaderComponentStyle={null}
-        ListFooterComponentStyle={empty && status !== 'loading' && CENTERED}
-        ListFooterComponent={
-          status === 'ready' ? (
-            <FeedEnd empty={empty} hasMore={hasMore} loadMore={loadMore} />
-          ) : (
-            <NotReadyView status={status} retry={retry} />
-          )
-        }
-      />
-    </Page>
+    <PageList
+      ref={list}
+      newItemsLabel="New posts"
+      data={outcomes}
+      keyExtractor={idOf}
+      getItemType={buildOf}
+      renderItem={renderCard}
+      onEndReached={loadMore}
+      {...readingPlace}
+      loading={status === 'loading'}
+      loadingMore={loadingMore}
+      ListHeaderComponent={DueSoon}
+      // It is often empty, and brings its own margin when it is not.
+      ListHeaderComponentStyle={null}
+      ListFooterComponentStyle={empty && status !== 'loading' && CENTERED}
+      ListFooterComponent={
+        status === 'ready' ? (
+          <FeedEnd empty={empty} hasMore={hasMore} loadMore={loadMore} />
+        ) : (
+          <NotReadyView status={status} retry={retry} />
+        )
+      }
+    />
   );
 }
 
 export const FeedScreen = () => (
-  <LiveOnceSeen>
-    <StillWhileHidden>
-      <FeedPage />
-    </StillWhileHidden>
-  </LiveOnceSeen>
+  <Page title="Feed" header="tab" scroll={false}>
+    <LiveOnceSeen>
+      <StillWhileHidden>
+        <Posts />
+      </StillWhileHidden>
+    </LiveOnceSeen>
+  </Page>
 );

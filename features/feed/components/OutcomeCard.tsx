@@ -116,6 +116,21 @@ function CommentLine({ comment: { userId, body } }: { comment: Comment }) {
   );
 }
 
+/** It holds the comment's place while that loads. */
+const LatestComment = memo(function LatestComment({ comment, open }: { comment?: Comment; open(): void }) {
+  return (
+    <Tappable onPress={open} className="my-1 min-h-11 justify-center rounded-2xl bg-page px-3 py-0.5">
+      {comment ? (
+        <CommentLine comment={comment} />
+      ) : (
+        <Text variant="caption" tone="quiet">
+          See the comments
+        </Text>
+      )}
+    </Tappable>
+  );
+});
+
 type ButtonProps = { label: string; count: number | undefined; open(): void };
 
 const CommentsButton = memo(function CommentsButton({ label, count, open }: ButtonProps) {
@@ -135,7 +150,7 @@ const CommentsButton = memo(function CommentsButton({ label, count, open }: Butt
   );
 });
 
-/** The latest comment, the reactions and the count. The comment's place is held while it loads. */
+/** The latest comment, the reactions and the count. */
 function Responses({ commitment, open }: PartProps) {
   const { count, latest } = useLatestComment(commitment);
   const counted = count ? plural(count, 'comment') : undefined;
@@ -143,26 +158,14 @@ function Responses({ commitment, open }: PartProps) {
 
   return (
     <>
-      {counted !== undefined && (
-        <Tappable onPress={open} className="my-1 min-h-11 justify-center rounded-2xl bg-page px-3 py-0.5">
-          {latest ? (
-            <CommentLine comment={latest} />
-          ) : (
-            <Text variant="caption" tone="quiet">
-              See the comments
-            </Text>
-          )}
-        </Tappable>
-      )}
-      <View className="-mr-2">
-        <ReactionPills commitment={commitment}>
-          <CommentsButton
-            label={counted ?? (takesFirst ? 'Add a comment' : 'Comments')}
-            count={count}
-            open={open}
-          />
-        </ReactionPills>
-      </View>
+      {counted !== undefined && <LatestComment comment={latest} open={open} />}
+      <ReactionPills commitment={commitment} className="-mr-2.5">
+        <CommentsButton
+          label={counted ?? (takesFirst ? 'Add a comment' : 'Comments')}
+          count={count}
+          open={open}
+        />
+      </ReactionPills>
     </>
   );
 }
@@ -180,14 +183,19 @@ export const OutcomeCard = memo(function OutcomeCard({ commitment, hideGroup = f
   const open = useOpenThread(commitment);
   const pressBody = useTapGuard(open, id);
   const Head = completion?.photo || completion?.caption ? FullHead : CompactHead;
+  const post = <CompletionPost commitment={commitment} className="pb-1.5 pt-1" />;
 
   return (
     <Card role="article" aria-label={title} className="px-4 pb-1.5 pt-2">
       <Head {...{ commitment, byline, open }} />
       {/* A wider target for the title's link. Not around a photo, whose viewer's taps would bubble up to it. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={completion?.photo ? undefined : pressBody}>
-        <CompletionPost commitment={commitment} className="pb-1.5 pt-1" />
-      </Pressable>
+      {completion?.photo ? (
+        post
+      ) : (
+        <Pressable accessible={false} tabIndex={-1} onPress={pressBody}>
+          {post}
+        </Pressable>
+      )}
       <Responses commitment={commitment} open={open} />
     </Card>
   );

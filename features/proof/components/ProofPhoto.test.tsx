@@ -8,7 +8,7 @@ import { provideServices, type Services } from '@/shared/services/registry';
 
 import { ProofPhoto } from './ProofPhoto';
 
-const media = { urlFor: jest.fn(), forget: jest.fn(async () => undefined) };
+const media = { urlFor: jest.fn(), knownUrlFor: jest.fn(), forget: jest.fn(async () => undefined) };
 const client = new QueryClient();
 
 const photo = (key: string) => (

@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useSeats } from '@/features/groups';
 import { useIncomingRequestCount } from '@/features/peers';
 import { useReadAhead } from '@/shared/hooks/useList';
-import { useMember, useSync } from '@/shared/hooks/useMember';
+import { useMember } from '@/shared/hooks/useMember';
 import { feedList } from '@/shared/sync/queries/posts';
 
 import { TabBar, type TabOptions } from './TabBar';
@@ -24,12 +24,5 @@ export function MainTabs() {
   const badges = { peers: useIncomingRequestCount(), groups: useGroupNewsCount() };
   const feed = feedList(useMember());
   const readAhead = useReadAhead();
-  const hasSavedPosts = Boolean(useSync().cache.get(feed.key)?.docs.length);
-  return (
-    <TabShell
-      badges={badges}
-      drawAhead={hasSavedPosts ? 'feed' : undefined}
-      onTouch={(name) => name === 'feed' && readAhead(feed)}
-    />
-  );
+  return <TabShell badges={badges} drawAhead="feed" onTouch={(name) => name === 'feed' && readAhead(feed)} />;
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import type { Commitment } from '@/domain/commitments/commitment';
 import { SafetyMenu } from '@/features/safety/lazy';
 import { askToConfirm } from '@/shared/components/feedback/confirm';
 import type { MenuAction } from '@/shared/components/ui/ActionMenu';
@@ -7,21 +8,22 @@ import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { MemberText } from '@/shared/components/ui/MemberText';
 import { useMember } from '@/shared/hooks/useMember';
+import { useEnqueue } from '@/shared/hooks/useQueue';
 
 import type { ShownComment } from '../hooks/useComments';
 import { Byline } from './Byline';
 
 type Props = {
   comment: ShownComment;
-  postOwnerId: string;
+  post: Commitment;
   /** It is the one that the member came for. */
   marked: boolean;
-  onDelete(commentId: string): void;
 };
 
-export function CommentCard({ comment, postOwnerId, marked, onDelete }: Props) {
+export function CommentCard({ comment, post, marked }: Props) {
   const { id: commentId, commitmentId, userId, body, createdAt, waiting } = comment;
   const memberId = useMember().id;
+  const enqueue = useEnqueue();
 
   async function askToDelete() {
     const confirmed = await askToConfirm({
@@ -30,7 +32,7 @@ export function CommentCard({ comment, postOwnerId, marked, onDelete }: Props) {
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed) onDelete(commentId);
+    if (confirmed) await enqueue({ kind: 'uncomment', payload: { post, commentId } });
   }
 
   const deletion: MenuAction = { label: 'Delete comment', icon: 'trash-outline', onPress: askToDelete };
@@ -43,7 +45,7 @@ export function CommentCard({ comment, postOwnerId, marked, onDelete }: Props) {
         <SafetyMenu
           personId={userId}
           target={{ kind: 'comment', commitmentId, commentId }}
-          actions={memberId === postOwnerId ? [deletion] : []}
+          actions={memberId === post.ownerId ? [deletion] : []}
         />
       </View>
       <MemberText selectable text={body} lines={8} tone={waiting ? 'quiet' : 'ink'} className="pl-11 pr-3" />

@@ -51,10 +51,11 @@ type Props = {
   commitment: Commitment;
   /** Ends the row. */
   children?: ReactNode;
+  className?: string;
 };
 
 /** The five reactions with their counts. A tap sets the member's own, and a tap on their own clears it. */
-export function ReactionPills({ commitment, children }: Props) {
+export function ReactionPills({ commitment, children, className = '' }: Props) {
   const { reactions } = commitment;
   const isOpen = useIsThreadOpen(commitment);
   const { id, access } = useMember();
@@ -68,7 +69,7 @@ export function ReactionPills({ commitment, children }: Props) {
   });
 
   return (
-    <View className="-mx-0.5 flex-row flex-wrap items-center">
+    <View className={`-mx-0.5 flex-row flex-wrap items-center ${className}`}>
       {EMOJI.map((emoji) => {
         const count = reactors.filter((reactor) => reactor.emoji === emoji).length;
         const own = reactions[id] === emoji;

@@ -4,16 +4,16 @@ import { payloadsOf } from '@/domain/actions';
 import { commentCountFor, type Commitment } from '@/domain/commitments/commitment';
 import { withoutBlocked } from '@/domain/social/access';
 import type { Comment } from '@/domain/social/thread';
+import { useIsFlinging } from '@/shared/components/ui/fling';
 import { useList, useSameData } from '@/shared/hooks/useList';
 import { useMember } from '@/shared/hooks/useMember';
-import { useEnqueue, useOverlaid, useWaitingActions } from '@/shared/hooks/useQueue';
+import { useOverlaid, useWaitingActions } from '@/shared/hooks/useQueue';
 import { commentsList, latestCommentsList } from '@/shared/sync/queries/posts';
 
 export type ShownComment = Comment & { waiting: boolean };
 
 /** The latest comments, oldest first. `loadMore` reaches further back. */
 export function useComments(commitment: Commitment, onServer: boolean) {
-  const enqueue = useEnqueue();
   const waiting = useWaitingActions();
   const descriptor = useSameData(commentsList(useMember(), commitment));
   // The security rules deny a thread until the server has its commitment.
@@ -28,14 +28,7 @@ export function useComments(commitment: Commitment, onServer: boolean) {
   }, [known, waiting]);
   const hasThemAll = known.length + allDocs.length - docs.length >= commitment.commentCount;
 
-  return {
-    ...paging,
-    comments,
-    status: hasThemAll ? ('ready' as const) : status,
-    add: (commentId: string, body: string) =>
-      enqueue({ kind: 'comment', payload: { post: commitment, commentId, body } }),
-    remove: (commentId: string) => enqueue({ kind: 'uncomment', payload: { post: commitment, commentId } }),
-  };
+  return { ...paging, comments, status: hasThemAll ? ('ready' as const) : status };
 }
 
 /** What a card says of a thread: how many comments would open, and the last of them. Either may be unknown as yet. */
@@ -43,7 +36,9 @@ export function useLatestComment(commitment: Commitment) {
   const member = useMember();
   const descriptor = useSameData(latestCommentsList(member, commitment));
   const count = commentCountFor(member.access, commitment);
-  const { docs, status } = useList(descriptor, { paused: count === 0 });
+  // A post that is flung past costs no read.
+  const flinging = useIsFlinging();
+  const { docs, status } = useList(descriptor, { paused: count === 0 || flinging });
   const known = withoutBlocked(
     member.access,
     useOverlaid(docs, descriptor.queries[0]!),

@@ -1,3 +1,4 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import {
   type CallableOptions,
   type CallableRequest,
@@ -85,7 +86,7 @@ export const commandRunner =
     await limitCommandRate(ctx, uid, name, batch?.count(input) || 1);
     const refusal = commandWordsRefusal(name, input);
     if (refusal) throw refusal;
-    if (account?.exists && !inBackground) await onVisit(ctx, account as Found<Account>);
+    if (account?.exists && !inBackground) await onVisit(ctx, account as QueryDocumentSnapshot<Account>);
     return handlers[name]({ ...ctx, uid, access } as never, input);
   };
 

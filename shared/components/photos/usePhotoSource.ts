@@ -7,12 +7,15 @@ import { queryKeys } from '@/shared/utils/queryKeys';
 
 /** Where a stored photo is on this device. It has no `uri` while it loads, or after it has `failed`. */
 export function usePhotoSource(key: string, detail: PhotoDetail) {
+  const known = () => services().media.knownUrlFor(key, detail);
   const { data, dataUpdatedAt, isError, isFetching, refetch } = useQuery({
     queryKey: queryKeys.photo(key, detail),
     queryFn: () => services().media.urlFor(key, detail),
     retry: (failures) => failures < 2 && useOnline.getState(),
-    // The copy can be cleared away at any time, so its address is not remembered.
+    // The copy can be cleared away at any time, so only the store remembers its address.
     gcTime: 0,
+    initialData: known,
+    staleTime: ({ state }) => (state.data === known() ? Infinity : 0),
   });
   const attempt = `${key} ${dataUpdatedAt}`;
   const [undrawable, setUndrawable] = useState<string>();

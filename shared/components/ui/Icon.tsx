@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type glyphs from '@/assets/glyphs.json';
 import { usePalette } from '@/shared/theme/palette';
@@ -15,9 +14,5 @@ type Props = { name: IconName; size?: number; tone?: ColorToken; color?: string 
 /** Decoration only: the control or text beside it carries the label. Holds its place while the font loads. */
 export const Icon = memo(function Icon({ name, size = 22, tone = 'ink', color }: Props) {
   const palette = usePalette();
-  return (
-    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      <Glyph name={name} size={size} color={color ?? palette[tone]} />
-    </View>
-  );
+  return <Glyph name={name} size={size} color={color ?? palette[tone]} />;
 });

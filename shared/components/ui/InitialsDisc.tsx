@@ -15,7 +15,7 @@ export type DiscSize = keyof typeof DIAMETERS;
 type Props = {
   name: string;
   size?: DiscSize;
-  /** Covers the initials, for a photo. */
+  /** A picture that fills the disc, over the initials. */
   children?: ReactNode;
   className?: string;
 };
@@ -49,7 +49,7 @@ export function InitialsDisc({ name, size = 'md', children, className = '' }: Pr
       ) : (
         <Icon name="person" size={diameter / 2} tone={tone} />
       )}
-      {Boolean(children) && <View className="absolute inset-0">{children}</View>}
+      {children}
     </View>
   );
 }

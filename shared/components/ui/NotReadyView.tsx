@@ -5,10 +5,19 @@ import { SkeletonRows } from './SkeletonRows';
 /** 'ready' as soon as there is something to show, from the cache or the server. */
 export type LoadStatus = 'ready' | 'loading' | 'offline' | 'failed';
 
+type Props = {
+  status: LoadStatus;
+  retry(): void;
+  /** How many rows are to come, if that is known. */
+  rows?: number;
+};
+
+const MOST_ROWS = 3;
+
 /** Stands in the place of data that has not arrived. */
-export function NotReadyView({ status, retry }: { status: LoadStatus; retry(): void }) {
+export function NotReadyView({ status, retry, rows = MOST_ROWS }: Props) {
   if (status === 'failed') return <ErrorView onRetry={retry} />;
-  if (status !== 'offline') return <SkeletonRows />;
+  if (status !== 'offline') return <SkeletonRows count={Math.min(rows, MOST_ROWS)} />;
   return (
     <EmptyView
       icon="cloud-offline-outline"

@@ -4,6 +4,7 @@ import { Platform, View, type ViewProps } from 'react-native';
 
 import { FLOATING_SHADOW } from '@/shared/theme/shadows';
 
+import { noteScroll } from './fling';
 import { Icon } from './Icon';
 import { SlideIn } from './SlideIn';
 import { Spinner } from './Spinner';
@@ -31,7 +32,9 @@ const REVEAL_DELAY_MS = 150;
 /** FlashList's own defaults. */
 const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
 
-const Gap = () => <View className="h-3" />;
+/** One element for all, so that a recycled row leaves its gap alone. */
+const GAP = <View className="h-3" />;
+const Gap = () => GAP;
 
 const LoadingMore = () => (
   <View className="py-6">
@@ -142,7 +145,9 @@ export function PageList<Item>({
         ListFooterComponent={loadingMore ? LoadingMore : ListFooterComponent}
         keyboardShouldPersistTaps="handled"
         onScroll={(event) => {
-          atTop.current = event.nativeEvent.contentOffset.y < NEAR_TOP;
+          const offset = event.nativeEvent.contentOffset.y;
+          noteScroll(offset, event.timeStamp);
+          atTop.current = offset < NEAR_TOP;
           if (atTop.current) setHasNewItems(false);
           onScroll?.(event);
         }}

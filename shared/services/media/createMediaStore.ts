@@ -96,6 +96,8 @@ export function createMediaStore(functionName = 'media'): MediaStore {
       return key;
     },
     urlFor: (key, detail) => (detail === 'small' ? once(small(key), () => gather(key)) : locateWhole(key)),
+    knownUrlFor: (key, detail) =>
+      (detail === 'small' && copies.knownUriOf(small(key))) || copies.knownUriOf(key),
     keepRendition: (key, bytes) => once(small(key), () => copy(small(key), Promise.resolve(bytes))),
     download: bytesOf,
     forget: (keys) => copies.forget(keys?.flatMap((key) => [key, small(key)])),

@@ -14,7 +14,20 @@ export function photoCopies() {
   const folder = copiesFolder();
   const exclusively = createMutex();
   const awaited = new Set<{ key: string }>();
+  const located = new Map<string, string>();
   let totalSize = Infinity;
+
+  async function locate(key: string) {
+    const uri = await folder.uriOf(key);
+    if (uri) located.set(key, uri);
+    else located.delete(key);
+    return uri;
+  }
+
+  function remove(keys: string[]) {
+    keys.forEach((key) => located.delete(key));
+    return folder.remove(keys);
+  }
 
   async function trim() {
     const oldestFirst = (await folder.list()).sort((a, b) => a.savedAt - b.savedAt);
@@ -25,7 +38,7 @@ export function photoCopies() {
       unwanted.push(key);
       totalSize -= size;
     }
-    await folder.remove(unwanted);
+    await remove(unwanted);
   }
 
   async function save(key: string, bytes: Bytes) {
@@ -35,7 +48,10 @@ export function photoCopies() {
   }
 
   return {
-    uriOf: (key: string) => exclusively(() => folder.uriOf(key)),
+    uriOf: (key: string) => exclusively(() => locate(key)),
+
+    /** What `uriOf` last gave, unless the copy has been removed since. */
+    knownUriOf: (key: string) => located.get(key),
 
     /** Saves the bytes once they have arrived, unless the photo was forgotten in the meantime. */
     async keep(key: string, arriving: Promise<Bytes>) {
@@ -51,7 +67,7 @@ export function photoCopies() {
 
     forget(keys?: string[]) {
       for (const place of awaited) if (!keys || keys.includes(place.key)) awaited.delete(place);
-      return exclusively(async () => folder.remove(keys ?? (await folder.list()).map(({ key }) => key)));
+      return exclusively(async () => remove(keys ?? (await folder.list()).map(({ key }) => key)));
     },
   };
 }

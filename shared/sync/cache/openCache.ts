@@ -1,4 +1,4 @@
-import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { hashKey, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Access } from '@/domain/social/access';
 import type { Documents } from '@/domain/store/changeSet';
@@ -56,11 +56,10 @@ export async function openCache({ memberId, storage, now, onStorageFault }: Cach
 
   /** Forgets an entry that is neither on screen nor meant to be kept. */
   function release(key: string) {
-    const query = queryClient.getQueryCache().find({ queryKey: queryKeys.entry(key) });
+    const query = queryClient.getQueryCache().get(hashKey(queryKeys.entry(key)));
     if (query?.getObserversCount() !== 0 || get(key)?.keep) return;
     queryClient.getQueryCache().remove(query);
-    byKey.delete(key);
-    byPath = undefined;
+    if (byKey.delete(key)) byPath = undefined;
   }
 
   function store(key: string, offered: Entry) {
@@ -116,12 +115,9 @@ export async function openCache({ memberId, storage, now, onStorageFault }: Cach
   // The app may have been killed between saving the access document and the rest.
   dropWhatIsHidden();
   // A screen can stop listening for an entry before it stops showing it.
-  queryClient
-    .getQueryCache()
-    .subscribe(
-      ({ type, query }) =>
-        type === 'observerRemoved' && byKey.has(query.queryKey[1]) && release(query.queryKey[1]),
-    );
+  queryClient.getQueryCache().subscribe(({ type, query: { queryKey } }) => {
+    if (type === 'observerRemoved' && queryKey[0] === queryKeys.entries[0]) release(queryKey[1]);
+  });
 
   return {
     queryClient,
