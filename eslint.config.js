@@ -119,6 +119,10 @@ module.exports = defineConfig([
               allowTypeImports: true,
               message: 'Go through shared/services/firebase, which loads Firestore after the first screen.',
             },
+            {
+              regex: '^@hookform/resolvers/zod',
+              message: 'Use shared/utils/zodResolver, which keeps zod 4 out of the download.',
+            },
           ],
         },
       ],

@@ -1,5 +1,5 @@
 import { type ActiveMember, dateAt } from '../accounts/account';
-import type { Commitment } from '../commitments/commitment';
+import type { Commitment, TalliedOutcome } from '../commitments/commitment';
 import { missCount } from '../commitments/week';
 import { MIN_DEADLINE_LEAD } from '../input/limits';
 import {
@@ -67,7 +67,7 @@ export function changeTrackRecord(
 }
 
 /** A one-off has no track record. */
-export function trackOutcome(docs: ChangeSet, outcome: Commitment) {
+export function trackOutcome(docs: ChangeSet, outcome: TalliedOutcome) {
   const { recurringId: ruleId, ownerId, groupId } = outcome;
   if (ruleId) changeTrackRecord(docs, { ruleId, ownerId, groupId }, (was) => withOutcome(was, outcome));
 }

@@ -143,6 +143,15 @@ export const editedFields = (changes: Partial<CommitmentTerms>, warnLeadMinutes:
     ? changes
     : { ...changes, warnAt: warningTime(changes.deadline, warnLeadMinutes, now) };
 
+/** All that a ledger, a standing and a track record need of a commitment, beside its outcome. */
+export const TALLIED_FIELDS = ['id', 'ownerId', 'groupId', 'recurringId', 'deadline', 'week'] as const;
+
+export type Tallied = Pick<Commitment, (typeof TALLIED_FIELDS)[number]>;
+
+export type TalliedOutcome = Tallied &
+  Pick<Commitment, 'state' | 'resolvedAt'> &
+  Partial<Pick<Commitment, 'completion'>>;
+
 export const failedFields = ({ deadline }: Pick<Commitment, 'deadline'>) =>
   ({ state: 'failed', resolvedAt: deadline, warnAt: null }) as const;
 

@@ -1,4 +1,4 @@
-import type { Commitment } from '../commitments/commitment';
+import type { TalliedOutcome } from '../commitments/commitment';
 import { parseOccurrenceId, turnIds } from '../recurrence/occurrences';
 import { DAY, type LocalDate, localDate } from '../time';
 
@@ -33,7 +33,7 @@ export type LeaderboardPlace = {
 };
 
 /** A weekly target's completion is placed when it was made, and its miss is that of every turn that was left. */
-function outcomesOf({ id, deadline, state, week, resolvedAt }: Commitment): [string, Outcome][] {
+function outcomesOf({ id, deadline, state, week, resolvedAt }: TalliedOutcome): [string, Outcome][] {
   const done = state === 'done';
   if (!week) return [[id, { deadline, done }]];
   if (done) return [[id, { deadline: resolvedAt ?? deadline, done }]];
@@ -78,7 +78,7 @@ function compactStanding({ id, outcomes, carried, days }: Standing, now: number)
 export function withOutcomes(
   id: string,
   standing: Standing | undefined,
-  occurrences: Commitment[],
+  occurrences: TalliedOutcome[],
   now: number,
 ) {
   const added = Object.fromEntries(occurrences.flatMap(outcomesOf));

@@ -1,4 +1,4 @@
-import type { Commitment } from '../commitments/commitment';
+import type { TalliedOutcome } from '../commitments/commitment';
 import { missCount } from '../commitments/week';
 import type { LocalDate } from '../time';
 import { parseOccurrenceId } from './occurrences';
@@ -27,7 +27,7 @@ export function withMark(record: TrackRecord, date: LocalDate, mark: Mark, times
   return { ...record, months: { ...record.months, [month]: { ...record.months[month], [mark]: days } } };
 }
 
-export function withOutcome(record: TrackRecord, occurrence: Commitment): TrackRecord {
+export function withOutcome(record: TrackRecord, occurrence: TalliedOutcome): TrackRecord {
   const { id, state, week, completion } = occurrence;
   const dueOn = parseOccurrenceId(id)?.date;
   if (!dueOn || state === 'open') return record;
@@ -37,7 +37,7 @@ export function withOutcome(record: TrackRecord, occurrence: Commitment): TrackR
 }
 
 /** In the order of their ids, so that a week's miss follows its completions. */
-export const withOutcomesOf = (record: TrackRecord, occurrences: Commitment[]) =>
+export const withOutcomesOf = (record: TrackRecord, occurrences: TalliedOutcome[]) =>
   [...occurrences].sort((a, b) => (a.id < b.id ? -1 : 1)).reduce(withOutcome, record);
 
 export const emptyTrackRecord = (keeper: Keeper): TrackRecord => ({

@@ -24,6 +24,8 @@ export type QuerySpec<T extends Doc> = {
   orderBy?: Order<T>;
   /** On the server, orders the ties. A document that lacks this field is in neither the result nor its index. */
   thenBy?: FieldName<T>;
+  /** On the server, fetches these fields alone. */
+  select?: readonly FieldName<T>[];
   limit: number;
 };
 

@@ -1,16 +1,17 @@
 import { type ActiveMember, asActiveMember } from '@/domain/accounts/account';
 import { Refusal } from '@/domain/input/refusals';
 import { paths } from '@/domain/store/paths';
+import { chunksOf } from '@/domain/store/query';
 
 import type { Reader } from './store';
 
 /** Leaves out deleted accounts, for which nothing may be written. */
 export async function activeMembers(read: Reader, ids: string[]): Promise<ActiveMember[]> {
-  const [accesses, accounts] = await Promise.all([
-    read.getAll(...ids.map(paths.access.doc)),
-    read.getAll(...ids.map(paths.accounts.doc)),
-  ]);
-  return accounts.flatMap((account, index) => asActiveMember(accesses[index], account) ?? []);
+  // In one request, since a transaction's second read waits for its first.
+  const found = await read.getAll(...ids.flatMap((id) => [paths.access.doc(id), paths.accounts.doc(id)]));
+  return chunksOf(found, 2).flatMap(
+    (pair) => asActiveMember(...(pair as Parameters<typeof asActiveMember>)) ?? [],
+  );
 }
 
 export async function activeMember(read: Reader, uid: string): Promise<ActiveMember | undefined> {

@@ -18,7 +18,8 @@ export function toQuery<T extends Doc>(db: Firestore, spec: QuerySpec<T>): Query
   const source: Query = spec.collectionGroup
     ? db.collectionGroup(collectionName(spec.from))
     : db.collection(spec.from.path);
-  const filtered = (spec.where ?? []).reduce((query, filter) => query.where(...filter), source);
+  const selected = spec.select ? source.select(...spec.select) : source;
+  const filtered = (spec.where ?? []).reduce((query, filter) => query.where(...filter), selected);
   const ordered = spec.orderBy ? filtered.orderBy(...spec.orderBy) : filtered;
   return (spec.thenBy ? ordered.orderBy(spec.thenBy) : ordered).limit(spec.limit);
 }

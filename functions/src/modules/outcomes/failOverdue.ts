@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import type { Commitment } from '@/domain/commitments/commitment';
+import type { Commitment, Tallied } from '@/domain/commitments/commitment';
 import { paths } from '@/domain/store/paths';
 import { chunksOf } from '@/domain/store/query';
 
@@ -15,9 +15,9 @@ import { recordMisses } from './recordMisses';
 
 const OWNERS_AT_ONCE = 100;
 
-const ownerOf = (found: QueryDocumentSnapshot<Commitment>): string => found.get('ownerId');
+const ownerOf = (found: QueryDocumentSnapshot<Tallied>): string => found.get('ownerId');
 
-function failAsFound({ db, now }: ServerContext, found: QueryDocumentSnapshot<Commitment>[]) {
+function failAsFound({ db, now }: ServerContext, found: QueryDocumentSnapshot<Tallied>[]) {
   const overdue = found.map((snapshot) => snapshot.data());
   return transactAsFound(db, { found }, (tx) => recordMisses(tx, overdue, now));
 }
@@ -37,7 +37,7 @@ async function failAfresh(ctx: ServerContext, ids: string[], onFailure: OnFailur
   }
 }
 
-function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Commitment>[], onFailure: OnFailure) {
+function failPage(ctx: ServerContext, page: QueryDocumentSnapshot<Tallied>[], onFailure: OnFailure) {
   // An owner's misses stay together, so no two transactions meet on a ledger or a standing.
   const byOwner = [...groupBy(page, ownerOf).values()];
   const units = chunksOf(byOwner, OWNERS_AT_ONCE).map((owners) => owners.flat());

@@ -1,4 +1,4 @@
-import type { Commitment } from '@/domain/commitments/commitment';
+import { type Commitment, TALLIED_FIELDS } from '@/domain/commitments/commitment';
 import type { Notice } from '@/domain/social/notices';
 import type { Comment, Mute, Reaction, ThreadSweep } from '@/domain/social/thread';
 import { paths } from '@/domain/store/paths';
@@ -14,6 +14,7 @@ export const overdueCommitments = (shard: number, now: number): QuerySpec<Commit
   ],
   orderBy: ['deadline', 'asc'],
   thenBy: 'ownerId',
+  select: TALLIED_FIELDS,
   limit: 3000,
 });
 

@@ -1,6 +1,6 @@
 import { dateAt } from '@/domain/accounts/account';
 import { trackOutcome } from '@/domain/actions/occurrenceChanges';
-import { type Commitment, failedFields } from '@/domain/commitments/commitment';
+import { failedFields, type Tallied } from '@/domain/commitments/commitment';
 import { missCount } from '@/domain/commitments/week';
 import { withOutcomes } from '@/domain/groups/leaderboard';
 import { paths } from '@/domain/store/paths';
@@ -11,8 +11,9 @@ import { addToLedger, runChangeSet } from '../../platform/runChangeSet';
 import type { Tx } from '../../platform/store';
 
 /** Fails open commitments, with their owners' ledgers, standings and track records. It makes its transaction's last read. */
-export async function recordMisses(tx: Tx, overdue: Commitment[], now: number) {
-  const byOwner = groupBy(overdue, ({ ownerId }) => ownerId);
+export async function recordMisses(tx: Tx, overdue: Tallied[], now: number) {
+  const failed = overdue.map((commitment) => ({ ...commitment, ...failedFields(commitment) }));
+  const byOwner = groupBy(failed, ({ ownerId }) => ownerId);
   const owners = (await activeMembers(tx, [...byOwner.keys()])).map((owner) => ({
     owner,
     misses: byOwner.get(owner.id) ?? [],
@@ -23,8 +24,8 @@ export async function recordMisses(tx: Tx, overdue: Commitment[], now: number) {
     ),
   );
   const standings = await tx.getAll(...seats.map(({ path }) => path));
-  const failed = owners.flatMap(({ misses }) => misses.map((miss) => ({ ...miss, ...failedFields(miss) })));
-  await runChangeSet(tx, (docs) => failed.forEach((miss) => trackOutcome(docs, miss)));
+  const counted = owners.flatMap(({ misses }) => misses);
+  await runChangeSet(tx, (docs) => counted.forEach((miss) => trackOutcome(docs, miss)));
 
   seats.forEach(({ memberId, path, inGroup }, index) =>
     tx.set(path, withOutcomes(memberId, standings[index], inGroup, now)),
