@@ -121,7 +121,7 @@ module.exports = defineConfig([
             },
             {
               regex: '^@hookform/resolvers/zod',
-              message: 'Use shared/utils/zodResolver, which keeps zod 4 out of the download.',
+              message: 'Use shared/utils/zodResolver, as this one bundles a second react-hook-form.',
             },
           ],
         },

@@ -25,7 +25,7 @@ export function CommitmentSummary({ commitment, hideGroup }: SummaryProps) {
   const near = useClock((now) => state === 'open' && deadline - now < COUNT_DOWN_FROM);
 
   return (
-    <View>
+    <>
       <Text variant="strong">{title}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         {state !== 'open' && (
@@ -42,6 +42,6 @@ export function CommitmentSummary({ commitment, hideGroup }: SummaryProps) {
         )}
         <CommitmentTags plain commitment={commitment} hideGroup={hideGroup} />
       </View>
-    </View>
+    </>
   );
 }

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useDeferredValue } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useOwnStreak } from '@/features/streak';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
@@ -76,7 +77,17 @@ function EmptyDay({ hasHistory }: { hasHistory: boolean | undefined }) {
   );
 }
 
+/** In points, at the least: a row with its gap, and Home's header, buttons and tabs. */
+const HEIGHTS = { row: 60, frame: 220 };
+
+/** How many rows to draw. Those below the screen's edge wait until the rest have been painted. */
+function useRoom() {
+  const { height } = useWindowDimensions();
+  return useDeferredValue(Infinity, Math.ceil((height - HEIGHTS.frame) / HEIGHTS.row));
+}
+
 export function Agenda() {
+  const room = useRoom();
   const { today, zone } = useMember();
   const { open, outcomesToday, status, retry, ...paging } = useOwnCommitments();
   const hasHistory = useHasHistory();
@@ -95,14 +106,20 @@ export function Agenda() {
   return (
     <View className="gap-1.5">
       {status === 'ready' ? <DaySummary tally={tally} /> : <NotReadyView status={status} retry={retry} />}
-      <RowList commitments={dueToday} shownAtFirst={30} paging={endsToday ? paging : undefined} />
+      <RowList commitments={dueToday} shownAtFirst={30} room={room} paging={endsToday ? paging : undefined} />
       <RowList
         title="Upcoming"
         commitments={upcoming}
         shownAtFirst={10}
+        room={room - dueToday.length}
         paging={endsToday ? undefined : paging}
       />
-      <RowList title="Today’s outcomes" commitments={outcomes} shownAtFirst={10} />
+      <RowList
+        title="Today’s outcomes"
+        commitments={outcomes}
+        shownAtFirst={10}
+        room={room - dueToday.length - upcoming.length}
+      />
       <InviteLine />
     </View>
   );

@@ -13,16 +13,18 @@ type Props = {
   title?: string;
   commitments: Commitment[];
   shownAtFirst: number;
+  /** How many of its rows are to be drawn as yet. */
+  room: number;
   /** For a list that may go on beyond what has been loaded. */
   paging?: Pick<LiveList<Commitment>, 'hasMore' | 'loadMore' | 'loadingMore'>;
 };
 
 /** One part of Home. A long one starts folded, so that it neither buries the next nor slows the launch. */
-export function RowList({ title, commitments, shownAtFirst, paging }: Props) {
+export function RowList({ title, commitments, shownAtFirst, room, paging }: Props) {
   const [limit, setLimit] = useState(shownAtFirst);
   const online = useOnline();
   const folded = commitments.length > limit;
-  if (commitments.length === 0 && !paging?.hasMore) return null;
+  if (room <= 0 || (commitments.length === 0 && !paging?.hasMore)) return null;
 
   function showMore() {
     setLimit(limit + STEP);
@@ -32,7 +34,7 @@ export function RowList({ title, commitments, shownAtFirst, paging }: Props) {
   return (
     <>
       {title !== undefined && <SectionHeading title={title} />}
-      {commitments.slice(0, limit).map((commitment) => (
+      {commitments.slice(0, Math.min(limit, room)).map((commitment) => (
         <CommitmentRow key={commitment.id} commitment={commitment} />
       ))}
       {(folded || paging?.hasMore) && (
