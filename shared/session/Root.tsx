@@ -1,11 +1,10 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { type ComponentProps, useLayoutEffect } from 'react';
+import { type ComponentProps, useLayoutEffect, useState } from 'react';
 
 import { provideServices, type Services } from '@/shared/services/registry';
 
 import { restoreSession } from './lifecycle';
-import { useSession } from './sessionStore';
 
 type Props = { services: Services; routes: ComponentProps<typeof ExpoRoot>['context'] };
 
@@ -13,12 +12,13 @@ type Props = { services: Services; routes: ComponentProps<typeof ExpoRoot>['cont
 void preventAutoHideAsync();
 
 export function Root({ services, routes }: Props) {
-  const started = useSession(({ stage }) => stage !== 'starting');
+  // Not read from the session's store, as React would then run every effect before the first paint.
+  const [started, setStarted] = useState(false);
 
   useLayoutEffect(() => {
     provideServices(services);
     services.crashes.start();
-    void restoreSession();
+    void restoreSession().then(() => setStarted(true));
   }, [services]);
 
   return started && <ExpoRoot context={routes} />;

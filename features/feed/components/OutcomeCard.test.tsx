@@ -4,6 +4,7 @@ import { type Account, DEFAULT_PREFERENCES } from '@/domain/accounts/account';
 import { type Commitment, failedFields } from '@/domain/commitments/commitment';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import * as reactions from '@/features/thread/services/reactions';
+import { noteScroll } from '@/shared/components/ui/fling';
 import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
@@ -100,4 +101,30 @@ test('only other people’s posts can be reported', async () => {
     within(screen.getByLabelText(title)).queryByLabelText('Options for this post');
   expect(menuOf('Run')).toBeOnTheScreen();
   expect(menuOf('Swim')).toBeNull();
+});
+
+test.each([
+  ['at a reader’s pace asks for its comment at once', 10, true],
+  ['in a fling asks for its comment only when that is over', 100, false],
+])('a card that arrives %s', async (_, pointsAFrame, asksAtOnce) => {
+  jest.useFakeTimers();
+  await showFeed([]);
+  const watch = jest.spyOn(sync.watches, 'watch');
+  const hasAsked = () => watch.mock.calls.some(([{ key }]) => key === 'commitments/Run/latest');
+
+  await act(async () => {
+    noteScroll(0, Date.now() + 1000);
+    noteScroll(pointsAFrame, Date.now() + 1016);
+    sync.cache.put('feed', {
+      docs: [missed('Run', { commentCount: 1, commentAuthors: { first: 'ann' } })],
+      hasMore: false,
+    });
+    await jest.advanceTimersByTimeAsync(50);
+  });
+  expect(screen.getByText('See the comments')).toBeOnTheScreen();
+  expect(hasAsked()).toBe(asksAtOnce);
+
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(hasAsked()).toBe(true);
+  jest.useRealTimers();
 });

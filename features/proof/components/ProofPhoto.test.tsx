@@ -23,6 +23,8 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(10 * SECOND));
 beforeEach(() => {
   jest.useFakeTimers();
   client.clear();
+  media.urlFor.mockReset();
+  media.knownUrlFor.mockReset();
   provideServices({ media, crashes: { report: jest.fn() } } as unknown as Services);
   media.urlFor.mockImplementation(async (key) => `file:///${key}.jpg`);
 });
@@ -39,6 +41,24 @@ test('a recycled row never shows the photo that it held before, and no copy is m
   expect(drawn()).toEqual([]);
   await settle();
   expect(drawn()).toEqual(['file:///second.jpg']);
+});
+
+test('a photo that the device is known to have shows at once, and is fetched again if it has gone', async () => {
+  media.knownUrlFor.mockReturnValue('file:///first.jpg');
+  render(photo('first'));
+  expect(drawn()).toEqual(['file:///first.jpg']);
+  await settle();
+  expect(media.urlFor).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  expect(drawn()).toEqual([]);
+  await settle();
+  expect(media.urlFor).toHaveBeenCalledTimes(1);
+  expect(drawn()).toEqual(['file:///first.jpg']);
+
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  await settle();
+  expect(screen.getByText(/Tap to try again/)).toBeOnTheScreen();
 });
 
 test('only the viewer asks for the whole photo, and shows the small one meanwhile', async () => {

@@ -8,7 +8,7 @@ import { queryKeys } from '@/shared/utils/queryKeys';
 /** Where a stored photo is on this device. It has no `uri` while it loads, or after it has `failed`. */
 export function usePhotoSource(key: string, detail: PhotoDetail) {
   const known = () => services().media.knownUrlFor(key, detail);
-  const { data, dataUpdatedAt, isError, isFetching, refetch } = useQuery({
+  const { data, dataUpdatedAt, isError, isFetched, isFetching, refetch } = useQuery({
     queryKey: queryKeys.photo(key, detail),
     queryFn: () => services().media.urlFor(key, detail),
     retry: (failures) => failures < 2 && useOnline.getState(),
@@ -29,7 +29,11 @@ export function usePhotoSource(key: string, detail: PhotoDetail) {
   return {
     uri: broken ? undefined : data,
     failed: broken && !isFetching,
-    onError: () => setUndrawable(attempt),
+    onError() {
+      setUndrawable(attempt);
+      // The system may have cleared a known copy away.
+      if (!isFetched) void refetch();
+    },
     async retry() {
       await services().media.forget([key]).catch(services().crashes.report);
       await refetch();

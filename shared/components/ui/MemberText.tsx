@@ -44,10 +44,7 @@ type Props = {
 };
 
 function FoldingText({ text, lines = 4, variant = 'body', className, ...look }: Props) {
-  // With its text, since a list hands a card from post to post.
-  const [long, setLong] = useState<{ text: string; state: 'folded' | 'open' }>();
-  const state = long?.text === text ? long.state : 'short';
-  const setState = (next: 'folded' | 'open') => setLong({ text, state: next });
+  const [state, setState] = useState<'short' | 'folded' | 'open'>('short');
   const open = state === 'open';
   const content = useMemo(
     () => withLinks(contained(open ? text.replace(/\n\s*\n/g, '\n\n') : text), variant),
@@ -64,8 +61,6 @@ function FoldingText({ text, lines = 4, variant = 'body', className, ...look }: 
   return (
     <View className={className}>
       <Text
-        // Only a new height is reported, and an open text can be as high as the next one's limit.
-        key={String(open)}
         variant={variant}
         numberOfLines={{ short: tooMany, folded: lines, open: undefined }[state]}
         {...measuring}
@@ -90,6 +85,7 @@ function FoldingText({ text, lines = 4, variant = 'body', className, ...look }: 
 
 /**
  * A caption, note or comment: in its own direction, a few lines and then "More", with https addresses as links.
- * It holds controls, so it can't lie in a button.
+ * It holds controls, so it can't lie in a button. The key makes a list's recycled card measure afresh.
  */
-export const MemberText = (props: Props) => (hasVisibleText(props.text) ? <FoldingText {...props} /> : null);
+export const MemberText = (props: Props) =>
+  hasVisibleText(props.text) ? <FoldingText key={props.text} {...props} /> : null;

@@ -70,6 +70,19 @@ test('a photo is downloaded once, however many ask for it, and again if the syst
   expect(await readBytes(await media.urlFor('bo_1'))).toEqual(BYTES);
 });
 
+test('a copy’s address is known from its download until it is forgotten', async () => {
+  expect(media.knownUrlFor('bo_1')).toBeUndefined();
+  const uri = await media.urlFor('bo_1');
+  expect([media.knownUrlFor('bo_1'), media.knownUrlFor('bo_1', 'small')]).toEqual([uri, uri]);
+  await media.forget();
+  expect(media.knownUrlFor('bo_1', 'small')).toBeUndefined();
+});
+
+test('a rendition is never taken for the whole photo', async () => {
+  const uri = await media.keepRendition('bo_1', SMALL);
+  expect([media.knownUrlFor('bo_1', 'small'), media.knownUrlFor('bo_1', 'whole')]).toEqual([uri, undefined]);
+});
+
 test('a refusal or an oversized reply is not kept, and the next try starts afresh', async () => {
   server
     .mockResolvedValueOnce(reply(BYTES, 404))

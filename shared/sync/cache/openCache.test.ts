@@ -200,3 +200,9 @@ test('a document that has not changed stays the same object when its list shifts
   expect(shown()[1]).toBe(run);
   expect(shown()[2]).toMatchObject({ id: 'swim', note: 'Cold' });
 });
+
+test('an entry that a screen asked for and never got leaves nothing behind', async () => {
+  const cache = await open(memoryStorage());
+  putOnScreen(cache, 'commitments/swim/latest')();
+  expect(cache.queryClient.getQueryCache().getAll()).toEqual([]);
+});
