@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import { MAX_GROUPS } from '@/domain/input/limits';
 import { refusalMessage } from '@/domain/input/refusals';
@@ -8,6 +7,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { EmptyView } from '@/shared/components/ui/EmptyView';
 import { NotReadyView } from '@/shared/components/ui/NotReadyView';
 import { Page } from '@/shared/components/ui/Page';
+import { PageList } from '@/shared/components/ui/PageList';
 
 import { useSeats } from '../hooks/useSeats';
 import { GroupCard } from './GroupCard';
@@ -26,6 +26,7 @@ export function GroupsScreen() {
     <Page
       title="Groups"
       header="tab"
+      scroll={empty}
       centered={empty}
       footer={<Button label="Create a group" icon="add" onPress={create} />}
     >
@@ -36,15 +37,20 @@ export function GroupsScreen() {
           message="Share daily or weekly commitments with up to four peers, and see who is the most consistent."
         />
       ) : (
-        <View className="gap-3">
-          {status !== 'ready' && <NotReadyView status={status} retry={retry} />}
-          {invitations.map((group) => (
-            <InvitationCard key={group.id} group={group} />
-          ))}
-          {joined.map((group) => (
-            <GroupCard key={group.id} group={group} />
-          ))}
-        </View>
+        <PageList
+          data={[...invitations, ...joined]}
+          keyExtractor={({ id }) => id}
+          getItemType={(group) => (invitations.includes(group) ? 'invitation' : 'joined')}
+          // A card's own state, such as an answer on its way, must not pass to the next group.
+          renderItem={({ item }) =>
+            invitations.includes(item) ? (
+              <InvitationCard key={item.id} group={item} />
+            ) : (
+              <GroupCard group={item} />
+            )
+          }
+          ListFooterComponent={status === 'ready' ? null : <NotReadyView status={status} retry={retry} />}
+        />
       )}
     </Page>
   );
