@@ -12,6 +12,6 @@ export function useOpenThread(commitment: Commitment) {
   const readAhead = useReadAhead();
   return useSteadyHandler(() => {
     if (commitment.commentCount > 0) readAhead(commentsList(member, commitment));
-    setTimeout(() => router.navigate(`/commitments/${commitment.id}`));
+    requestAnimationFrame(() => router.navigate(`/commitments/${commitment.id}`));
   });
 }

@@ -1,7 +1,4 @@
-import { type RefObject, useRef } from 'react';
-
-/** A row that is moved has to be laid out afresh, so that waits until the list has been still for this long. */
-const REST_MS = 300;
+import type { RefObject } from 'react';
 
 /** Props for each row's own view. */
 export const rowNumber = (index: number) => ({ dataSet: { row: index } });
@@ -28,15 +25,6 @@ function sortRows(frame: HTMLElement) {
  * FlashList draws a recycled row in its new place and leaves its element where it was. Tab and screen
  * readers follow the elements, so these props put them back in order.
  */
-export function useReadingOrder(frame: RefObject<HTMLElement | null>) {
-  const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const sort = () => frame.current && sortRows(frame.current);
-  return {
-    onCommitLayoutEffect() {
-      clearTimeout(waiting.current);
-      // The next Tab may come at any moment.
-      if (document.activeElement?.matches(':focus-visible')) sort();
-      else waiting.current = setTimeout(sort, REST_MS);
-    },
-  };
-}
+export const useReadingOrder = (frame: RefObject<HTMLElement | null>) => ({
+  onCommitLayoutEffect: () => frame.current && sortRows(frame.current),
+});
