@@ -163,3 +163,21 @@ test("no listener lingers with a removed peer's items", async () => {
   await wait(0);
   expect(observers()).toHaveLength(before);
 });
+
+test('a completion that a background task sent still shows when the app is next opened offline', async () => {
+  await ann.act(create(run));
+  await ann.setNetwork(false);
+  await ann.act(complete(run));
+  await ann.launch({ withScreens: false });
+  await ann.setNetwork(true);
+  await wait(MINUTE);
+  expect(ann.server.commitment(run)?.state).toBe('done');
+
+  await ann.setNetwork(false);
+  await ann.launch();
+  expect(ann.shown(run).state).toBe('done');
+
+  await ann.setNetwork(true);
+  await wait(MINUTE);
+  expect([ann.shown(run).state, ann.queued()]).toEqual(['done', []]);
+});

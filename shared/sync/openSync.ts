@@ -8,6 +8,7 @@ import { openConnection } from './openConnection';
 import { openDrafts } from './openDrafts';
 import { openOverlay } from './openOverlay';
 import { peopleLoader } from './peopleLoader';
+import { OWN_LISTS } from './queries/descriptor';
 import { QUEUE_MIGRATIONS } from './queue/migrations';
 import { openQueue, type QueueOptions } from './queue/openQueue';
 
@@ -43,7 +44,9 @@ export async function openSync(options: SyncOptions) {
     ...knowledge,
     storage: accountStorage(storage, memberId, QUEUE_SCOPE, QUEUE_MIGRATIONS),
     send: (actions) => remote.command('sendActions', { actions, deviceTime: now() }),
-    caughtUp: watches.caughtUp,
+    // A background task listens to no list, so the saved ones have yet to hear of what it has sent.
+    caughtUp: () =>
+      watches.caughtUp() && Object.values(OWN_LISTS).every((key) => key in watches.states.getState()),
   });
   const overlay = openOverlay({ ...knowledge, cache, queue, now });
 

@@ -4,7 +4,7 @@ import type { Commitment } from '@/domain/commitments/commitment';
 import { sessionEnd, shiftSession } from '@/domain/commitments/focus';
 import { paths } from '@/domain/store/paths';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
-import { type Device, NOON, openDevice, wait } from '@/tests/simulation/device';
+import { CARRIERS, type Device, NOON, openDevice, wait } from '@/tests/simulation/device';
 import { ANN } from '@/tests/simulation/memoryServer';
 import { sampleSession } from '@/tests/support/domainSamples';
 import { complete, create, edit, focus, remove, unsent } from '@/tests/support/intents';
@@ -66,6 +66,30 @@ test.each(NAMES)(
     expect(ann.server.ledger).toMatchObject([{ figure: 'focusMinutes', amount: 25 }]);
   },
 );
+
+test('a reply that was on its way while the clock was set dates nothing for good', async () => {
+  await ann.checkIn();
+  let answer!: () => void;
+  ann.requests = (deliver) => new Promise((resolve) => (answer = () => resolve(deliver())));
+  const slow = ann.checkIn();
+  await wait(0);
+  ann.requests = CARRIERS.requestLost;
+
+  ann.clockError = 12 * HOUR;
+  const session = sampleSession(unsent(ANN, ann.clock.now()), { id: randomUUID() });
+  await ann.act(focus({ ...session, state: 'running', endedAt: null }));
+  ann.clockError = 2 * HOUR;
+  answer();
+  await slow;
+  await wait(0);
+
+  PAUSES.runs(25 * MINUTE);
+  await ann.act(focus(session));
+  ann.requests = CARRIERS.fine;
+  await wait(MINUTE);
+  expect(ann.notSent()).toEqual([]);
+  expect(ann.server.ledger).toMatchObject([{ figure: 'focusMinutes', amount: 25 }]);
+});
 
 describe('a session that ran its full length proves its commitment', () => {
   let essay: Commitment;

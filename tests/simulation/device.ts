@@ -44,8 +44,8 @@ export const CARRIERS = {
 } satisfies Record<string, Carrier>;
 
 const LISTS = {
-  open: ownOpenCommitments(ANN.id),
-  outcomes: ownOutcomesSince(ANN.id, 0, 300),
+  'own/open': ownOpenCommitments(ANN.id),
+  'own/outcomes': ownOutcomesSince(ANN.id, 0, 300),
   rules: rulesOf(ANN.id),
   sessions: recentSessionsList(ANN as never).queries[0],
 };
@@ -127,8 +127,8 @@ export async function openDevice(
     photos: new Set<string>(),
     crashReports: [] as unknown[],
 
-    /** Kills the app, if it runs, and opens it. */
-    async launch() {
+    /** Kills the app, if it runs, and opens it. A background task has no screens, and so no lists. */
+    async launch({ withScreens = true } = {}) {
       await device.clock?.save().catch(() => undefined);
       device.sync?.close();
       await settle();
@@ -153,7 +153,7 @@ export async function openDevice(
       for (const own of [paths.accounts, paths.profiles, paths.settings]) {
         watches.watch({ key: own.doc(ANN.id), keep: 'always' });
       }
-      for (const [key, spec] of Object.entries(LISTS))
+      for (const [key, spec] of Object.entries(withScreens ? LISTS : {}))
         watches.watch({ key, queries: [spec as never], keep: 'always' });
       setNetwork(device.hasNetwork);
       await settle();
@@ -194,8 +194,8 @@ export async function openDevice(
       const now = device.clock.now();
       const member = { ...device.sync.cache.getDoc(paths.accounts.doc(ANN.id))!, joinedAt: {} };
       const unmade = unmadeOccurrences(localDate(now, ANN.timezone), device.rules(), member);
-      return overlaid(LISTS.open, unmade.concat(cached('open'), cached('outcomes'))).map((one) =>
-        asOf(one, now),
+      return overlaid(LISTS['own/open'], unmade.concat(cached('own/open'), cached('own/outcomes'))).map(
+        (one) => asOf(one, now),
       );
     },
     shown: ({ id }: Doc) => device.commitments().find((commitment) => commitment.id === id)!,

@@ -119,13 +119,15 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
     },
     /** Call before a request, and give the returned function the time in its reply. */
     expectReply() {
-      const sentAt = read().wall;
+      const sent = read();
       return (serverTime: number) => {
         const { wall, steady } = read();
         // A slow reply says little, so an offset that agrees with it is kept.
-        if (serverTime < sentAt + offset || serverTime > wall + offset) offset = serverTime - wall;
+        if (serverTime < sent.wall + offset || serverTime > wall + offset) offset = serverTime - wall;
         anchor = { floor: serverTime, steady };
-        listeners.forEach((listener) => listener());
+        // If the clock jumped meanwhile, the reply can't tell whether it is right now.
+        const jump = wall - sent.wall - (steady - sent.steady);
+        if (Math.abs(jump) <= PRECISION) listeners.forEach((listener) => listener());
       };
     },
     onServerTime(listener: () => void) {

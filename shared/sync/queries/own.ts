@@ -7,13 +7,13 @@ import type { LedgerYear } from '@/domain/streaks/ledger';
 import { addDays, dayEnd, dayStart } from '@/domain/time';
 import type { Month } from '@/domain/time/calendar';
 
-import type { ListDescriptor, Viewer } from './descriptor';
+import { type ListDescriptor, OWN_LISTS, type Viewer } from './descriptor';
 
 /** What is due within this many days is all on the device, however much that is. */
 const DAYS_KEPT_AHEAD = 7;
 
 export const ownOpenList = ({ id, today, zone }: Viewer): ListDescriptor<Commitment> => ({
-  key: 'own/open',
+  key: OWN_LISTS.open,
   queries: [ownOpenCommitments(id)],
   loadThrough: dayEnd(addDays(today, DAYS_KEPT_AHEAD), zone),
   keep: 'whole',
@@ -22,7 +22,7 @@ export const ownOpenList = ({ id, today, zone }: Viewer): ListDescriptor<Commitm
 const MAX_OUTCOMES_A_DAY = 300;
 
 export const todaysOutcomesList = ({ id, today, zone }: Viewer): ListDescriptor<Commitment> => ({
-  key: 'own/outcomes',
+  key: OWN_LISTS.outcomes,
   queries: [ownOutcomesSince(id, dayStart(today, zone), MAX_OUTCOMES_A_DAY)],
   keep: 'whole',
 });
@@ -42,7 +42,7 @@ export const historyList = ({ id }: Viewer): ListDescriptor<Commitment> => ({
 
 /** The member's routines and their groups' recurring commitments, lately ended ones included. */
 export const rulesList = ({ id, access }: Viewer): ListDescriptor<RecurringRule> => ({
-  key: 'rules',
+  key: OWN_LISTS.rules,
   queries: [rulesOf(id, access.groupIds)],
   keep: 'whole',
 });
