@@ -2,13 +2,13 @@ import { paths } from '@/domain/store/paths';
 import type { Remote } from '@/shared/services/firebase/remote';
 import { accountStorage, type DeviceStorage } from '@/shared/services/storage';
 
+import { OWN_LISTS } from './cache/entry';
 import { openCache } from './cache/openCache';
 import { openWatches } from './cache/watches';
 import { openConnection } from './openConnection';
 import { openDrafts } from './openDrafts';
 import { openOverlay } from './openOverlay';
 import { peopleLoader } from './peopleLoader';
-import { OWN_LISTS } from './queries/descriptor';
 import { QUEUE_MIGRATIONS } from './queue/migrations';
 import { openQueue, type QueueOptions } from './queue/openQueue';
 

@@ -120,6 +120,19 @@ describe('a session that ran its full length proves its commitment', () => {
     ann.sleep(2 * HOUR);
   });
 
+  test('if its start reached the server three minutes late, once those have passed', async () => {
+    await makeEssay();
+    ann.clockError = 3 * MINUTE;
+    const finishAndComplete = await startSession();
+    ann.sleep(10 * MINUTE);
+    ann.clockError = 0;
+    await ann.setNetwork(true);
+    PAUSES.runs(15 * MINUTE);
+    await finishAndComplete();
+    await wait(4 * MINUTE);
+    expectProof();
+  });
+
   test.each([
     ['the app restarts', () => ann.launch()],
     [

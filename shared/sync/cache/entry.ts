@@ -22,6 +22,9 @@ export type Entry<T extends Doc = Doc> = Retention & {
   takenDownAt?: number;
 };
 
+/** The keys of the lists that show what the member's actions came to. An open app always listens to these. */
+export const OWN_LISTS = { open: 'own/open', outcomes: 'own/outcomes', rules: 'rules' };
+
 export const isCommitment = (doc: Doc): doc is Commitment => 'deadline' in doc && 'ownerId' in doc;
 
 /** Whether it is a saved list or thread of other people's posts. */

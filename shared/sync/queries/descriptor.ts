@@ -27,6 +27,3 @@ export type ListDescriptor<T extends Doc> = Retention & {
   /** The field that names a document's author, for a list that leaves out blocked people. */
   hideBlocked?: FieldName<T>;
 };
-
-/** The keys of the lists that show what the member's actions came to. An open app always listens to these. */
-export const OWN_LISTS = { open: 'own/open', outcomes: 'own/outcomes', rules: 'rules' };

@@ -7,7 +7,8 @@ import type { LedgerYear } from '@/domain/streaks/ledger';
 import { addDays, dayEnd, dayStart } from '@/domain/time';
 import type { Month } from '@/domain/time/calendar';
 
-import { type ListDescriptor, OWN_LISTS, type Viewer } from './descriptor';
+import { OWN_LISTS } from '../cache/entry';
+import type { ListDescriptor, Viewer } from './descriptor';
 
 /** What is due within this many days is all on the device, however much that is. */
 const DAYS_KEPT_AHEAD = 7;

@@ -31,6 +31,8 @@ export type Progress = {
 
 const UNTRIED: Progress = { stage: 'ready', failures: 0 };
 
+const TOO_EARLY = 'Your clock was fast when the session began. It will go in a few minutes.';
+
 /** More than one, so that an upload that hangs holds up no other. */
 const UPLOADS_AT_ONCE = 3;
 
@@ -154,10 +156,13 @@ export async function openQueue(options: QueueOptions) {
       ids.has(action.id) && !action.sent ? { ...action, sent: true } : action,
     );
     // The server takes a batch only if the clock is right now. The corrections are kept once it has said so.
-    const { outgoing } = forecast(options, actions().map(withTrueTime), clock.now());
+    const { outgoing, refusals } = forecast(options, actions().map(withTrueTime), clock.now());
     const batch = dueBatch().map(({ id }) => outgoing.get(id)!);
     // What was added meanwhile, here or in another tab, goes with these in the next round.
     if (batch.length === 0 || batch.some(({ id }) => !ids.has(id)) || closed) return;
+    // A fast clock dated the session's start too late. The server would refuse its end now, and takes it later.
+    const early = batch.filter(({ id }) => refusals.get(id)?.code === 'session-unfinished');
+    if (early.length > 0) return backOff(early, 'send', new RequestError(TOO_EARLY));
     try {
       const results = await send(
         batch.map(({ id, kind, payload, madeAt }) => ({ id, kind, payload, madeAt }) as Action),
