@@ -128,8 +128,9 @@ describe('a session that ran its full length proves its commitment', () => {
     ann.clockError = 0;
     await ann.setNetwork(true);
     PAUSES.runs(15 * MINUTE);
-    await finishAndComplete();
+    await expect(finishAndComplete()).rejects.toMatchObject({ code: 'session-unfit' });
     await wait(4 * MINUTE);
+    await ann.act(complete(ann.shown(essay), { session: ann.sessions()[0] }));
     expectProof();
   });
 

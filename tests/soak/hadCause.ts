@@ -46,7 +46,15 @@ export function hadCause(world: World, records: Records, deed: Deed, code: Refus
     case 'deadline-passed': {
       if (!commitment) return judgedAt - madeAt > DAY;
       const mustArriveInTime = kind === 'delete' || 'deadline' in enteredIn(deed);
-      return commitment.deadline <= (mustArriveInTime ? answeredAt + PRECISION : judgedAt);
+      // Of one that has since been deleted, the deadline that stood is the one which a refused edit would have moved.
+      const unmoved = others.find(
+        (other) =>
+          other.kind === 'edit' &&
+          world.notSent.has(other.id) &&
+          enteredIn(other).deadline === shown?.deadline,
+      );
+      const { deadline } = !stored && unmoved ? shownIn(unmoved)! : commitment;
+      return deadline <= (mustArriveInTime ? answeredAt + PRECISION : judgedAt);
     }
     case 'edit-window-closed':
       return judgedAt - commitment!.createdAt > HOUR;
