@@ -136,6 +136,7 @@ describe('a session that ran its full length proves its commitment', () => {
 
   test.each([
     ['the app restarts', () => ann.launch()],
+    ['a tab that never heard how long this one ran sends it', (tab: Device) => void (ann = tab)],
     [
       'a tab that was already open sends it',
       async (tab: Device) => {

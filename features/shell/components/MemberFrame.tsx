@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ComponentProps, memo, type ReactNode, useEffect } from 'react';
+import { type ComponentProps, memo, type ReactNode, useDeferredValue, useEffect } from 'react';
 
 import { UndoHost } from '@/features/commitments';
 import { FocusHost } from '@/features/focus';
@@ -38,6 +38,20 @@ function PickerHost() {
   return null;
 }
 
+/** These add nothing to the first frame, so they start after it. */
+function LaterHosts() {
+  const painted = useDeferredValue(true, false);
+  return (
+    painted && (
+      <>
+        <MilestoneHost />
+        <RemindersHost />
+        <PickerHost />
+      </>
+    )
+  );
+}
+
 /** A change to the member's documents redraws only what reads them. */
 const Screens = memo(function Screens() {
   return (
@@ -48,9 +62,7 @@ const Screens = memo(function Screens() {
       <FocusHost />
       <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout} />
       <UndoHost />
-      <MilestoneHost />
-      <RemindersHost />
-      <PickerHost />
+      <LaterHosts />
     </OwnCommitmentsProvider>
   );
 });

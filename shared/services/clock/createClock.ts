@@ -99,6 +99,10 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
     now,
     read,
     steady: time.steady,
+    /** A reading also shows how long its launch ran, which that one may have had no chance to save. */
+    learnFrom({ launch: other, steady }: ClockReading) {
+      leads.set(other, Math.max(leads.get(other) ?? -Infinity, steady - time.steady()));
+    },
     /** How far a reading was behind the true time, provided that the clock is right now. */
     correctionFor(reading: ClockReading) {
       const correction = Math.round(trueTimeOf(reading) - timeOf(reading));

@@ -160,8 +160,10 @@ export async function openQueue(options: QueueOptions) {
     const batch = dueBatch().map(({ id }) => outgoing.get(id)!);
     // What was added meanwhile, here or in another tab, goes with these in the next round.
     if (batch.length === 0 || batch.some(({ id }) => !ids.has(id)) || closed) return;
-    // A fast clock dated the session's start too late. The server would refuse its end now, and takes it later.
-    const early = batch.filter(({ id }) => refusals.get(id)?.code === 'session-unfinished');
+    // An end whose own time needed no correction is early because a fast clock dated its start. It can wait.
+    const early = batch.filter(
+      ({ id, reading }) => reading && refusals.get(id)?.code === 'session-unfinished',
+    );
     if (early.length > 0) return backOff(early, 'send', new RequestError(TOO_EARLY));
     try {
       const results = await send(
@@ -177,7 +179,7 @@ export async function openQueue(options: QueueOptions) {
     if (draining || !online || closed) return;
     draining = true;
     await journal.catchUp();
-    while (online && !closed) {
+    while (online && !closed && actions().some(isWaiting)) {
       startUploads();
       if (dueBatch().length === 0) break;
       await sendBatch();
@@ -214,6 +216,9 @@ export async function openQueue(options: QueueOptions) {
     const applied = actions().filter((action) => isApplied(action) && !echoing.includes(action.id));
     echoing = hearing ? applied.map(({ id }) => id) : [];
   }, ECHO_TIME);
+  const teachClock = () => actions().forEach(({ reading }) => reading && clock.learnFrom(reading));
+  teachClock();
+  journal.store.subscribe(teachClock);
   const stopCorrecting = clock.onServerTime(
     () => actions().some(isWaiting) && void journal.update(withTrueTime),
   );
