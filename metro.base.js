@@ -1,3 +1,4 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 /** What the app and its dev entry are both bundled with. */
@@ -11,5 +12,8 @@ module.exports = (projectRoot, options) => {
       inlineRequires: platform === 'web',
     },
   });
+  // The web build has the app's config compiled in, and Metro's cache would not notice a change to it.
+  const { version, extra } = getConfig(projectRoot).exp;
+  config.cacheVersion = JSON.stringify([version, extra?.settings]);
   return config;
 };
