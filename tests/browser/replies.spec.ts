@@ -88,6 +88,9 @@ test('Activity opens on a comment far back in a thread, and its words leave when
 
   await row(page, 'Ann Lee replied “Between us”').click();
   await expect(comment(page, 'Between us')).toBeInViewport();
+  // It must also stay there once the earlier comments have made room.
+  await page.waitForTimeout(1500);
+  await expect(comment(page, 'Between us')).toBeInViewport();
   await button(page, 'Back').click();
 
   const traces = /Book therapy|Between us/;

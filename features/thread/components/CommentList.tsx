@@ -74,6 +74,7 @@ export function CommentList({ commitment, onServer, commentId, sentId, children 
       keyExtractor={idOf}
       renderItem={renderComment}
       loading={status === 'loading'}
+      revealsNewItems={commentId === undefined}
       onLoad={() => setDrawn(true)}
       ListHeaderComponent={
         <View className="gap-4">

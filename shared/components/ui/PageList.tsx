@@ -21,6 +21,8 @@ type Props<Item> = FlashListProps<Item> & {
   loadingMore?: boolean;
   /** The words of a pill that tells a reader further down of new items at the top. */
   newItemsLabel?: string;
+  /** Turn it off while the list is being taken to an item, or those that load above would pull it back. */
+  revealsNewItems?: boolean;
   ref?: RefObject<FlashListRef<Item> | null>;
 };
 
@@ -109,6 +111,7 @@ export function PageList<Item>({
   loading = false,
   loadingMore = false,
   newItemsLabel,
+  revealsNewItems = true,
   ListFooterComponent,
   onScroll,
   ref,
@@ -126,6 +129,7 @@ export function PageList<Item>({
 
   // FlashList keeps the reader's place when items arrive above it. A reader at the top wants to see them.
   useFirstItemChange(props, (isNew) => {
+    if (!revealsNewItems) return;
     if (atTop.current) setTimeout(() => toTop(true), REVEAL_DELAY_MS);
     else if (isNew) setHasNewItems(true);
   });
