@@ -15,7 +15,7 @@ export async function activeMembers(read: Reader, ids: string[]): Promise<Active
 }
 
 export async function activeMember(read: Reader, uid: string): Promise<ActiveMember | undefined> {
-  return asActiveMember(...(await read.getAll(paths.access.doc(uid), paths.accounts.doc(uid))));
+  return (await activeMembers(read, [uid]))[0];
 }
 
 export async function activeCaller(read: Reader, uid: string): Promise<ActiveMember> {

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { SECOND } from '@/domain/time';
 
-import { createClock, timeOf } from './createClock';
+import { createClock, jumpBetween, timeOf } from './createClock';
 
 const SAVE_EVERY = 10 * SECOND;
 const JUMP = 5 * SECOND;
@@ -23,7 +23,7 @@ export async function startClock(onJump: () => void) {
   function tick(saveEvery: number) {
     const before = last;
     last = clock.read();
-    if (Math.abs(last.wall - before.wall - (last.steady - before.steady)) > JUMP) onJump();
+    if (jumpBetween(before, last) > JUMP) onJump();
 
     const now = timeOf(last);
     useTick.setState(now);

@@ -28,6 +28,10 @@ export type ClockReading = ClockState & { wall: number; steady: number; launch: 
 
 export const timeOf = ({ wall, offset, floor }: ClockReading) => Math.max(wall + offset, floor);
 
+/** How far the wall clock jumped, either way, between two readings of one launch. */
+export const jumpBetween = (before: ClockReading, after: ClockReading) =>
+  Math.abs(after.wall - before.wall - (after.steady - before.steady));
+
 /** Times this close are the same time. */
 const PRECISION = 2 * SECOND;
 
@@ -125,13 +129,13 @@ export function createClock(storage: DeviceStorage, time = DEVICE) {
     expectReply() {
       const sent = read();
       return (serverTime: number) => {
-        const { wall, steady } = read();
+        const answered = read();
+        const { wall, steady } = answered;
         // A slow reply says little, so an offset that agrees with it is kept.
         if (serverTime < sent.wall + offset || serverTime > wall + offset) offset = serverTime - wall;
         anchor = { floor: serverTime, steady };
         // If the clock jumped meanwhile, the reply can't tell whether it is right now.
-        const jump = wall - sent.wall - (steady - sent.steady);
-        if (Math.abs(jump) <= PRECISION) listeners.forEach((listener) => listener());
+        if (jumpBetween(sent, answered) <= PRECISION) listeners.forEach((listener) => listener());
       };
     },
     onServerTime(listener: () => void) {
