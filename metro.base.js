@@ -14,6 +14,6 @@ module.exports = (projectRoot, options) => {
   });
   // The web build has the app's config compiled in, and Metro's cache would not notice a change to it.
   const { version, extra } = getConfig(projectRoot).exp;
-  config.cacheVersion = JSON.stringify([version, extra?.settings]);
+  config.cacheVersion = JSON.stringify([version, extra]);
   return config;
 };

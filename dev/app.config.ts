@@ -11,4 +11,5 @@ export default {
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
   web: { favicon: '../assets/favicon.png' },
+  plugins: [['expo-router', { sitemap: false }]],
 } satisfies ExpoConfig;

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { connectAuthEmulator } from 'firebase/auth';
 
 import { createMediaStore } from '@/shared/services/media/createMediaStore';
 import type { Services } from '@/shared/services/registry';
@@ -22,7 +21,7 @@ export const devServices: Services = {
     functionsUrl: addresses.functionsUrl,
     appVersion: Constants.expoConfig!.version!,
     firestoreSettings: { host: addresses.firestoreHost, ssl: false },
-    prepareAuth: (auth) => connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true }),
+    prepareAuth: (auth, sdk) => sdk.connectAuthEmulator(auth, addresses.authUrl, { disableWarnings: true }),
   },
   media: createMediaStore(globalThis.upheldSetup?.mediaFunction),
   push: push.service,

@@ -4,14 +4,13 @@ import { dateAt } from '../accounts/account';
 import {
   type Commitment,
   type Completion,
-  completionWordsSchema,
   doneFields,
   failedFields,
   openCommitment,
   proofRefusal,
   type ShownCommitment,
-  shownCommitmentSchema,
 } from '../commitments/commitment';
+import { completionWordsSchema, shownCommitmentSchema } from '../commitments/schemas';
 import { focusSessionSchema, sessionEnd, sessionProves, sessionsOverlap } from '../commitments/focus';
 import { photoSchema } from '../commitments/photo';
 import { isKeptOn } from '../commitments/week';

@@ -1,11 +1,7 @@
 import { z } from 'zod/v3';
 
-import {
-  commitmentTermsSchema,
-  deadlineRefusal,
-  openCommitment,
-  shiftDeadline,
-} from '../commitments/commitment';
+import { deadlineRefusal, openCommitment, shiftDeadline } from '../commitments/commitment';
+import { commitmentTermsSchema } from '../commitments/schemas';
 import { uuidField } from '../input/fields';
 import { Refusal } from '../input/refusals';
 import { paths } from '../store/paths';

@@ -1,11 +1,7 @@
 import { z } from 'zod/v3';
 
-import {
-  changeRefusal,
-  type Commitment,
-  deletionIsTold,
-  shownCommitmentSchema,
-} from '../commitments/commitment';
+import { changeRefusal, type Commitment, deletionIsTold } from '../commitments/commitment';
+import { shownCommitmentSchema } from '../commitments/schemas';
 import { Refusal } from '../input/refusals';
 import { parseOccurrenceId } from '../recurrence/occurrences';
 import { peersOf } from '../social/access';

@@ -5,13 +5,12 @@ import {
   changeRefusal,
   type Commitment,
   type CommitmentTerms,
-  commitmentTermsSchema,
   editedFields,
   editRefusal,
   shiftDeadline,
   type ShownCommitment,
-  shownCommitmentSchema,
 } from '../commitments/commitment';
+import { commitmentTermsSchema, shownCommitmentSchema } from '../commitments/schemas';
 import { Refusal } from '../input/refusals';
 import { parseOccurrenceId } from '../recurrence/occurrences';
 import { paths } from '../store/paths';

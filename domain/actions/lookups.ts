@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 
 import type { ActiveMember } from '../accounts/account';
-import { type Commitment, listsEveryComment, visibilityField } from '../commitments/commitment';
+import { type Commitment, listsEveryComment } from '../commitments/commitment';
+import { visibilityField } from '../commitments/schemas';
 import { idField, UUID_PATTERN } from '../input/fields';
 import { MAX_COMMENTS } from '../input/limits';
 import { Refusal } from '../input/refusals';

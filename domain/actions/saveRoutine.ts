@@ -7,9 +7,9 @@ import {
   RECURRENCE_MEMORY,
   type RecurringRule,
   type RuleEdit,
-  ruleEditSchema,
   withTermsThroughout,
 } from '../recurrence/rule';
+import { ruleEditSchema } from '../recurrence/schemas';
 import type { ChangeSet } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { clamp } from '../time';

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { absenceSchema } from '../accounts/absence';
+import { absenceSchema } from '../accounts/schemas';
 import { type ActionResult, batchSchema } from '../actions/batch';
 import { photoKeyField } from '../commitments/photo';
 import { challengeFields } from '../groups/challenge';
@@ -8,7 +8,7 @@ import { groupNameField } from '../groups/group';
 import { type GroupLink, type GroupPreview, linkHolderSchema } from '../groups/groupLink';
 import { idField, optionalText, timeField, uuidField, zoneField } from '../input/fields';
 import { TEXT_LIMITS } from '../input/limits';
-import { ruleEditSchema } from '../recurrence/rule';
+import { ruleEditSchema } from '../recurrence/schemas';
 import { displayNameField, handleField, newMemberSchema, type Profile } from '../social/people';
 import type { Doc } from '../store/paths';
 

@@ -1,13 +1,12 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
-import { cleanedField, idField, instantField, optionalText, requiredLine } from '../input/fields';
-import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD, TEXT_LIMITS } from '../input/limits';
+import { EDIT_WINDOW, MAX_DEADLINE_LEAD, MIN_DEADLINE_LEAD } from '../input/limits';
 import type { RefusalCode } from '../input/refusals';
-import { plainLine } from '../input/text';
 import { type Access, hasBlocked, type Visibility } from '../social/access';
 import type { Emoji } from '../social/thread';
 import { type LocalDate, MINUTE } from '../time';
 import type { Photo } from './photo';
+import type { commitmentTermsSchema, shownCommitmentSchema } from './schemas';
 
 /** A completion. The server keeps a copy on its commitment, so a feed card costs one read. */
 export type Completion = {
@@ -74,33 +73,8 @@ export type Commitment = {
   joinerIds?: string[];
 };
 
-const titleField = requiredLine('title', TEXT_LIMITS.title);
-
-export const commitmentTermsSchema = z.object({
-  title: titleField,
-  note: optionalText('note', TEXT_LIMITS.note),
-  deadline: z.number().int(),
-  visibility: z.enum(['peers', 'private']),
-  requiresProof: z.boolean(),
-});
-
 /** What the owner chooses in the editor. */
 export type CommitmentTerms = z.infer<typeof commitmentTermsSchema>;
-
-export const visibilityField = z.enum(['peers', 'group', 'private']);
-
-/** A commitment as the member saw it when they acted on it. */
-export const shownCommitmentSchema = commitmentTermsSchema.extend({
-  id: idField,
-  // Format 1 took some titles with nothing visible, and those can still be completed.
-  title: cleanedField(plainLine, optionalText('title', TEXT_LIMITS.title).refine(Boolean, 'Enter a title.')),
-  createdAt: instantField,
-  deadline: instantField,
-  visibility: visibilityField,
-  groupId: idField.nullable(),
-  focusMinutes: z.number().nullable(),
-  commentCount: z.number(),
-});
 
 export type ShownCommitment = z.infer<typeof shownCommitmentSchema>;
 
@@ -228,11 +202,6 @@ export function editRefusal(
   }
   return changes.deadline === undefined ? null : deadlineRefusal(changes.deadline, now);
 }
-
-export const completionWordsSchema = z.object({
-  caption: optionalText('caption', TEXT_LIMITS.caption),
-  context: optionalText('context', TEXT_LIMITS.context),
-});
 
 export function proofRefusal(
   { requiresProof, focusMinutes }: Pick<Commitment, 'requiresProof' | 'focusMinutes'>,

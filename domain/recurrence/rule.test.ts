@@ -8,10 +8,10 @@ import {
   type RecurringRule,
   roomForRuleRefusal,
   type RuleTerms,
-  ruleTermsSchema,
   termsAt,
   withChange,
 } from './rule';
+import { ruleTermsSchema } from './schemas';
 
 const MADE = at('2027-02-01T09:00Z');
 

@@ -1,33 +1,9 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
-import { commitmentTermsSchema } from '../commitments/commitment';
-import { focusMinutesField } from '../commitments/focus';
-import { timeField, uuidField } from '../input/fields';
-import { MAX_GROUP_RULES, MAX_ROUTINES, MAX_TIMES_A_WEEK } from '../input/limits';
+import { MAX_GROUP_RULES, MAX_ROUTINES } from '../input/limits';
 import { Refusal } from '../input/refusals';
 import { DAY } from '../time';
-
-export const ruleFields = commitmentTermsSchema.omit({ deadline: true }).extend({
-  cadence: z.enum(['daily', 'weekly', 'target']),
-  /** 1 is Monday. Read only for the weekly cadence. */
-  weekdays: z.array(z.number().int().min(1).max(7)).max(7),
-  /** Read only for the target cadence. Format 1 has none. */
-  timesAWeek: z.number().int().min(1).max(MAX_TIMES_A_WEEK).optional(),
-  // An occurrence appears at midnight, and every commitment gets more than ten minutes.
-  dueTime: timeField.refine((time) => time > '00:10', 'Pick a time more than 10 minutes after midnight.'),
-  focusMinutes: focusMinutesField.nullable(),
-  active: z.boolean(),
-});
-
-export const ruleTermsSchema = ruleFields
-  .refine(({ cadence, weekdays }) => cadence !== 'weekly' || weekdays.length > 0, {
-    path: ['weekdays'],
-    message: 'Pick at least one day.',
-  })
-  .refine(({ cadence, timesAWeek }) => cadence !== 'target' || timesAWeek !== undefined, {
-    path: ['timesAWeek'],
-    message: 'Pick how many times a week.',
-  });
+import { type ruleEditSchema, ruleFields, type ruleTermsSchema } from './schemas';
 
 /** A group's rule ignores `visibility`: its occurrences are the group's. */
 export type RuleTerms = z.infer<typeof ruleTermsSchema>;
@@ -51,14 +27,6 @@ export function cadenceOf({ cadence, weekdays, timesAWeek }: RuleTerms): Cadence
 }
 
 export const isTarget = ({ cadence }: RuleTerms) => cadence === 'target';
-
-/** A form's terms, with those that it opened on. Only the difference is saved. A new rule was `shown` none. */
-export const ruleEditSchema = z.object({
-  ruleId: uuidField,
-  versionId: uuidField,
-  shown: ruleTermsSchema.nullable(),
-  terms: ruleTermsSchema,
-});
 
 export type RuleEdit = z.infer<typeof ruleEditSchema>;
 
@@ -149,11 +117,10 @@ export const withTermsThroughout = (rule: RecurringRule, changes: Partial<RuleTe
   versions: rule.versions.map((version) => ({ ...version, ...changes })),
 });
 
-const SIMPLE_TERMS = ruleFields.omit({ cadence: true, weekdays: true, timesAWeek: true }).keyof().options;
-
 /** Those of the new terms that differ. The cadence, with its days or its number, is one term. */
 export function changedRuleTerms(before: RuleTerms, after: RuleTerms): Partial<RuleTerms> {
-  const changed = SIMPLE_TERMS.filter((name) => before[name] !== after[name]);
+  const simpleTerms = ruleFields.omit({ cadence: true, weekdays: true, timesAWeek: true }).keyof().options;
+  const changed = simpleTerms.filter((name) => before[name] !== after[name]);
   return {
     ...Object.fromEntries(changed.map((name) => [name, after[name]])),
     ...(JSON.stringify(cadenceOf(before)) !== JSON.stringify(cadenceOf(after)) && cadenceOf(after)),

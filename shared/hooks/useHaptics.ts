@@ -1,10 +1,10 @@
-import * as Haptics from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
 import { useMember } from './useMember';
 
 const FELT = {
-  success: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  tap: () => void Haptics.selectionAsync(),
+  success: () => void notificationAsync(NotificationFeedbackType.Success),
+  tap: () => void selectionAsync(),
 };
 
 const STILL: typeof FELT = { success: () => undefined, tap: () => undefined };

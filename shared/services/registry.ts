@@ -1,5 +1,5 @@
 import type { FirebaseOptions } from 'firebase/app';
-import type { Auth } from 'firebase/auth';
+import type * as FirebaseAuth from 'firebase/auth';
 import type { FirestoreSettings } from 'firebase/firestore';
 
 import type { SignInProvider } from '@/domain/accounts/signIn';
@@ -14,8 +14,8 @@ export type Backend = {
   /** The server refuses an app that is older than it can serve. */
   appVersion: string;
   firestoreSettings?: FirestoreSettings;
-  /** Runs once, in the tick that creates the Auth client. */
-  prepareAuth?: (auth: Auth) => void;
+  /** Runs once, in the tick that creates the Auth client. To import the SDK would put it in the first download. */
+  prepareAuth?: (auth: FirebaseAuth.Auth, sdk: typeof FirebaseAuth) => void;
 };
 
 /** 'small' is enough for a card or a list. */

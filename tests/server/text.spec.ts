@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import type { z } from 'zod/v3';
 
 import type { Identified } from '@/dev/seed/actions';
-import { commitmentTermsSchema } from '@/domain/commitments/commitment';
+import { commitmentTermsSchema } from '@/domain/commitments/schemas';
 import { TEXT_LIMITS } from '@/domain/input/limits';
 import { displayNameField } from '@/domain/social/people';
 import { commentField } from '@/domain/social/thread';

@@ -9,7 +9,8 @@ import {
 } from '@/domain/commitments/commitment';
 import type { FocusSession } from '@/domain/commitments/focus';
 import { photoKey } from '@/domain/commitments/photo';
-import { latestTerms, type RuleTerms, ruleTermsSchema } from '@/domain/recurrence/rule';
+import { latestTerms, type RuleTerms } from '@/domain/recurrence/rule';
+import { ruleTermsSchema } from '@/domain/recurrence/schemas';
 import { EMOJI } from '@/domain/social/thread';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
 import { type ClockReading, timeOf } from '@/shared/services/clock/createClock';

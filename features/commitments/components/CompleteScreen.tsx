@@ -2,12 +2,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { Action } from '@/domain/actions';
-import {
-  type Commitment,
-  type Completion,
-  completionWordsSchema,
-  proofRefusal,
-} from '@/domain/commitments/commitment';
+import { type Commitment, type Completion, proofRefusal } from '@/domain/commitments/commitment';
+import { completionWordsSchema } from '@/domain/commitments/schemas';
 import type { FocusSession } from '@/domain/commitments/focus';
 import { isKeptOn } from '@/domain/commitments/week';
 import { TEXT_LIMITS } from '@/domain/input/limits';

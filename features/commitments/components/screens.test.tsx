@@ -7,6 +7,7 @@ import { Profiler } from 'react';
 import { DEFAULT_PREFERENCES, DEFAULT_REMINDERS } from '@/domain/accounts/account';
 import { NO_STREAK } from '@/domain/streaks/streak';
 import { HOUR, MINUTE, SECOND } from '@/domain/time';
+import { SyncTroubleProvider } from '@/shared/hooks/useSyncTrouble';
 import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider } from '@/shared/hooks/useMember';
 import {
@@ -79,9 +80,11 @@ async function open(initialUrl: string) {
       _layout: () => (
         <MemberProvider sync={sync} docs={ann}>
           <GroupsProvider>
-            <OwnCommitmentsProvider>
-              <Stack />
-            </OwnCommitmentsProvider>
+            <SyncTroubleProvider>
+              <OwnCommitmentsProvider>
+                <Stack />
+              </OwnCommitmentsProvider>
+            </SyncTroubleProvider>
           </GroupsProvider>
         </MemberProvider>
       ),

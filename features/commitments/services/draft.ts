@@ -1,14 +1,11 @@
 import { z } from 'zod/v3';
 
-import {
-  type Commitment,
-  type CommitmentTerms,
-  commitmentTermsSchema,
-  deadlineRefusal,
-} from '@/domain/commitments/commitment';
+import { type Commitment, type CommitmentTerms, deadlineRefusal } from '@/domain/commitments/commitment';
+import { commitmentTermsSchema } from '@/domain/commitments/schemas';
 import { refusalMessage } from '@/domain/input/refusals';
 import { filterWords } from '@/domain/input/wordFilter';
-import { type RuleTerms, ruleTermsSchema } from '@/domain/recurrence/rule';
+import { type RuleTerms } from '@/domain/recurrence/rule';
+import { ruleTermsSchema } from '@/domain/recurrence/schemas';
 import type { ClockReading } from '@/shared/services/clock/createClock';
 
 import { type DeadlineChoice, deadlineOf } from './deadlineChoices';

@@ -90,7 +90,7 @@ function SessionFollower({ timer, session }: { timer: Timer; session: FocusSessi
 export function FocusHost() {
   const { memberId } = useSync();
   const enqueue = useEnqueue();
-  const active = useActiveTimer();
+  const active = useActiveTimer((timer) => (timer?.session ? timer : null));
   useSaveDeliveredSessions();
   useEffect(() => runTimer(memberId, enqueue), [memberId, enqueue]);
   useRinging();

@@ -2,7 +2,6 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { payloadsOf } from '@/domain/actions';
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { StoredFocusSession } from '@/domain/commitments/focus';
 import { bestProof } from '@/domain/commitments/focusTimer';
@@ -46,7 +45,9 @@ export function useSaveDeliveredSessions() {
   const ids = useStore(
     queue.store,
     useShallow(({ actions }) =>
-      payloadsOf(actions.filter(isApplied), 'focus').map(({ session }) => session.id),
+      actions
+        .filter(isApplied)
+        .flatMap((action) => (action.kind === 'focus' ? action.payload.session.id : [])),
     ),
   );
 

@@ -78,7 +78,7 @@ function EmptyDay({ hasHistory }: { hasHistory: boolean | undefined }) {
 }
 
 /** In points, at the least: a row with its gap, and Home's header, buttons and tabs. */
-const HEIGHTS = { row: 60, frame: 220 };
+const HEIGHTS = { row: 60, frame: 250 };
 
 /** How many rows to draw. Those below the screen's edge wait until the rest have been painted. */
 function useRoom() {

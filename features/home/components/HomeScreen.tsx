@@ -7,6 +7,7 @@ import { UndoBar } from '@/features/commitments';
 import { ZoneSwitchOffer } from '@/features/settings';
 import { FlameButton, StreakAtStakeCallout } from '@/features/streak';
 import { PersonAvatar } from '@/shared/components/photos/PersonAvatar';
+import { AfterPaint } from '@/shared/components/ui/AfterPaint';
 import { Button } from '@/shared/components/ui/Button';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Page } from '@/shared/components/ui/Page';
@@ -66,7 +67,9 @@ export function HomeScreen() {
         </>
       }
     >
-      <ZoneSwitchOffer />
+      <AfterPaint>
+        <ZoneSwitchOffer />
+      </AfterPaint>
       <StreakAtStakeCallout />
       <Agenda />
     </Page>

@@ -1,6 +1,7 @@
+import { onReturnToApp } from '@/shared/services/device/onReturnToApp';
 import type { PermissionResponse } from 'expo';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import { withOwnDialog } from '@/shared/services/device/ownDialogs';
 
@@ -23,8 +24,7 @@ function usePhotoAccess() {
         loadImages().then(({ libraryPermission }) => libraryPermission().then(setLibrary)),
       ]);
     look();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && look());
-    return () => subscription.remove();
+    return onReturnToApp(look);
   }, []);
 
   return {

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
-import { type Absence, absenceChoiceSchema, latestDeparture, nextAbsence } from '@/domain/accounts/absence';
+import { type Absence, latestDeparture, nextAbsence } from '@/domain/accounts/absence';
+import { absenceChoiceSchema } from '@/domain/accounts/schemas';
 import { MAX_AWAY_DAYS } from '@/domain/input/limits';
 import { latestTerms } from '@/domain/recurrence/rule';
 import { addDays, daysBetween, type LocalDate } from '@/domain/time';

@@ -10,6 +10,7 @@ import { useAccount, useMember, useSync } from '@/shared/hooks/useMember';
 import { useOwnCommitments } from '@/shared/hooks/useOwnCommitments';
 import { useHasQueued } from '@/shared/hooks/useQueue';
 import { useRules } from '@/shared/hooks/useRules';
+import { onReturnToApp } from '@/shared/services/device/onReturnToApp';
 import { services } from '@/shared/services/registry';
 import { accountStorage } from '@/shared/services/storage';
 import { isWaiting } from '@/shared/sync/queue/queuedAction';
@@ -34,11 +35,7 @@ function usePermissionPrompt() {
 
   useEffect(() => {
     void checkPermission();
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && checkPermission(),
-    );
-    return () => subscription.remove();
+    return onReturnToApp(checkPermission);
   }, []);
 
   useEffect(() => {

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { Button } from '@/shared/components/ui/Button';
 import { Callout } from '@/shared/components/ui/Callout';
 import { useClock } from '@/shared/hooks/useClock';
 import { useMember } from '@/shared/hooks/useMember';
+import { onReturnToApp } from '@/shared/services/device/onReturnToApp';
 import { services } from '@/shared/services/registry';
 import { accountStorage } from '@/shared/services/storage';
 import { deviceZone } from '@/shared/utils/deviceZone';
@@ -13,11 +13,6 @@ import { formatTime } from '@/shared/utils/format/dates';
 
 import { useZoneSwitch } from '../hooks/useZoneSwitch';
 import { cityOf } from '../services/zoneWords';
-
-function onAppStateChange(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 function Offer({ offered }: { offered: string }) {
   const { id, zone } = useMember();
@@ -50,6 +45,6 @@ function Offer({ offered }: { offered: string }) {
 
 export function ZoneSwitchOffer() {
   const { zone } = useMember();
-  const here = useSyncExternalStore(onAppStateChange, deviceZone);
+  const here = useSyncExternalStore(onReturnToApp, deviceZone);
   return here && cityOf(here) !== cityOf(zone) ? <Offer key={here} offered={here} /> : null;
 }

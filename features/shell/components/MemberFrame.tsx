@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ComponentProps, memo, type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ComponentProps, memo, type ReactNode, useEffect } from 'react';
 
 import { UndoHost } from '@/features/commitments';
 import { FocusHost } from '@/features/focus';
@@ -8,9 +8,11 @@ import { useReturnFromPicker } from '@/features/proof';
 import { RemindersHost } from '@/features/reminders';
 import { MilestoneHost } from '@/features/streak';
 import { useImageLibrary } from '@/shared/components/photos/useImageLibrary';
+import { AfterPaint } from '@/shared/components/ui/AfterPaint';
 import { GroupsProvider } from '@/shared/hooks/useGroups';
 import { MemberProvider, useMember } from '@/shared/hooks/useMember';
 import { OwnCommitmentsProvider } from '@/shared/hooks/useOwnCommitments';
+import { SyncTroubleProvider } from '@/shared/hooks/useSyncTrouble';
 import type { MemberDocs } from '@/shared/session/sessionStore';
 import type { Sync } from '@/shared/sync/openSync';
 
@@ -38,20 +40,6 @@ function PickerHost() {
   return null;
 }
 
-/** These add nothing to the first frame, so they start after it. */
-function LaterHosts() {
-  const painted = useDeferredValue(true, false);
-  return (
-    painted && (
-      <>
-        <MilestoneHost />
-        <RemindersHost />
-        <PickerHost />
-      </>
-    )
-  );
-}
-
 /** A change to the member's documents redraws only what reads them. */
 const Screens = memo(function Screens() {
   return (
@@ -62,7 +50,11 @@ const Screens = memo(function Screens() {
       <FocusHost />
       <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout} />
       <UndoHost />
-      <LaterHosts />
+      <AfterPaint>
+        <MilestoneHost />
+        <RemindersHost />
+        <PickerHost />
+      </AfterPaint>
     </OwnCommitmentsProvider>
   );
 });
@@ -74,7 +66,9 @@ export function MemberFrame({ sync, docs }: { sync: Sync; docs: MemberDocs }) {
   return (
     <MemberProvider sync={sync} docs={docs}>
       <GroupsProvider>
-        <Screens />
+        <SyncTroubleProvider>
+          <Screens />
+        </SyncTroubleProvider>
       </GroupsProvider>
     </MemberProvider>
   );

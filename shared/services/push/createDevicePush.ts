@@ -1,5 +1,6 @@
+import { onReturnToApp } from '../device/onReturnToApp';
 import * as Notifications from 'expo-notifications';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { SECOND } from '@/domain/time';
 import { createMutex } from '@/shared/utils/mutex';
@@ -73,9 +74,7 @@ export function createDevicePush(): PushService {
 
   // Android still lists the alarms that a force stop has dropped, and makes one exact only as it is armed.
   let armedSinceReturn = false;
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') armedSinceReturn = false;
-  });
+  onReturnToApp(() => (armedSinceReturn = false));
 
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => {

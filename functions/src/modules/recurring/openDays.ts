@@ -1,4 +1,4 @@
-import { absenceChoiceSchema } from '@/domain/accounts/absence';
+import { absenceChoiceSchema } from '@/domain/accounts/schemas';
 import type { Account } from '@/domain/accounts/account';
 import { chooseAbsence, openDueDays } from '@/domain/actions/openDays';
 import { parseInput } from '@/domain/input/parse';

@@ -1,3 +1,4 @@
+import { createContext, type ReactNode, use } from 'react';
 import { useStore } from 'zustand';
 
 import { type Intent, subjectOf } from '@/domain/actions';
@@ -18,8 +19,10 @@ const ORDINARY_WAIT = 10 * SECOND;
 
 type SyncTrouble = 'offline' | 'outdated' | 'failing' | 'slow';
 
-/** Why actions have to wait. It stays null through an ordinary write. */
-export function useSyncTrouble(): SyncTrouble | null {
+const Context = createContext<SyncTrouble | null>(null);
+
+/** One set of subscriptions for all the rows and cards that ask. */
+export function SyncTroubleProvider({ children }: { children: ReactNode }) {
   const { queue, connection } = useSync();
   const online = useOnline();
   const outdated = useStore(connection, ({ appOutdated }) => appOutdated);
@@ -31,13 +34,16 @@ export function useSyncTrouble(): SyncTrouble | null {
     return due.some(({ madeAt, releasedAt = madeAt }) => now - releasedAt > ORDINARY_WAIT) ? 'slow' : null;
   }
 
-  // Every row asks, so each subscription selects the answer itself, and an ordinary write redraws nothing.
+  // Each subscription selects the answer itself, and an ordinary write redraws nothing.
   useClock(findDelay);
   useStore(queue.progress, () => findDelay(useTick.getState()));
   const delay = useStore(queue.store, () => findDelay(useTick.getState()));
-  if (!online) return 'offline';
-  return outdated ? 'outdated' : delay;
+  const whileOnline = outdated ? 'outdated' : delay;
+  return <Context value={online ? whileOnline : 'offline'}>{children}</Context>;
 }
+
+/** Why actions have to wait. It stays null through an ordinary write. */
+export const useSyncTrouble = () => use(Context);
 
 /** Whether a change to the commitment itself is being held up. */
 export function useIsHeldUp(commitmentId: string) {
