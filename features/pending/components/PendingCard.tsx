@@ -11,7 +11,7 @@ import { useClock } from '@/shared/hooks/useClock';
 import { useDayAndTime } from '@/shared/hooks/useDayAndTime';
 import { useSync } from '@/shared/hooks/useMember';
 import { useWaitingActions } from '@/shared/hooks/useQueue';
-import type { Progress } from '@/shared/sync/queue/openQueue';
+import type { Progress } from '@/shared/sync/queue/openAttempts';
 import { isWaiting, type QueuedAction } from '@/shared/sync/queue/queuedAction';
 
 import { dependentsOf, withoutPhoto } from '../services/remedies';

@@ -1,40 +1,26 @@
-import { createStore } from 'zustand/vanilla';
-
 import { type Action, dependenciesOf, type Intent, photoOf, shiftAction, subjectOf } from '@/domain/actions';
 import { type ActionResult, nextBatch, parseAction, refusedFor } from '@/domain/actions/batch';
 import { SECOND } from '@/domain/time';
 import { type Clock, type ClockReading, timeOf } from '@/shared/services/clock/createClock';
-import { backoff, failureMessage, isExpected, RequestError } from '@/shared/services/failures';
+import { RequestError } from '@/shared/services/failures';
 
 import { forecast, type Knowledge, syncBy } from './forecast';
+import { type AttemptOptions, openAttempts } from './openAttempts';
 import { openHolds } from './openHolds';
 import { type JournalOptions, openJournal } from './openJournal';
-import { isApplied, isHeld, isWaiting, type QueuedAction } from './queuedAction';
+import { isApplied, isWaiting, type QueuedAction } from './queuedAction';
 
 export type QueueOptions = JournalOptions &
+  AttemptOptions &
   Knowledge & {
     clock: Clock;
     newId(): string;
     send(actions: Action[]): Promise<ActionResult[]>;
-    uploadPhoto(key: string): Promise<unknown>;
     /** Whether the listeners are hearing from the server. */
     caughtUp(): boolean;
   };
 
-/** How a waiting action is getting on, since the app was opened. */
-export type Progress = {
-  stage: 'ready' | 'backingOff' | 'needsPhoto' | 'uploading' | 'uploaded';
-  failures: number;
-  /** Why its last attempt failed. */
-  problem?: { step: 'send' | 'upload'; message: string };
-};
-
-const UNTRIED: Progress = { stage: 'ready', failures: 0 };
-
 const TOO_EARLY = 'Your clock was fast when the session began. It will go in a few minutes.';
-
-/** More than one, so that an upload that hangs holds up no other. */
-const UPLOADS_AT_ONCE = 3;
 
 /** Time for an applied action to come back through the listeners. */
 const ECHO_TIME = 4 * SECOND;
@@ -44,66 +30,18 @@ const ECHO_TIME = 4 * SECOND;
  * don't depend on it. Only the server's verdict or the member takes one out unsent.
  */
 export async function openQueue(options: QueueOptions) {
-  const { memberId, clock, newId, send, uploadPhoto, caughtUp, onError } = options;
+  const { memberId, clock, newId, send, caughtUp } = options;
   const journal = await openJournal(options);
   const holds = openHolds(journal, clock.now, () => void drain());
-  const progress = createStore<Record<string, Progress>>(() => ({}));
-  const backoffs = new Set<ReturnType<typeof setTimeout>>();
-  const uploads = new Map<string, Promise<unknown>>();
+  const actions = () => journal.store.getState().actions;
+  const attempts = openAttempts(actions, options, () => void drain());
+  const { isReady, backOff } = attempts;
   let online = false;
   let closed = false;
   let draining = false;
   let wasAllDeferred = false;
 
-  const actions = () => journal.store.getState().actions;
-  const progressOf = (id: string) => progress.getState()[id] ?? UNTRIED;
-  const isAt =
-    (...stages: Progress['stage'][]) =>
-    (action: QueuedAction) =>
-      isWaiting(action) && !isHeld(action) && stages.includes(progressOf(action.id).stage);
-  const isReady = isAt('ready', 'uploaded');
   const dueBatch = () => nextBatch(actions().filter(isWaiting), memberId, isReady);
-
-  function setProgress(some: Pick<Action, 'id'>[], change: Partial<Progress>) {
-    if (some.length === 0) return;
-    progress.setState(Object.fromEntries(some.map(({ id }) => [id, { ...progressOf(id), ...change }])));
-  }
-
-  function makeReady(some: QueuedAction[]) {
-    some.forEach(({ id }) => uploads.delete(id));
-    setProgress(some, { stage: 'ready' });
-    void drain();
-  }
-
-  function backOff(failed: QueuedAction[], step: 'send' | 'upload', error: unknown) {
-    if (closed || failed.length === 0) return;
-    const failures = 1 + Math.max(...failed.map(({ id }) => progressOf(id).failures));
-    if (!isExpected(error)) onError(error);
-    setProgress(failed, { stage: 'backingOff', failures, problem: { step, message: failureMessage(error) } });
-    const timer = setTimeout(() => {
-      backoffs.delete(timer);
-      makeReady(failed.filter(isAt('backingOff')));
-    }, backoff(failures));
-    backoffs.add(timer);
-  }
-
-  async function upload(action: QueuedAction) {
-    setProgress([action], { stage: 'uploading' });
-    const attempt = Promise.allSettled([uploadPhoto(photoOf(action)!.key)]);
-    uploads.set(action.id, attempt);
-    const [outcome] = await attempt;
-    // The member may have begun again in the meantime.
-    if (uploads.get(action.id) !== attempt) return;
-    uploads.delete(action.id);
-    if (outcome.status === 'rejected') backOff([action], 'upload', outcome.reason);
-    else setProgress([action], { stage: 'uploaded' });
-    void drain();
-  }
-
-  function startUploads() {
-    const room = Math.max(0, UPLOADS_AT_ONCE - actions().filter(isAt('uploading')).length);
-    for (const action of actions().filter(isAt('needsPhoto')).slice(0, room)) void upload(action);
-  }
 
   /** Refuses here what has not left the device, and stood only with the help of actions that have now fallen. */
   async function judgeAgain(before: QueuedAction[], fallen: QueuedAction[]) {
@@ -133,11 +71,9 @@ export async function openQueue(options: QueueOptions) {
     backOff(answered('failed'), 'send', new Error('The server could not apply an action.'));
 
     // The server asks for a photo only when nothing else stands in the action's way.
-    const lacking = actions().filter(
-      (action) => resultOf.get(action.id)?.status === 'needsPhoto' && photoOf(action),
+    attempts.needPhotos(
+      actions().filter((action) => resultOf.get(action.id)?.status === 'needsPhoto' && photoOf(action)),
     );
-    backOff(lacking.filter(isAt('uploaded')), 'upload', new RequestError("It didn't reach the server."));
-    setProgress(lacking.filter(isAt('ready')), { stage: 'needsPhoto' });
 
     // A wrong clock defers a whole batch. The reply has put the clock right, so only a second time is a failure.
     const allDeferred = answered('deferred').length === batch.length;
@@ -180,33 +116,18 @@ export async function openQueue(options: QueueOptions) {
     draining = true;
     await journal.catchUp();
     while (online && !closed && actions().some(isWaiting)) {
-      startUploads();
+      attempts.startUploads();
       if (dueBatch().length === 0) break;
       await sendBatch();
     }
     draining = false;
   }
 
-  function stopBackoffs() {
-    backoffs.forEach(clearTimeout);
-    backoffs.clear();
-  }
-
-  function sendNow() {
-    stopBackoffs();
-    makeReady(actions().filter(isAt('backingOff')));
-  }
-
-  /** The others go with it, or a create would arrive without the edit that made it private. */
-  function retry(id: string) {
-    stopBackoffs();
-    makeReady(actions().filter((action) => action.id === id || isAt('backingOff')(action)));
-  }
+  const sendNow = () => attempts.retry();
 
   async function forget(ids: string[]) {
     await journal.remove(ids);
-    const kept = Object.entries(progress.getState()).filter(([id]) => !ids.includes(id));
-    progress.setState(Object.fromEntries(kept), true);
+    attempts.forget(ids);
   }
 
   let echoing: string[] = [];
@@ -234,7 +155,7 @@ export async function openQueue(options: QueueOptions) {
 
   return {
     store: journal.store,
-    progress,
+    progress: attempts.progress,
     holds,
     /** Rejects with the Refusal that the server would give, or with the fault of a full disk. */
     add: (intent: Intent, reading = clock.read(), { held = false } = {}) =>
@@ -258,11 +179,10 @@ export async function openQueue(options: QueueOptions) {
     uploadNow() {
       if (!online) return;
       const { refusals } = forecast(options, actions(), clock.now());
-      const withPhotos = actions().filter((action) => photoOf(action) && !refusals.has(action.id));
-      for (const action of withPhotos.filter(isAt('ready', 'needsPhoto', 'backingOff'))) void upload(action);
+      attempts.uploadAll(actions().filter((action) => photoOf(action) && !refusals.has(action.id)));
     },
     /** Begins an action again, also one whose upload hangs. */
-    retry,
+    retry: (id: string) => attempts.retry(id),
     /** Changes a waiting action, and keeps its place and time. It gets a new id, by which other tabs notice. */
     async replace(id: string, intent: Intent) {
       await journal.replace(id, (action) => ({ ...action, ...intent, id: newId(), madeAt: action.madeAt }));
@@ -282,12 +202,12 @@ export async function openQueue(options: QueueOptions) {
       const reconnected = isOnline && !online;
       online = isOnline;
       // An upload that was under way when the connection went may never end.
-      if (reconnected) makeReady(actions().filter(isAt('uploading')));
+      if (reconnected) attempts.abandonUploads();
       if (online) sendNow();
     },
     close() {
       closed = true;
-      stopBackoffs();
+      attempts.close();
       stopCorrecting();
       holds.close();
       clearInterval(sweeper);
