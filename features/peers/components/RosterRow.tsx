@@ -23,7 +23,7 @@ function PeerStanding({ personId, name }: { personId: string; name: string }) {
 }
 
 const TRAILING = {
-  peer: PeerStanding,
+  peer: null,
   outgoing: WithdrawButton,
   none: AskButton,
   incoming: null,
@@ -35,7 +35,9 @@ type Props = RosterPerson & { first: boolean; last: boolean };
 /** A section's rows join up into one card. Rows are recycled, so their buttons are keyed by person. */
 export const RosterRow = memo(function RosterRow({ id, profile, relationship, first, last }: Props) {
   const name = nameOf(profile);
-  const Trailing = TRAILING[relationship];
+  // Peers are sorted by name, so until that is known the row may be about to move out of sight.
+  const isPlacedPeer = relationship === 'peer' && profile !== undefined;
+  const Trailing = isPlacedPeer ? PeerStanding : TRAILING[relationship];
 
   return (
     <View
@@ -51,8 +53,8 @@ export const RosterRow = memo(function RosterRow({ id, profile, relationship, fi
         trailing={Trailing && <Trailing key={id} personId={id} name={name} compact />}
         onPress={() => router.navigate(`/people/${id}`)}
       >
-        {relationship === 'peer' && <PeerWeek peerId={id} />}
-        {relationship === 'peer' && <AwayTag peerId={id} />}
+        {isPlacedPeer && <PeerWeek peerId={id} />}
+        {isPlacedPeer && <AwayTag peerId={id} />}
       </Row>
       {relationship === 'incoming' && (
         <View className="px-4 pb-4">
