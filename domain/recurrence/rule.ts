@@ -3,7 +3,7 @@ import type { z } from 'zod/v3';
 import { MAX_GROUP_RULES, MAX_ROUTINES } from '../input/limits';
 import { Refusal } from '../input/refusals';
 import { DAY } from '../time';
-import { type ruleEditSchema, ruleFields, type ruleTermsSchema } from './schemas';
+import { type ruleEditSchema, type ruleTermsSchema, SIMPLE_TERMS } from './schemas';
 
 /** A group's rule ignores `visibility`: its occurrences are the group's. */
 export type RuleTerms = z.infer<typeof ruleTermsSchema>;
@@ -119,8 +119,7 @@ export const withTermsThroughout = (rule: RecurringRule, changes: Partial<RuleTe
 
 /** Those of the new terms that differ. The cadence, with its days or its number, is one term. */
 export function changedRuleTerms(before: RuleTerms, after: RuleTerms): Partial<RuleTerms> {
-  const simpleTerms = ruleFields.omit({ cadence: true, weekdays: true, timesAWeek: true }).keyof().options;
-  const changed = simpleTerms.filter((name) => before[name] !== after[name]);
+  const changed = SIMPLE_TERMS.filter((name) => before[name] !== after[name]);
   return {
     ...Object.fromEntries(changed.map((name) => [name, after[name]])),
     ...(JSON.stringify(cadenceOf(before)) !== JSON.stringify(cadenceOf(after)) && cadenceOf(after)),

@@ -1,4 +1,4 @@
-// Apart from the rest of a rule, so that Home is drawn without loading Zod.
+// Apart from the rest of a rule, so that a browser draws Home without running Zod.
 import { z } from 'zod/v3';
 
 import { focusMinutesField } from '../commitments/focus';
@@ -17,6 +17,11 @@ export const ruleFields = commitmentTermsSchema.omit({ deadline: true }).extend(
   focusMinutes: focusMinutesField.nullable(),
   active: z.boolean(),
 });
+
+/** All but the cadence, which is several fields. */
+export const SIMPLE_TERMS = ruleFields
+  .omit({ cadence: true, weekdays: true, timesAWeek: true })
+  .keyof().options;
 
 export const ruleTermsSchema = ruleFields
   .refine(({ cadence, weekdays }) => cadence !== 'weekly' || weekdays.length > 0, {

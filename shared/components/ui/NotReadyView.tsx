@@ -12,12 +12,10 @@ type Props = {
   rows?: number;
 };
 
-const MOST_ROWS = 3;
-
 /** Stands in the place of data that has not arrived. */
-export function NotReadyView({ status, retry, rows = MOST_ROWS }: Props) {
+export function NotReadyView({ status, retry, rows }: Props) {
   if (status === 'failed') return <ErrorView onRetry={retry} />;
-  if (status !== 'offline') return <SkeletonRows count={Math.min(rows, MOST_ROWS)} />;
+  if (status !== 'offline') return <SkeletonRows count={rows} />;
   return (
     <EmptyView
       icon="cloud-offline-outline"

@@ -2,7 +2,10 @@ import { View } from 'react-native';
 
 import { Card } from './Card';
 
-export function SkeletonRows({ count = 3 }: { count?: number }) {
+const MOST_ROWS = 3;
+
+export function SkeletonRows({ count: expected = MOST_ROWS }: { count?: number }) {
+  const count = Math.min(expected, MOST_ROWS);
   return (
     <View accessible role="progressbar" aria-label="Loading" className="gap-3">
       {Array.from({ length: count }, (_, index) => (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Modal, type ModalProps, Platform } from 'react-native';
 
 import { useInputMethodKey } from './useInputMethodKey';
@@ -5,6 +6,11 @@ import { useInputMethodKey } from './useInputMethodKey';
 /** A clear layer over the whole window, the system's bars included. */
 export function WindowModal({ onRequestClose, ...props }: ModalProps) {
   const wasInputMethodKey = useInputMethodKey();
+  // Even a closed modal has its cost, and a list may have one in each row.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.visible !== false && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
+
   return (
     <Modal
       transparent
