@@ -14,7 +14,7 @@ export type Backend = {
   /** The server refuses an app that is older than it can serve. */
   appVersion: string;
   firestoreSettings?: FirestoreSettings;
-  /** Runs once, in the tick that creates the Auth client. To import the SDK would put it in the first download. */
+  /** Runs once, in the tick that creates the Auth client. An entry that imported `sdk` would load it at launch. */
   prepareAuth?: (auth: FirebaseAuth.Auth, sdk: typeof FirebaseAuth) => void;
 };
 

@@ -65,7 +65,7 @@ export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup
       )}
       <Tappable
         onPress={() => router.navigate(`/commitments/${id}`)}
-        className="ring-inside flex-1 rounded-r-card py-1.5 pr-4"
+        className="ring-inside flex-1 justify-center rounded-r-card py-1.5 pr-4"
       >
         <CommitmentSummary commitment={commitment} hideGroup={hideGroup} />
       </Tappable>

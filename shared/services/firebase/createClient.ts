@@ -1,5 +1,14 @@
 import { initializeApp } from 'firebase/app';
 import * as FirebaseAuth from 'firebase/auth';
+import {
+  initializeAuth,
+  type OAuthCredentialOptions,
+  OAuthProvider,
+  type Persistence,
+  signInWithCredential,
+  signInWithCustomToken,
+  type UserCredential,
+} from 'firebase/auth';
 import { type FunctionsError, getFunctions, httpsCallableFromURL } from 'firebase/functions';
 
 import type { SignInProvider } from '@/domain/accounts/signIn';
@@ -19,11 +28,11 @@ function rejectAsRefusalOrFault(error: FunctionsError) {
 export function createClient(
   backend: Backend & { isInBackground?(): boolean },
   clock: Pick<Clock, 'expectReply'>,
-  persistence: FirebaseAuth.Persistence,
+  persistence: Persistence,
   appName?: string,
 ) {
   const app = initializeApp(backend.options, appName);
-  const auth = FirebaseAuth.initializeAuth(app, { persistence });
+  const auth = initializeAuth(app, { persistence });
   backend.prepareAuth?.(auth, FirebaseAuth);
 
   async function call<Result>(name: string, input: unknown): Promise<Result> {
@@ -36,7 +45,7 @@ export function createClient(
   }
 
   /** A new token tells the time, so nobody is signed in on a clock that has never been checked. */
-  async function signIn(method: () => Promise<FirebaseAuth.UserCredential>) {
+  async function signIn(method: () => Promise<UserCredential>) {
     const learnTime = clock.expectReply();
     const credential = await method();
     learnTime(Date.parse((await credential.user.getIdTokenResult()).issuedAtTime));
@@ -46,14 +55,9 @@ export function createClient(
   return {
     app,
     auth,
-    signInWithToken: (token: string) => signIn(() => FirebaseAuth.signInWithCustomToken(auth, token)),
-    signInWithProvider: (provider: SignInProvider, proof: FirebaseAuth.OAuthCredentialOptions) =>
-      signIn(() =>
-        FirebaseAuth.signInWithCredential(
-          auth,
-          new FirebaseAuth.OAuthProvider(`${provider}.com`).credential(proof),
-        ),
-      ),
+    signInWithToken: (token: string) => signIn(() => signInWithCustomToken(auth, token)),
+    signInWithProvider: (provider: SignInProvider, proof: OAuthCredentialOptions) =>
+      signIn(() => signInWithCredential(auth, new OAuthProvider(`${provider}.com`).credential(proof))),
     call,
     command: <Name extends CommandName>(name: Name, input: CommandInput<Name>) =>
       call<CommandResult<Name>>('api', {
