@@ -1,4 +1,4 @@
-// Apart from the rest of an absence, so that a browser draws Home without running Zod.
+// Apart from the rest of an absence, so that a browser draws Home before it builds these.
 import { z } from 'zod/v3';
 
 import { dateField, uuidField } from '../input/fields';

@@ -1,4 +1,4 @@
-// Apart from the rest of a commitment, so that a browser draws Home without running Zod.
+// Apart from the rest of a commitment, so that a browser draws Home before it builds these.
 import { z } from 'zod/v3';
 
 import { cleanedField, idField, instantField, optionalText, requiredLine } from '../input/fields';

@@ -1,4 +1,4 @@
-// Apart from the rest of a rule, so that a browser draws Home without running Zod.
+// Apart from the rest of a rule, so that a browser draws Home before it builds these.
 import { z } from 'zod/v3';
 
 import { focusMinutesField } from '../commitments/focus';

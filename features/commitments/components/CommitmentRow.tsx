@@ -9,7 +9,7 @@ import { Tappable } from '@/shared/components/ui/Tappable';
 import { useHaptics } from '@/shared/hooks/useHaptics';
 import { useMember } from '@/shared/hooks/useMember';
 import { useEnqueue } from '@/shared/hooks/useQueue';
-import { useSaveOnce } from '@/shared/hooks/useSaveOnce';
+import { useOnce } from '@/shared/hooks/useSaveOnce';
 import { clock } from '@/shared/services/clock/clock';
 import { newId } from '@/shared/utils/newId';
 
@@ -25,7 +25,7 @@ function Check({ commitment }: { commitment: Commitment }) {
   const findProof = useSavedProof();
   const needsProof = proofRefusal(commitment, { hasPhoto: false, sessionMinutes: null }) !== null;
 
-  const { saveOnce: complete } = useSaveOnce<void>(async () => {
+  const complete = useOnce<void>(async () => {
     const session = findProof(commitment);
     const payload = { commitment, completionId: newId(), caption: '', context: '', photo: null, session };
     const queued = await enqueue({ kind: 'complete', payload }, clock.read(), { held: true });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Action } from '@/domain/actions';
 import { SECOND } from '@/domain/time';
 import { showToast } from '@/shared/components/feedback/toast';
+import { AfterPaint } from '@/shared/components/ui/AfterPaint';
 import { moveFocusTo, stepsThroughControls } from '@/shared/components/ui/assistiveFocus';
 import { HomeBarSpacer } from '@/shared/components/ui/HomeBarSpacer';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -67,10 +68,16 @@ function Bar({ tick }: Props) {
   );
 }
 
-/** Offers to undo, or add to, the latest one-tap completion. */
+/** Offers to undo, or add to, the latest one-tap completion. The ticked row is drawn first. */
 export function UndoBar() {
   const tick = useHeldCompletions().at(-1);
-  return tick && <Bar key={tick.id} tick={tick} />;
+  return (
+    tick && (
+      <AfterPaint>
+        <Bar key={tick.id} tick={tick} />
+      </AfterPaint>
+    )
+  );
 }
 
 function Hold({ tick }: Props) {

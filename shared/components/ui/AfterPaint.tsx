@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-/** For what adds nothing to a screen's first frame, and so starts after it. */
+/** Mounts its children once the frame that it was mounted in has been painted. */
 export const AfterPaint = ({ children }: { children: ReactNode }) =>
   useDeferredValue(true, false) && children;
