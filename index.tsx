@@ -6,10 +6,10 @@ import { ctx } from 'expo-router/_ctx';
 import { defineBackgroundRefresh } from '@/features/reminders';
 import { productionServices } from '@/shared/services/productionServices';
 import { keepAppOnDevice } from '@/shared/services/updates/keepAppOnDevice';
-import { Root } from '@/shared/session/Root';
+import { startApp } from '@/shared/session/startApp';
 
 const services = productionServices();
 
 defineBackgroundRefresh(services);
 keepAppOnDevice();
-registerRootComponent(() => <Root services={services} routes={ctx} />);
+registerRootComponent(startApp(services, ctx));

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import { useEffect } from 'react';
 
 import { defineBackgroundRefresh } from '@/features/reminders';
-import { Root } from '@/shared/session/Root';
+import { startApp } from '@/shared/session/startApp';
 
 import { DevFrame } from './client/DevFrame';
 import { devServices, openBridge } from './client/services';
@@ -12,9 +12,11 @@ import { devServices, openBridge } from './client/services';
 // expo-router's own context would look for the routes under dev/.
 const routes = require.context('../app', true, /^\.\/(?!\+html\.).*\.tsx?$/);
 
+const Root = startApp(devServices, routes);
+
 function DevApp() {
   useEffect(() => openBridge(), []);
-  const app = <Root services={devServices} routes={routes} />;
+  const app = <Root />;
   return globalThis.upheldSetup?.hidePanel ? app : <DevFrame>{app}</DevFrame>;
 }
 

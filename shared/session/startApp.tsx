@@ -6,20 +6,19 @@ import { provideServices, type Services } from '@/shared/services/registry';
 
 import { restoreSession } from './lifecycle';
 
-type Props = { services: Services; routes: ComponentProps<typeof ExpoRoot>['context'] };
+/** Starts the session, and gives the app's root component. */
+export function startApp(services: Services, routes: ComponentProps<typeof ExpoRoot>['context']) {
+  // Nothing is drawn until the disk has been read. The theme lifts the splash screen once it has painted.
+  void preventAutoHideAsync();
+  provideServices(services);
+  services.crashes.start();
+  let restored = false;
+  const restoring = restoreSession().then(() => (restored = true));
 
-// Nothing is drawn until the disk has been read. The theme lifts the splash screen once it has painted.
-void preventAutoHideAsync();
-
-export function Root({ services, routes }: Props) {
-  // Not read from the session's store, as React would then run every effect before the first paint.
-  const [started, setStarted] = useState(false);
-
-  useLayoutEffect(() => {
-    provideServices(services);
-    services.crashes.start();
-    void restoreSession().then(() => setStarted(true));
-  }, [services]);
-
-  return started && <ExpoRoot context={routes} />;
+  return function Root() {
+    // Not read from the session's store, as React would then run every effect before the first paint.
+    const [started, setStarted] = useState(restored);
+    useLayoutEffect(() => void restoring.then(setStarted), []);
+    return started && <ExpoRoot context={routes} />;
+  };
 }

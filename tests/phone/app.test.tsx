@@ -11,7 +11,7 @@ import { Alert, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { SECOND } from '@/domain/time';
 import { mailedAddress, openedLink } from '@/features/auth/services/notes';
 import { productionServices } from '@/shared/services/productionServices';
-import { Root } from '@/shared/session/Root';
+import { startApp } from '@/shared/session/startApp';
 import { signOut } from '@/shared/session/signIn';
 
 import { phone, tapOnPhone } from '../support/notificationCentre';
@@ -157,7 +157,8 @@ async function launchOffline(link: string) {
   globalThis.XMLHttpRequest = jest.fn(() => ({ open() {}, setRequestHeader() {}, send() {}, abort() {} }));
   await AsyncStorage.multiSet([...STORED, FIREBASE_USER].map(([key, value]) => [key, JSON.stringify(value)]));
   loadNativeStyles();
-  render(<Root services={productionServices()} routes={routes} />);
+  const Root = startApp(productionServices(), routes);
+  render(<Root />);
   await screen.findByText('Offline · 12 actions pending');
 }
 
