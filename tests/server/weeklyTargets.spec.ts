@@ -128,6 +128,27 @@ test('a pause shrinks the week, never below what is done, and resuming grows it'
   expect((await states()).at(-1)).toBe('02-14 open 2 of 3');
 });
 
+test('a pause that leaves the target met withdraws the open occurrence, and its reactions with it', async ({
+  sandbox,
+}) => {
+  sandbox.setTime(feb('12T07:00'));
+  const ann = await sandbox.addMember();
+  const rule = await addRule(sandbox, ann, null, { cadence: 'target', timesAWeek: 6 });
+  const second = rule.turn(WEEK, 2);
+  const reactions = async () => (await sandbox.get(paths.commitments.doc(second.id)))?.reactions;
+  await sandbox.complete(rule.turn(WEEK, 1));
+  await sandbox.react(ann, second, '🔥');
+  expect(await reactions()).toEqual({ [ann.id]: '🔥' });
+
+  sandbox.setTime(feb('12T07:01'));
+  await rule.save({ active: false });
+  expect(await reactions()).toBeUndefined();
+
+  await sandbox.runJob(feb('12T07:02'));
+  await rule.save({ active: true });
+  expect([await reactions(), await sandbox.all(paths.reactions(second.id))]).toEqual([{}, []]);
+});
+
 test('a pause made offline takes back the misses of the days after it', async ({ sandbox }) => {
   const { ann, rule, states } = await annsRule(sandbox);
   await catchUp(sandbox, feb('15T09:00'));

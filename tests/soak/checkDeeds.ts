@@ -49,14 +49,12 @@ function checkLastWords(world: World, accepted: Deed[], records: Records, compar
     // The narrower audience holds whichever came last, and a deadline can move with the clock that it was set by.
     if (name === 'visibility' && stored === 'private' && shownAsPrivate.has(itemOf(first))) continue;
     if (name === 'deadline' && toPlace.some(({ deed }) => deed.device.clockWasSet)) continue;
-    // A withdrawn occurrence takes its thread along, though a late completion brings its id back.
+    // A withdrawn occurrence takes its thread along. A late completion brings its id back, as does resuming a
+    // weekly target that a pause had left met.
     const isCleared = (name === 'emoji' || name === 'muted') && !stored;
-    if (
-      isCleared &&
-      records.commitments.get(itemOf(first)!)?.recurringId === null &&
-      wasWithdrawn(world, first)
-    )
-      continue;
+    const post = records.commitments.get(itemOf(first)!);
+    const mayHaveReturned = post?.recurringId === null || Boolean(post?.week?.keptOn.length);
+    if (isCleared && mayHaveReturned && wasWithdrawn(world, first)) continue;
 
     const changes = toPlace.length > 1 ? toPlace.filter(({ deed }) => !isFirstOfItem(deed)) : toPlace;
     const lastWords = [...new Map(changes.map(({ deed, value }) => [deed.device, value])).values()];
