@@ -71,7 +71,7 @@ export const ACTIONS = {
 
 export type ActionKind = keyof typeof ACTIONS;
 
-type PayloadOf<Kind extends ActionKind> = z.infer<(typeof ACTIONS)[Kind]['schema']>;
+export type PayloadOf<Kind extends ActionKind> = z.infer<(typeof ACTIONS)[Kind]['schema']>;
 
 /** What a tap asks for. */
 export type Intent<Kind extends ActionKind = ActionKind> = {
@@ -83,9 +83,6 @@ export type Action<Kind extends ActionKind = ActionKind> = Intent<Kind> & { id: 
 
 export const definitionOf = ({ kind }: { kind: ActionKind }) =>
   ACTIONS[kind] as ActionDefinition<Intent['payload']>;
-
-export const payloadsOf = <Kind extends ActionKind>(actions: Intent[], kind: Kind) =>
-  actions.filter((action) => action.kind === kind).map(({ payload }) => payload as PayloadOf<Kind>);
 
 export const subjectOf = (action: Intent, memberId: string) =>
   definitionOf(action).subject(action.payload, memberId);

@@ -1,5 +1,6 @@
 import { dateAt } from '@/domain/accounts/account';
-import { type Intent, payloadsOf, photoOf } from '@/domain/actions';
+import { type Intent, photoOf } from '@/domain/actions';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import type { Commitment } from '@/domain/commitments/commitment';
 import { missCount } from '@/domain/commitments/week';
 import { latestTerms } from '@/domain/recurrence/rule';

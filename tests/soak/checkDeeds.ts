@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { payloadsOf, photoOf } from '@/domain/actions';
+import { photoOf } from '@/domain/actions';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import { groupBy } from '@/functions/src/platform/groupBy';
 
 import { hadCause, PRECISION, wasWithdrawn } from './hadCause';

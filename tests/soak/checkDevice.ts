@@ -1,4 +1,4 @@
-import { payloadsOf } from '@/domain/actions';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { Access } from '@/domain/social/access';
 import { paths } from '@/domain/store/paths';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Intent, payloadsOf } from '@/domain/actions';
+import type { Intent } from '@/domain/actions';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import {
   type Commitment,
   type CommitmentTerms,

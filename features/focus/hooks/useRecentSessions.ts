@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { StoredFocusSession } from '@/domain/commitments/focus';
 import { bestProof } from '@/domain/commitments/focusTimer';
@@ -45,9 +46,7 @@ export function useSaveDeliveredSessions() {
   const ids = useStore(
     queue.store,
     useShallow(({ actions }) =>
-      actions
-        .filter(isApplied)
-        .flatMap((action) => (action.kind === 'focus' ? action.payload.session.id : [])),
+      payloadsOf(actions.filter(isApplied), 'focus').map(({ session }) => session.id),
     ),
   );
 

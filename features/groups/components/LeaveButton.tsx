@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { payloadsOf } from '@/domain/actions';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import type { Group } from '@/domain/groups/group';
 import { quoted } from '@/domain/input/text';
 import { askToConfirm } from '@/shared/components/feedback/confirm';

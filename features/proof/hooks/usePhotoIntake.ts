@@ -1,8 +1,8 @@
-import { onReturnToApp } from '@/shared/services/device/onReturnToApp';
 import type { PermissionResponse } from 'expo';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 
+import { onReturnToApp } from '@/shared/services/device/onReturnToApp';
 import { withOwnDialog } from '@/shared/services/device/ownDialogs';
 
 import type { LocalPhoto } from '@/shared/services/media/deviceImages';

@@ -10,7 +10,7 @@ import { selectLocally } from '@/domain/store/query';
 import { HOUR } from '@/domain/time';
 import { clock } from '@/shared/services/clock/clock';
 import type { Remote, Target } from '@/shared/services/firebase/remote';
-import type { Services } from '@/shared/services/registry';
+import { provideServices, type Services } from '@/shared/services/registry';
 import { setSession, useSession } from '@/shared/session/sessionStore';
 import { openSync } from '@/shared/sync/openSync';
 import { at, sampleCommitment, sampleRule } from '@/tests/support/domainSamples';
@@ -74,7 +74,9 @@ async function closedApp(systemClockLead = 0) {
   setSession({ stage: 'loading', sync });
 
   const { service, record } = createRecordingPush({ permission: 'granted' });
-  defineBackgroundRefresh({ push: service, crashes: { report: jest.fn() } } as unknown as Services);
+  const services = { push: service, crashes: { report: jest.fn() } } as unknown as Services;
+  provideServices(services);
+  defineBackgroundRefresh(services);
   const [name, task] = jest.mocked(defineTask).mock.lastCall!;
   expect(registerTaskAsync).toHaveBeenLastCalledWith(name, expect.anything());
   return { stored, find, read, command, sync, record, wake: () => task({} as never) };

@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { provideServices, reportUnexpected, type Services } from '@/shared/services/registry';
+import { reportUnexpected, type Services } from '@/shared/services/registry';
 import { restoreSession } from '@/shared/session/lifecycle';
 import { useSession } from '@/shared/session/sessionStore';
 
@@ -15,7 +15,6 @@ const INTERVAL_MINUTES = 30;
 /** An entry calls this at module scope: the system can start the app for the task alone, with no screen. */
 export function defineBackgroundRefresh(services: Services) {
   defineTask(TASK, async () => {
-    provideServices(services);
     await restoreSession();
     const { sync } = useSession.getState();
     try {

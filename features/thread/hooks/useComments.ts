@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { payloadsOf } from '@/domain/actions';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import { commentCountFor, type Commitment } from '@/domain/commitments/commitment';
 import { withoutBlocked } from '@/domain/social/access';
 import type { Comment } from '@/domain/social/thread';

@@ -1,10 +1,10 @@
-import { onReturnToApp } from '../device/onReturnToApp';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { SECOND } from '@/domain/time';
 import { createMutex } from '@/shared/utils/mutex';
 
+import { onReturnToApp } from '../device/onReturnToApp';
 import { withOwnDialog } from '../device/ownDialogs';
 import type { LocalNotification, PushPermission, PushService } from '../registry';
 

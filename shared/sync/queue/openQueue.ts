@@ -182,7 +182,7 @@ export async function openQueue(options: QueueOptions) {
       attempts.uploadAll(actions().filter((action) => photoOf(action) && !refusals.has(action.id)));
     },
     /** Begins an action again, also one whose upload hangs. */
-    retry: (id: string) => attempts.retry(id),
+    retry: attempts.retry,
     /** Changes a waiting action, and keeps its place and time. It gets a new id, by which other tabs notice. */
     async replace(id: string, intent: Intent) {
       await journal.replace(id, (action) => ({ ...action, ...intent, id: newId(), madeAt: action.madeAt }));

@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 
-import { payloadsOf } from '@/domain/actions';
 import { applyBatch, firstReadsOf, parseBatch } from '@/domain/actions/batch';
+import { payloadsOf } from '@/domain/actions/payloadsOf';
 import { filterActionWords } from '@/domain/api/sharedWords';
 import { CLOCK_TOLERANCE } from '@/domain/input/limits';
 import { Refusal } from '@/domain/input/refusals';
