@@ -8,7 +8,7 @@ import { HOUR, MINUTE, SECOND } from '@/domain/time';
 import { audit } from '../support/audit';
 import { expect, type OpenApp, test } from '../support/browser';
 import { button, row, shown } from '../support/commitments';
-import { storedOn } from '../support/feed';
+import { expectSynced } from '../support/feed';
 import { addOldMember, openInThePast, type PastPage } from '../support/past';
 import {
   drawnSize,
@@ -132,7 +132,7 @@ test('a finished session stays proof after an offline restart, and on another de
   await expect(row(page, 'Study')).toBeVisible();
   await page.letPass(40 * MINUTE);
   await expect(button(page, 'Focus session finished')).toBeVisible();
-  await expect.poll(() => storedOn(page), PATIENTLY).not.toContain('/queue/');
+  await expectSynced(page);
 
   await enterAirplaneMode(page);
   await restartOffline(page);

@@ -18,7 +18,7 @@ import {
   tickAndAddMore,
 } from '../support/commitments';
 import { sampleCommitment } from '../support/domainSamples';
-import { storeAll, storedOn, writeComment } from '../support/feed';
+import { expectSynced, storeAll, storedOn, writeComment } from '../support/feed';
 import { pressInDialog } from '../support/groupScreens';
 import { greyJpeg } from '../support/jpeg';
 import { enterAirplaneMode, restartOffline } from '../support/proof';
@@ -88,7 +88,7 @@ test('a create, a completion and a comment whose replies are lost each count onc
   await row(page, 'Stretch').click();
   await writeComment(page, 'Touched my toes');
   await expect.poll(() => toLose, AFTER_RETRIES).toEqual([]);
-  await expect.poll(() => storedOn(page), AFTER_RETRIES).not.toContain('/queue/');
+  await expectSynced(page);
 
   const stored = await storedCommitments(live, ann);
   expect(stored).toMatchObject([{ title: 'Stretch', state: 'done' }]);

@@ -22,7 +22,7 @@ import {
   tickAndAddMore,
 } from '../support/commitments';
 import { sampleSession } from '../support/domainSamples';
-import { comment, storedOn, writeComment } from '../support/feed';
+import { comment, expectSynced, storedOn, writeComment } from '../support/feed';
 import { addGroup, addRule } from '../support/groups';
 import { changeRule, choose, pressInDialog } from '../support/groupScreens';
 import { giveStreak, todayOf } from '../support/history';
@@ -360,7 +360,7 @@ test('what Home showed offline counts, though the creator moved its time or paus
   await page.context().setOffline(false);
   await expect.poll(() => today(moved), PATIENTLY).toMatchObject({ state: 'done', groupId });
   await expect.poll(() => today(paused)).toMatchObject({ state: 'done', visibility: 'private' });
-  await expect.poll(() => storedOn(page), PATIENTLY).not.toContain('/queue/');
+  await expectSynced(page);
   for (const title of ['Stretch', 'Sketch']) await expect(row(page, title)).toContainText('Done');
   await expect(button(page, 'Streak: 1 day, today counted')).toBeVisible();
 });

@@ -267,7 +267,7 @@ test('journey taps: a member who double-taps every primary action does each once
 });
 
 test('a key pressed right after a click is never taken for its second half', async ({ live, openApp }) => {
-  const page = await openApp({ as: await live.addMember(), path: '/settings', quickFingers: true });
+  const page = await openApp({ as: await live.addMember(), path: '/settings' });
   const haptics = page.getByRole('switch', { name: 'Haptics' });
   await haptics.dblclick({ delay: 50 });
   await expect(haptics).not.toBeChecked();

@@ -3,6 +3,7 @@ import { addDays, DAY, HOUR, localDate, MINUTE, weekdayOf } from '@/domain/time'
 import { audit } from '../support/audit';
 import { expect, test } from '../support/browser';
 import { button, completeFromHome, daytimeZone, row, shown } from '../support/commitments';
+import { expectSynced } from '../support/feed';
 import { addGroup, addRule, weekStates } from '../support/groups';
 import { changeRule, choose, pressInDialog } from '../support/groupScreens';
 import { openInThePast } from '../support/past';
@@ -53,6 +54,7 @@ test('journey weekly-target: keep one of six, read its page, and go on offline i
   await choose(page, '2');
   await button(page, 'Save').click();
   await expect(shown(page, /^Changed from (Mon |tomorrow).*/)).toBeVisible();
+  await expectSynced(page);
 
   await page.goBack();
   await page.goBack();

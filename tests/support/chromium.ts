@@ -34,16 +34,19 @@ export const chromiumLaunchOptions = () => ({
 
 /**
  * Playwright clicks faster than anyone can read, and the app would take two clicks on a spot for a double tap.
- * This dates each click a second after the one before, with no waiting. A `dblclick()` stays one.
+ * This dates each click at least a second after the one before, with no waiting. A `dblclick()` stays one,
+ * however long a busy machine takes over it.
  */
 export function pauseBetweenClicks(context: BrowserContext) {
   return context.addInitScript(() => {
-    let pausedMs = 0;
-    addEventListener('mousedown', ({ detail }) => void (pausedMs += detail > 1 ? 0 : 1000), true);
+    let clickedAt = 0;
+    const dateClick = ({ detail, timeStamp }: MouseEvent) =>
+      void (clickedAt = detail > 1 ? clickedAt + 150 : Math.max(timeStamp, clickedAt + 1000));
+    addEventListener('mousedown', dateClick, true);
     for (const type of ['mouseup', 'click']) {
       addEventListener(
         type,
-        (event) => void Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + pausedMs }),
+        (event) => void Object.defineProperty(event, 'timeStamp', { value: clickedAt }),
         true,
       );
     }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Identified } from '@/dev/seed/actions';
 import { type Commitment, failedFields } from '@/domain/commitments/commitment';
 import { type Collection, type Doc, paths } from '@/domain/store/paths';
+import { MINUTE } from '@/domain/time';
 import { writer } from '@/functions/src/platform/store';
 
 import { sampleCommitment } from './domainSamples';
@@ -61,3 +62,7 @@ export async function writeComment(page: Page, body: string) {
 }
 
 export const storedOn = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** A screen shows an action at once. This waits until the server has it too, and the device has heard so. */
+export const expectSynced = (page: Page) =>
+  expect.poll(() => storedOn(page), { timeout: MINUTE }).not.toContain('/queue/');
