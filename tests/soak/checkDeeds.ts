@@ -4,7 +4,7 @@ import { photoOf } from '@/domain/actions';
 import { payloadsOf } from '@/domain/actions/payloadsOf';
 import { groupBy } from '@/functions/src/platform/groupBy';
 
-import { hadCause, PRECISION, wasWithdrawn } from './hadCause';
+import { hadCause, PRECISION, wasMetByPause, wasWithdrawn } from './hadCause';
 import type { Compare, Records } from './records';
 import { describe, enteredIn, itemOf, shownAudience, wordsIn } from './words';
 import type { Deed, World } from './world';
@@ -54,7 +54,7 @@ function checkLastWords(world: World, accepted: Deed[], records: Records, compar
     // weekly target that a pause had left met.
     const isCleared = (name === 'emoji' || name === 'muted') && !stored;
     const post = records.commitments.get(itemOf(first)!);
-    const mayHaveReturned = post?.recurringId === null || Boolean(post?.week?.keptOn.length);
+    const mayHaveReturned = post && (post.recurringId === null || wasMetByPause(world, post));
     if (isCleared && mayHaveReturned && wasWithdrawn(world, first)) continue;
 
     const changes = toPlace.length > 1 ? toPlace.filter(({ deed }) => !isFirstOfItem(deed)) : toPlace;

@@ -1,7 +1,8 @@
 import { dependenciesOf, subjectOf } from '@/domain/actions';
 import type { Commitment } from '@/domain/commitments/commitment';
 import type { RefusalCode } from '@/domain/input/refusals';
-import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time';
+import { parseOccurrenceId } from '@/domain/recurrence/occurrences';
+import { DAY, HOUR, localDate, MINUTE, SECOND } from '@/domain/time';
 
 import type { Records } from './records';
 import { enteredIn, itemOf, wordsIn } from './words';
@@ -25,6 +26,18 @@ export function wasWithdrawn(world: World, deed: Deed) {
     if (item === itemOf(deed)) return other.kind === (stands ? 'delete' : 'create');
     if (!item || item !== shown?.recurringId) return false;
     return stands && (other.kind === 'endRoutine' || enteredIn(other).active === false);
+  });
+}
+
+/** Whether a pause left a week so few days that those kept before this occurrence met its number. */
+export function wasMetByPause(world: World, { id, recurringId, week }: Commitment) {
+  if (!week) return false;
+  return world.deeds.some((deed) => {
+    if (itemOf(deed) !== recurringId || enteredIn(deed).active !== false || world.notSent.has(deed.id))
+      return false;
+    const pausedOn = localDate(deed.madeAt, deed.device.member.timezone);
+    const days = week.days.filter((day) => day <= pausedOn).length;
+    return Math.round((deed.payload.terms.timesAWeek * days) / 7) < Number(parseOccurrenceId(id)!.turn);
   });
 }
 
