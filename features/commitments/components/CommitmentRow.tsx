@@ -13,7 +13,7 @@ import { useOnce } from '@/shared/hooks/useSaveOnce';
 import { clock } from '@/shared/services/clock/clock';
 import { newId } from '@/shared/utils/newId';
 
-import { CommitmentSummary, SUMMARY_BOX, type SummaryProps } from './CommitmentSummary';
+import { CommitmentSummary, type SummaryProps } from './CommitmentSummary';
 import { StateMark } from './StateMark';
 
 const MARK_BOX = 'w-[54px] items-center justify-center pl-0.5';
@@ -65,7 +65,7 @@ export const CommitmentRow = memo(function CommitmentRow({ commitment, hideGroup
       )}
       <Tappable
         onPress={() => router.navigate(`/commitments/${id}`)}
-        className={`ring-inside flex-1 rounded-r-card py-1.5 pr-4 ${SUMMARY_BOX}`}
+        className="ring-inside flex-1 justify-center rounded-r-card py-1.5 pr-4"
       >
         <CommitmentSummary commitment={commitment} hideGroup={hideGroup} />
       </Tappable>

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { Commitment } from '@/domain/commitments/commitment';
 import { HOUR } from '@/domain/time';
 import { Text } from '@/shared/components/ui/Text';
@@ -16,9 +18,6 @@ export type SummaryProps = {
   hideGroup?: boolean;
 };
 
-/** For the summary's parent. A view of its own would slow every list. */
-export const SUMMARY_BOX = 'flex-row flex-wrap content-center items-center gap-x-2.5';
-
 /** The title, when it is due or how it ended, and its tags. */
 export function CommitmentSummary({ commitment, hideGroup }: SummaryProps) {
   const { title, state, deadline, resolvedAt } = commitment;
@@ -27,22 +26,22 @@ export function CommitmentSummary({ commitment, hideGroup }: SummaryProps) {
 
   return (
     <>
-      <Text variant="strong" className="w-full">
-        {title}
-      </Text>
-      {state !== 'open' && (
-        <Text variant="caption" tone={state} className="font-semibold">
-          {STATE_NAMES[state]}
-        </Text>
-      )}
-      {near ? (
-        <Countdown deadline={deadline} />
-      ) : (
-        <Text variant="caption" tone="quiet">
-          {dayAndTime(resolvedAt ?? deadline)}
-        </Text>
-      )}
-      <CommitmentTags plain commitment={commitment} hideGroup={hideGroup} />
+      <Text variant="strong">{title}</Text>
+      <View className="flex-row flex-wrap items-center gap-x-2.5">
+        {state !== 'open' && (
+          <Text variant="caption" tone={state} className="font-semibold">
+            {STATE_NAMES[state]}
+          </Text>
+        )}
+        {near ? (
+          <Countdown deadline={deadline} />
+        ) : (
+          <Text variant="caption" tone="quiet">
+            {dayAndTime(resolvedAt ?? deadline)}
+          </Text>
+        )}
+        <CommitmentTags plain commitment={commitment} hideGroup={hideGroup} />
+      </View>
     </>
   );
 }

@@ -29,7 +29,7 @@ import { zodResolver } from '@/shared/utils/zodResolver';
 
 import { completionDraftName } from '../services/draft';
 import { CommitmentGate } from './CommitmentGate';
-import { CommitmentSummary, SUMMARY_BOX } from './CommitmentSummary';
+import { CommitmentSummary } from './CommitmentSummary';
 import { StartFocusButton } from './StartFocusButton';
 
 type CompletionWords = Pick<Completion, 'caption' | 'context'>;
@@ -135,7 +135,7 @@ function CompleteForm({ latest }: { latest: Commitment }) {
 
   return (
     <Page title={tick ? 'Add photo or note' : TITLE} header="close" footer={footer}>
-      <Card className={SUMMARY_BOX}>
+      <Card>
         <CommitmentSummary commitment={commitment} />
       </Card>
       {session && (

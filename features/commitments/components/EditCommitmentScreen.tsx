@@ -12,7 +12,7 @@ import { useSyncDeadline } from '@/shared/hooks/useSyncTrouble';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { type CheckedDraft, newDraft } from '../services/draft';
 import { CommitmentGate } from './CommitmentGate';
-import { CommitmentSummary, SUMMARY_BOX } from './CommitmentSummary';
+import { CommitmentSummary } from './CommitmentSummary';
 import { DeadlineField } from './DeadlineField';
 import { EditorPage } from './EditorPage';
 import { NoteField, TermsFields } from './TermsFields';
@@ -57,7 +57,7 @@ function EditForm({ commitment }: { commitment: Commitment }) {
       )}
       {noteOnly ? (
         <>
-          <Card className={SUMMARY_BOX}>
+          <Card>
             <CommitmentSummary commitment={commitment} />
           </Card>
           <NoteField control={form.control} />
