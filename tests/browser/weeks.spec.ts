@@ -1,3 +1,4 @@
+import { routineAt, rulePath } from '@/domain/actions/ruleChanges';
 import { addDays, DAY, HOUR, localDate, MINUTE, weekdayOf } from '@/domain/time';
 
 import { audit } from '../support/audit';
@@ -149,4 +150,34 @@ test('a slip in a routine’s first hour is mended on Home at once, and ending i
   await expect(page.getByRole('dialog')).toContainText('what is open today goes with it');
   await pressInDialog(page, 'End');
   await expect(shown(page, 'Nothing due today')).toBeVisible();
+});
+
+test('pausing a weekly target first says what is left of the week, whatever its cadence from Monday', async ({
+  live,
+  openApp,
+}) => {
+  const ann = await live.addMember({ timezone: daytimeZone() });
+  const gym = await addRule(live, ann, null, { title: 'Gym', cadence: 'target', timesAWeek: 6 });
+  await gym.save({ cadence: 'daily' });
+  const swim = await addRule(live, ann, null, { title: 'Swim' });
+  await swim.save({ cadence: 'target', timesAWeek: 6 });
+  const page = await openApp({ as: ann, path: '/routines' });
+
+  await changeRule(page, 'Gym', 'Pause');
+  await expect(page.getByRole('dialog', { name: /^Pause/ })).toContainText('is still due on Sunday');
+  await audit(page, 'the question before a weekly target is paused');
+  await pressInDialog(page, 'Cancel');
+  await changeRule(page, 'Swim', 'Pause');
+  await expect(row(page, 'Swim')).toContainText('Paused');
+  await expect(row(page, 'Gym')).not.toContainText('Paused');
+
+  await changeRule(page, 'Gym', 'Pause');
+  await page
+    .getByRole('dialog', { name: /^Pause/ })
+    .getByRole('button', { name: 'Pause' })
+    .dblclick();
+  await expect(row(page, 'Gym')).toContainText('Paused');
+  await expectSynced(page);
+  const { versions } = (await live.get(rulePath(routineAt(gym.id, ann.id))))!;
+  expect(versions.map(({ active }) => active)).toEqual([true, true, false]);
 });
