@@ -1,4 +1,8 @@
 // Reached only through memberScreen.tsx.
+
+// A browser runs a module at its first use. This gets the actions ready before the first tap.
+import '@/domain/actions/batch';
+
 export { InboxScreen } from '@/features/activity/lazy';
 export { LinkWelcomeScreen, NewMemberScreen } from '@/features/auth/lazy';
 export {

@@ -1,6 +1,3 @@
-// A browser runs a module at its first use. This gets the actions ready before the first tap.
-import '@/domain/actions/batch';
-
 import { AppState } from 'react-native';
 
 import { clock } from '../clock/clock';
