@@ -24,6 +24,8 @@ const failWith =
   (error: Error): Carrier =>
   () =>
     Promise.reject(error);
+const slowly: Carrier = (deliver) =>
+  new Promise((resolve) => setTimeout(() => resolve(deliver()), 5 * SECOND));
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOON });
@@ -238,13 +240,33 @@ describe('refusals', () => {
     await ann.act(create({ ...run, requiresProof: true }));
     ann.deaf = true;
     await (await openDevice(ann.server)).act(remove(run));
-    ann.requests = (deliver) => new Promise((resolve) => setTimeout(() => resolve(deliver()), 5 * SECOND));
+    ann.requests = slowly;
     await ann.act(edit(ann.shown(run), { requiresProof: false }));
     await ann.act(complete(ann.shown(run), { caption: 'No photo' }));
     await wait(MINUTE);
     expect(ann.notSent()).toMatchObject([{ kind: 'edit' }, { payload: { caption: 'No photo' } }]);
     expect(calls()).toEqual(['create at 0', 'edit at 0']);
   });
+
+  test.each([
+    ['is still there', () => edit(run, { requiresProof: true }), ['complete'], 1],
+    ['was deleted', () => remove(run), ['complete', 'comment', 'react'], undefined],
+  ])(
+    'after a refused completion, the server says whether a commitment that left the cache %s',
+    async (_, elsewhere, refused, commentCount) => {
+      await ann.act(create(run));
+      await wait(10 * SECOND);
+      ann.deaf = true;
+      await (await openDevice(ann.server)).act(elsewhere());
+      ann.requests = slowly;
+      await ann.act(complete(run));
+      ann.sync.cache.put('own/open', { docs: [], hasMore: false });
+      await ann.act(comment(run), react(run, '🔥'));
+      await wait(MINUTE);
+      expect(ann.notSent().map(({ kind }) => kind)).toEqual(refused);
+      expect(ann.server.commitment(run)?.commentCount).toBe(commentCount);
+    },
+  );
 });
 
 describe('photos', () => {

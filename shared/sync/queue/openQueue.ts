@@ -46,12 +46,16 @@ export async function openQueue(options: QueueOptions) {
   /** Refuses here what has not left the device, and stood only with the help of actions that have now fallen. */
   async function judgeAgain(before: QueuedAction[], fallen: QueuedAction[]) {
     if (fallen.length === 0) return;
-    const subjects = fallen.map((action) => subjectOf(action, memberId));
     const [was, is] = [before, actions()].map((queue) => forecast(options, queue, clock.now()).refusals);
     await journal.update((action) => {
       const refusal = !action.sent && !was!.has(action.id) && is!.get(action.id);
-      const relied = dependenciesOf(action, memberId).some((subject) => subjects.includes(subject));
-      return refusal && relied ? { ...action, verdict: refusedFor(refusal) } : action;
+      if (!refusal) return action;
+      // A completion also stands in for a commitment that has only left the cache. The server knows if it is gone.
+      const causes = fallen.filter(({ kind }) => kind !== 'complete' || refusal.code !== 'commitment-gone');
+      const relied = causes.some((cause) =>
+        dependenciesOf(action, memberId).includes(subjectOf(cause, memberId)),
+      );
+      return relied ? { ...action, verdict: refusedFor(refusal) } : action;
     });
   }
 
