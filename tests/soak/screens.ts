@@ -66,6 +66,12 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
     return unmadeOccurrences(today, rules(), { ...account, ...access });
   }
 
+  /** The watches that have no answer from the server, each with its state. */
+  const lagging = () =>
+    [accessPath, accountPath, 'rules', ...LISTS]
+      .map((key) => [key, watches.states.getState()[key]])
+      .filter(([, state]) => state !== 'live');
+
   cache.onChange((key) => key === accessPath && queueMicrotask(showTabs));
 
   return {
@@ -80,8 +86,8 @@ export function openScreens(sync: Sync, clock: Clock, start: number) {
       sync.watches.expire();
     },
     rules,
-    areLive: () =>
-      [accessPath, accountPath, 'rules', ...LISTS].every((key) => watches.states.getState()[key] === 'live'),
+    lagging,
+    areLive: () => lagging().length === 0,
     commitments() {
       const known = [...expectedOccurrences(), ...LISTS.flatMap(docsAt<Commitment>)];
       const unique = [...new Map(known.map((one) => [one.id, one])).values()];

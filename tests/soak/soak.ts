@@ -111,7 +111,8 @@ async function audit(world: World, compare: Compare) {
   await onEveryDevice(world, async (app) => {
     const { id, access } = records.people.get(app.device.member.id)!;
     app.screens.look();
-    compare(`The screens of ${id} are live`, await until(MINUTE, app.screens.areLive), true);
+    await until(MINUTE, app.screens.areLive);
+    compare(`What is not live on the screens of ${id}`, app.screens.lagging(), []);
     compare(
       `Items hidden from ${id}`,
       leaksOn(app, access!, [...records.commitments.values(), ...deleted]),
