@@ -25,7 +25,7 @@ import { proofSessionsBefore } from '../store/queries';
 import { isCounted, sharedStreak, withCountedDate } from '../streaks/streak';
 import { clamp, dayEnd, type LocalDate, localDate } from '../time';
 import { type ActionContext, defineAction } from './defineAction';
-import { attachPhoto, withThreadOf } from './effects';
+import { attachPhoto, hastenSweep, withThreadOf } from './effects';
 import {
   findCommitment,
   findOrigin,
@@ -86,6 +86,7 @@ function fromShown(docs: ChangeSet, { commitment: shown, completionId }: Payload
   const createdAt = Math.max(Math.min(shown.createdAt, judgedAt), member.createdAt);
   const made = openCommitment({ ...shown, id, ownerId: member.id, visibility, createdAt });
   const path = paths.commitments.doc(id);
+  hastenSweep(docs, id, arrivedAt);
   return docs.get(path) ?? withThreadOf(committed.get(path), made);
 }
 

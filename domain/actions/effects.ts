@@ -54,6 +54,10 @@ export function dropCommitment(docs: Pick<ChangeSet, 'set' | 'remove'>, commitme
   });
 }
 
+/** An occurrence that is made again may find its old thread still unswept. This has the sweep count it now. */
+export const hastenSweep = (docs: ChangeSet, occurrenceId: string, now: number) =>
+  docs.update(paths.threadSweeps.doc(occurrenceId), { dueAt: now });
+
 /** A commitment that takes the place of a former one inherits its thread. Comments written as private stay so. */
 export function withThreadOf(former: Commitment | undefined, commitment: Commitment): Commitment {
   if (!former) return commitment;

@@ -25,7 +25,7 @@ import type { ChangeSet, Documents } from '../store/changeSet';
 import { paths } from '../store/paths';
 import { occurrencesOf } from '../store/queries';
 import { datesFrom, dayEnd, daysBetween, localDate } from '../time';
-import { dropCommitment, withThreadOf } from './effects';
+import { dropCommitment, hastenSweep, withThreadOf } from './effects';
 import { storedTurns } from './lookups';
 
 // How a member's stored occurrences, and their track record, are kept as their rules would have them.
@@ -100,6 +100,7 @@ function mend(docs: ChangeSet, member: ActiveMember, [before, after]: Revision, 
     const isPrivate = docs.get(paths.threadSweeps.doc(made.id))?.isPrivate;
     const occurrence = withThreadOf(committed?.get(pathOf(made)), made);
     docs.set(pathOf(made), isPrivate ? { ...occurrence, visibility: 'private' } : occurrence);
+    hastenSweep(docs, made.id, now);
   }
 
   const stored = storedTurns(docs, (after ?? before)!.id).at(-1);

@@ -8,6 +8,7 @@ import { DAY, HOUR } from '@/domain/time';
 
 import { at, sampleRule } from '../support/domainSamples';
 import { addGroup, addRule, catchUp, occurrenceStates, ruleVersion } from '../support/groups';
+import { complete } from '../support/intents';
 import { expect, test } from '../support/server';
 
 test.beforeEach(({ sandbox }) => sandbox.setTime('2027-02-10T09:00Z'));
@@ -305,8 +306,32 @@ test('an occurrence that is made again before its private comments were swept st
   await routine.save({ active: false }, Date.parse('2027-02-10T12:00Z'));
   await routine.save({ visibility: 'peers' }, Date.parse('2027-02-14T20:00Z'));
   expect(await sandbox.all(paths.comments(todays.id))).toHaveLength(1);
-  expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({ visibility: 'private' });
+  expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({
+    visibility: 'private',
+    commentCount: 1,
+  });
 
   await catchUp(sandbox, '2027-02-15T09:02Z');
   expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({ commentCount: 1 });
+});
+
+test('a completion that brings an occurrence back before its sweep counts its thread at once', async ({
+  sandbox,
+}) => {
+  const ann = await sandbox.addMember();
+  const routine = await addRule(sandbox, ann, null);
+  await catchUp(sandbox, '2027-02-15T09:00Z');
+  const path = paths.commitments.doc(routine.on('2027-02-15').id);
+  const todays = (await sandbox.get(path))!;
+  await sandbox.comment(ann, todays, 'Nearly there');
+  await sandbox.react(ann, todays, '🔥');
+
+  await routine.save({ active: false }, Date.parse('2027-02-10T12:00Z'));
+  await sandbox.act(ann, complete(todays));
+  expect(await sandbox.get(path)).toMatchObject({
+    state: 'done',
+    commentCount: 1,
+    reactions: { [ann.id]: '🔥' },
+  });
+  expect(await sandbox.all(paths.comments(todays.id))).toHaveLength(1);
 });
