@@ -52,9 +52,8 @@ export async function openQueue(options: QueueOptions) {
       if (!refusal) return action;
       // A completion also stands in for a commitment that has only left the cache. The server knows if it is gone.
       const causes = fallen.filter(({ kind }) => kind !== 'complete' || refusal.code !== 'commitment-gone');
-      const relied = causes.some((cause) =>
-        dependenciesOf(action, memberId).includes(subjectOf(cause, memberId)),
-      );
+      const dependencies = dependenciesOf(action, memberId);
+      const relied = causes.some((cause) => dependencies.includes(subjectOf(cause, memberId)));
       return relied ? { ...action, verdict: refusedFor(refusal) } : action;
     });
   }
