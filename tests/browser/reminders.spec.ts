@@ -5,7 +5,7 @@ import { addDays, HOUR, localDate, zonedInstant } from '@/domain/time';
 
 import { expect, test } from '../support/browser';
 import { button, commitFromHome, completeFromHome, shown } from '../support/commitments';
-import { expectSynced } from '../support/feed';
+import { storedOn } from '../support/feed';
 import { addRule } from '../support/groups';
 
 const scheduled = (page: Page) => page.evaluate(() => upheldDev.push.scheduled);
@@ -49,7 +49,7 @@ test('reminders start with the first commitment, follow each change, open their 
   await button(page, 'Profile').click();
   await button(page, /^Settings/).click();
   await expect(button(page, 'Sign out')).toBeVisible();
-  await expectSynced(page);
+  await expect.poll(() => storedOn(page)).not.toContain(`${ann.id}/queue/`);
   await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await expect(button(page, 'Stay signed in')).toBeVisible();

@@ -311,7 +311,9 @@ test('an occurrence that is made again before its private comments were swept st
     commentCount: 1,
   });
 
+  expect(await sandbox.all(paths.threadSweeps)).toHaveLength(1);
   await catchUp(sandbox, '2027-02-15T09:02Z');
+  expect(await sandbox.all(paths.threadSweeps)).toEqual([]);
   expect(await sandbox.get(paths.commitments.doc(todays.id))).toMatchObject({ commentCount: 1 });
 });
 
